@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { defineKind, type EntityOf } from '../core/entity.ts';
+import * as field from '../core/fields.ts';
+import { industries, type Industry } from './industries.ts';
+
+const industry = z.enum(Object.keys(industries) as Industry[], 'Choose an industry from the list.');
+
+export const businessKind = defineKind('business', {
+  name: z.string(),
+  industry,
+  timeZone: z.string(),
+  phoneNumber: z.string().nullable().describe('Null until a number is claimed.'),
+  reviewUrl: z.string().nullable(),
+  reviewDelayMinutes: z.int(),
+  memberCount: z.int(),
+});
+
+export type Business = EntityOf<typeof businessKind>;
+
+export const businessProfile = z.object({
+  name: field.requiredText('A business name', 80, 'Enter the name of your business.'),
+  industry,
+  timeZone: field.timeZone,
+  reviewUrl: field.blankable(field.webLink).optional(),
+});

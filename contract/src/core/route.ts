@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import type { Entity, Kind } from './entity.ts';
+import type { Change, WriteContext } from './offline.ts';
+
+/** Who may call: anyone, someone signed in (with or without a business), a member, an owner. */
+export type Access = 'public' | 'user' | 'member' | 'owner';
+
+export interface Route<Input extends z.ZodObject = z.ZodObject, Output = unknown> {
+  summary: string;
+  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  /** A `:name` is filled from the input. The rest of the input is the query or the JSON body. */
+  path: string;
+  access: Access;
+  input: Input;
+  output: z.ZodType<Output>;
+  /** Set when the answer is an entity, or a page of them, which the app puts in its store. */
+  kind?: Kind;
+  /** For counts, searches and previews: the kinds whose events outdate the answer. */
+  outdatedBy?: Kind[];
+  /** Makes the write one for the outbox. Applying it over its own result must change nothing. */
+  apply?(input: z.output<Input>, context: WriteContext): Change[];
+}
+
+export function defineRoute<Input extends z.ZodObject, Output, const A extends Access>(
+  route: Route<Input, Output> & { access: A },
+): Route<Input, Output> & { access: A } {
+  return route;
+}
+
+export function answersWith<E extends Entity>(kind: Kind<E>): { kind: Kind; output: z.ZodType<E> } {
+  return { kind, output: kind.shape };
+}
+
+export const nothing = z.object({});
+
+export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
+/** When a write that waited in the outbox was really made. */
+export const DONE_AT_HEADER = 'done-at';
+
+export function pathParameters(route: Route): string[] {
+  return route.path.match(/:\w+/g)?.map((parameter) => parameter.slice(1)) ?? [];
+}
+
+export function hasBody(route: Route): boolean {
+  return route.method === 'POST' || route.method === 'PATCH';
+}
+
+export interface RouteRequest {
+  method: Route['method'];
+  /** The path with its query. */
+  url: string;
+  json?: Record<string, unknown>;
+}
+
+export function toRequest(route: Route, input: object): RouteRequest {
+  const rest: Record<string, unknown> = { ...input };
+  let url = route.path;
+  for (const name of pathParameters(route)) {
+    url = url.replace(`:${name}`, encodeURIComponent(String(rest[name])));
+    delete rest[name];
+  }
+  if (hasBody(route)) return { method: route.method, url, json: rest };
+
+  const query = new URLSearchParams(
+    Object.entries(rest)
+      .filter(([, value]) => value !== undefined && value !== null)
+      .map(([name, value]): [string, string] => [name, String(value)]),
+  ).toString();
+  return { method: route.method, url: query ? `${url}?${query}` : url };
+}

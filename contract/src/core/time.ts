@@ -1,0 +1,56 @@
+import { DateTime } from 'luxon';
+
+/** Every time is shown in the business's zone, as seen from `now` (in milliseconds). */
+export interface TimeView {
+  timeZone: string;
+  now: number;
+}
+
+function localTime(instant: string | number, timeZone: string): DateTime {
+  return DateTime.fromMillis(new Date(instant).getTime(), { zone: timeZone, locale: 'en-US' });
+}
+
+function dayNumber(time: DateTime): number {
+  return Date.UTC(time.year, time.month - 1, time.day) / DAY;
+}
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+export function addTime(instant: string, milliseconds: number): string {
+  return new Date(Date.parse(instant) + milliseconds).toISOString();
+}
+
+/** `9:00 AM` */
+export function formatTime(instant: string, timeZone: string): string {
+  return localTime(instant, timeZone).toFormat('h:mm a');
+}
+
+/** `Today`, `Tuesday, Jan 5`, or `Dec 3, 2026` in another year. */
+export function formatDay(instant: string, { timeZone, now }: TimeView): string {
+  const time = localTime(instant, timeZone);
+  const today = localTime(now, timeZone);
+  return (
+    NEAR_DAYS[dayNumber(time) - dayNumber(today)] ??
+    time.toFormat(time.year === today.year ? 'cccc, LLL d' : 'LLL d, yyyy')
+  );
+}
+
+/** `Tomorrow 9:00 AM` */
+export function formatDayAndTime(instant: string, view: TimeView): string {
+  return `${formatDay(instant, view)} ${formatTime(instant, view.timeZone)}`;
+}
+
+/** The shortest form that places a past time, for a list row: `9:00 AM`, `Mon`, `Jan 2`. */
+export function formatRecent(instant: string, { timeZone, now }: TimeView): string {
+  const time = localTime(instant, timeZone);
+  const daysAgo = dayNumber(localTime(now, timeZone)) - dayNumber(time);
+  if (daysAgo <= 0) return time.toFormat('h:mm a');
+  if (daysAgo === 1) return 'Yesterday';
+  if (daysAgo < 7) return time.toFormat('ccc');
+  return time.toFormat(daysAgo < 300 ? 'LLL d' : 'LLL d, yyyy');
+}

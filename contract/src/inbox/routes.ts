@@ -1,0 +1,148 @@
+import { z } from 'zod';
+import { matchesSearch } from '../contacts/search.ts';
+import * as field from '../core/fields.ts';
+import { defineList } from '../core/list.ts';
+import { create, patch, seen } from '../core/offline.ts';
+import { answersWith, defineRoute, nothing } from '../core/route.ts';
+import { textBody } from '../texting/text.ts';
+import {
+  conversationKind,
+  filterRule,
+  inboxFilter,
+  withConsequences,
+  type Conversation,
+} from './conversation.ts';
+import { asLastMessage, messageKind, UNSENT_POSITION } from './message.ts';
+
+export const inboxRoutes = {
+  listConversations: defineList({
+    summary: 'List conversations, newest first, or search them by name or number',
+    path: '/api/conversations',
+    kind: conversationKind,
+    filter: { filter: inboxFilter.optional(), q: field.search.optional() },
+    order: { field: 'lastMessageAt', direction: 'desc' },
+    matches: (conversation, filter, memberId) =>
+      conversation.lastMessageAt !== null &&
+      Object.entries(filterRule(filter, memberId)).every(
+        ([name, value]) => conversation[name as keyof Conversation] === value,
+      ) &&
+      matchesSearch([conversation.contactName, conversation.contactPhone], filter.q),
+  }),
+  countConversations: defineRoute({
+    summary: 'Count the open conversations under each filter, and the unread ones',
+    method: 'GET',
+    path: '/api/conversation-counts',
+    access: 'member',
+    input: nothing,
+    output: z.object({
+      all: z.int(),
+      unassigned: z.int(),
+      mine: z.int(),
+      leads: z.int(),
+      unread: z.int(),
+    }),
+    outdatedBy: [conversationKind],
+  }),
+  getConversation: defineRoute({
+    summary: 'Read a conversation',
+    method: 'GET',
+    path: '/api/conversations/:conversationId',
+    access: 'member',
+    input: z.object({ conversationId: field.id }),
+    ...answersWith(conversationKind),
+  }),
+  openConversation: defineRoute({
+    summary: 'Find or start the conversation with a contact, or with a phone number',
+    method: 'POST',
+    path: '/api/conversations',
+    access: 'member',
+    input: z
+      .object({ id: field.id, contactId: field.id, phone: field.phone })
+      .partial()
+      .refine((to) => !to.contactId !== !to.phone, 'Give either a contact or a phone number.'),
+    ...answersWith(conversationKind),
+  }),
+  updateConversation: defineRoute({
+    summary: 'Assign, close or reopen a conversation, or change its Lead badge',
+    method: 'PATCH',
+    path: '/api/conversations/:conversationId',
+    access: 'member',
+    input: z.object({
+      conversationId: field.id,
+      assigneeId: field.id.nullable().optional(),
+      isLead: z.boolean().optional(),
+      status: z.enum(['open', 'closed']).optional(),
+      seen: seen(conversationKind),
+    }),
+    ...answersWith(conversationKind),
+    apply: ({ conversationId, assigneeId, isLead, status }) => [
+      patch(conversationKind, conversationId, () =>
+        withConsequences({ assigneeId, isLead, status }),
+      ),
+    ],
+  }),
+  markRead: defineRoute({
+    summary: "Mark a thread as read, up to one of the customer's messages",
+    method: 'POST',
+    path: '/api/conversations/:conversationId/read',
+    access: 'member',
+    input: z.object({ conversationId: field.id, messageId: field.id }),
+    ...answersWith(conversationKind),
+    apply: ({ conversationId, messageId }) => [
+      patch(conversationKind, conversationId, ({ lastInboundId }) =>
+        lastInboundId === messageId ? { unreadCount: 0 } : {},
+      ),
+    ],
+  }),
+  listMessages: defineList({
+    summary: 'List a thread, newest first',
+    path: '/api/conversations/:conversationId/messages',
+    kind: messageKind,
+    filter: { conversationId: field.id },
+    order: { field: 'position', direction: 'desc' },
+    matches: (message, { conversationId }) => message.conversationId === conversationId,
+  }),
+  sendMessage: defineRoute({
+    summary: 'Text the customer',
+    method: 'POST',
+    path: '/api/conversations/:conversationId/messages',
+    access: 'member',
+    input: z.object({ conversationId: field.id, id: field.id.optional(), body: textBody }),
+    ...answersWith(messageKind),
+    apply: ({ conversationId, body }, { id, member, doneAt }) => [
+      create(messageKind, {
+        id,
+        conversationId,
+        position: UNSENT_POSITION,
+        direction: 'out',
+        channel: 'sms',
+        body,
+        status: 'queued',
+        reason: null,
+        sendAt: null,
+        providerId: null,
+        sentById: member.id,
+        sentByName: member.name,
+        createdAt: doneAt,
+      }),
+      patch(conversationKind, conversationId, () => ({
+        status: 'open' as const,
+        lastMessage: asLastMessage(id, 'out', body),
+        lastMessageAt: doneAt,
+      })),
+    ],
+  }),
+  retryMessage: defineRoute({
+    summary: 'Try a failed text again',
+    method: 'POST',
+    path: '/api/messages/:messageId/retry',
+    access: 'member',
+    input: z.object({ messageId: field.id }),
+    ...answersWith(messageKind),
+    apply: ({ messageId }) => [
+      patch(messageKind, messageId, ({ status }) =>
+        status === 'failed' ? { status: 'queued' as const, reason: null } : {},
+      ),
+    ],
+  }),
+};

@@ -1,0 +1,35 @@
+import type { z } from 'zod';
+import { accountRoutes } from './accounts/routes.ts';
+import { alertRoutes } from './alerts/routes.ts';
+import { businessRoutes } from './business/routes.ts';
+import { contactRoutes } from './contacts/routes.ts';
+import { eventRoutes } from './core/events.ts';
+import type { ListOrder } from './core/list.ts';
+import { inboxRoutes } from './inbox/routes.ts';
+import { teamRoutes } from './team/routes.ts';
+import { textingRoutes } from './texting/routes.ts';
+
+/** The whole API. The server, the app's client and the OpenAPI document all come from it. */
+export const routes = {
+  ...eventRoutes,
+  ...businessRoutes,
+  ...textingRoutes,
+  ...teamRoutes,
+  ...accountRoutes,
+  ...alertRoutes,
+  ...contactRoutes,
+  ...inboxRoutes,
+};
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;
+
+/** As a caller gives it. */
+export type RouteInput<Name extends RouteName> = z.input<Routes[Name]['input']>;
+/** As it is once checked and normalized. */
+export type CheckedInput<Name extends RouteName> = z.output<Routes[Name]['input']>;
+export type RouteOutput<Name extends RouteName> = z.output<Routes[Name]['output']>;
+
+export type ListName = {
+  [Name in RouteName]: Routes[Name] extends { order: ListOrder } ? Name : never;
+}[RouteName];
