@@ -1,0 +1,102 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useId, useRef, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { hairline, makeStyles } from '../theme';
+import { Touchable } from '../touchable';
+import { useListKeys } from './list-keys';
+import { loadNextPage, NextPage, NoItems, type Paged } from './paging';
+
+interface ListProps<Item> {
+  /** Its name for screen readers. */
+  label: string;
+  list: Paged<Item>;
+  /** The inside of a row. The list makes it a button, so it holds no buttons of its own. */
+  renderItem: (item: Item) => ReactNode;
+  onOpen: (item: Item) => unknown;
+  /** A row's name for screen readers, where its words alone leave something out. */
+  describeItem?: (item: Item) => string;
+  selectedId?: string;
+  empty: ReactNode;
+  /** Space after the last row, as for a floating button. */
+  endRoom?: number;
+}
+
+function reveal<Item>(list: FlashListRef<Item>, index: number): void {
+  const row = list.getLayout(index);
+  if (!row) return;
+  const top = row.y - list.getAbsoluteLastScrollOffset();
+  if (top >= 0 && top + row.height <= list.getWindowSize().height) return;
+  void list.scrollToIndex({ index, viewPosition: top < 0 ? 0 : 1 });
+}
+
+export function List<Item extends { id: string }>({
+  label,
+  list,
+  renderItem,
+  onOpen,
+  describeItem,
+  selectedId,
+  empty,
+  endRoom,
+}: ListProps<Item>): ReactNode {
+  const styles = useStyles();
+  const listId = useId();
+  const flashList = useRef<FlashListRef<Item>>(null);
+  const { activeId, scrollerProps, rowProps } = useListKeys({
+    ids: list.items.map((item) => item.id),
+    selectedId,
+    onMove: (index) => {
+      if (flashList.current) reveal(flashList.current, index);
+    },
+    onOpen: (index) => {
+      const item = list.items[index];
+      if (item) onOpen(item);
+    },
+  });
+
+  if (list.items.length === 0) return <NoItems list={list} empty={empty} />;
+  return (
+    <FlashList
+      ref={flashList}
+      role="group"
+      aria-label={label}
+      aria-activedescendant={activeId && listId + activeId}
+      {...scrollerProps}
+      data={list.items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => (
+        <Touchable
+          id={listId + item.id}
+          aria-label={describeItem?.(item)}
+          aria-current={item.id === selectedId}
+          onPress={() => void onOpen(item)}
+          style={[styles.row, item.id === selectedId && styles.selected]}
+          {...rowProps}
+        >
+          {renderItem(item)}
+          {item.id === activeId && <View style={styles.focusRing} />}
+        </Touchable>
+      )}
+      // Holding the position would hide a row that arrives on top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={() => loadNextPage(list)}
+      onEndReachedThreshold={1}
+      ListFooterComponent={<NextPage list={list} />}
+      contentContainerStyle={{ paddingBottom: endRoom }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: { borderBottomWidth: hairline, borderColor: colors.line },
+  selected: { backgroundColor: colors.selected },
+  focusRing: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    pointerEvents: 'none',
+  },
+}));

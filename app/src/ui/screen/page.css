@@ -1,0 +1,24 @@
+html {
+  color-scheme: light dark;
+  background: var(--background);
+  -webkit-font-smoothing: antialiased;
+}
+
+* {
+  scrollbar-width: thin;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+
+/* A second ring, so that focus also shows on a button of the accent's colour. */
+button:focus-visible {
+  box-shadow: inset 0 0 0 4px var(--background);
+}
+
+/* A list shows its focus on the active row. */
+[data-list]:focus-visible {
+  outline: none;
+}

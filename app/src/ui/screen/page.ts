@@ -1,0 +1,15 @@
+// What surrounds the app. A phone has no tab title, no page to unload and no focus ring.
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { useColors } from '../theme';
+
+export function usePageColors(): void {
+  const { background } = useColors();
+  useEffect(() => void setBackgroundColorAsync(background), [background]);
+}
+
+export const usePageTitle: (title: string | null) => void = () => {};
+
+export const useUnloadWarning: (warn: boolean) => void = () => {};
+
+export const useFocusReturn: () => void = () => {};

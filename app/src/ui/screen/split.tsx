@@ -1,0 +1,37 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { hairline, makeStyles, useIsDesk } from '../theme';
+
+/** The navigator of a folder's screens, which draw their own headers. */
+export function ScreenStack({ children }: { children?: ReactNode }): ReactNode {
+  return <Stack screenOptions={{ headerShown: false }}>{children}</Stack>;
+}
+
+/**
+ * A folder's layout. At a desk `list` stands beside the folder's screens; on a phone the folder's
+ * index screen shows it.
+ */
+export function Split({ list }: { list: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const isDesk = useIsDesk();
+  return (
+    <View style={styles.split}>
+      {isDesk && <View style={[styles.list, { width: width >= 1280 ? 384 : 320 }]}>{list}</View>}
+      <View style={styles.detail}>
+        <ScreenStack />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  split: { flex: 1, flexDirection: 'row' },
+  list: {
+    borderRightWidth: hairline,
+    borderColor: colors.line,
+    backgroundColor: colors.background,
+  },
+  detail: { flex: 1 },
+}));
