@@ -1,0 +1,11 @@
+export { newId } from './new-id';
+export { apiUrl } from './api-url';
+export { isInFront, onFrontChange } from './front';
+export { network } from './network';
+export { secrets } from './secrets';
+export { canShare, shareText } from './share';
+export { copyText } from './clipboard';
+export { storage } from './storage';
+export { locks } from './tabs';
+export { useAppUpdates } from './use-app-updates';
+export { useIsInFront } from './use-is-in-front';

@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import { isInFront, onFrontChange } from './front';
+
+export function useIsInFront(): boolean {
+  return useSyncExternalStore(onFrontChange, isInFront);
+}

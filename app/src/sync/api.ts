@@ -1,0 +1,92 @@
+import {
+  DONE_AT_HEADER,
+  IDEMPOTENCY_KEY_HEADER,
+  refusalShape,
+  routes,
+  SECOND,
+  toRequest,
+  type RefusalBody,
+  type RouteName,
+  type RouteOutput,
+} from '@sbm/contract';
+import ky from 'ky';
+import { withDeadline } from './pacing';
+import type { SyncParts } from './parts';
+
+const TIMEOUT = 20 * SECOND;
+
+export interface Failure extends RefusalBody {
+  /** Missing when the server gave no answer. */
+  status?: number;
+}
+
+export const NO_ANSWER: Failure = {
+  code: 'no_answer',
+  message: 'No connection. Check your signal and try again.',
+};
+
+export const NOT_SAVED: Failure = {
+  code: 'not_saved',
+  message: 'This could not be saved on your device. Free some space and try again.',
+};
+
+export const SIGNED_OUT: Failure = { code: 'signed_out', message: 'Sign in to continue.' };
+
+/** Its message is fit to show. */
+export class SyncError extends Error {
+  readonly failure: Failure;
+  readonly code: string;
+  readonly field: Failure['field'];
+  readonly current: Failure['current'];
+
+  constructor(failure: Failure) {
+    super(failure.message);
+    this.failure = failure;
+    this.code = failure.code;
+    this.field = failure.field;
+    this.current = failure.current;
+  }
+}
+
+export function failureOf(error: unknown): Failure {
+  return error instanceof SyncError ? error.failure : NO_ANSWER;
+}
+
+/** True when the server said no. After any other failure, a write may or may not have happened. */
+export function isRefusal({ status }: Failure): boolean {
+  return status !== undefined && status < 500 && ![401, 408, 429].includes(status);
+}
+
+export type Send = <Name extends RouteName>(
+  name: Name,
+  input: object,
+  write?: { key?: string; doneAt?: string },
+) => Promise<RouteOutput<Name>>;
+
+/** A sender keeps one token for life, so nothing of one member's can leave under another's name. */
+export function createSender(parts: Pick<SyncParts, 'apiUrl' | 'fetch'>, token?: string): Send {
+  return async (name, input, write) => {
+    const { url, ...request } = toRequest(routes[name], input);
+    try {
+      const response = await ky(parts.apiUrl + url, {
+        ...request,
+        headers: {
+          authorization: token && `Bearer ${token}`,
+          [IDEMPOTENCY_KEY_HEADER]: write?.key,
+          [DONE_AT_HEADER]: write?.doneAt,
+        },
+        fetch: parts.fetch,
+        retry: 0,
+        timeout: TIMEOUT,
+        throwHttpErrors: false,
+      });
+      // ky's time-out ends at the headers, and a signal can die in the middle of the body.
+      const body = await withDeadline(TIMEOUT, response.json<RouteOutput<typeof name>>());
+      if (response.ok && typeof body === 'object') return body;
+      // What a proxy or a hotel's Wi-Fi page says does not parse, and so counts as no answer.
+      throw new SyncError({ ...refusalShape.parse(body), status: response.status });
+    } catch (error) {
+      throw new SyncError(failureOf(error));
+    }
+  };
+}

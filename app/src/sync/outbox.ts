@@ -1,0 +1,151 @@
+// Storage is the outbox; the store only mirrors it. Each write has a key of its own, so tabs never
+// overwrite each other, and it stays there until the server has answered for it.
+import { routes, type Entity, type RouteInput, type RouteName } from '@sbm/contract';
+import { failureOf, isRefusal, NOT_SAVED, SyncError } from './api';
+import { sendAndStore } from './call';
+import { openFolder } from './folder';
+import type { MemberContext } from './membership';
+import { createTurns, ignore, persistently } from './pacing';
+import { routeOf } from './reads';
+import { clientChanged, serverNow, type Write } from './store';
+
+export interface Outbox {
+  /** Saves the write and answers with its id, which is also the id of what it creates. */
+  enqueue: <Name extends RouteName>(name: Name, input: RouteInput<Name>) => Promise<string>;
+  /** Sends a refused write again. One that was stale now overrules what stood in its way. */
+  retry: (id: string) => Promise<void>;
+  discard: (id: string) => Promise<void>;
+  refresh: () => Promise<Write[]>;
+  drain: () => Promise<void>;
+}
+
+interface OutboxOptions {
+  /** Resolves once the cache shows what the write did. */
+  settle(write?: Write): Promise<void>;
+  makeRoom(): Promise<void>;
+}
+
+/** The oldest write that neither was refused nor needs what a held write would create. */
+export function nextToSend(writes: Write[]): Write | undefined {
+  const held: string[] = [];
+  for (const write of writes) {
+    const input = JSON.stringify(write.input);
+    if (!write.refusal && !held.some((id) => input.includes(`"${id}"`))) return write;
+    held.push(write.id);
+  }
+  return undefined;
+}
+
+function checkInput(name: RouteName, given: object, newId: string): Record<string, unknown> {
+  const { input } = routeOf(name);
+  const checked = input.safeParse(given);
+  if (checked.success) {
+    return 'id' in input.shape ? { ...checked.data, id: checked.data.id ?? newId } : checked.data;
+  }
+  const [issue] = checked.error.issues;
+  const message = issue?.message ?? checked.error.message;
+  throw new SyncError({ code: 'invalid', message, field: issue?.path.join('.') });
+}
+
+function withoutRefusal({ refusal, ...write }: Write): Write {
+  const current = refusal?.current?.entity;
+  if (!current || !('seen' in write.input) || !write.input.seen) return write;
+  const seen = Object.keys(write.input.seen).map(
+    (name) => [name, current[name as keyof Entity]] as const,
+  );
+  return { ...write, input: { ...write.input, seen: Object.fromEntries(seen) } } as Write;
+}
+
+export function createOutbox(context: MemberContext, options: OutboxOptions): Outbox {
+  const { parts, store, signal, memberId } = context;
+  const folder = openFolder<Write>(parts.storage, memberId, 'outbox');
+  const send = sendAndStore(store, context.send);
+  const inTurn = createTurns();
+
+  async function read(): Promise<Write[]> {
+    return (await folder.entries())
+      .map(([, write]) => write)
+      .filter((write) => write.route in routes)
+      .sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
+  }
+
+  function show(writes: Write[]): Write[] {
+    const isNews = JSON.stringify(writes) !== JSON.stringify(store.getState().client.writes);
+    if (isNews && !signal.aborted) store.dispatch(clientChanged({ writes }));
+    return writes;
+  }
+
+  function refresh(): Promise<Write[]> {
+    return inTurn(async () => show(await read()));
+  }
+
+  async function save(write: Write): Promise<void> {
+    await folder.set([[write.id, write]]).catch(async () => {
+      await options.makeRoom();
+      await folder.set([[write.id, write]]);
+    });
+  }
+
+  /** Does nothing to a write that has been sent or discarded meanwhile. */
+  async function update(id: string, change: (write: Write) => Write | undefined): Promise<void> {
+    await inTurn(async () => {
+      const write = (await read()).find((stored) => stored.id === id);
+      const changed = write && change(write);
+      await (changed ? save(changed) : folder.remove(id));
+      show(await read());
+    }).catch(notSaved);
+  }
+
+  async function deliver(write: Write): Promise<void> {
+    try {
+      await send(write.route, write.input, { key: write.id, doneAt: write.doneAt });
+    } catch (error) {
+      const refusal = failureOf(error);
+      if (!isRefusal(refusal)) throw error;
+      return update(write.id, (stored) => ({ ...stored, refusal }));
+    }
+    await options.settle(write);
+    await update(write.id, () => undefined);
+  }
+
+  async function deliverAll(): Promise<void> {
+    while (!signal.aborted) {
+      const write = nextToSend(await refresh());
+      if (!write) return;
+      await deliver(write);
+    }
+  }
+
+  const drain = persistently(() => parts.locks.hold(`outbox ${memberId}`, deliverAll), signal);
+
+  const unsubscribe = folder.onChange(() => {
+    void refresh().then(() => Promise.all([options.settle(), drain()]), ignore);
+  });
+  signal.addEventListener('abort', unsubscribe);
+
+  return {
+    refresh,
+    drain,
+    async enqueue(route, given) {
+      const newId = parts.newId();
+      const input = checkInput(route, given, newId);
+      const id = typeof input.id === 'string' ? input.id : newId;
+      const doneAt = new Date(serverNow(store)).toISOString();
+      await inTurn(async () => {
+        const writes = await read();
+        if (writes.some((write) => write.id === id)) return;
+        const write = { id, route, input, doneAt, order: (writes.at(-1)?.order ?? 0) + 1 } as Write;
+        await save(write);
+        show([...writes, write]);
+      }).catch(notSaved);
+      void drain();
+      return id;
+    },
+    retry: (id) => update(id, withoutRefusal).then(() => void drain()),
+    discard: (id) => update(id, () => undefined).then(() => void drain()),
+  };
+}
+
+function notSaved(): never {
+  throw new SyncError(NOT_SAVED);
+}
