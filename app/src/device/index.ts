@@ -6,6 +6,6 @@ export { secrets } from './secrets';
 export { canShare, shareText } from './share';
 export { copyText } from './clipboard';
 export { storage } from './storage';
-export { locks } from './tabs';
+export { isFirstTabTo, locks } from './tabs';
 export { useAppUpdates } from './use-app-updates';
 export { useIsInFront } from './use-is-in-front';

@@ -7,3 +7,7 @@ export function onStorageChange(_listener: (key: string) => void): () => void {
 export const locks = {
   hold: <Result>(_name: string, work: () => Promise<Result>): Promise<Result> => work(),
 };
+
+export function isFirstTabTo(_deed: string): Promise<boolean> {
+  return Promise.resolve(true);
+}

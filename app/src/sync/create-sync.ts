@@ -24,6 +24,7 @@ export interface Sync
   setDraft: (key: string, text: string) => void;
   /** Hears each event once, after the store has it. */
   onEvent: (listener: (event: Frame) => void) => Unsubscribe;
+  memberId: () => string | undefined;
   /** The server's time, in milliseconds. */
   now: () => number;
   /** Tries at once all that waits for a connection. */
@@ -100,6 +101,7 @@ export function createSync(parts: SyncParts): Sync {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+    memberId: () => sessions.current()?.memberId,
     now: () => serverNow(store),
     save: async () => membership()?.save(),
     start() {

@@ -1,7 +1,7 @@
 // Counts, totals and previews: answers that are not entities, and so are asked for again.
 import type { Dispatch } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import { kindOfEvent, kinds, type LogEvent, type RouteName } from '@sbm/contract';
+import { kindOfEvent, kinds, type RouteName } from '@sbm/contract';
 import { failureOf, type Failure, type Send } from './api';
 import { inBatches } from './pacing';
 import { routeOf } from './reads';
@@ -37,7 +37,7 @@ export const queries = createApi({
 });
 
 export interface Refetcher {
-  after(event: LogEvent): void;
+  after(event: { type: string }): void;
   all(): void;
 }
 

@@ -1,0 +1,40 @@
+// Exports the browser app to dist/, with a service worker that keeps it for offline use.
+import { execSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { generateSW } from 'workbox-build';
+
+// The server that serves this build is its API, whatever a phone build is pointed at.
+const env = { ...process.env, EXPO_PUBLIC_API_URL: '' };
+
+// Metro caches code with the public settings written in, and does not notice when they change.
+// Its cache lies in the temporary folder, so each set of values gets a folder of its own.
+const settings = Object.entries(env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+const hash = createHash('sha256').update(settings.sort().join()).digest('hex').slice(0, 8);
+const cache = resolve('node_modules/.cache', `web-${hash}`);
+mkdirSync(cache, { recursive: true });
+
+execSync('expo export --platform web', {
+  stdio: 'inherit',
+  env: { ...env, TMPDIR: cache, TEMP: cache },
+});
+
+const { count, size, warnings } = await generateSW({
+  swDest: 'dist/service-worker.js',
+  globDirectory: 'dist',
+  globPatterns: ['**/*.{js,html,css,png,ico,svg,ttf,wav}'],
+  // Workbox leaves out node_modules by default, and Expo puts fonts in a folder of that name.
+  globIgnores: ['notification-click.js'],
+  maximumFileSizeToCacheInBytes: 10_000_000,
+  dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\b/,
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/(api|dev|health|callbacks|c)([/?]|$)/],
+  importScripts: ['notification-click.js'],
+  clientsClaim: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+});
+// A file that Workbox skips would leave a blank screen offline.
+if (warnings.length > 0) throw new Error(warnings.join('\n'));
+console.log(`The service worker keeps ${count} files, ${Math.round(size / 1000)} kB in all.`);

@@ -1,0 +1,84 @@
+import { SECOND } from '@sbm/contract';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useIsInFront } from '@/device';
+import {
+  Column,
+  floatingShadow,
+  Icon,
+  IconButton,
+  Inline,
+  makeStyles,
+  radius,
+  space,
+  Text,
+  Touchable,
+} from '@/ui';
+import type { ShownAlert } from './notifier-types';
+import { openAlert } from './use-alerts';
+
+const SHOWN_FOR = 8 * SECOND;
+
+interface AlertBannerProps {
+  alert: ShownAlert;
+  onDismiss: (path: string) => void;
+}
+
+export function AlertBanner({
+  alert: { title, body, path },
+  onDismiss,
+}: AlertBannerProps): ReactNode {
+  const styles = useBannerStyles();
+  const isInFront = useIsInFront();
+
+  // Its time runs only while someone can see it.
+  useEffect(() => {
+    if (!isInFront) return undefined;
+    AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
+    const timer = setTimeout(() => onDismiss(path), SHOWN_FOR);
+    return () => clearTimeout(timer);
+  }, [isInFront, onDismiss, title, body, path]);
+
+  return (
+    <Inline role="alert" style={styles.banner}>
+      <Touchable onPress={() => openAlert(path)} style={styles.content}>
+        <Icon icon={BellRing} color="brand" size={24} />
+        <Column grow>
+          <Text variant="strong" color="onGraphite" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="small" color="onGraphite" numberOfLines={2}>
+            {body}
+          </Text>
+        </Column>
+      </Touchable>
+      <IconButton
+        compact
+        variant="onGraphite"
+        label="Dismiss"
+        icon={X}
+        onPress={() => onDismiss(path)}
+      />
+    </Inline>
+  );
+}
+
+export const useBannerStyles = makeStyles((colors) => ({
+  banner: {
+    paddingRight: space.xs,
+    borderRadius: radius.bubble,
+    backgroundColor: colors.graphite,
+    boxShadow: floatingShadow,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.bubble,
+  },
+}));

@@ -1,0 +1,46 @@
+import { usePathname } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, space, useIsDesk } from '@/ui';
+import { AlertBanner } from './alert-banner';
+import { MOST_AT_ONCE } from './alert-gate';
+import type { ShownAlert } from './notifier-types';
+import { PermissionPrompt } from './permission-prompt';
+import { useAlerts } from './use-alerts';
+
+/** Floats over the signed-in app, so it stands after the navigator. */
+export function Alerts(): ReactNode {
+  const [banners, setBanners] = useState<ShownAlert[]>([]);
+  const pathname = usePathname();
+  const { top } = useSafeAreaInsets();
+  const isDesk = useIsDesk();
+
+  useAlerts((alert) =>
+    setBanners((shown) => [alert, ...without(shown, alert.path)].slice(0, MOST_AT_ONCE)),
+  );
+  const dismiss = useCallback((path: string) => setBanners((shown) => without(shown, path)), []);
+
+  // The open screen needs no banner that leads to it.
+  if (banners.some(({ path }) => path === pathname)) dismiss(pathname);
+  if (banners.length === 0) return null;
+
+  return (
+    <Column gap="sm" style={[styles.layer, isDesk ? styles.desk : styles.phone, { top }]}>
+      {banners.map((alert) => (
+        <AlertBanner key={alert.id} alert={alert} onDismiss={dismiss} />
+      ))}
+      <PermissionPrompt />
+    </Column>
+  );
+}
+
+function without(banners: ShownAlert[], path: string): ShownAlert[] {
+  return banners.filter((banner) => banner.path !== path);
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  phone: { left: 0, padding: space.sm },
+  desk: { width: 420, padding: space.lg },
+});

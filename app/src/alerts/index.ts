@@ -1,0 +1,2 @@
+export { Alerts } from './alerts';
+export { NotificationsScreen } from './notifications-screen';
