@@ -1,9 +1,25 @@
-import { SplashScreen, Stack } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import {
+  SplashScreen,
+  Stack,
+  usePathname,
+  useSegments,
+  type ErrorBoundaryProps,
+} from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useAppUpdates } from '@/device';
 import { SyncProvider, useSession } from '@/sync';
-import { ScreenStack, UiProvider, useHeadingFont } from '@/ui';
+import { AskedPath, CrashScreen, ScreenStack, UiProvider, useHeadingFont } from '@/ui';
 
 void SplashScreen.preventAutoHideAsync();
+
+function KeepAskedPath({ children }: { children: ReactNode }): ReactNode {
+  const { stage } = useSession();
+  const pathname = usePathname();
+  const isInside = useSegments()[0] === '(app)';
+  const [asked, setAsked] = useState(isInside ? pathname : null);
+  if (asked && isInside && stage === 'ready') setAsked(null);
+  return <AskedPath value={asked}>{children}</AskedPath>;
+}
 
 function Routes(): ReactNode {
   const { stage } = useSession();
@@ -34,11 +50,18 @@ function Routes(): ReactNode {
   );
 }
 
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  return <CrashScreen onRetry={retry} />;
+}
+
 export default function RootLayout(): ReactNode {
+  useAppUpdates();
   return (
     <SyncProvider>
       <UiProvider>
-        <Routes />
+        <KeepAskedPath>
+          <Routes />
+        </KeepAskedPath>
       </UiProvider>
     </SyncProvider>
   );

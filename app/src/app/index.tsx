@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useSession } from '@/sync';
+import { AskedPath } from '@/ui';
 
 const firstScreens = {
   'signed-out': '/sign-in',
@@ -11,5 +12,7 @@ const firstScreens = {
 
 export default function Start(): ReactNode {
   const { stage } = useSession();
-  return stage !== 'starting' && <Redirect href={firstScreens[stage]} />;
+  const asked = use(AskedPath);
+  if (stage === 'starting') return null;
+  return <Redirect href={stage === 'ready' && asked ? asked : firstScreens[stage]} />;
 }

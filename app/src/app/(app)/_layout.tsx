@@ -1,6 +1,85 @@
-import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { formatCount } from '@sbm/contract';
+import { router, usePathname } from 'expo-router';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Settings from 'lucide-react-native/icons/settings';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, type ReactNode } from 'react';
+import { Alerts } from '@/alerts';
+import { useRefusalWording } from '@/inbox';
+import { useConnection, useOutbox, useQuery, useSync, type Write } from '@/sync';
+import { Button, messageOf, Notice, TabShell, useAttempt, type Tab } from '@/ui';
+
+function OfflineBanner(): ReactNode {
+  const waiting = useOutbox().filter(({ route, refusal }) => route === 'sendMessage' && !refusal);
+  if (useConnection() === 'online') return null;
+  const texts = waiting.length > 0 ? formatCount(waiting.length, 'text') : 'Texts';
+  return (
+    <Notice
+      banner
+      tone="warning"
+      icon={WifiOff}
+      message={`You’re offline. ${texts} will go when you reconnect.`}
+    />
+  );
+}
+
+function RefusedWrite({ write }: { write: Write }): ReactNode {
+  const { title = 'Your change was not saved', path } = useRefusalWording(write) ?? {};
+  const sync = useSync();
+  const attempt = useAttempt();
+  // Nobody asked for a thread to be marked as read, so nobody is asked to mend it.
+  const isQuiet = write.route === 'markRead';
+  useEffect(() => {
+    if (isQuiet) void attempt(sync.discardWrite(write.id));
+  }, [isQuiet, attempt, sync, write.id]);
+
+  if (usePathname() === path || isQuiet) return null;
+  return (
+    <Notice banner tone="danger" title={title} message={messageOf(write.refusal)}>
+      {path ? (
+        <Button compact variant="quiet" label="Show" onPress={() => router.navigate(path)} />
+      ) : (
+        <>
+          <Button
+            compact
+            variant="quiet"
+            label="Discard"
+            onPress={() => attempt(sync.discardWrite(write.id))}
+          />
+          <Button
+            compact
+            variant="quiet"
+            label="Retry"
+            onPress={() => attempt(sync.retryWrite(write.id))}
+          />
+        </>
+      )}
+    </Notice>
+  );
+}
+
+function Banners(): ReactNode {
+  const refused = useOutbox().filter(({ refusal }) => refusal);
+  return (
+    <>
+      <OfflineBanner />
+      {refused.map((write) => (
+        <RefusedWrite key={write.id} write={write} />
+      ))}
+    </>
+  );
+}
 
 export default function SignedInLayout(): ReactNode {
-  return <Tabs screenOptions={{ headerShown: false }} />;
+  const unread = useQuery('countConversations', {}).data?.unread;
+  const tabs: Tab[] = [
+    { name: 'inbox', label: 'Inbox', icon: Inbox, unread },
+    { name: 'settings', label: 'Settings', icon: Settings },
+  ];
+  return (
+    <>
+      <TabShell tabs={tabs} banners={<Banners />} />
+      <Alerts />
+    </>
+  );
 }

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ScrollViewProps, ViewProps } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  useKeyboardState,
-} from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -26,8 +22,4 @@ export function AboveKeyboard({ style, ...props }: ViewProps): ReactNode {
 /** Scrolls the focused field clear of the keyboard. */
 export function KeyboardScrollView(props: ScrollViewProps): ReactNode {
   return <KeyboardAwareScrollView bottomOffset={UNDER_FIELD} {...props} />;
-}
-
-export function useIsKeyboardOpen(): boolean {
-  return useKeyboardState((keyboard) => keyboard.isVisible);
 }

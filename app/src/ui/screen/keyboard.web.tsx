@@ -8,7 +8,3 @@ export { ScrollView as KeyboardScrollView } from 'react-native';
 export function AboveKeyboard({ style, ...props }: ViewProps): ReactNode {
   return <View style={[{ flex: 1 }, style]} {...props} />;
 }
-
-export function useIsKeyboardOpen(): boolean {
-  return false;
-}

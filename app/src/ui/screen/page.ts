@@ -13,3 +13,7 @@ export const usePageTitle: (title: string | null) => void = () => {};
 export const useUnloadWarning: (warn: boolean) => void = () => {};
 
 export const useFocusReturn: () => void = () => {};
+
+export function startOver(redraw: () => unknown): void {
+  redraw();
+}

@@ -43,3 +43,8 @@ export function useFocusReturn(): void {
     [opener],
   );
 }
+
+/** Only a reload asks again for a part of the app that failed to load. */
+export function startOver(): void {
+  window.location.reload();
+}

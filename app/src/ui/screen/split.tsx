@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { hairline, makeStyles, useIsDesk } from '../theme';
 
 /** The navigator of a folder's screens, which draw their own headers. */
@@ -14,11 +14,10 @@ export function ScreenStack({ children }: { children?: ReactNode }): ReactNode {
  */
 export function Split({ list }: { list: ReactNode }): ReactNode {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
   const isDesk = useIsDesk();
   return (
     <View style={styles.split}>
-      {isDesk && <View style={[styles.list, { width: width >= 1280 ? 384 : 320 }]}>{list}</View>}
+      {isDesk && <View style={styles.list}>{list}</View>}
       <View style={styles.detail}>
         <ScreenStack />
       </View>
@@ -29,6 +28,9 @@ export function Split({ list }: { list: ReactNode }): ReactNode {
 const useStyles = makeStyles((colors) => ({
   split: { flex: 1, flexDirection: 'row' },
   list: {
+    width: '30%',
+    minWidth: 304,
+    maxWidth: 400,
     borderRightWidth: hairline,
     borderColor: colors.line,
     backgroundColor: colors.background,

@@ -1,10 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { LoadingState, Screen } from '@/ui';
+import { InboxScreen, NoConversationOpen } from '@/inbox';
+import { useIsDesk } from '@/ui';
 
 export default function InboxRoute(): ReactNode {
-  return (
-    <Screen title="Inbox">
-      <LoadingState />
-    </Screen>
-  );
+  const { filter } = useLocalSearchParams<{ filter?: string }>();
+  return useIsDesk() ? <NoConversationOpen /> : <InboxScreen filter={filter} />;
 }

@@ -1,0 +1,124 @@
+import { MAX_TEXT_LENGTH, textBody, whyNotTextable, type Conversation } from '@sbm/contract';
+import Ban from 'lucide-react-native/icons/ban';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useRef, useState, type ReactNode } from 'react';
+import { TextInput } from 'react-native';
+import { useDraft, useSync } from '@/sync';
+import {
+  Column,
+  IconButton,
+  Inline,
+  makeStyles,
+  messageOf,
+  Notice,
+  radius,
+  sizes,
+  space,
+  Text,
+  typeScale,
+  useColors,
+} from '@/ui';
+import { useComposerInput } from './use-composer-input';
+
+const COUNTED_FROM = MAX_TEXT_LENGTH - 200;
+
+function LengthCounter({ length }: { length: number }): ReactNode {
+  if (length < COUNTED_FROM) return null;
+  const tooLong = length > MAX_TEXT_LENGTH;
+  return (
+    <Text variant="caption" align="right" color={tooLong ? 'danger' : 'muted'}>
+      {tooLong && 'Too long: '}
+      {length.toLocaleString('en-US')} / {MAX_TEXT_LENGTH.toLocaleString('en-US')}
+    </Text>
+  );
+}
+
+export function Composer({
+  conversation,
+  onSent,
+}: {
+  conversation: Conversation;
+  onSent: () => void;
+}): ReactNode {
+  const { id, contactPhone, consent } = conversation;
+  const styles = useStyles();
+  const colors = useColors();
+  const sync = useSync();
+  const [text, setText] = useDraft(id);
+  const [refusal, setRefusal] = useState<string>();
+  const input = useRef<TextInput>(null);
+  const blocked = whyNotTextable(contactPhone, consent, 'personal');
+  const { length } = text.trim();
+  const canSend = !blocked && length > 0;
+
+  async function send(): Promise<void> {
+    if (!canSend) return;
+    const problem = textBody.safeParse(text).error?.issues[0]?.message;
+    setRefusal(problem);
+    if (problem) return;
+    // Cleared first, so that a second tap finds nothing to send.
+    setText('');
+    input.current?.focus();
+    try {
+      await sync.enqueue('sendMessage', { conversationId: id, body: text });
+      onSent();
+    } catch (error) {
+      setText(text);
+      setRefusal(messageOf(error));
+    }
+  }
+
+  const platformProps = useComposerInput({ input, text, onSend: () => void send() });
+
+  return (
+    <Column gap="sm" style={styles.composer}>
+      {!!blocked && <Notice tone="warning" icon={Ban} message={blocked} />}
+      {!blocked && consent !== 'allowed' && (
+        <Notice message="They opted out of bulk and automatic texts. Your own replies still go." />
+      )}
+      {!!refusal && <Notice tone="danger" message={refusal} />}
+      {(!blocked || !!text) && (
+        <Inline gap="sm" align="flex-end">
+          <TextInput
+            ref={input}
+            multiline
+            aria-label="Message"
+            placeholder="Write a text"
+            placeholderTextColor={colors.muted}
+            value={text}
+            onChangeText={(typed) => {
+              setText(typed);
+              setRefusal(undefined);
+            }}
+            style={styles.input}
+            {...platformProps}
+          />
+          <IconButton
+            label="Send"
+            icon={SendHorizontal}
+            variant="primary"
+            disabled={!canSend}
+            onPress={send}
+          />
+        </Inline>
+      )}
+      <LengthCounter length={length} />
+    </Column>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  composer: { paddingHorizontal: space.md, paddingBottom: space.md },
+  input: {
+    ...typeScale.body,
+    flex: 1,
+    minHeight: sizes.touch,
+    maxHeight: 154,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+    color: colors.text,
+  },
+}));

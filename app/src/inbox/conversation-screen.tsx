@@ -1,0 +1,146 @@
+import { formatPhone, type Conversation } from '@sbm/contract';
+import { useIsFocused } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useEntity } from '@/sync';
+import {
+  AboveKeyboard,
+  Badge,
+  Column,
+  ErrorState,
+  hairline,
+  IconButton,
+  Inline,
+  LoadingState,
+  makeStyles,
+  Screen,
+  Sheet,
+  space,
+  useGoBack,
+  useIsDesk,
+  useToast,
+} from '@/ui';
+import { ActionBar } from './action-bar';
+import { Composer } from './composer';
+import { ConversationActions } from './conversation-actions';
+import { filterInAddress, withFilter } from './list/filters';
+import { customerName, useAssigneeName } from './names';
+import { Thread, type ThreadHandle } from './thread/thread';
+
+interface Slots {
+  /** More `ActionButton`s, which stand before the inbox's own. */
+  actions?: (conversation: Conversation) => ReactNode;
+  /** The customer pane at a desk, which is a sheet on a phone. */
+  details: (conversation: Conversation) => ReactNode;
+}
+
+function OpenConversation({
+  conversation,
+  inbox,
+  actions,
+  details,
+}: Slots & { conversation: Conversation; inbox: string }): ReactNode {
+  const styles = useStyles();
+  const isDesk = useIsDesk();
+  const leave = useGoBack(inbox);
+  const assignee = useAssigneeName(conversation);
+  const thread = useRef<ThreadHandle>(null);
+  const [showsDetails, setShowsDetails] = useState(false);
+  const { contactName, contactPhone, assigneeId, status } = conversation;
+  const facts = [
+    contactName && formatPhone(contactPhone),
+    assigneeId ? assignee && `Assigned to ${assignee}` : 'Unassigned',
+  ];
+
+  return (
+    <Inline grow align="stretch">
+      <Screen
+        title={customerName(conversation)}
+        subtitle={facts.filter(Boolean).join(' · ')}
+        back={isDesk ? undefined : inbox}
+        actions={
+          <Inline gap="xs" style={isDesk && styles.deskActions}>
+            {status === 'closed' && <Badge label="Closed" />}
+            {!isDesk && (
+              <IconButton
+                label="Customer details"
+                icon={Info}
+                onPress={() => setShowsDetails(true)}
+              />
+            )}
+          </Inline>
+        }
+      >
+        <AboveKeyboard>
+          <Column grow style={styles.thread}>
+            <Thread ref={thread} conversation={conversation} />
+          </Column>
+          <View>
+            <ActionBar>
+              {actions?.(conversation)}
+              <ConversationActions
+                conversation={conversation}
+                onClosed={isDesk ? undefined : leave}
+              />
+            </ActionBar>
+            <Composer conversation={conversation} onSent={() => thread.current?.showLatest()} />
+          </View>
+        </AboveKeyboard>
+      </Screen>
+      {isDesk ? (
+        <View role="complementary" aria-label="Customer details" style={styles.pane}>
+          <ScrollView contentContainerStyle={styles.paneContent}>
+            {details(conversation)}
+          </ScrollView>
+        </View>
+      ) : (
+        <Sheet title="Customer details" open={showsDetails} onClose={() => setShowsDetails(false)}>
+          {details(conversation)}
+        </Sheet>
+      )}
+    </Inline>
+  );
+}
+
+interface ConversationScreenProps extends Slots {
+  id: string;
+  /** The Inbox's filter, as the address gives it. */
+  filter?: string;
+}
+
+export function ConversationScreen({ id, filter, ...slots }: ConversationScreenProps): ReactNode {
+  const { entity, status, error, retry } = useEntity('getConversation', { conversationId: id });
+  const inbox = withFilter('/inbox', filterInAddress(filter));
+  const isDesk = useIsDesk();
+  const leave = useGoBack(inbox);
+  const toast = useToast();
+  const mustLeave = useIsFocused() && status === 'gone';
+
+  useEffect(() => {
+    if (!mustLeave) return;
+    toast('That conversation no longer exists.');
+    leave();
+  }, [mustLeave, toast, leave]);
+
+  if (entity) return <OpenConversation key={id} conversation={entity} inbox={inbox} {...slots} />;
+  return (
+    <Screen sunken title="Conversation" back={isDesk ? undefined : inbox}>
+      {status === 'error' ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  deskActions: { paddingRight: space.sm },
+  thread: { borderBottomWidth: hairline, borderColor: colors.line, backgroundColor: colors.sunken },
+  pane: {
+    width: '31%',
+    minWidth: 190,
+    maxWidth: 340,
+    borderLeftWidth: hairline,
+    borderColor: colors.line,
+    backgroundColor: colors.background,
+  },
+  paneContent: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.xl },
+}));

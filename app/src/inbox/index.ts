@@ -1,0 +1,5 @@
+export { ActionButton } from './action-bar';
+export { ConversationScreen } from './conversation-screen';
+export { CustomerDetails } from './customer-details';
+export { InboxScreen, NoConversationOpen } from './list/inbox-screen';
+export { useRefusalWording } from './use-refusal-wording';

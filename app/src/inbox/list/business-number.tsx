@@ -1,0 +1,39 @@
+import { formatPhone } from '@sbm/contract';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { canShare, shareText } from '@/device';
+import { useBusiness } from '@/sync';
+import { Button, Column, Inline, Text, useAttempt } from '@/ui';
+import { useCopy } from '../use-copy';
+
+export function BusinessNumber(): ReactNode {
+  const { name, phoneNumber } = useBusiness();
+  const attempt = useAttempt();
+  const copy = useCopy();
+  if (!phoneNumber) return null;
+  const number = formatPhone(phoneNumber);
+  return (
+    <Column align="center" gap="lg">
+      <Text selectable variant="display" align="center">
+        {number}
+      </Text>
+      <Inline wrap gap="sm" justify="center">
+        <Button
+          label="Copy number"
+          icon={Copy}
+          variant="secondary"
+          onPress={() => copy('Number', number)}
+        />
+        {canShare && (
+          <Button
+            label="Share"
+            icon={Share}
+            variant="secondary"
+            onPress={() => attempt(shareText(`Text ${name} at ${number}`))}
+          />
+        )}
+      </Inline>
+    </Column>
+  );
+}

@@ -1,0 +1,88 @@
+import type { Message, TimeView } from '@sbm/contract';
+import { Link } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Column, makeStyles, radius, space, Text } from '@/ui';
+import { splitAtLinks } from './links';
+import { MessageStatus } from './message-status';
+
+interface BubbleProps {
+  message: Message;
+  endsGroup: boolean;
+  /** Why the server would not take this text, which is still in the outbox. */
+  refusal: string | undefined;
+  timeView: TimeView;
+}
+
+export const Bubble = memo(function Bubble({
+  message,
+  endsGroup,
+  refusal,
+  timeView,
+}: BubbleProps): ReactNode {
+  const styles = useStyles();
+  const isOurs = message.direction === 'out';
+  const stuck = !!refusal || message.status === 'failed' || message.status === 'skipped';
+  const look = isOurs ? 'ours' : 'theirs';
+  return (
+    <Column
+      gap="xs"
+      align={isOurs ? 'flex-end' : 'flex-start'}
+      style={endsGroup ? styles.last : styles.grouped}
+    >
+      <View
+        style={[
+          styles.bubble,
+          styles[look],
+          endsGroup && styles[`${look}Tail`],
+          stuck && styles.stuck,
+        ]}
+      >
+        {message.body.trim() ? (
+          <Text selectable color={isOurs && !stuck ? 'onGraphite' : 'text'}>
+            {splitAtLinks(message.body).map(({ text, href }, index) =>
+              href ? (
+                <Link
+                  key={index}
+                  href={href}
+                  target="_blank"
+                  rel="noopener noreferrer"
+                  style={[styles.link, !isOurs && styles.theirLink]}
+                >
+                  {text}
+                </Link>
+              ) : (
+                text
+              ),
+            )}
+          </Text>
+        ) : (
+          <Text color="muted" style={styles.empty}>
+            Empty text
+          </Text>
+        )}
+      </View>
+      {endsGroup && <MessageStatus message={message} refusal={refusal} timeView={timeView} />}
+    </Column>
+  );
+});
+
+const useStyles = makeStyles((colors) => ({
+  grouped: { paddingBottom: space.xxs },
+  last: { paddingBottom: space.md },
+  bubble: {
+    maxWidth: '82%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.bubble,
+    borderWidth: 1,
+  },
+  theirs: { backgroundColor: colors.raised, borderColor: colors.line },
+  ours: { backgroundColor: colors.graphite, borderColor: colors.graphite },
+  theirsTail: { borderBottomLeftRadius: space.xxs },
+  oursTail: { borderBottomRightRadius: space.xxs },
+  stuck: { backgroundColor: colors.background, borderColor: colors.outline, borderStyle: 'dashed' },
+  link: { textDecorationLine: 'underline' },
+  theirLink: { color: colors.accent },
+  empty: { fontStyle: 'italic' },
+}));

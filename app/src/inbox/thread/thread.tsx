@@ -1,0 +1,159 @@
+import { formatTime, type Conversation } from '@sbm/contract';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Platform, View, type NativeScrollEvent } from 'react-native';
+import { useList, useOutbox, useTimeView } from '@/sync';
+import {
+  Button,
+  Column,
+  Divider,
+  EmptyState,
+  floatingShadow,
+  Inline,
+  loadNextPage,
+  makeStyles,
+  NextPage,
+  NoItems,
+  radius,
+  space,
+  Text,
+} from '@/ui';
+import { Bubble } from './bubble';
+import { threadRows, type ThreadRow } from './thread-rows';
+import { useMarkRead } from './use-mark-read';
+
+/** How near its end, in screens, a thread follows new texts. */
+const NEAR_END = 0.2;
+
+const FOLLOW_END = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: NEAR_END,
+  animateAutoScrollToBottom: false,
+};
+
+function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  return contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + NEAR_END);
+}
+
+export interface ThreadHandle {
+  showLatest: () => void;
+}
+
+export function Thread({
+  conversation,
+  ref,
+}: {
+  conversation: Conversation;
+  ref: Ref<ThreadHandle>;
+}): ReactNode {
+  const styles = useStyles();
+  const timeView = useTimeView();
+  const outbox = useOutbox();
+  const messages = useList('listMessages', { conversationId: conversation.id });
+  const { items, hasMore } = messages;
+  const rows = useMemo(() => threadRows(items, hasMore, timeView), [items, hasMore, timeView]);
+  const list = useRef<FlashListRef<ThreadRow>>(null);
+  const [atEnd, setAtEnd] = useState(true);
+
+  useMarkRead(conversation, atEnd && items.some(({ id }) => id === conversation.lastInboundId));
+
+  function showLatest(): void {
+    list.current?.scrollToEnd({ animated: false });
+  }
+  useImperativeHandle(ref, () => ({ showLatest }));
+
+  function renderRow(row: ThreadRow): ReactNode {
+    if (row.type === 'day') return <DayDivider day={row.day} />;
+    if (row.type === 'system') {
+      return (
+        <Text variant="caption" color="muted" align="center" style={styles.system}>
+          {row.message.body} · {formatTime(row.message.createdAt, timeView.timeZone)}
+        </Text>
+      );
+    }
+    const refusal = outbox.find(({ id }) => id === row.id)?.refusal?.message;
+    return (
+      <Bubble
+        message={row.message}
+        endsGroup={row.endsGroup}
+        refusal={refusal}
+        timeView={timeView}
+      />
+    );
+  }
+
+  if (rows.length === 0) {
+    const empty = (
+      <EmptyState
+        icon={MessageSquare}
+        title="No texts yet"
+        message="What you write goes out from your business number."
+      />
+    );
+    return <NoItems list={messages} empty={empty} />;
+  }
+  return (
+    <Column grow>
+      <FlashList
+        ref={list}
+        role="group"
+        aria-label="Messages"
+        tabIndex={0}
+        data={rows}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => row.type}
+        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        maintainVisibleContentPosition={FOLLOW_END}
+        onStartReached={() => loadNextPage(messages)}
+        onStartReachedThreshold={1}
+        onScroll={({ nativeEvent }) => setAtEnd(isNearEnd(nativeEvent))}
+        ListHeaderComponent={<NextPage list={messages} />}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
+      />
+      {!atEnd && (
+        <View style={styles.latest}>
+          <Button
+            compact
+            icon={ArrowDown}
+            label={conversation.unreadCount > 0 ? 'Unread text' : 'Latest'}
+            variant={conversation.unreadCount > 0 ? 'primary' : 'quiet'}
+            onPress={showLatest}
+          />
+        </View>
+      )}
+    </Column>
+  );
+}
+
+function DayDivider({ day }: { day: string }): ReactNode {
+  const line = (
+    <Column grow>
+      <Divider />
+    </Column>
+  );
+  return (
+    <Inline gap="md" style={{ paddingVertical: space.md }}>
+      {line}
+      <Text role="heading" aria-level={2} variant="caption" color="muted">
+        {day}
+      </Text>
+      {line}
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: { width: '100%', maxWidth: 800, alignSelf: 'center', paddingHorizontal: space.lg },
+  system: { paddingHorizontal: space.xl, paddingTop: space.xs, paddingBottom: space.md },
+  latest: {
+    position: 'absolute',
+    bottom: space.md,
+    alignSelf: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.raised,
+    boxShadow: floatingShadow,
+  },
+}));

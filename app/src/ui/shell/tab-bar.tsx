@@ -1,0 +1,127 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type Glyph } from '../icon';
+import { Logo } from '../logo';
+import { Text } from '../text';
+import { hairline, makeStyles, radius, sizes, space, useIsDesk, type ColorName } from '../theme';
+import { Touchable } from '../touchable';
+
+export interface Tab {
+  /** Its folder among the routes. */
+  name: string;
+  label: string;
+  icon: Glyph;
+  unread?: number;
+}
+
+const inks = {
+  bar: { chosen: 'accent', other: 'muted' },
+  rail: { chosen: 'brand', other: 'onRail' },
+} satisfies Record<string, Record<string, ColorName>>;
+
+const MOST_SHOWN = 99;
+
+function TabButton({
+  tab: { label, icon, unread },
+  chosen,
+  onPress,
+}: {
+  tab: Tab;
+  chosen: boolean;
+  onPress: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  const isDesk = useIsDesk();
+  const ink = inks[isDesk ? 'rail' : 'bar'][chosen ? 'chosen' : 'other'];
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={chosen}
+      aria-label={unread ? `${label}, ${unread} unread` : label}
+      onPress={onPress}
+      style={[styles.tab, isDesk ? styles.railTab : styles.barTab, isDesk && chosen && styles.lit]}
+    >
+      <View>
+        <Icon icon={icon} color={ink} size={24} />
+        {!!unread && (
+          <View style={styles.countPlace}>
+            <View style={styles.count}>
+              <Text variant="caption" color="rail" allowFontScaling={false} style={styles.figure}>
+                {unread > MOST_SHOWN ? `${MOST_SHOWN}+` : unread}
+              </Text>
+            </View>
+          </View>
+        )}
+      </View>
+      <Text variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Tabs at the bottom of a phone, and a rail at a desk. */
+export function TabBar({
+  tabs,
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps & { tabs: Tab[] }): ReactNode {
+  const styles = useStyles();
+  const isDesk = useIsDesk();
+
+  function open(name: string, chosen: boolean): void {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    // On the chosen tab, this event takes its stack back to the first screen.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (!chosen) navigation.navigate(name);
+  }
+
+  return (
+    <View
+      role="navigation"
+      style={[isDesk ? styles.rail : styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      {isDesk && (
+        <View style={styles.logo}>
+          <Logo size={30} />
+        </View>
+      )}
+      <View role="tablist" style={isDesk ? styles.railTabs : styles.barTabs}>
+        {tabs.map((tab) => {
+          const chosen = state.routes[state.index]?.name === tab.name;
+          return (
+            <TabButton
+              key={tab.name}
+              tab={tab}
+              chosen={chosen}
+              onPress={() => open(tab.name, chosen)}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { borderTopWidth: hairline, borderColor: colors.line, backgroundColor: colors.background },
+  barTabs: { flexDirection: 'row' },
+  barTab: { flex: 1 },
+  rail: { width: 76, backgroundColor: colors.rail },
+  railTabs: { gap: space.xs, padding: space.xs },
+  railTab: { minHeight: 64, borderRadius: radius.control },
+  lit: { backgroundColor: colors.hover },
+  logo: { height: sizes.header, alignItems: 'center', justifyContent: 'center' },
+  tab: { minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: space.xxs },
+  countPlace: { position: 'absolute', top: -5, left: 15, width: 40, flexDirection: 'row' },
+  count: {
+    minWidth: 16,
+    alignItems: 'center',
+    paddingHorizontal: 3,
+    borderRadius: radius.badge,
+    backgroundColor: colors.brand,
+  },
+  figure: { fontWeight: '700' },
+}));

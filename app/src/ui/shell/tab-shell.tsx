@@ -1,0 +1,43 @@
+import { useSegments } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { OpenEdges } from '../screen/edges';
+import { makeStyles, useIsDesk } from '../theme';
+import { TabBar, type Tab } from './tab-bar';
+
+const SHELL_EDGES: Edge[] = ['top', 'left', 'right'];
+const ABOVE_TABS: Edge[] = [];
+const WITHOUT_TABS: Edge[] = ['bottom'];
+
+/** The frame of the signed-in app. On a phone the tabs show only on a tab's first screen. */
+export function TabShell({ tabs, banners }: { tabs: Tab[]; banners: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const isDesk = useIsDesk();
+  const screen = useSegments().at(-1);
+  const hasBottomTabs = !isDesk && tabs.some((tab) => tab.name === screen);
+  return (
+    <SafeAreaView edges={SHELL_EDGES} style={styles.shell}>
+      <ScrollView style={styles.banners} alwaysBounceVertical={false}>
+        {banners}
+      </ScrollView>
+      <OpenEdges value={hasBottomTabs ? ABOVE_TABS : WITHOUT_TABS}>
+        <Tabs
+          backBehavior="history"
+          screenOptions={{ headerShown: false, tabBarPosition: isDesk ? 'left' : 'bottom' }}
+          tabBar={(bar) => (isDesk || hasBottomTabs) && <TabBar tabs={tabs} {...bar} />}
+        >
+          {tabs.map(({ name }) => (
+            <Tabs.Screen key={name} name={name} />
+          ))}
+        </Tabs>
+      </OpenEdges>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  banners: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
+  shell: { flex: 1, backgroundColor: colors.background },
+}));
