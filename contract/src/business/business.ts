@@ -13,6 +13,7 @@ export const businessKind = defineKind('business', {
   reviewUrl: z.string().nullable(),
   reviewDelayMinutes: z.int(),
   memberCount: z.int(),
+  settings: z.record(z.string(), z.unknown()).describe('The settings that an owner has changed.'),
 });
 
 export type Business = EntityOf<typeof businessKind>;

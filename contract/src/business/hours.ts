@@ -1,0 +1,48 @@
+import { DateTime } from 'luxon';
+import { z } from 'zod';
+
+const timeOfDay = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Give a time like 09:00.');
+
+const dayHours = z
+  .object({ opens: timeOfDay, closes: timeOfDay })
+  .refine(({ opens, closes }) => opens < closes, 'The end must be after the start.');
+
+/** Seven days from Monday, on the business's wall clock. A closed day is null. */
+export const weeklyHours = z
+  .array(dayHours.nullable())
+  .length(7, 'Give the hours of all seven days, from Monday.')
+  .refine((days) => days.some(Boolean), 'Keep at least one day open.');
+
+export type WeeklyHours = z.output<typeof weeklyHours>;
+
+export interface OpenPeriod {
+  opens: string;
+  closes: string;
+}
+
+function atTime(day: DateTime, time: string): string {
+  const local = DateTime.fromISO(`${day.toISODate()}T${time}`, { zone: day.zone });
+  return local.toJSDate().toISOString();
+}
+
+/** The open period that holds `instant`, or else the next one. */
+export function openPeriod(hours: WeeklyHours, timeZone: string, instant: string): OpenPeriod {
+  for (
+    let day = DateTime.fromISO(instant, { zone: timeZone });
+    day.isValid;
+    day = day.plus({ days: 1 })
+  ) {
+    const open = hours[day.weekday - 1];
+    if (!open) continue;
+    const period = { opens: atTime(day, open.opens), closes: atTime(day, open.closes) };
+    // A clock change can swallow a short period whole.
+    if (instant < period.closes && period.opens < period.closes) return period;
+  }
+  throw new Error(`No hours can be worked out for ${instant} in ${timeZone}`);
+}
+
+/** `instant` itself while the hours are open, or else when they next open. */
+export function firstOpenTime(hours: WeeklyHours, timeZone: string, instant: string): string {
+  const { opens } = openPeriod(hours, timeZone, instant);
+  return opens > instant ? opens : instant;
+}

@@ -1,0 +1,25 @@
+import type { alertRoutes } from '@sbm/contract';
+import type { Db, Owned } from '../database/tables.ts';
+import type { Handlers } from '../http/handler.ts';
+
+declare module '../database/tables.ts' {
+  interface Tables {
+    devices: Owned & { pushToken: string; memberId: string; sessionId: string };
+  }
+}
+
+/** Needs the owning login: on a shared phone the token passes from one business to another. */
+export function alertHandlers(ownerDb: Db): Handlers<typeof alertRoutes> {
+  return {
+    registerDevice: {
+      async outsideTransaction({ id: sessionId, member }, { pushToken }) {
+        const holder = { businessId: member.businessId, memberId: member.id, sessionId };
+        await ownerDb
+          .insertInto('devices')
+          .values({ pushToken, ...holder })
+          .onConflict((conflict) => conflict.column('pushToken').doUpdateSet(holder))
+          .execute();
+      },
+    },
+  };
+}

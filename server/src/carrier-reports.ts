@@ -1,0 +1,31 @@
+import { isTextable, normalizePhone, shorten, toStorable } from '@sbm/contract';
+import type { Transact } from './database/tx.ts';
+import { receiveText } from './inbound-text.ts';
+import { readReference, recordDelivery } from './texting/delivery.ts';
+import type { CarrierReport } from './texting/gateway.ts';
+
+/** A carrier's word is taken even for a number too new for our tables, a short code or a brand name. */
+function readAddress(given: string): string {
+  if (isTextable(given)) return given;
+  return normalizePhone(given) ?? (shorten(toStorable(given), 100) || 'Unknown');
+}
+
+/** The single handler for inbound texts and delivery statuses. */
+export function receiveReport(transact: Transact, report: CarrierReport): Promise<void> {
+  const { status = 'received', reason } = report;
+  const id = toStorable(report.id);
+  const from = readAddress(report.from);
+
+  if (status !== 'received') {
+    const reference = readReference(report.reference);
+    const scope = reference ? { businessId: reference.businessId } : { businessNumber: from };
+    return transact(scope, (tx) => recordDelivery(tx, { id, status, reason }, reference));
+  }
+
+  return transact({ businessNumber: readAddress(report.to), key: `carrier ${id}` }, async (tx) => {
+    if (tx.isRepeat) return;
+    const reportedAt = report.at?.toISOString() ?? tx.now;
+    const at = reportedAt < tx.now ? reportedAt : tx.now;
+    await receiveText(tx, { providerId: id, from, body: toStorable(report.body), at });
+  });
+}

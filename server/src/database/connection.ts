@@ -1,0 +1,48 @@
+import { SECOND } from '@sbm/contract';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import pg from 'pg';
+import type { Logger } from '../core/logger.ts';
+import type { Db, Tables } from './tables.ts';
+
+/** Rows come back as the API shows them: times as ISO strings, big integers as numbers. */
+function apiTypes(): pg.TypeOverrides {
+  const types = new pg.TypeOverrides();
+  const { INT8, TIMESTAMPTZ } = pg.types.builtins;
+  const parseTime = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
+  types.setTypeParser(TIMESTAMPTZ, (text: string) => parseTime(text).toISOString());
+  types.setTypeParser(INT8, Number);
+  return types;
+}
+
+export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({ connectionTimeoutMillis: 10 * SECOND, ...config });
+  // A cut connection fails its own query and is replaced. Unheard, it would end the process.
+  const noteLoss = (err: Error): void => logger.warn({ err }, 'Lost a database connection');
+  pool.on('connect', (client) => client.on('error', noteLoss));
+  pool.on('error', () => undefined);
+  return pool;
+}
+
+export function createActionPool(connectionString: string, logger: Logger): pg.Pool {
+  return createPool({ connectionString, max: 16, pipeline: true, types: apiTypes() }, logger);
+}
+
+export function createDb(pool: PostgresPool): Db {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+const dbOfClient = new WeakMap<pg.PoolClient, Db>();
+
+/** A query builder that stays on one connection, and so inside its transaction. */
+export function dbOn(client: pg.PoolClient): Db {
+  let db = dbOfClient.get(client);
+  if (!db) {
+    const held = { query: client.query.bind(client), release: (): void => undefined };
+    db = createDb({ connect: () => Promise.resolve(held), end: () => Promise.resolve() });
+    dbOfClient.set(client, db);
+  }
+  return db;
+}

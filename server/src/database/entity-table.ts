@@ -1,0 +1,106 @@
+import type { Entity, Kind } from '@sbm/contract';
+import {
+  sql,
+  type Expression,
+  type ExpressionBuilder,
+  type Insertable,
+  type Kysely,
+  type SelectQueryBuilder,
+  type SqlBool,
+  type UpdateObject,
+} from 'kysely';
+import { notFound } from '../core/refusal.ts';
+import type { Tables } from './tables.ts';
+import type { Tx } from './tx.ts';
+
+export type Where<Name extends keyof Tables> = (
+  eb: ExpressionBuilder<Tables, Name>,
+) => Expression<SqlBool>;
+
+/** A table whose every write raises the row's version and records its event. */
+export interface EntityTable<Name extends keyof Tables, E extends Entity> {
+  kind: Kind<E>;
+  columns: (keyof E & keyof Tables[Name] & string)[];
+  select(tx: Tx): SelectQueryBuilder<Tables, Name, E>;
+  /** Refuses with a 404 if there is none. */
+  get(tx: Tx, id: string): Promise<E>;
+  /** As `get`, and holds off other writers until the commit. */
+  lock(tx: Tx, id: string): Promise<E>;
+  insert(tx: Tx, values: Insertable<Tables[Name]>): Promise<E>;
+  insertAll(tx: Tx, values: Insertable<Tables[Name]>[]): Promise<E[]>;
+  /** Leaves out the rows that a unique key already holds. */
+  insertNew(tx: Tx, values: Insertable<Tables[Name]>[]): Promise<E[]>;
+  update(tx: Tx, id: string, changes: UpdateObject<Tables, Name>): Promise<E>;
+  updateWhere(tx: Tx, where: Where<Name>, changes: UpdateObject<Tables, Name>): Promise<E[]>;
+  deleteWhere(tx: Tx, where: Where<Name>): Promise<E[]>;
+}
+
+export const nextVersion = sql<number>`version + 1`;
+
+export function entityTable<Name extends keyof Tables, E extends Entity>(
+  name: Name,
+  kind: Kind<E>,
+): EntityTable<Name, E> {
+  // Kysely cannot type a query on "whichever table", so the types are kept at the interface.
+  const untyped = (tx: Tx): Kysely<Record<string, Record<string, unknown>>> => tx.db as never;
+  const table: string = name;
+  const hasId = (id: string) => (): Expression<SqlBool> => sql<SqlBool>`id = ${id}`;
+
+  function only([entity]: E[]): E {
+    if (!entity) throw notFound(kind.name);
+    return entity;
+  }
+
+  function announced(tx: Tx, type: string, rows: object[]): E[] {
+    for (const row of rows) tx.emit(type, row);
+    return rows as E[];
+  }
+
+  function select(tx: Tx): SelectQueryBuilder<Tables, Name, E> {
+    return untyped(tx).selectFrom(table).select(kind.fields) as never;
+  }
+
+  async function insert(tx: Tx, values: object[], skipExisting: boolean): Promise<E[]> {
+    if (values.length === 0) return [];
+    const rows = await untyped(tx)
+      .insertInto(table)
+      .values(values as never)
+      .$if(skipExisting, (query) => query.onConflict((conflict) => conflict.doNothing()))
+      .returning(kind.fields)
+      .execute();
+    return announced(tx, kind.events.created, rows);
+  }
+
+  async function updateWhere(tx: Tx, where: Where<Name>, changes: object): Promise<E[]> {
+    const rows = await untyped(tx)
+      .updateTable(table)
+      .set({ ...changes, version: nextVersion })
+      .where(where as never)
+      .returning(kind.fields)
+      .execute();
+    return announced(tx, kind.events.updated, rows);
+  }
+
+  return {
+    kind,
+    columns: kind.fields as EntityTable<Name, E>['columns'],
+    select,
+    get: async (tx, id) => only((await select(tx).where(hasId(id)).execute()) as E[]),
+    lock: async (tx, id) =>
+      only((await select(tx).where(hasId(id)).forNoKeyUpdate().execute()) as E[]),
+    insert: async (tx, values) => only(await insert(tx, [values], false)),
+    insertAll: (tx, values) => insert(tx, values, false),
+    insertNew: (tx, values) => insert(tx, values, true),
+    update: async (tx, id, changes) => only(await updateWhere(tx, hasId(id), changes)),
+    updateWhere,
+    async deleteWhere(tx, where) {
+      const query = untyped(tx)
+        .deleteFrom(table)
+        .where(where as never);
+      const rows = (await query.returning(kind.fields).execute()) as object[] as E[];
+      const endings = rows.map(({ id, version }) => ({ id, version: version + 1 }));
+      announced(tx, kind.events.deleted, endings);
+      return rows;
+    },
+  };
+}

@@ -1,0 +1,22 @@
+create table contacts (
+  business_id uuid references businesses on delete cascade,
+  id uuid default gen_random_uuid(),
+  version int not null default 1,
+  name text not null,
+  phone text not null,
+  email text,
+  address text,
+  tags text[] not null,
+  notes text not null,
+  consent text not null,
+  opted_out boolean generated always as (consent <> 'allowed') stored,
+  is_customer boolean not null,
+  sort_name text collate "C" not null,
+  search_text text collate "C" not null,
+  tag_keys text[] not null,
+  created_at timestamptz not null,
+  primary key (business_id, id),
+  constraint one_contact_per_number unique (business_id, phone)
+);
+call keep_per_business('contacts');
+create index contacts_by_name on contacts (business_id, sort_name, id);

@@ -1,0 +1,126 @@
+import type { Business } from '@sbm/contract';
+import { sql } from 'kysely';
+import type pg from 'pg';
+import type { Clock } from '../core/clock.ts';
+import { notFound } from '../core/refusal.ts';
+import { dbOn } from './connection.ts';
+import { isDeadlock } from './errors.ts';
+import { prepared } from './prepared.ts';
+import type { Scope, Transact, Tx, Wire } from './tx.ts';
+import type { WakeTopic, Wakeups } from './wakeups.ts';
+
+const DEADLOCK_RETRIES = 3;
+
+const enterBusiness = prepared<
+  { businessId?: string; businessNumber?: string; role: string; key?: string },
+  Business & { isRepeat: boolean }
+>('enter business', (db, param) => ({
+  compile: () =>
+    sql<Business & { isRepeat: boolean }>`
+      select (business).*, is_repeat from enter_business(
+        ${param('businessId')}, ${param('businessNumber')}, ${param('role')}, ${param('key')})
+    `.compile(db),
+}));
+
+/** What a transaction has saved up for its commit. */
+interface Effects {
+  eventTypes: string[];
+  eventData: object[];
+  forgetEarlierEvents: boolean;
+  wakes: Set<WakeTopic>;
+  steps: (() => Promise<void>)[];
+}
+
+async function commit({ client, now }: Tx, effects: Effects): Promise<void> {
+  const { eventTypes, eventData, forgetEarlierEvents } = effects;
+  // Both are sent at once, so the lock on the event counter never waits for this process.
+  await Promise.all([
+    eventTypes.length > 0 &&
+      client.query({
+        name: 'append events',
+        text: 'select append_events($1, $2, $3, $4)',
+        values: [eventTypes, JSON.stringify(eventData), now, forgetEarlierEvents],
+      }),
+    client.query('commit'),
+  ]);
+}
+
+export interface TransactParts {
+  pool: pg.Pool;
+  role: string;
+  clock: Clock;
+  wakeups: Wakeups;
+  wiring: Wire[];
+}
+
+export function createTransact({ pool, role, clock, wakeups, wiring }: TransactParts): Transact {
+  const reactions = new Map(wiring);
+
+  async function begin(client: pg.PoolClient, scope: Scope, effects: Effects): Promise<Tx> {
+    const [, [entered]] = await Promise.all([
+      client.query('begin'),
+      enterBusiness({ client }, { ...scope, role }),
+    ]);
+    if (!entered) throw notFound('business');
+
+    const { isRepeat, ...business } = entered;
+    const tx: Tx = {
+      db: dbOn(client),
+      client,
+      business,
+      now: clock.now().toISOString(),
+      isRepeat,
+      emit(type, data) {
+        effects.eventTypes.push(type);
+        effects.eventData.push(data);
+        effects.wakes.add('events');
+      },
+      forgetEarlierEvents: () => void (effects.forgetEarlierEvents = true),
+      async announce(signal, detail) {
+        for (const react of reactions.get(signal) ?? []) await react(tx, detail);
+      },
+      wakeAfterCommit: (topic) => void effects.wakes.add(topic),
+      afterCommit: (step) => void effects.steps.push(step),
+    };
+    return tx;
+  }
+
+  async function runOnce<Result>(scope: Scope, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    const effects: Effects = {
+      eventTypes: [],
+      eventData: [],
+      forgetEarlierEvents: false,
+      wakes: new Set(),
+      steps: [],
+    };
+    const client = await pool.connect();
+    let tx: Tx;
+    let result: Result;
+    try {
+      tx = await begin(client, scope, effects);
+      result = await work(tx);
+      await commit(tx, effects);
+      client.release();
+    } catch (error) {
+      await client.query('rollback').then(
+        () => client.release(),
+        (broken: Error) => client.release(broken),
+      );
+      throw error;
+    }
+
+    for (const topic of effects.wakes) wakeups.send(topic, tx.business.id);
+    for (const step of effects.steps) await step();
+    return result;
+  }
+
+  return async (scope, work) => {
+    for (let retries = 0; ; retries++) {
+      try {
+        return await runOnce(scope, work);
+      } catch (error) {
+        if (!isDeadlock(error) || retries === DEADLOCK_RETRIES) throw error;
+      }
+    }
+  };
+}

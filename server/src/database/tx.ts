@@ -1,0 +1,43 @@
+import type { Business } from '@sbm/contract';
+import type pg from 'pg';
+import type { Db } from './tables.ts';
+import type { WakeTopic } from './wakeups.ts';
+
+/** One transaction, which can see one business. Every action takes it first. */
+export interface Tx {
+  db: Db;
+  client: pg.ClientBase;
+  business: Business;
+  /** The product's time at the start of the transaction. */
+  now: string;
+  /** True when the transaction's key was used before, so its work is already done. */
+  isRepeat: boolean;
+  /** Adds an event to the business's log at the commit. */
+  emit(type: string, data: object): void;
+  /** Empties the log up to this transaction's own events. */
+  forgetEarlierEvents(): void;
+  /** Runs what `wiring.ts` connects to the signal, in this transaction. */
+  announce<Detail>(signal: Signal<Detail>, detail: Detail): Promise<void>;
+  wakeAfterCommit(topic: WakeTopic): void;
+  /** For a call to a gateway whose outcome the caller must hear. Its error undoes nothing. */
+  afterCommit(step: () => Promise<void>): void;
+}
+
+export type Reaction<Detail> = (tx: Tx, detail: Detail) => Promise<unknown>;
+
+/** Something that happened in one feature, which later features may need to act on. */
+export class Signal<Detail> {
+  causes(...reactions: Reaction<Detail>[]): Wire {
+    return [this, reactions as Reaction<unknown>[]];
+  }
+}
+
+export type Wire = [signal: object, reactions: Reaction<unknown>[]];
+
+export type Scope = ({ businessId: string } | { businessNumber: string }) & {
+  /** Recorded with the transaction's writes; see `isRepeat`. */
+  key?: string;
+};
+
+/** Runs `work`, again if it meets a deadlock. An unknown business is a 404 refusal. */
+export type Transact = <Result>(scope: Scope, work: (tx: Tx) => Promise<Result>) => Promise<Result>;

@@ -1,0 +1,65 @@
+// Hands each feature what it uses. Whatever is given `ownerDb` here can see every business.
+import type { Entity, Kind, Routes } from '@sbm/contract';
+import { accountHandlers } from './accounts/handlers.ts';
+import type { Login } from './accounts/login.ts';
+import { pruneCodes } from './accounts/mailed-codes.ts';
+import { alertHandlers } from './alerts/devices.ts';
+import type { PushGateway } from './alerts/gateway.ts';
+import { deliverPushes } from './alerts/pushes.ts';
+import { businesses, businessHandlers } from './business/businesses.ts';
+import { contactHandlers } from './contacts/handlers.ts';
+import { contacts } from './contacts/table.ts';
+import type { Clock } from './core/clock.ts';
+import type { Mailer } from './core/mailer.ts';
+import type { Db } from './database/tables.ts';
+import type { Transact, Tx } from './database/tx.ts';
+import type { Wakeups } from './database/wakeups.ts';
+import { eventHandlers, pruneLog } from './events/log.ts';
+import type { Handlers } from './http/handler.ts';
+import { inboxHandlers } from './inbox/handlers.ts';
+import { conversations, messages } from './inbox/tables.ts';
+import type { TaskHandler } from './tasks/task.ts';
+import { teamHandlers } from './team/handlers.ts';
+import { inviteMailer } from './team/invite-mail.ts';
+import { invites } from './team/invites.ts';
+import { members } from './team/members.ts';
+import type { MessagingGateway } from './texting/gateway.ts';
+import { textingHandlers } from './texting/numbers.ts';
+
+export interface FeatureParts {
+  transact: Transact;
+  ownerDb: Db;
+  wakeups: Wakeups;
+  clock: Clock;
+  login: Login;
+  mailer: Mailer;
+  messaging: MessagingGateway;
+  push: PushGateway;
+  appUrl: string;
+}
+
+export function routeHandlers(parts: FeatureParts): Handlers<Routes> {
+  const { transact, ownerDb, wakeups, clock, login, mailer, messaging, appUrl } = parts;
+  return {
+    ...eventHandlers,
+    ...businessHandlers,
+    ...textingHandlers({ transact, messaging }),
+    ...teamHandlers(inviteMailer(mailer, appUrl)),
+    ...accountHandlers({ ownerDb, transact, clock, login, wakeups }),
+    ...alertHandlers(ownerDb),
+    ...contactHandlers,
+    ...inboxHandlers,
+  };
+}
+
+export function taskHandlers({ transact, ownerDb, clock, push }: FeatureParts): TaskHandler[] {
+  return [pruneLog(ownerDb, clock), pruneCodes(ownerDb, clock), deliverPushes(transact, push)];
+}
+
+const entityTables = [businesses, members, invites, contacts, conversations, messages];
+
+export function getEntity(tx: Tx, kind: Kind, id: string): Promise<Entity> {
+  const table = entityTables.find((candidate) => candidate.kind === kind);
+  if (!table) throw new Error(`No table holds the kind ${kind.name}`);
+  return table.get(tx, id);
+}

@@ -1,0 +1,47 @@
+import { routes, type Route, type RouteName, type Routes } from '@sbm/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Clock } from '../core/clock.ts';
+import type { Transact } from '../database/tx.ts';
+import type { Action, Authenticate, Handlers, MemberSession, Procedure } from './handler.ts';
+import { runOnce, type GetEntity } from './once.ts';
+import { admit, readDoneAt, readInput, readWriteKey } from './request.ts';
+
+export interface ApiParts {
+  handlers: Handlers<Routes>;
+  authenticate: Authenticate;
+  transact: Transact;
+  getEntity: GetEntity;
+  clock: Clock;
+}
+
+async function answer(parts: ApiParts, name: RouteName, request: FastifyRequest): Promise<object> {
+  const route: Route = routes[name];
+  const handler = parts.handlers[name] as Action | Procedure;
+  const session = await admit(request, route, parts.authenticate);
+  const input = readInput(request, route);
+  const key = readWriteKey(request, input, session);
+  if (typeof handler !== 'function')
+    return (await handler.outsideTransaction(session, input, key)) ?? {};
+
+  const { member } = session as MemberSession;
+  const actor = { ...member, doneAt: readDoneAt(request, parts.clock.now().toISOString()) };
+  return parts.transact({ businessId: actor.businessId, key }, (tx) => {
+    const run = async (): Promise<object> => (await handler(tx, actor, input)) ?? {};
+    return key ? runOnce(tx, { key, route, input }, run, parts.getEntity) : run();
+  });
+}
+
+/** Serves every route of the contract's table. */
+export function serveApi(http: FastifyInstance, parts: ApiParts): void {
+  for (const name of Object.keys(routes) as RouteName[]) {
+    http.route({
+      method: routes[name].method,
+      url: routes[name].path,
+      exposeHeadRoute: false,
+      handler(request, reply) {
+        void reply.header('cache-control', 'no-store');
+        return answer(parts, name, request);
+      },
+    });
+  }
+}

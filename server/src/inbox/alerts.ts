@@ -1,0 +1,49 @@
+import { conversationPath, nameOrNumber, type Conversation } from '@sbm/contract';
+import { raiseAlert, type Audience } from '../alerts/raise.ts';
+import type { Tx } from '../database/tx.ts';
+import type { Actor } from '../http/handler.ts';
+
+function alertAbout(
+  tx: Tx,
+  conversation: Conversation,
+  audience: Audience,
+  titles: (who: string) => { title: string; discreetTitle: string },
+): Promise<void> {
+  return raiseAlert(tx, audience, {
+    ...titles(nameOrNumber(conversation.contactName, conversation.contactPhone)),
+    body: conversation.lastMessage?.preview ?? '',
+    path: conversationPath(conversation.id),
+    conversationId: conversation.id,
+  });
+}
+
+export function alertOfLead(tx: Tx, conversation: Conversation): Promise<void> {
+  return alertAbout(tx, conversation, { wanting: 'leadAlerts' }, (who) => ({
+    title: `New lead: ${who}`,
+    discreetTitle: 'New lead',
+  }));
+}
+
+export function alertOfText(tx: Tx, conversation: Conversation): Promise<void> {
+  const { assigneeId } = conversation;
+  const audience: Audience = assigneeId
+    ? { memberId: assigneeId }
+    : { wanting: 'unassignedAlerts' };
+  return alertAbout(tx, conversation, audience, (who) => ({
+    title: who,
+    discreetTitle: 'New text',
+  }));
+}
+
+export async function alertOfAssignment(
+  tx: Tx,
+  actor: Actor,
+  conversation: Conversation,
+): Promise<void> {
+  const { assigneeId } = conversation;
+  if (!assigneeId || assigneeId === actor.id) return;
+  await alertAbout(tx, conversation, { memberId: assigneeId }, (who) => ({
+    title: `${actor.name} assigned ${who} to you`,
+    discreetTitle: 'Conversation assigned to you',
+  }));
+}

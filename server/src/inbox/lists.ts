@@ -1,0 +1,66 @@
+import {
+  filterRule,
+  inboxRoutes,
+  type CheckedInput,
+  type Conversation,
+  type InboxFilter,
+  type Message,
+  type Page,
+  type RouteOutput,
+} from '@sbm/contract';
+import type { AliasedExpression } from 'kysely';
+import { matchesQuery } from '../contacts/search.ts';
+import { readPage } from '../database/paging.ts';
+import type { Tx } from '../database/tx.ts';
+import type { Actor } from '../http/handler.ts';
+import { conversations, messages } from './tables.ts';
+
+export function listConversations(
+  tx: Tx,
+  actor: Actor,
+  input: CheckedInput<'listConversations'>,
+): Promise<Page<Conversation>> {
+  let query = conversations
+    .select(tx)
+    .where('lastMessageAt', 'is not', null)
+    .where((eb) => eb.and(filterRule(input, actor.id)));
+  if (input.q) query = query.where(matchesQuery(input.q));
+  return readPage(query, inboxRoutes.listConversations.order, input);
+}
+
+export function countConversations(
+  tx: Tx,
+  actor: Actor,
+): Promise<RouteOutput<'countConversations'>> {
+  return tx.db
+    .selectFrom('conversations')
+    .where('status', '=', 'open')
+    .select((eb) => {
+      const count = eb.fn.countAll<number>();
+      const under = <Filter extends InboxFilter>(
+        filter: Filter,
+      ): AliasedExpression<number, Filter> =>
+        count.filterWhere(eb.and(filterRule({ filter }, actor.id))).as(filter);
+      return [
+        under('all'),
+        under('unassigned'),
+        under('mine'),
+        under('leads'),
+        count.filterWhere('unreadCount', '>', 0).as('unread'),
+      ];
+    })
+    .executeTakeFirstOrThrow();
+}
+
+export async function listMessages(
+  tx: Tx,
+  _actor: Actor,
+  input: CheckedInput<'listMessages'>,
+): Promise<Page<Message>> {
+  const { id } = await conversations.get(tx, input.conversationId);
+  return readPage(
+    messages.select(tx).where('conversationId', '=', id),
+    inboxRoutes.listMessages.order,
+    input,
+  );
+}

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import {
+  asLastMessage,
+  whyNotTextable,
+  type CheckedInput,
+  type Conversation,
+  type Message,
+} from '@sbm/contract';
+import { sql } from 'kysely';
+import { Refusal } from '../core/refusal.ts';
+import type { Tx } from '../database/tx.ts';
+import type { Actor } from '../http/handler.ts';
+import { queueTexts, retryText, type TextChange, type TextTerms } from '../texting/texts.ts';
+import { conversations, messages } from './tables.ts';
+
+export interface OutgoingText {
+  /** The id of both the message in the thread and the text in the sender's queue. */
+  id: string;
+  conversation: Conversation;
+  body: string;
+}
+
+/** Queues texts and shows each in its thread, without moving or opening the conversation. */
+export async function textInThreads(
+  tx: Tx,
+  outgoing: OutgoingText[],
+  terms: TextTerms,
+  sender?: Actor,
+): Promise<Message[]> {
+  const texts = outgoing.map(({ id, conversation, body }) => ({
+    id,
+    body,
+    phone: conversation.contactPhone,
+  }));
+  const [queued] = await queueTexts(tx, texts, terms);
+  return messages.insertAll(
+    tx,
+    outgoing.map(({ id, conversation, body }) => ({
+      id,
+      conversationId: conversation.id,
+      direction: 'out',
+      body,
+      status: 'queued',
+      sendAt: queued?.sendAt,
+      sentById: sender?.id,
+      sentByName: sender?.name,
+      createdAt: sender?.doneAt ?? tx.now,
+    })),
+  );
+}
+
+export async function sendMessage(
+  tx: Tx,
+  actor: Actor,
+  { conversationId, id = randomUUID(), body }: CheckedInput<'sendMessage'>,
+): Promise<Message> {
+  const conversation = await conversations.lock(tx, conversationId);
+  const reason = whyNotTextable(conversation.contactPhone, conversation.consent, 'personal');
+  if (reason) throw new Refusal(409, 'not_textable', reason);
+
+  // A reply that waited offline keeps its time, but never one before the message above it.
+  const previous = conversation.lastMessageAt ?? tx.now;
+  const doneAt = actor.doneAt > previous ? actor.doneAt : previous;
+  const [message] = await textInThreads(
+    tx,
+    [{ id, conversation, body }],
+    { purpose: 'personal' },
+    { ...actor, doneAt },
+  );
+  await conversations.update(tx, conversationId, {
+    status: 'open',
+    lastMessage: asLastMessage(id, 'out', body),
+    lastMessageAt: doneAt,
+  });
+  return message as Message;
+}
+
+export async function retryMessage(
+  tx: Tx,
+  _actor: Actor,
+  { messageId }: CheckedInput<'retryMessage'>,
+): Promise<Message> {
+  await retryText(tx, messageId);
+  return messages.get(tx, messageId);
+}
+
+export async function showTextInThread(tx: Tx, { before, text }: TextChange): Promise<void> {
+  const { id, status, reason, sendAt, providerId } = text;
+  const [message] = await messages.updateWhere(tx, (eb) => eb('id', '=', id), {
+    status,
+    reason,
+    sendAt,
+    providerId,
+  });
+
+  const failed = status === 'failed';
+  if (!message || failed === (before.status === 'failed')) return;
+  await conversations.updateWhere(
+    tx,
+    (eb) => eb('id', '=', message.conversationId).and(sql`last_message ->> 'id'`, '=', id),
+    { lastMessage: sql`last_message || ${{ failed }}` },
+  );
+}

@@ -1,0 +1,10 @@
+export type { Credentials, Identity, Login, LoginParts } from './accounts/login.ts';
+export { mailedCodeLogin } from './accounts/mailed-codes.ts';
+export type { Push, PushGateway } from './alerts/gateway.ts';
+export type { Clock } from './core/clock.ts';
+export { createLogger, type Logger } from './core/logger.ts';
+export { smtpMailer, type Mail, type Mailer } from './core/mailer.ts';
+export { invalid, notFound, Refusal } from './core/refusal.ts';
+export { createServer, type Server, type ServerOptions } from './server.ts';
+export * from './texting/gateway.ts';
+export type { Pace } from './texting/pace.ts';

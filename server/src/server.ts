@@ -1,0 +1,105 @@
+import { openApiDocument } from '@sbm/contract/openapi';
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import type { Login, LoginParts } from './accounts/login.ts';
+import { findSession, liveSessions } from './accounts/sessions.ts';
+import type { PushGateway } from './alerts/gateway.ts';
+import { receiveReport } from './carrier-reports.ts';
+import type { Clock } from './core/clock.ts';
+import type { Logger } from './core/logger.ts';
+import type { Mailer } from './core/mailer.ts';
+import { Refusal } from './core/refusal.ts';
+import { createActionPool, createDb } from './database/connection.ts';
+import { prepareDatabase } from './database/migrate.ts';
+import type { Db } from './database/tables.ts';
+import { createTransact } from './database/transact.ts';
+import type { Transact } from './database/tx.ts';
+import { startWakeups } from './database/wakeups.ts';
+import { startFeeds } from './events/feeds.ts';
+import { startSocketWatch } from './events/socket-watch.ts';
+import { serveSocket } from './events/socket.ts';
+import { getEntity, routeHandlers, taskHandlers } from './features.ts';
+import { serveApi } from './http/api.ts';
+import type { Authenticate } from './http/handler.ts';
+import { createHttp } from './http/http.ts';
+import { serveWebApp } from './http/web-app.ts';
+import { startTaskRunner } from './tasks/runner.ts';
+import type { MessagingGateway } from './texting/gateway.ts';
+import { carrierPace, type Pace } from './texting/pace.ts';
+import { startSender } from './texting/sender.ts';
+import { wiring } from './wiring.ts';
+
+/** What an entry point hands in. */
+export interface ServerOptions {
+  databaseUrl: string;
+  /** Where people open the app. */
+  appUrl: string;
+  /** The folder of the exported browser app, to serve at `/`. */
+  webAppFolder?: string;
+  /** Other origins whose pages may call the API. */
+  allowedOrigins?: (string | RegExp)[];
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  messaging: MessagingGateway;
+  pace?: Pace;
+  push: PushGateway;
+  createLogin: (parts: LoginParts) => Login;
+}
+
+export interface Server {
+  /** Not yet listening, so that the entry point can add routes. Closing it stops everything. */
+  http: FastifyInstance;
+  /** Runs actions from outside a request, at the time that `clock` tells. */
+  transactAt(clock: Clock): Transact;
+  /** Makes the sender look again at what is due. */
+  wakeSender(): void;
+}
+
+function serveHealth(http: FastifyInstance, ownerDb: Db): void {
+  http.get('/health', async () => {
+    await sql`select`.execute(ownerDb).catch((cause: unknown) => {
+      throw new Refusal(503, 'database_unavailable', 'The database is not answering.', { cause });
+    });
+    return { status: 'ok' };
+  });
+}
+
+/** Migrates the database and starts the background work. */
+export async function createServer(options: ServerOptions): Promise<Server> {
+  const { databaseUrl, clock, logger, mailer, messaging, pace = carrierPace } = options;
+  const pool = createActionPool(databaseUrl, logger);
+  const ownerDb = createDb(pool);
+  const role = await prepareDatabase(ownerDb, databaseUrl).catch(async (error: unknown) => {
+    await pool.end();
+    throw error;
+  });
+
+  const wakeups = startWakeups(databaseUrl, logger);
+  const transactAt = (time: Clock): Transact =>
+    createTransact({ pool, role, wakeups, wiring, clock: time });
+  const transact = transactAt(clock);
+  const login = options.createLogin({ ownerDb, mailer, clock });
+  const parts = { ...options, transact, ownerDb, wakeups, login };
+
+  const tasks = await startTaskRunner(databaseUrl, taskHandlers(parts), logger);
+  const sender = startSender({ transact, ownerDb, wakeups, clock, messaging, pace, logger });
+  const feeds = startFeeds({ transact, ownerDb, wakeups, logger });
+  const watch = startSocketWatch((ids) => liveSessions(ownerDb, ids), wakeups, logger);
+
+  const http = await createHttp(logger, options.allowedOrigins ?? []);
+  const authenticate: Authenticate = (token) => findSession(ownerDb, token);
+  serveHealth(http, ownerDb);
+  serveApi(http, { handlers: routeHandlers(parts), authenticate, transact, getEntity, clock });
+  http.get('/api/openapi.json', () => openApiDocument());
+  serveSocket(http, { authenticate, transact, feeds, watch, clock });
+  messaging.addCallbackRoutes(http, (report) => receiveReport(transact, report));
+  await serveWebApp(http, options.webAppFolder);
+
+  http.addHook('onClose', async () => {
+    await Promise.all([sender, tasks, feeds, watch].map((running) => running.stop()));
+    await wakeups.stop();
+    await pool.end();
+  });
+  return { http, transactAt, wakeSender: () => sender.wake() };
+}

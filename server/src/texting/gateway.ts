@@ -1,0 +1,64 @@
+import type { FastifyInstance } from 'fastify';
+
+/** What a carrier tells us: a customer's text or, with a delivery status, news of one of ours. */
+export interface CarrierReport {
+  id: string;
+  from: string;
+  to: string;
+  body: string;
+  status?: 'received' | DeliveryStatus;
+  /** The reference that `sendMessage` was given. It finds a text whose id we never heard. */
+  reference?: string;
+  /** Why it failed, in plain words. */
+  reason?: string;
+  /** When the carrier received the customer's text. */
+  at?: Date;
+}
+
+export type DeliveryStatus = 'queued' | 'sent' | 'delivered' | 'failed';
+
+/** The single handler. Acknowledge a report only once this has resolved; repeating one is harmless. */
+export type ReceiveReport = (report: CarrierReport) => Promise<void>;
+
+/** The carrier surely did not do what was asked. Any other error means that it may have. */
+export class CarrierRefusal extends Error {
+  constructor(
+    /** In plain words, for the thread. */
+    reason: string,
+    readonly kind: 'passing' | 'permanent' | 'opted-out',
+  ) {
+    super(reason);
+  }
+}
+
+export interface SendOptions {
+  /** To be handed back with every status of this text. */
+  reference: string;
+  /** Fires when we stop waiting. Nothing may be sent after it. */
+  signal: AbortSignal;
+}
+
+export interface FindOptions extends SendOptions {
+  since: Date;
+  /** The carrier's ids of the texts to this number that we have already matched. */
+  ignoreIds: string[];
+}
+
+export type Finding =
+  | { outcome: 'went'; id: string; status: DeliveryStatus; reason?: string }
+  | { outcome: 'did-not-go' | 'unknown' };
+
+export interface MessagingGateway {
+  searchNumbers(areaCode: string): Promise<string[]>;
+  /** A number that the account already has is `claimed`, and is not bought again. */
+  claimNumber(number: string): Promise<'claimed' | 'taken'>;
+  sendMessage(
+    to: string,
+    from: string,
+    body: string,
+    options: SendOptions,
+  ): Promise<{ id: string }>;
+  /** Whether an attempt that got no answer went out. */
+  findMessage(to: string, from: string, body: string, options: FindOptions): Promise<Finding>;
+  addCallbackRoutes(http: FastifyInstance, receive: ReceiveReport): void;
+}

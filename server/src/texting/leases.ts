@@ -1,0 +1,69 @@
+// Leases and the gap between texts run on the database's own clock, which all processes share.
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../database/tables.ts';
+import type { Tx } from '../database/tx.ts';
+
+export interface Lease {
+  businessId: string;
+  phoneNumber: string;
+  lease: string;
+}
+
+function inMilliseconds(milliseconds: number): RawBuilder<string> {
+  return sql`clock_timestamp() + ${milliseconds} * interval '1 millisecond'`;
+}
+
+/** Takes up to `limit` numbers that are free and have a text due at `now`. */
+export async function leaseDueNumbers(
+  ownerDb: Db,
+  now: string,
+  length: number,
+  limit: number,
+): Promise<Lease[]> {
+  const { rows } = await sql<Lease>`
+    with due as (
+      select business_id from business_numbers number
+      where free_at <= clock_timestamp() and exists (
+        select from texts
+        where business_id = number.business_id and status = 'queued' and due_at <= ${now})
+      order by free_at limit ${limit} for update skip locked)
+    update business_numbers number set lease = gen_random_uuid(), free_at = ${inMilliseconds(length)}
+    from due where number.business_id = due.business_id
+    returning number.business_id, phone_number, lease
+  `.execute(ownerDb);
+  return rows;
+}
+
+/** Starts the lease's time anew. False if it ran out and another process took the number. */
+export async function renewLease(tx: Tx, { lease }: Lease, length: number): Promise<boolean> {
+  const renewed = await tx.db
+    .updateTable('businessNumbers')
+    .set({ freeAt: inMilliseconds(length) })
+    .where('lease', '=', lease)
+    .executeTakeFirst();
+  return renewed.numUpdatedRows > 0;
+}
+
+export async function releaseLease(
+  ownerDb: Db,
+  { businessId, lease }: Lease,
+  rest: number,
+): Promise<void> {
+  await ownerDb
+    .updateTable('businessNumbers')
+    .set({ lease: null, freeAt: inMilliseconds(rest) })
+    .where('businessId', '=', businessId)
+    .where('lease', '=', lease)
+    .execute();
+}
+
+/** Milliseconds until some number is both free and due, or null if no text is queued. */
+export async function timeUntilDue(ownerDb: Db, now: string): Promise<number | null> {
+  const { rows } = await sql<{ wait: number | null }>`
+    select 1000 * extract(epoch from min(greatest(free_at - clock_timestamp(), due_at - ${now})))::float8 as wait
+    from business_numbers number, lateral (
+      select due_at from texts
+      where business_id = number.business_id and status = 'queued' order by due_at limit 1) next
+  `.execute(ownerDb);
+  return rows[0]?.wait ?? null;
+}

@@ -1,0 +1,69 @@
+import { whyNotTextable } from '@sbm/contract';
+import type { Tx } from '../database/tx.ts';
+import { readConsent } from './consent.ts';
+import { changeText, heldUntil, type Text } from './texts.ts';
+
+// Keeps one transaction short when hundreds of texts must be held or skipped.
+const MAX_PASSED_OVER = 25;
+
+/**
+ * The most urgent text that is due or, to keep the order within its conversation, one queued before
+ * it for the same person. `blocked` means that this earlier one is between retries.
+ */
+async function lockFirstInLine(tx: Tx): Promise<Text | 'blocked' | undefined> {
+  const queued = tx.db.selectFrom('texts').selectAll().where('status', '=', 'queued').limit(1);
+  const urgent = await queued
+    .where('dueAt', '<=', tx.now)
+    .orderBy('priority')
+    .orderBy('position')
+    .executeTakeFirst();
+  if (!urgent) return undefined;
+
+  const first = await queued
+    .where('phone', '=', urgent.phone)
+    .where((eb) => eb('sendAt', 'is', null).or('dueAt', '<=', tx.now))
+    .orderBy('position')
+    .forUpdate()
+    .executeTakeFirst();
+  if (!first || first.dueAt <= tx.now) return first;
+
+  await tx.db
+    .updateTable('texts')
+    .set({ dueAt: first.dueAt })
+    .where('id', '=', urgent.id)
+    .execute();
+  return 'blocked';
+}
+
+async function whyNotSend(tx: Tx, text: Text, at: string): Promise<string | null> {
+  if (text.expiresAt && text.expiresAt <= at) return 'It could not be sent in time.';
+  return whyNotTextable(text.phone, await readConsent(tx, text.phone), text.purpose);
+}
+
+export interface Turn {
+  /** After an attempt with no answer, the carrier is asked before anything is sent again. */
+  step: 'send' | 'ask';
+  text: Text;
+}
+
+/** Checks consent, hours and expiry at the moment of sending, and records the attempt before it is made. */
+export async function takeNextText(tx: Tx): Promise<Turn | undefined> {
+  for (let passedOver = 0; passedOver < MAX_PASSED_OVER; passedOver++) {
+    const text = await lockFirstInLine(tx);
+    if (!text) break;
+    if (text === 'blocked') continue;
+    if (text.unansweredSince) return { step: 'ask', text };
+
+    const sendAt = heldUntil(tx, text);
+    const reason = await whyNotSend(tx, text, sendAt ?? tx.now);
+    if (reason) {
+      await changeText(tx, text, { status: 'skipped', reason, sendAt: null });
+    } else if (sendAt) {
+      await changeText(tx, text, { sendAt, dueAt: sendAt });
+    } else {
+      const attempt = { attempts: text.attempts + 1, unansweredSince: tx.now, sendAt: null };
+      return { step: 'send', text: await changeText(tx, text, attempt) };
+    }
+  }
+  return undefined;
+}

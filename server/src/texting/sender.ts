@@ -1,0 +1,67 @@
+import { SECOND } from '@sbm/contract';
+import type { Clock } from '../core/clock.ts';
+import { startLoop, type Loop } from '../core/loop.ts';
+import type { Db } from '../database/tables.ts';
+import type { Wakeups } from '../database/wakeups.ts';
+import { ask, send, type AttemptParts } from './attempt.ts';
+import { leaseDueNumbers, releaseLease, renewLease, timeUntilDue, type Lease } from './leases.ts';
+import { takeNextText } from './next-text.ts';
+
+const MAX_NUMBERS_AT_ONCE = 200;
+const SHORTEST_SLEEP = 5;
+const SLOW_POLL = 5 * SECOND;
+
+interface SenderParts extends AttemptParts {
+  ownerDb: Db;
+  clock: Clock;
+  wakeups: Wakeups;
+}
+
+/** Sends one text per turn for each business number, and sleeps until the next is due or it is woken. */
+export function startSender(parts: SenderParts): Loop {
+  const { transact, ownerDb, clock, wakeups, pace, logger } = parts;
+  const leaseLength = 2 * pace.timeout;
+  const turns = new Set<Promise<void>>();
+  const report = (err: unknown): void => logger.error({ err }, 'The sender lost a turn');
+
+  // An error leaves the lease to run out, since the carrier may still be at work on the text.
+  async function takeTurn(lease: Lease): Promise<void> {
+    const turn = await transact({ businessId: lease.businessId }, async (tx) =>
+      (await renewLease(tx, lease, leaseLength)) ? takeNextText(tx) : undefined,
+    );
+    if (turn) await { send, ask }[turn.step](parts, lease.phoneNumber, turn.text);
+    await releaseLease(ownerDb, lease, turn?.step === 'send' ? pace.gap : 0);
+  }
+
+  async function startDueTurns(): Promise<number> {
+    const room = MAX_NUMBERS_AT_ONCE - turns.size;
+    if (room === 0) return SLOW_POLL;
+    for (const lease of await leaseDueNumbers(
+      ownerDb,
+      clock.now().toISOString(),
+      leaseLength,
+      room,
+    )) {
+      const turn: Promise<void> = takeTurn(lease)
+        .catch(report)
+        .finally(() => {
+          turns.delete(turn);
+          loop.wake();
+        });
+      turns.add(turn);
+    }
+    const wait = (await timeUntilDue(ownerDb, clock.now().toISOString())) ?? SLOW_POLL;
+    return Math.min(Math.max(wait, SHORTEST_SLEEP), SLOW_POLL);
+  }
+
+  const loop = startLoop(startDueTurns, report);
+  wakeups.on('texts', () => loop.wake());
+
+  return {
+    wake: () => loop.wake(),
+    async stop() {
+      await loop.stop();
+      await Promise.all(turns);
+    },
+  };
+}
