@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { normalizePhone, SECOND } from '@sbm/contract';
+import { CarrierRefusal, type Clock, type MessagingGateway, type ReceiveReport } from '@sbm/server';
+import type { FastifyInstance } from 'fastify';
+import type pg from 'pg';
+import { z } from 'zod';
+import { callBackLater } from './callbacks.ts';
+import { buyNumber, freeNumbers } from './carrier-numbers.ts';
+import { addDevRoutes, checked } from './dev-routes.ts';
+import { readFaults, type Faults } from './faults.ts';
+
+const reportShape = z.object({
+  id: z.string().min(1).max(200),
+  from: z.string(),
+  to: z.string(),
+  body: z.string().default(''),
+  status: z.enum(['received', 'queued', 'sent', 'delivered', 'failed']).optional(),
+  reason: z.string().optional(),
+  reference: z.string().optional(),
+  at: z.coerce.date().optional(),
+});
+
+function addTextRoutes(dev: FastifyInstance, pool: pg.Pool, receive: ReceiveReport): void {
+  async function referenceOf(id: string): Promise<string | undefined> {
+    const { rows } = await pool.query<{ reference: string }>(
+      'select reference from dev.texts where id = $1',
+      [id],
+    );
+    return rows[0]?.reference;
+  }
+
+  dev.post('/texts', async (request) => {
+    const report = checked(reportShape, request.body);
+    if (report.status && report.status !== 'received')
+      report.reference ??= await referenceOf(report.id);
+    await receive(report);
+    return {};
+  });
+
+  dev.get('/texts', async (request) => {
+    const { from } = checked(z.object({ from: z.string().optional() }), request.query);
+    const { rows } = await pool.query(
+      'select id, "from", "to", body, at from dev.texts where $1::text is null or "from" = $1 order by position',
+      [from && (normalizePhone(from) ?? from)],
+    );
+    return { items: rows, nextCursor: null };
+  });
+}
+
+export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
+  async function reach(): Promise<Faults['carrier']> {
+    const { carrier } = await readFaults(pool);
+    if (carrier === 'down')
+      throw new CarrierRefusal('The carrier could not be reached.', 'passing');
+    return carrier;
+  }
+
+  return {
+    searchNumbers: (areaCode) => reach().then(() => freeNumbers(pool, areaCode)),
+    claimNumber: (number) => reach().then(() => buyNumber(pool, number)),
+
+    async sendMessage(to, from, body, { reference, signal }) {
+      let fault = await reach();
+      while (fault === 'slow') fault = await sleep(SECOND, undefined, { signal }).then(reach);
+      if (fault === 'rejects')
+        throw new CarrierRefusal('This number cannot receive texts.', 'permanent');
+
+      const id = `SM${randomUUID().replaceAll('-', '')}`;
+      await pool.query(
+        'insert into dev.texts (id, "from", "to", body, at, reference) values ($1, $2, $3, $4, $5, $6)',
+        [id, from, to, body, clock.now(), reference],
+      );
+      await callBackLater(pool, '/dev/texts', { id, from, to, reference, status: 'sent' }, SECOND);
+      await callBackLater(
+        pool,
+        '/dev/texts',
+        { id, from, to, reference, status: 'delivered' },
+        2 * SECOND,
+      );
+      if (fault === 'loses-answer') throw new Error('The connection to the carrier was reset');
+      return { id };
+    },
+
+    async findMessage(to, from, body, { since, ignoreIds }) {
+      await reach();
+      const { rows } = await pool.query<{ id: string }>(
+        'select id from dev.texts where "to" = $1 and "from" = $2 and body = $3 and at >= $4 and id <> all($5)',
+        [to, from, body, since, ignoreIds],
+      );
+      return rows[0]
+        ? { outcome: 'went', id: rows[0].id, status: 'sent' }
+        : { outcome: 'did-not-go' };
+    },
+
+    addCallbackRoutes: (http, receive) =>
+      addDevRoutes(http, (dev) => addTextRoutes(dev, pool, receive)),
+  };
+}

@@ -1,0 +1,41 @@
+select pg_advisory_xact_lock(hashtext('dev schema'));
+create schema if not exists dev;
+
+create table if not exists dev.switches (name text primary key, value jsonb not null);
+
+create table if not exists dev.numbers (number text primary key);
+
+create table if not exists dev.texts (
+  position bigint generated always as identity,
+  id text primary key,
+  "from" text not null,
+  "to" text not null,
+  body text not null,
+  at timestamptz not null,
+  reference text not null
+);
+create index if not exists texts_by_sender on dev.texts ("from", "to");
+
+create table if not exists dev.callbacks (
+  id bigint generated always as identity primary key,
+  path text not null,
+  body jsonb not null,
+  due_at timestamptz not null
+);
+
+create table if not exists dev.mail (
+  position bigint generated always as identity primary key,
+  "to" text not null,
+  subject text not null,
+  text text not null,
+  at timestamptz not null
+);
+
+create table if not exists dev.pushes (
+  position bigint generated always as identity primary key,
+  "to" text not null,
+  title text not null,
+  body text not null,
+  data jsonb not null,
+  at timestamptz not null
+);

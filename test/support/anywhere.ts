@@ -1,0 +1,5 @@
+// The helpers that need no Vitest, for journeys and the benchmark.
+export * from './client.ts';
+export * from './databases.ts';
+export * from './socket.ts';
+export * from './team.ts';

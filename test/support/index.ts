@@ -1,0 +1,3 @@
+export * from './anywhere.ts';
+export type { CarrierText, Script } from './scripted-carrier.ts';
+export { startTestServer, type TestServer } from './test-server.ts';
