@@ -10,6 +10,8 @@ import { clientChanged, setClock } from './store';
 
 const POLL_EVERY = 30 * SECOND;
 const BURST_WAIT = 20;
+/** Further behind than this, loading afresh is quicker than catching up. */
+const MOST_PAGES = 10;
 
 export interface Feed {
   /** Finds out now whether the server can be reached, and what is new. */
@@ -34,22 +36,33 @@ export function createFeed(context: MemberContext, reload: (seq: number) => Prom
     events.filter((event) => event.seq > from && event.seq <= seq()).forEach(emit);
   }
 
+  /** Says whether there may be more. */
   async function readPage(): Promise<boolean> {
     const { items, nextCursor, serverTime } = await send('listEvents', { after: seq() });
     reached(serverTime);
-    const last = items.at(-1);
-    if (last && items.some(isReload)) {
-      await reload(last.seq);
-      items.forEach(emit);
-    } else {
-      apply(items);
+    const reloadAt = items.findIndex(isReload);
+    apply(reloadAt < 0 ? items : items.slice(0, reloadAt));
+    if (reloadAt < 0) return nextCursor !== null;
+    await skip(items.slice(reloadAt));
+    return true;
+  }
+
+  async function skip(events: LogEvent[]): Promise<void> {
+    await reload(events.at(-1)?.seq ?? seq());
+    if (!signal.aborted) events.forEach(emit);
+  }
+
+  async function readToEnd(): Promise<void> {
+    for (let pages = 1; await readPage(); pages++) {
+      if (pages % MOST_PAGES > 0) continue;
+      const account = await send('getAccount', {});
+      await skip([{ seq: account.seq, type: RELOAD_EVENT, data: {} }]);
     }
-    return nextCursor !== null;
   }
 
   const catchUp = persistently(async () => {
     try {
-      while (await readPage());
+      await readToEnd();
     } catch (error) {
       if (signal.aborted) return;
       if (failureOf(error).status === 403) void refreshAccount().catch(ignore);

@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import { inboxFilter, routes } from '@sbm/contract';
+import { createTeam, mailedCode, newEmail, newPhone, signIn, startTestServer } from '@sbm/test';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { WebSocket } from 'ws';
+import { TestDevice } from './test-device';
+import { selectBusiness } from './views';
+
+const server = await startTestServer();
+
+async function createWorld() {
+  const team = await createTeam(server);
+  const luis = await team.addMember({ role: 'owner' });
+  const invite = await luis.call('createInvite', { email: newEmail(), name: 'Priya' });
+  const lead = await team.newLead();
+  const thread = { conversationId: lead.id };
+  await team.owner.call('updateConversation', { ...thread, assigneeId: luis.member.id });
+  return { team, owner: team.owner, luis, invite, lead, thread };
+}
+
+const CHANGES_NO_ENTITY = null;
+
+/** Every write of the contract. An entry sets the scene, and gives back the action itself. */
+const writes = {
+  requestSignInCode: CHANGES_NO_ENTITY,
+  signOut: CHANGES_NO_ENTITY,
+  registerDevice: CHANGES_NO_ENTITY,
+  createBusiness: async (world) => {
+    const founder = await startOver(world);
+    return () => foundBusiness(founder).then(() => world.app.refreshAccount());
+  },
+  claimNumber: async (world) => {
+    const founder = await startOver(world);
+    await foundBusiness(founder);
+    const [phoneNumber] = (await founder.call('searchNumbers', { areaCode: '503' })).items;
+    return () => founder.call('claimNumber', { phoneNumber });
+  },
+  updateBusiness: byOwner(() => ({ industry: 'healthcare' })),
+  updateMe: byOwner(() => ({ name: 'Dana W.', leadAlerts: false })),
+  changeRole: byOwner(({ luis }) => ({ memberId: luis.member.id, role: 'member' })),
+  removeMember: byOwner(({ luis }) => ({ memberId: luis.member.id })),
+  leaveBusiness: (world) => () => world.luis.call('leaveBusiness'),
+  createInvite: byOwner(() => ({ email: newEmail() })),
+  resendInvite: byOwner(({ invite }) => ({ inviteId: invite.id })),
+  revokeInvite: byOwner(({ invite }) => ({ inviteId: invite.id })),
+  acceptInvite: byInvited,
+  declineInvite: byInvited,
+  signIn: async ({ invite: { email } }) => {
+    const code = await mailedCode(server.url, email);
+    return () => server.visitor.call('signIn', { email, code });
+  },
+  createContact: byOwner(() => ({ name: 'Maria Lopez', phone: newPhone() })),
+  openConversation: byOwner(() => ({ phone: newPhone() })),
+  updateConversation: byOwner(({ thread }) => ({ ...thread, status: 'closed' })),
+  markRead: byOwner(({ thread, lead }) => ({ ...thread, messageId: lead.lastInboundId })),
+  sendMessage: byOwner(({ thread }) => ({ ...thread, body: 'On my way' })),
+  retryMessage: byOwner(async ({ team, owner, lead, thread }) => {
+    server.carrier.scripts.set(lead.contactPhone, () => Promise.reject(new Error('Down')));
+    const { id } = await owner.call('sendMessage', { ...thread, body: 'On my way' });
+    await expect.poll(async () => (await team.thread(lead)).at(-1).status).toBe('failed');
+    server.carrier.scripts.delete(lead.contactPhone);
+    return { messageId: id };
+  }),
+};
+
+/** What happens without a route of ours. */
+const happenings = {
+  'a new lead': (world) => () => world.team.newLead(),
+  'a further text': (world) => () => world.team.text(world.lead.contactPhone, 'Are you close?'),
+  'an opt-out': (world) => () => world.team.text(world.lead.contactPhone, 'STOP'),
+};
+
+/** Every list of the contract, with the filters to compare. */
+const lists = {
+  listMembers: () => [{}],
+  listInvites: () => [{}],
+  listContacts: () => [{}, { q: 'maria' }],
+  listConversations: () => inboxFilter.options.map((filter) => ({ filter })),
+  listMessages: ({ thread }) => (thread ? [thread] : []),
+};
+
+function byOwner(inputOf) {
+  return async (world, name) => {
+    const input = await inputOf(world);
+    return () => world.owner.call(name, input);
+  };
+}
+
+async function byInvited({ invite }, name) {
+  const invited = await signIn(server, invite.email);
+  return () => invited.call(name, { inviteId: invite.id });
+}
+
+/** Watches through the eyes of someone who has no business yet. */
+async function startOver(world) {
+  return Object.assign(world, { owner: await signIn(server), thread: undefined }).owner;
+}
+
+function foundBusiness(founder) {
+  return founder.call('createBusiness', {
+    name: 'Ace Pools',
+    industry: 'plumbing',
+    timeZone: 'America/Chicago',
+    ownerName: 'Ana',
+  });
+}
+
+const routeNames = (fits) =>
+  Object.keys(routes)
+    .filter((name) => fits(routes[name]))
+    .sort();
+
+test('every write and every list of the contract has its entry here', () => {
+  expect(Object.keys(writes).sort()).toEqual(routeNames(({ method }) => method !== 'GET'));
+  expect(Object.keys(lists).sort()).toEqual(routeNames((route) => 'order' in route));
+});
+
+const actions = Object.entries({ ...writes, ...happenings }).filter(([, prepare]) => prepare);
+
+test.each(actions)('after %s, the store plus events equals a fresh load', async (name, prepare) => {
+  const world = await createWorld();
+  const act = await prepare(world, name);
+  const { owner } = world;
+  const reads = Object.entries(lists).flatMap(([list, filters]) =>
+    filters(world).map((filter) => [list, filter]),
+  );
+
+  const device = new TestDevice({ apiUrl: server.url, WebSocket, newId: randomUUID });
+  onTestFinished(() => device.close());
+  const app = (world.app = await device.open());
+  await app.signIn({ email: (await owner.call('getAccount')).email, code: 'any' });
+  await Promise.all(reads.map((read) => app.show(...read)));
+  const stored = () => [
+    selectBusiness(app.store.getState()),
+    ...reads.map((read) => app.list(...read)),
+  ];
+  const before = stored();
+
+  await act();
+  await vi.waitFor(async () => {
+    const pages = await Promise.all(reads.map((read) => owner.call(...read)));
+    expect(stored()).toEqual([await owner.call('getBusiness'), ...pages.map(({ items }) => items)]);
+  }, 20_000);
+  expect(stored()).not.toEqual(before);
+});
