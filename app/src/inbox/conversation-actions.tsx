@@ -1,9 +1,9 @@
 import type { Conversation, ConversationChanges, Member } from '@sbm/contract';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Flame from 'lucide-react-native/icons/flame';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
 import { useList, useMe, useSync } from '@/sync';
 import { Avatar, PickerSheet, useAttempt, useToast, type Option } from '@/ui';
@@ -80,7 +80,7 @@ export function ConversationActions({
       />
       <ActionButton
         label="Lead"
-        icon={Zap}
+        icon={Flame}
         on={isLead}
         onPress={() => update({ isLead: !isLead }, { isLead })}
       />

@@ -44,12 +44,12 @@ function OpenConversation({
   const styles = useStyles();
   const isDesk = useIsDesk();
   const leave = useGoBack(inbox);
-  const assignee = useAssigneeName(conversation);
+  const assignee = useAssigneeName(conversation, 'you');
   const thread = useRef<ThreadHandle>(null);
   const [showsDetails, setShowsDetails] = useState(false);
   const { contactName, contactPhone, assigneeId, status } = conversation;
   const facts = [
-    contactName && formatPhone(contactPhone),
+    !isDesk && contactName && formatPhone(contactPhone),
     assigneeId ? assignee && `Assigned to ${assignee}` : 'Unassigned',
   ];
 
@@ -135,9 +135,8 @@ const useStyles = makeStyles((colors) => ({
   deskActions: { paddingRight: space.sm },
   thread: { borderBottomWidth: hairline, borderColor: colors.line, backgroundColor: colors.sunken },
   pane: {
-    width: '31%',
-    minWidth: 190,
-    maxWidth: 340,
+    width: '36%',
+    maxWidth: 296,
     borderLeftWidth: hairline,
     borderColor: colors.line,
     backgroundColor: colors.background,

@@ -1,8 +1,9 @@
 import { formatDay, formatPhone, type Conversation } from '@sbm/contract';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useEntity, useTimeView } from '@/sync';
-import { Avatar, Badge, Column, Divider, IconButton, Inline, space, Text } from '@/ui';
+import { Avatar, Badge, Column, Divider, Icon, Inline, radius, space, Text, Touchable } from '@/ui';
 import { customerName, useAssigneeName } from './names';
 import { useCopy } from './use-copy';
 
@@ -15,26 +16,28 @@ interface FactProps {
 function Fact({ label, value, copyable }: FactProps): ReactNode {
   const copy = useCopy();
   if (!value) return null;
-  return (
-    <Inline align="flex-start">
-      <Column grow gap="xxs">
+  const words = (
+    <>
+      <Inline justify="space-between">
         <Text variant="caption" color="muted">
           {label}
         </Text>
-        <Text selectable variant="small">
-          {value}
-        </Text>
-      </Column>
-      {copyable && (
-        <IconButton
-          compact
-          label={`Copy ${label.toLowerCase()}`}
-          icon={Copy}
-          onPress={() => copy(label, value)}
-          style={{ marginRight: -space.sm, marginBottom: -space.sm }}
-        />
-      )}
-    </Inline>
+        {copyable && <Icon icon={Copy} size={14} />}
+      </Inline>
+      <Text selectable={!copyable} variant="small">
+        {value}
+      </Text>
+    </>
+  );
+  if (!copyable) return <View style={styles.fact}>{words}</View>;
+  return (
+    <Touchable
+      aria-label={`Copy ${label.toLowerCase()}, ${value}`}
+      onPress={() => void copy(label, value)}
+      style={styles.fact}
+    >
+      {words}
+    </Touchable>
   );
 }
 
@@ -48,10 +51,10 @@ export function CustomerDetails({ conversation }: { conversation: Conversation }
     <Column gap="lg">
       <Column align="center" gap="sm">
         <Avatar name={contactName} size="large" />
-        <Text variant="heading" align="center" style={{ maxWidth: '100%' }}>
+        <Text variant="heading" align="center" style={styles.contained}>
           {customerName(conversation)}
         </Text>
-        <Inline wrap gap="xs" justify="center" style={{ maxWidth: '100%' }}>
+        <Inline wrap gap="xs" justify="center" style={styles.contained}>
           {isLead && <Badge label="Lead" tone="accent" />}
           {contact?.isCustomer && <Badge label="Customer" tone="success" />}
           {consent !== 'allowed' && <Badge label="Opted out" tone="warning" />}
@@ -61,12 +64,24 @@ export function CustomerDetails({ conversation }: { conversation: Conversation }
         </Inline>
       </Column>
       <Divider />
-      <Fact copyable label="Phone" value={formatPhone(contactPhone)} />
-      <Fact copyable label="E-mail" value={contact?.email} />
-      <Fact copyable label="Address" value={contact?.address} />
-      <Fact label="Notes" value={contact?.notes} />
-      <Fact label="Assigned to" value={conversation.assigneeId ? assignee : 'Nobody'} />
-      <Fact label="Added" value={contact && formatDay(contact.createdAt, timeView)} />
+      <View>
+        <Fact copyable label="Phone" value={formatPhone(contactPhone)} />
+        <Fact copyable label="E-mail" value={contact?.email} />
+        <Fact copyable label="Address" value={contact?.address} />
+        <Fact label="Notes" value={contact?.notes} />
+        <Fact label="Assigned to" value={conversation.assigneeId ? assignee : 'Nobody'} />
+        <Fact label="Added" value={contact && formatDay(contact.createdAt, timeView)} />
+      </View>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  contained: { maxWidth: '100%' },
+  fact: {
+    gap: space.xxs,
+    padding: space.sm,
+    marginHorizontal: -space.sm,
+    borderRadius: radius.control,
+  },
+});

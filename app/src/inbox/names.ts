@@ -6,8 +6,11 @@ export function customerName({ contactName, contactPhone }: Conversation): strin
 }
 
 /** `You`, a colleague's name, or nothing while the conversation is unassigned. */
-export function useAssigneeName({ assigneeId }: Conversation): string | undefined {
+export function useAssigneeName(
+  { assigneeId }: Conversation,
+  you: string = 'You',
+): string | undefined {
   const me = useMe();
   const assignee = useStored(memberKind, assigneeId);
-  return assigneeId === me.id ? 'You' : assignee?.name;
+  return assigneeId === me.id ? you : assignee?.name;
 }

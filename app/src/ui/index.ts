@@ -34,5 +34,7 @@ export { Text } from './text';
 export * from './theme';
 export { Touchable } from './touchable';
 export { UiProvider, useHeadingFont } from './ui-provider';
+export { useAction } from './use-action';
 export { useAttempt } from './use-attempt';
+export { useCopy } from './use-copy';
 export { useDebounced } from './use-debounced';

@@ -4,8 +4,28 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { canShare, shareText } from '@/device';
 import { useBusiness } from '@/sync';
-import { Button, Column, Inline, Text, useAttempt } from '@/ui';
+import { Button, Column, Icon, Inline, radius, sizes, Text, Touchable, useAttempt } from '@/ui';
 import { useCopy } from '../use-copy';
+
+/** Keeps the number at hand in a header. */
+export function BusinessNumberButton(): ReactNode {
+  const number = formatPhone(useBusiness().phoneNumber ?? '');
+  const copy = useCopy();
+  return (
+    <Touchable
+      aria-label={`Copy your business number, ${number}`}
+      onPress={() => void copy('Number', number)}
+      style={{ borderRadius: radius.control }}
+    >
+      <Inline gap="sm" padding="sm" style={{ minHeight: sizes.touch }}>
+        <Text variant="heading" color="muted" maxFontSizeMultiplier={1.3}>
+          {number}
+        </Text>
+        <Icon icon={Copy} size={16} />
+      </Inline>
+    </Touchable>
+  );
+}
 
 export function BusinessNumber(): ReactNode {
   const { name, phoneNumber } = useBusiness();

@@ -19,7 +19,7 @@ import {
   space,
   useIsDesk,
 } from '@/ui';
-import { useCopy } from '../use-copy';
+import { BusinessNumberButton } from './business-number';
 import { ConversationRow } from './conversation-row';
 import { EmptyInbox } from './empty-inbox';
 import { filterInAddress, filters, withFilter } from './filters';
@@ -37,20 +37,6 @@ function Filters({ filter }: { filter: InboxFilter }): ReactNode {
         label: filters[value].label,
         ...(value === 'closed' ? { icon: Archive } : { count: counts?.[value] }),
       }))}
-    />
-  );
-}
-
-function OwnNumber(): ReactNode {
-  const number = formatPhone(useBusiness().phoneNumber ?? '');
-  const copy = useCopy();
-  return (
-    <Button
-      compact
-      variant="quiet"
-      label={number}
-      spokenLabel={`Copy your business number, ${number}`}
-      onPress={() => copy('Number', number)}
     />
   );
 }
@@ -85,7 +71,11 @@ export function InboxScreen({ filter: asked, openId }: InboxScreenProps): ReactN
       seamless
       title="Inbox"
       actions={
-        isDesk ? <Button compact {...newText} style={{ marginRight: space.sm }} /> : <OwnNumber />
+        isDesk ? (
+          <Button compact {...newText} style={{ marginRight: space.sm }} />
+        ) : (
+          <BusinessNumberButton />
+        )
       }
     >
       <Column gap="sm" style={{ paddingHorizontal: space.lg, paddingBottom: space.sm }}>

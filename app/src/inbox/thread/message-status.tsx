@@ -26,7 +26,7 @@ const looks: Record<TextStatus | 'refused', { label: string; icon: Glyph; color:
 };
 
 function explanation({ status, reason, sendAt }: Message, timeView: TimeView): string | null {
-  if (status === 'queued') return sendAt && `Will go ${formatDayAndTime(sendAt, timeView)}`;
+  if (status === 'queued') return sendAt && `Will go out: ${formatDayAndTime(sendAt, timeView)}`;
   return status === 'failed' || status === 'skipped' ? reason : null;
 }
 

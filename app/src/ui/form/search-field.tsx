@@ -36,7 +36,7 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={200}
-        style={styles.input}
+        style={[styles.input, !!props.value && styles.clearable]}
         {...props}
       />
       <View style={styles.icon}>
@@ -54,7 +54,7 @@ const useStyles = makeStyles((colors) => ({
   input: {
     minHeight: sizes.touch,
     paddingLeft: 40,
-    paddingRight: sizes.touch,
+    paddingRight: space.sm,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.line,
@@ -62,6 +62,7 @@ const useStyles = makeStyles((colors) => ({
     color: colors.text,
     fontSize: typeScale.body.fontSize,
   },
+  clearable: { paddingRight: sizes.touch },
   icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 }));

@@ -2,10 +2,15 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { hairline, makeStyles, useIsDesk } from '../theme';
+import { sceneLayout, stackOptions } from './scene';
 
 /** The navigator of a folder's screens, which draw their own headers. */
 export function ScreenStack({ children }: { children?: ReactNode }): ReactNode {
-  return <Stack screenOptions={{ headerShown: false }}>{children}</Stack>;
+  return (
+    <Stack screenOptions={stackOptions} screenLayout={sceneLayout}>
+      {children}
+    </Stack>
+  );
 }
 
 /**
@@ -29,7 +34,7 @@ const useStyles = makeStyles((colors) => ({
   split: { flex: 1, flexDirection: 'row' },
   list: {
     width: '30%',
-    minWidth: 304,
+    minWidth: 328,
     maxWidth: 400,
     borderRightWidth: hairline,
     borderColor: colors.line,

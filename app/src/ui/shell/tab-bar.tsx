@@ -4,7 +4,16 @@ import { View } from 'react-native';
 import { Icon, type Glyph } from '../icon';
 import { Logo } from '../logo';
 import { Text } from '../text';
-import { hairline, makeStyles, radius, sizes, space, useIsDesk, type ColorName } from '../theme';
+import {
+  hairline,
+  makeStyles,
+  radius,
+  sizes,
+  space,
+  useColors,
+  useIsDesk,
+  type ColorName,
+} from '../theme';
 import { Touchable } from '../touchable';
 
 export interface Tab {
@@ -16,8 +25,8 @@ export interface Tab {
 }
 
 const inks = {
-  bar: { chosen: 'accent', other: 'muted' },
-  rail: { chosen: 'brand', other: 'onRail' },
+  bar: { chosen: 'accent', other: 'muted', count: 'onAccent' },
+  rail: { chosen: 'brand', other: 'onRail', count: 'rail' },
 } satisfies Record<string, Record<string, ColorName>>;
 
 const MOST_SHOWN = 99;
@@ -33,7 +42,9 @@ function TabButton({
 }): ReactNode {
   const styles = useStyles();
   const isDesk = useIsDesk();
-  const ink = inks[isDesk ? 'rail' : 'bar'][chosen ? 'chosen' : 'other'];
+  const colors = useColors();
+  const look = inks[isDesk ? 'rail' : 'bar'];
+  const ink = chosen ? look.chosen : look.other;
   return (
     <Touchable
       role="tab"
@@ -46,8 +57,13 @@ function TabButton({
         <Icon icon={icon} color={ink} size={24} />
         {!!unread && (
           <View style={styles.countPlace}>
-            <View style={styles.count}>
-              <Text variant="caption" color="rail" allowFontScaling={false} style={styles.figure}>
+            <View style={[styles.count, { backgroundColor: colors[look.chosen] }]}>
+              <Text
+                variant="caption"
+                color={look.count}
+                allowFontScaling={false}
+                style={styles.figure}
+              >
                 {unread > MOST_SHOWN ? `${MOST_SHOWN}+` : unread}
               </Text>
             </View>
@@ -121,7 +137,6 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     paddingHorizontal: 3,
     borderRadius: radius.badge,
-    backgroundColor: colors.brand,
   },
   figure: { fontWeight: '700' },
 }));

@@ -1,9 +1,10 @@
 import { useSegments } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { OpenEdges } from '../screen/edges';
+import { sceneLayout } from '../screen/scene';
 import { makeStyles, useIsDesk } from '../theme';
 import { TabBar, type Tab } from './tab-bar';
 
@@ -19,12 +20,25 @@ export function TabShell({ tabs, banners }: { tabs: Tab[]; banners: ReactNode })
   const hasBottomTabs = !isDesk && tabs.some((tab) => tab.name === screen);
   return (
     <SafeAreaView edges={SHELL_EDGES} style={styles.shell}>
-      <ScrollView style={styles.banners} alwaysBounceVertical={false}>
+      <ScrollView
+        style={styles.banners}
+        contentContainerStyle={{ gap: 1 }}
+        alwaysBounceVertical={false}
+      >
         {banners}
       </ScrollView>
       <OpenEdges value={hasBottomTabs ? ABOVE_TABS : WITHOUT_TABS}>
         <Tabs
           backBehavior="history"
+          screenLayout={({ children }) =>
+            sceneLayout({
+              children: (
+                <View role="main" style={styles.shell}>
+                  {children}
+                </View>
+              ),
+            })
+          }
           screenOptions={{ headerShown: false, tabBarPosition: isDesk ? 'left' : 'bottom' }}
           tabBar={(bar) => (isDesk || hasBottomTabs) && <TabBar tabs={tabs} {...bar} />}
         >

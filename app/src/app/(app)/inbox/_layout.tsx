@@ -1,13 +1,16 @@
-import { useGlobalSearchParams } from 'expo-router';
+import { useGlobalSearchParams, useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { InboxScreen } from '@/inbox';
 import { Split } from '@/ui';
 
-export const unstable_settings = { anchor: 'index' };
+// A phone's back gesture needs the Inbox under a linked conversation. A browser has its history.
+export const unstable_settings = { anchor: Platform.select({ native: 'index' }) };
 
 function InboxBeside(): ReactNode {
   const { filter, id } = useGlobalSearchParams<{ filter?: string; id?: string }>();
-  return <InboxScreen filter={filter} openId={id} />;
+  const isOpen = useSegments().at(-1) === '[id]';
+  return <InboxScreen filter={filter} openId={isOpen ? id : undefined} />;
 }
 
 export default function InboxLayout(): ReactNode {
