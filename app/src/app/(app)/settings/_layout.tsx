@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScreenStack } from '@/ui';
+import { Split } from '@/ui';
+import { Menu } from './index';
 
 export const unstable_settings = { anchor: 'index' };
 
 export default function SettingsLayout(): ReactNode {
-  return <ScreenStack />;
+  return <Split list={<Menu />} />;
 }

@@ -1,0 +1,5 @@
+export { AccountSummary } from './account-summary';
+export { NumberScreen } from './number-screen';
+export { SignInScreen } from './sign-in-screen';
+export { SignOutSection } from './sign-out';
+export { WelcomeScreen } from './welcome-screen';

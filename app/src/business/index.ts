@@ -1,0 +1,6 @@
+export { BusinessScreen } from './business-screen';
+export { NeedsConnection } from './needs-connection';
+export { ProfileFields } from './profile-fields';
+export { SettingsMenu, type SettingsSection } from './settings-menu';
+export { SettingsScreen } from './settings-screen';
+export { deviceTimeZone } from './time-zones';

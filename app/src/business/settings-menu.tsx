@@ -1,0 +1,63 @@
+import { router, usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Column, Header, Row, Screen, Section, space, useIsDesk, type Glyph } from '@/ui';
+
+export interface SettingsSection {
+  title: string;
+  screens: { title: string; icon: Glyph; path: string }[];
+}
+
+interface SettingsMenuProps {
+  top: ReactNode;
+  sections: SettingsSection[];
+  bottom: ReactNode;
+}
+
+export function SettingsMenu({ top, sections, bottom }: SettingsMenuProps): ReactNode {
+  const isDesk = useIsDesk();
+  const pathname = usePathname();
+
+  function open(path: string): void {
+    if (path === pathname) return;
+    // Replacing the open screen lets it ask about its unsaved changes.
+    if (isDesk) router.replace(path);
+    else router.navigate(path);
+  }
+
+  const menu = (
+    <ScrollView contentContainerStyle={styles.menu}>
+      {top}
+      {sections.map(({ title, screens }) => (
+        <Section key={title} title={title}>
+          {screens.map(({ path, ...screen }) => (
+            <Row
+              key={path}
+              {...screen}
+              chevron={!isDesk}
+              selected={isDesk && pathname.startsWith(path)}
+              onPress={() => open(path)}
+            />
+          ))}
+        </Section>
+      ))}
+      {bottom}
+    </ScrollView>
+  );
+  if (!isDesk)
+    return (
+      <Screen sunken title="Settings">
+        {menu}
+      </Screen>
+    );
+  return (
+    <Column grow>
+      <Header title="Settings" />
+      {menu}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { gap: space.xl, paddingHorizontal: space.lg, paddingVertical: space.xl },
+});

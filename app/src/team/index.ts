@@ -1,0 +1,3 @@
+export { ProfileScreen } from './profile-screen';
+export { roles } from './roles';
+export { TeamScreen } from './team-screen';

@@ -1,0 +1,1 @@
+export { AREA_CODE_DRAFT, NumberSearch } from './number-search';
