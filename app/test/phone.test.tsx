@@ -1,0 +1,99 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { conversationPath } from '@sbm/contract';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { randomUUID } from 'node:crypto';
+import { api } from './support/api';
+import { launch, settle } from './support/launch';
+import { deliverPush, PUSH_TOKEN, tapPush, type Push } from './support/notifications';
+import { account, contact, conversation, member, message, SESSION_TOKEN } from './support/samples';
+import { keychain } from './support/secure-store';
+
+const path = conversationPath(conversation.id);
+
+function pushFor(memberId: string): Push {
+  return {
+    title: 'New lead',
+    body: 'Is anyone free today?',
+    data: { alertId: randomUUID(), memberId, path, conversationId: conversation.id },
+  };
+}
+
+async function press(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await settle();
+}
+
+describe('alerts', () => {
+  test('a tap from cold opens the conversation, and Back leads to the Inbox', async () => {
+    tapPush(pushFor(member.id));
+    const app = await launch(account);
+    await screen.findByText(message.body);
+    expect(app.getPathname()).toBe(path);
+
+    await press('Back');
+    expect(app.getPathname()).toBe('/inbox');
+    expect(await screen.findByText(contact.name)).toBeOnTheScreen();
+  });
+
+  test('after a tap from cold, the system’s back gesture leads to the Inbox too', async () => {
+    tapPush(pushFor(member.id));
+    const app = await launch(account);
+    await screen.findByText(message.body);
+
+    act(() => router.back());
+    await settle();
+    expect(app.getPathname()).toBe('/inbox');
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  test('the push token is registered, once', async () => {
+    await launch(account);
+    await screen.findByText(contact.name);
+    await settle();
+    expect(api.calls.filter(({ name }) => name === 'registerDevice')).toEqual([
+      { name: 'registerDevice', input: { pushToken: PUSH_TOKEN } },
+    ]);
+  });
+
+  test('a push to the open app is one banner, however often it comes', async () => {
+    await launch(account);
+    const push = pushFor(member.id);
+    await act(() => Promise.all([deliverPush(push), deliverPush(push)]));
+    await settle();
+    expect(screen.getAllByText(push.body)).toHaveLength(1);
+  });
+
+  test('a push for another member is dropped, and a tap on it opens nothing', async () => {
+    const app = await launch(account);
+    const push = pushFor(randomUUID());
+    await act(async () => {
+      expect(await deliverPush(push)).toMatchObject({
+        shouldShowBanner: false,
+        shouldShowList: false,
+      });
+      tapPush(push);
+    });
+    await settle();
+    expect(screen.queryByText(push.body)).toBeNull();
+    expect(app.getPathname()).toBe('/inbox');
+  });
+});
+
+test('the session token is kept in the secure store alone, and outlasts a restart', async () => {
+  const app = await launch(null);
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), member.email);
+  await press('Send sign-in code');
+  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), '1234 5678');
+  await press('Sign in');
+  await screen.findByText(contact.name);
+
+  const plain = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(plain).toContain(member.id);
+  expect(plain).not.toContain(SESSION_TOKEN);
+  expect([...keychain.values()].join()).toContain(SESSION_TOKEN);
+
+  app.unmount();
+  await launch(null);
+  expect(await screen.findByText(contact.name)).toBeOnTheScreen();
+});

@@ -1,0 +1,68 @@
+import type { Account } from '@sbm/contract';
+import { screen } from '@testing-library/react-native';
+import { readdirSync } from 'node:fs';
+import { launch, ROUTER_FOLDER, settle } from './support/launch';
+import {
+  account,
+  business,
+  contact,
+  conversation,
+  invite,
+  member,
+  message,
+} from './support/samples';
+
+interface Visit {
+  /** Words that prove that the screen drew its data. */
+  shows: string | RegExp;
+  /** Needed where the file's name is not its address. */
+  url?: string;
+  leadsTo?: string;
+  as?: Account | null;
+}
+
+const visits: Record<string, Visit> = {
+  index: { url: '/', leadsTo: '/inbox', shows: contact.name },
+  '+not-found': { url: '/nowhere', shows: 'Page not found' },
+  'sign-in': { as: null, shows: 'Send sign-in code' },
+  'welcome/index': { as: { ...account, member: null, business: null }, shows: member.email },
+  'welcome/number': {
+    as: { ...account, business: { ...business, phoneNumber: null } },
+    shows: 'Pick your number',
+  },
+  '(app)/inbox/index': { shows: contact.name },
+  '(app)/inbox/[id]': { url: `/inbox/${conversation.id}`, shows: message.body },
+  '(app)/settings/index': { shows: member.name },
+  '(app)/settings/business': { shows: 'Central Time (Chicago)' },
+  '(app)/settings/team': { shows: invite.email },
+  '(app)/settings/profile': { shows: member.email },
+  '(app)/settings/notifications': { shows: 'Notifications are on' },
+};
+
+test('every route file has a visit', () => {
+  const files = readdirSync(ROUTER_FOLDER, { recursive: true, encoding: 'utf8' })
+    .filter((file) => /(?<!_layout)\.tsx?$/.test(file))
+    .map((file) => file.replace(/\.tsx?$/, '').replaceAll('\\', '/'));
+  expect(Object.keys(visits).sort()).toEqual(files.sort());
+});
+
+test('the browser’s globals are missing, as on a phone', () => {
+  expect(
+    ['document', 'location', 'localStorage', 'crypto', 'addEventListener'].filter(
+      (name) => name in globalThis,
+    ),
+  ).toEqual([]);
+});
+
+test.each(Object.entries(visits))('%s draws its data', async (file, visit) => {
+  const {
+    as = account,
+    url = `/${file.replace(/\(\w+\)\/|\/index$/g, '')}`,
+    leadsTo = url,
+  } = visit;
+  const app = await launch(as, url);
+  await screen.findByText(visit.shows);
+  await settle();
+  expect(screen.getByText(visit.shows)).toBeOnTheScreen();
+  expect(app.getPathname()).toBe(leadsTo);
+});

@@ -1,0 +1,133 @@
+// One small business. A new feature adds its entities, and the answers that are not entities.
+import type {
+  Account,
+  Business,
+  Contact,
+  Conversation,
+  Entity,
+  Invite,
+  Member,
+  Message,
+  RouteName,
+  RouteOutput,
+} from '@sbm/contract';
+import { addTime, DAY } from '@sbm/contract';
+import { randomUUID } from 'node:crypto';
+
+const now = new Date().toISOString();
+const entity = (): Entity => ({ id: randomUUID(), version: 1 });
+
+export const SESSION_TOKEN = 'sample-session-token';
+
+export const business: Business = {
+  ...entity(),
+  name: 'Hill Country Plumbing',
+  industry: 'plumbing',
+  timeZone: 'America/Chicago',
+  phoneNumber: '+15125550199',
+  reviewUrl: null,
+  reviewDelayMinutes: 60,
+  memberCount: 1,
+  settings: {},
+};
+
+export const member: Member = {
+  ...entity(),
+  businessId: business.id,
+  userId: 'dana',
+  name: 'Dana Whitfield',
+  email: 'dana@example.com',
+  role: 'owner',
+  createdAt: now,
+  leadAlerts: true,
+  unassignedAlerts: true,
+  hideAlertText: false,
+};
+
+export const invite: Invite = {
+  ...entity(),
+  email: 'luis@example.com',
+  name: 'Luis Ortega',
+  role: 'member',
+  invitedById: member.id,
+  createdAt: now,
+  expiresAt: addTime(now, DAY),
+};
+
+export const contact: Contact = {
+  ...entity(),
+  businessId: business.id,
+  name: 'Priya Nair',
+  phone: '+15125550100',
+  email: null,
+  address: '12 Pecan Street',
+  tags: ['hvac'],
+  notes: '',
+  optedOut: false,
+  consent: 'allowed',
+  isCustomer: false,
+  sortName: 'a priya nair',
+  createdAt: now,
+};
+
+export const message: Message = {
+  ...entity(),
+  conversationId: randomUUID(),
+  position: 1,
+  direction: 'in',
+  channel: 'sms',
+  body: 'Need a quote for AC repair',
+  status: 'received',
+  reason: null,
+  sendAt: null,
+  providerId: 'SM0001',
+  sentById: null,
+  sentByName: null,
+  createdAt: now,
+};
+
+export const conversation: Conversation = {
+  id: message.conversationId,
+  version: 1,
+  businessId: business.id,
+  contactId: contact.id,
+  contactName: contact.name,
+  contactPhone: contact.phone,
+  consent: contact.consent,
+  assigneeId: null,
+  isLead: true,
+  status: 'open',
+  unreadCount: 0,
+  lastMessage: { id: message.id, direction: 'in', preview: 'Need a quote…', failed: false },
+  lastMessageAt: now,
+  lastInboundId: message.id,
+};
+
+export const account: Account = {
+  email: member.email,
+  member,
+  business,
+  invites: [],
+  seq: 0,
+  serverTime: now,
+};
+
+/** By the name of their kind. */
+export const entities: Record<string, Entity[]> = {
+  business: [business],
+  member: [member],
+  invite: [invite],
+  contact: [contact],
+  conversation: [conversation],
+  message: [message],
+};
+
+export type Answers = { [Name in RouteName]?: RouteOutput<Name> };
+
+export const answers: Answers = {
+  getAccount: account,
+  signIn: { token: SESSION_TOKEN },
+  listEvents: { items: [], nextCursor: null, serverTime: now },
+  searchNumbers: { items: ['+15125550142'], nextCursor: null },
+  countConversations: { all: 1, unassigned: 1, mine: 0, leads: 1, unread: 0 },
+};
