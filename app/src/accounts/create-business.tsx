@@ -20,8 +20,7 @@ export function CreateBusiness(): ReactNode {
     areaCode: '',
   });
   const { submit, busy } = useSubmit(form, async ({ areaCode: wanted, ...business }) => {
-    // A refusal may mean that another device has made the business, which waking finds out.
-    await sync.call('createBusiness', business).finally(sync.wake);
+    await sync.call('createBusiness', business);
     sync.setDraft(AREA_CODE_DRAFT, wanted);
   });
 

@@ -1,13 +1,14 @@
 import { routes } from '@sbm/contract';
 import type { ReactNode } from 'react';
 import { SyncError, useSync } from '@/sync';
-import { Button, Column, FormText, keyboards, useForm, useSubmit } from '@/ui';
+import { Button, Column, FormText, keyboards, useForm, useIsDesk, useSubmit } from '@/ui';
 import { EntryScreen } from './entry-screen';
 import { SignInFailure } from './sign-in-failure';
 import type { StepProps } from './sign-in-step';
 
 export function EmailStep({ step, onStep }: StepProps): ReactNode {
   const { call } = useSync();
+  const isDesk = useIsDesk();
   const form = useForm(routes.requestSignInCode.input, { email: step.email });
   const { errors, isSubmitted } = form.formState;
   const { submit, busy } = useSubmit(form, async ({ email }) => {
@@ -32,6 +33,7 @@ export function EmailStep({ step, onStep }: StepProps): ReactNode {
         form={form}
         name="email"
         label="E-mail"
+        autoFocus={isDesk}
         autoComplete="email"
         enterKeyHint="send"
         onSubmitEditing={submit}

@@ -19,24 +19,23 @@ import { SignedInAs } from './sign-out';
 const ownName = routes.acceptInvite.input.pick({ name: true });
 
 function Answer({ invite }: { invite: WaitingInvite }): ReactNode {
-  const { call, wake } = useSync();
+  const { call } = useSync();
   const confirm = useConfirm();
   const attempt = useAttempt();
   const form = useForm(ownName, { name: invite.name ?? '' });
-  // Waking drops an invite that was revoked meanwhile, so its refusal goes in a toast, which stays.
-  const answer = (work: Promise<unknown>): Promise<boolean> => attempt(work.finally(wake));
+  // An invite that was revoked meanwhile leaves the screen, so refusals go in a toast.
   const { submit, busy } = useSubmit(form, ({ name }) =>
-    answer(call('acceptInvite', { inviteId: invite.id, name })),
+    attempt(call('acceptInvite', { inviteId: invite.id, name })),
   );
 
   async function decline(): Promise<void> {
     const agreed = await confirm({
       title: 'Decline this invite?',
-      message: `To join ${invite.businessName} later, you would need a new one.`,
+      message: `You can then create a business of your own. To join ${invite.businessName} later, you would need a new invite.`,
       confirmLabel: 'Decline',
       danger: true,
     });
-    if (agreed) await answer(call('declineInvite', { inviteId: invite.id }));
+    if (agreed) await attempt(call('declineInvite', { inviteId: invite.id }));
   }
 
   return (

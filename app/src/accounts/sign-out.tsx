@@ -6,7 +6,7 @@ import { Button, Column, Inline, Row, Section, Text, useAttempt, useConfirm } fr
 
 function describeUnsent(writes: Write[]): string {
   const texts = writes.filter(({ route }) => route === 'sendMessage').length;
-  const changes = writes.length - texts;
+  const changes = writes.filter(({ route }) => route !== 'markRead').length - texts;
   return [
     texts && formatCount(texts, 'unsent text'),
     changes && formatCount(changes, 'unsaved change'),

@@ -17,7 +17,7 @@ import {
   Touchable,
 } from '@/ui';
 import type { ShownAlert } from './notifier-types';
-import { openAlert } from './use-alerts';
+import { openAlert } from './open-alert';
 
 const SHOWN_FOR = 8 * SECOND;
 

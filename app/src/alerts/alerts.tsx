@@ -16,8 +16,9 @@ export function Alerts(): ReactNode {
   const { top } = useSafeAreaInsets();
   const isDesk = useIsDesk();
 
+  // A new one goes last, so that it does not slide under a finger.
   useAlerts((alert) =>
-    setBanners((shown) => [alert, ...without(shown, alert.path)].slice(0, MOST_AT_ONCE)),
+    setBanners((shown) => [...without(shown, alert.path), alert].slice(-MOST_AT_ONCE)),
   );
   const dismiss = useCallback((path: string) => setBanners((shown) => without(shown, path)), []);
 

@@ -1,5 +1,4 @@
 import { lockScreenWording, type AlertWording } from '@sbm/contract';
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { isFirstTabTo, isInFront, onFrontChange } from '@/device';
 import { useMe, useSync } from '@/sync';
@@ -7,16 +6,12 @@ import { createAlertGate, freshAlert } from './alert-gate';
 import { playChime } from './chime';
 import { notifier } from './notifier';
 import type { ShownAlert } from './notifier-types';
+import { openAlert } from './open-alert';
 import { usePushes } from './use-pushes';
 
 interface Since {
   started: number;
   inFront: number;
-}
-
-/** The anchor puts the tab's first screen underneath, for Back. */
-export function openAlert(path: string): void {
-  router.navigate(path, { withAnchor: true });
 }
 
 /** Hears of alerts from events and from pushes, and announces each one once. */

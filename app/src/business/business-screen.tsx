@@ -75,16 +75,10 @@ function EditedProfile(): ReactNode {
   return (
     <SettingsScreen
       title={TITLE}
-      footer={
-        <>
-          {formState.errors.root ? (
-            <FormError form={form} />
-          ) : (
-            <NeedsConnection to="save changes" />
-          )}
-          <Button label="Save" busy={busy} disabled={!isDirty} onPress={submit} />
-        </>
+      notice={
+        formState.errors.root ? <FormError form={form} /> : <NeedsConnection to="save changes" />
       }
+      action={<Button label="Save" busy={busy} disabled={!isDirty} onPress={submit} />}
     >
       <NumberSection />
       <Column gap="lg">

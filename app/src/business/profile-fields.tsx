@@ -28,7 +28,7 @@ export function ProfileFields({ onSubmit }: { onSubmit: () => void }): ReactNode
         form={form}
         name="reviewUrl"
         label="Review URL (optional)"
-        hint="Where customers review you, such as your Google page."
+        hint="Your review page on Google, Yelp or similar."
         placeholder="https://"
         onSubmitEditing={onSubmit}
         {...keyboards.link}

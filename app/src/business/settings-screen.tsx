@@ -1,7 +1,25 @@
-import type { ComponentProps, ReactNode } from 'react';
-import { ScrollScreen, useIsDesk } from '@/ui';
+import type { ReactNode } from 'react';
+import { Column, ScrollScreen, useIsDesk } from '@/ui';
+
+interface SettingsScreenProps {
+  title: string;
+  /** The main button, which stays in view. */
+  action?: ReactNode;
+  /** Stands above the button: why it failed, or why it would. */
+  notice?: ReactNode;
+  children: ReactNode;
+}
 
 /** A screen under Settings. At a desk the menu stands beside it, so it needs no Back. */
-export function SettingsScreen(props: ComponentProps<typeof ScrollScreen>): ReactNode {
-  return <ScrollScreen sunken back={useIsDesk() ? undefined : '/settings'} {...props} />;
+export function SettingsScreen({ action, notice, ...screen }: SettingsScreenProps): ReactNode {
+  const isDesk = useIsDesk();
+  const footer = action && (
+    <>
+      {notice}
+      <Column style={isDesk && { alignSelf: 'flex-end', minWidth: 160 }}>{action}</Column>
+    </>
+  );
+  return (
+    <ScrollScreen sunken back={isDesk ? undefined : '/settings'} footer={footer} {...screen} />
+  );
 }

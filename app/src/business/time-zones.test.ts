@@ -8,7 +8,7 @@ test('US and Canadian zones come first, by the names people use', () => {
     'Eastern Time (New York)',
     'Central Time (Chicago)',
   ]);
-  const isNear = options.map(({ detail }) => /· (United States|Canada)$/.test(detail ?? ''));
+  const isNear = options.map(({ detail }) => /(United States|Canada)$/.test(detail ?? ''));
   expect(isNear.lastIndexOf(true)).toBe(isNear.indexOf(false) - 1);
 });
 

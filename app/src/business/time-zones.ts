@@ -46,7 +46,8 @@ export function timeZoneOptions(current: string): ZoneOption[] {
   const currentZone = findZone(current);
   const options = zones.map((zone) => {
     const value = zone === currentZone ? current : zone.name;
-    const detail = [zone.mainCities.join(', '), zone.countryName].filter(Boolean).join(' · ');
+    const cities = zone.mainCities.filter((city) => !city.startsWith(placeOf(value))).slice(0, 2);
+    const detail = [cities.join(', '), zone.countryName].filter(Boolean).join(' · ');
     return { value, label: timeZoneLabel(value, zone), detail };
   });
   return currentZone ? options : [{ value: current, label: placeOf(current) }, ...options];

@@ -4,7 +4,7 @@ import { createCall, type Call } from './call';
 import { createLoader, type Loader } from './loader';
 import type { Membership } from './membership';
 import type { Outbox } from './outbox';
-import { ignore } from './pacing';
+import { persistently } from './pacing';
 import type { SyncParts, Unsubscribe } from './parts';
 import { createRefetcher } from './queries';
 import { routeOf } from './reads';
@@ -50,6 +50,8 @@ export function createSync(parts: SyncParts): Sync {
   const revoker = createRevoker(parts, life.signal);
   const sessions = createSessions({ parts, store, loader, emit }, revoker, life.signal);
   const membership = (): Membership | undefined => sessions.current()?.membership;
+  // Whoever has no business has no events either, and so has to ask what is new.
+  const askForAccount = persistently(sessions.refreshAccount, life.signal);
 
   function outbox(): Outbox {
     const open = membership()?.outbox;
@@ -71,7 +73,7 @@ export function createSync(parts: SyncParts): Sync {
 
   function wake(): void {
     void revoker.run();
-    if (!membership()) sessions.refreshAccount().catch(ignore);
+    if (!membership()) void askForAccount();
     membership()?.feed.check();
     void membership()?.outbox.drain();
     loader.loadMissing();
@@ -87,10 +89,15 @@ export function createSync(parts: SyncParts): Sync {
     refreshAccount: sessions.refreshAccount,
     async call(name, input, options) {
       const session = sessions.current();
-      const answer = await (session?.call ?? callAsStranger)(name, input, options);
-      if (routeOf(name).method === 'GET') return answer;
-      // Whoever has no business has no events either, and may just have got one.
-      await (session?.membership?.feed.settle() ?? sessions.refreshAccount().catch(ignore));
+      if (!session) return callAsStranger(name, input, options);
+      if (routeOf(name).method === 'GET') return session.call(name, input);
+      const settle = session.membership?.feed.settle ?? askForAccount;
+      const answer = await session.call(name, input, options).catch((error: unknown) => {
+        // The write may have happened all the same.
+        void settle();
+        throw error;
+      });
+      await settle();
       return answer;
     },
     enqueue: async (name, input) => outbox().enqueue(name, input),

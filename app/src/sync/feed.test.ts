@@ -113,6 +113,22 @@ test('a reload never empties the screen, and keeps the outbox and drafts', async
   expect(app.store.getState().client.drafts).toEqual({ draft: 'Half a thought' });
 });
 
+test('a client that is thousands of events behind loads afresh instead of reading them', async () => {
+  device.setLine('down');
+  await server.sql(
+    `with moved as (update event_counters set seq = seq + 9000 where business_id = $1 returning seq)
+     insert into events (business_id, seq, type, data, at)
+     select $1, seq - n, 'other.thing', '{}', now() from moved, generate_series(0, 8999) n`,
+    [team.business.id],
+  );
+  await team.newLead();
+  device.requests.length = 0;
+
+  device.setLine('up');
+  await expect.poll(screens).toEqual(await freshLoad());
+  expect(device.requests.length).toBeLessThan(25);
+});
+
 test('a page that was on its way during a reload is dropped', async () => {
   const invite = await team.owner.call('createInvite', { email: 'late@example.com' });
   let release;

@@ -13,7 +13,7 @@ export function LeaveBusiness({ isLastOwner }: { isLastOwner: boolean }): ReactN
     const agreed = await confirm({
       title: `Leave ${name}?`,
       message:
-        'You are signed out, and your conversations become unassigned. You need a new invite to come back.',
+        'You are signed out, unsent texts are lost, and your conversations become unassigned. You need a new invite to come back.',
       confirmLabel: 'Leave',
       danger: true,
     });

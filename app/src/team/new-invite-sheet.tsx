@@ -49,6 +49,7 @@ export function NewInviteSheet({ onClose }: { onClose: () => void }): ReactNode 
         autoFocus
         autoComplete="off"
         onSubmitEditing={submit}
+        blurOnSubmit={false}
         {...keyboards.email}
       />
       <FormText
@@ -57,6 +58,7 @@ export function NewInviteSheet({ onClose }: { onClose: () => void }): ReactNode 
         label="Name (optional)"
         autoComplete="off"
         onSubmitEditing={submit}
+        blurOnSubmit={false}
         {...keyboards.name}
       />
       <Field label="Role" hint={roles[chosen].detail}>

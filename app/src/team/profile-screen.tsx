@@ -35,7 +35,7 @@ export function ProfileScreen(): ReactNode {
   return (
     <SettingsScreen
       title="Your profile"
-      footer={<Button label="Save" busy={busy} disabled={!formState.isDirty} onPress={submit} />}
+      action={<Button label="Save" busy={busy} disabled={!formState.isDirty} onPress={submit} />}
     >
       <FormText
         form={form}

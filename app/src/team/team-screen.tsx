@@ -52,7 +52,7 @@ export function TeamScreen(): ReactNode {
   return (
     <SettingsScreen
       title="Team"
-      footer={
+      action={
         isOwner && <Button label="Invite" icon={UserPlus} onPress={() => setIsInviting(true)} />
       }
     >

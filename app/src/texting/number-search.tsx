@@ -33,7 +33,7 @@ function Numbers({ areaCode }: { areaCode: string }): ReactNode {
     return (
       <Notice
         tone="warning"
-        title={`No numbers are available in area code ${areaCode}.`}
+        title={`No numbers are available in ${areaCode}.`}
         message="Try a nearby area code."
       />
     );
