@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 import {
   createLogger,
   createServer,
@@ -12,6 +11,8 @@ import {
 } from '@sbm/server';
 import { startLoop } from '@sbm/server/core/loop.ts';
 import { createPool } from '@sbm/server/database/connection.ts';
+import { serveDevPage } from './page-server/index.ts';
+import { builtAppFolder } from './page-server/signpost.ts';
 import type { DevSettings } from './settings.ts';
 import { makeDueCallbacks } from './stand-ins/callbacks.ts';
 import { standInCarrier } from './stand-ins/carrier.ts';
@@ -43,20 +44,19 @@ export async function startDevServer(
 
   const clock = await createMovableClock(pool);
   const mailbox = await startMailbox(pool, clock);
-  const server = await createServer(
-    adjust({
-      databaseUrl,
-      appUrl,
-      allowedOrigins,
-      webAppFolder: fileURLToPath(new URL('../../app/dist', import.meta.url)),
-      clock,
-      logger,
-      mailer: smtpMailer(mailbox.smtpUrl, 'no-reply@example.com'),
-      messaging: standInCarrier(pool, clock),
-      push: standInPush(pool, clock),
-      createLogin: mailedCodeLogin,
-    }),
-  );
+  const options = adjust({
+    databaseUrl,
+    appUrl,
+    allowedOrigins,
+    webAppFolder: builtAppFolder(),
+    clock,
+    logger,
+    mailer: smtpMailer(mailbox.smtpUrl, 'no-reply@example.com'),
+    messaging: standInCarrier(pool, clock),
+    push: standInPush(pool, clock),
+    createLogin: mailedCodeLogin,
+  });
+  const server = await createServer(options);
 
   async function followClock(): Promise<number> {
     if (await clock.refresh()) server.wakeSender();
@@ -69,6 +69,7 @@ export async function startDevServer(
     addMailRoutes(dev, pool);
     addPushRoutes(dev, pool);
   });
+  serveDevPage(server, pool, options, settings);
   await server.http.listen({ host, port });
   const url = `http://127.0.0.1:${(server.http.server.address() as AddressInfo).port}`;
 

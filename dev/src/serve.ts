@@ -1,8 +1,13 @@
-import { startDevServer } from './dev-server.ts';
-import { ensureDatabase } from './ensure-database.ts';
+// `npm run dev:server`: the server with stand-ins.
 import { readSettings } from './settings.ts';
+import { devPageAddress, portOf, printAddresses } from './start/addresses.ts';
+import { runCommand } from './start/command.ts';
+import { launchServer } from './start/launch.ts';
 
-const settings = readSettings(process.env);
-await ensureDatabase(settings.databaseUrl);
-await startDevServer(settings);
-console.log(`Server: ${settings.publicUrl}`);
+await runCommand(async (keep) => {
+  const server = keep(await launchServer(readSettings(process.env)));
+  printAddresses([
+    devPageAddress(server),
+    ['Server', `http://localhost:${portOf(server)}`, 'the API, and the app after `npm run build`'],
+  ]);
+});

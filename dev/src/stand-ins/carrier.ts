@@ -21,6 +21,27 @@ const reportShape = z.object({
   at: z.coerce.date().optional(),
 });
 
+interface AcceptedText {
+  id: string;
+  from: string;
+  to: string;
+  body: string;
+  at: Date;
+  reference: string;
+}
+
+export function newCarrierId(): string {
+  return `SM${randomUUID().replaceAll('-', '')}`;
+}
+
+/** Puts a text on the customer's phone. */
+export async function keepAcceptedText(pool: pg.Pool, text: AcceptedText): Promise<void> {
+  await pool.query(
+    'insert into dev.texts (id, "from", "to", body, at, reference) values ($1, $2, $3, $4, $5, $6)',
+    [text.id, text.from, text.to, text.body, text.at, text.reference],
+  );
+}
+
 function addTextRoutes(dev: FastifyInstance, pool: pg.Pool, receive: ReceiveReport): void {
   async function referenceOf(id: string): Promise<string | undefined> {
     const { rows } = await pool.query<{ reference: string }>(
@@ -41,7 +62,7 @@ function addTextRoutes(dev: FastifyInstance, pool: pg.Pool, receive: ReceiveRepo
   dev.get('/texts', async (request) => {
     const { from } = checked(z.object({ from: z.string().optional() }), request.query);
     const { rows } = await pool.query(
-      'select id, "from", "to", body, at from dev.texts where $1::text is null or "from" = $1 order by position',
+      'select id, "from", "to", body, at from dev.texts where $1::text is null or "from" = $1 order by at, position',
       [from && (normalizePhone(from) ?? from)],
     );
     return { items: rows, nextCursor: null };
@@ -66,11 +87,8 @@ export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
       if (fault === 'rejects')
         throw new CarrierRefusal('This number cannot receive texts.', 'permanent');
 
-      const id = `SM${randomUUID().replaceAll('-', '')}`;
-      await pool.query(
-        'insert into dev.texts (id, "from", "to", body, at, reference) values ($1, $2, $3, $4, $5, $6)',
-        [id, from, to, body, clock.now(), reference],
-      );
+      const id = newCarrierId();
+      await keepAcceptedText(pool, { id, from, to, body, at: clock.now(), reference });
       await callBackLater(pool, '/dev/texts', { id, from, to, reference, status: 'sent' }, SECOND);
       await callBackLater(
         pool,

@@ -1,12 +1,17 @@
 import { invalid, notFound } from '@sbm/server';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 const LOOPBACK = /^(localhost|\[?::1]?|(::ffff:)?127(\.\d+){3})$/;
 
 /** The mailbox holds sign-in codes, so nothing reaches it from the network, by a proxy or by a borrowed name. */
 function isLocal({ ip, hostname, headers }: FastifyRequest): boolean {
-  return LOOPBACK.test(ip) && LOOPBACK.test(hostname) && !headers['x-forwarded-for'];
+  const forwarded =
+    headers['x-forwarded-for'] ??
+    headers['x-forwarded-host'] ??
+    headers['x-real-ip'] ??
+    headers.forwarded;
+  return forwarded === undefined && LOOPBACK.test(ip) && LOOPBACK.test(hostname);
 }
 
 /** Adds routes under `/dev`, which answer on loopback alone. */
@@ -22,6 +27,11 @@ export function addDevRoutes(http: FastifyInstance, add: (dev: FastifyInstance) 
     { prefix: '/dev' },
   );
 }
+
+/** `?last=` keeps only the newest items of a list, which stays oldest first. */
+export const lastItems = z.object({ last: z.coerce.number().int().positive().optional() });
+
+export const aboutBusiness = z.object({ businessId: z.guid() });
 
 export function checked<Value>(shape: z.ZodType<Value>, given: unknown): Value {
   const result = shape.safeParse(given);

@@ -6,7 +6,7 @@ import type pg from 'pg';
 import PostalMime from 'postal-mime';
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from 'smtp-server';
 import { z } from 'zod';
-import { checked } from './dev-routes.ts';
+import { checked, lastItems } from './dev-routes.ts';
 
 export interface Mailbox {
   smtpUrl: string;
@@ -42,11 +42,14 @@ export async function startMailbox(pool: pg.Pool, clock: Clock): Promise<Mailbox
 
 export function addMailRoutes(dev: FastifyInstance, pool: pg.Pool): void {
   dev.get('/mail', async (request) => {
-    const { to } = checked(z.object({ to: z.string().toLowerCase().optional() }), request.query);
-    const { rows } = await pool.query(
-      'select "to", subject, text, at from dev.mail where $1::text is null or "to" = $1 order by position',
-      [to],
+    const { to, last } = checked(
+      lastItems.extend({ to: z.string().toLowerCase().optional() }),
+      request.query,
     );
-    return { items: rows, nextCursor: null };
+    const { rows } = await pool.query(
+      'select "to", subject, text, at from dev.mail where $1::text is null or "to" = $1 order by position desc limit $2',
+      [to, last],
+    );
+    return { items: rows.reverse(), nextCursor: null };
   });
 }

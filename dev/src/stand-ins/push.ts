@@ -1,6 +1,7 @@
 import type { Clock, PushGateway } from '@sbm/server';
 import type { FastifyInstance } from 'fastify';
 import type pg from 'pg';
+import { checked, lastItems } from './dev-routes.ts';
 
 export function standInPush(pool: pg.Pool, clock: Clock): PushGateway {
   return {
@@ -16,10 +17,11 @@ export function standInPush(pool: pg.Pool, clock: Clock): PushGateway {
 }
 
 export function addPushRoutes(dev: FastifyInstance, pool: pg.Pool): void {
-  dev.get('/pushes', async () => {
+  dev.get('/pushes', async (request) => {
     const { rows } = await pool.query(
-      'select "to", title, body, data, at from dev.pushes order by position',
+      'select "to", title, body, data, at from dev.pushes order by position desc limit $1',
+      [checked(lastItems, request.query).last],
     );
-    return { items: rows, nextCursor: null };
+    return { items: rows.reverse(), nextCursor: null };
   });
 }

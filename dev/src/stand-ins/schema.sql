@@ -39,3 +39,10 @@ create table if not exists dev.pushes (
   data jsonb not null,
   at timestamptz not null
 );
+
+create table if not exists dev.sample_phones (
+  business_id uuid,
+  person text,
+  phone text not null,
+  primary key (business_id, person)
+);

@@ -1,0 +1,5 @@
+@import './styles/theme.css';
+@import './styles/controls.css';
+@import './styles/layout.css';
+@import './styles/panels.css';
+@import './styles/phone.css';

@@ -1,0 +1,37 @@
+import { RELOAD_EVENT } from '@sbm/contract';
+import { Refusal } from '@sbm/server';
+import type pg from 'pg';
+import { readSwitch, setSwitch } from '../stand-ins/switches.ts';
+import { addColleagues } from './colleagues.ts';
+import { addCustomers } from './customers.ts';
+import { addThreads } from './threads.ts';
+import { SampleWeek, type SamplePart, type SampleTools } from './week.ts';
+
+/** In order. A feature adds its file here, and a business that was filled before gets just that part. */
+const PARTS: Record<string, SamplePart> = { addColleagues, addCustomers, addThreads };
+
+export async function missingParts(pool: pg.Pool, businessId: string): Promise<SamplePart[]> {
+  const done = await readSwitch<string[]>(pool, `sample parts ${businessId}`, []);
+  return Object.entries(PARTS).flatMap(([name, part]) => (done.includes(name) ? [] : [part]));
+}
+
+export async function fillWeek(tools: SampleTools, businessId: string): Promise<void> {
+  const { server, pool, clock } = tools;
+  const business = await server.transactAt(clock)({ businessId }, (tx) =>
+    Promise.resolve(tx.business),
+  );
+  if (!business.phoneNumber)
+    throw new Refusal(409, 'no_number', 'Claim a business number in the app first.');
+
+  const week = new SampleWeek(tools, business);
+  for (const part of await missingParts(pool, businessId)) await part(week);
+
+  // The log is pruned by age, so backdated events would leave a gap in it. Apps load afresh instead.
+  const names = Object.keys(PARTS);
+  await week.step(`end of ${names.length} parts`, clock.now(), (tx) => {
+    tx.forgetEarlierEvents();
+    tx.emit(RELOAD_EVENT, {});
+    return Promise.resolve();
+  });
+  await setSwitch(pool, `sample parts ${businessId}`, names);
+}

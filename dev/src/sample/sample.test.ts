@@ -1,0 +1,140 @@
+import { ALERT_EVENT, DAY, HOUR, RELOAD_EVENT } from '@sbm/contract';
+import { createTeam, listen, newEmail, signIn, startTestServer } from '@sbm/test';
+import { expect, test } from 'vitest';
+
+const server = await startTestServer();
+const press = (path, { business }) => server.visitor.dev(path, { businessId: business.id });
+const details = ({ business }) => server.visitor.dev(`/business?businessId=${business.id}`);
+const list = async ({ owner }, route, filter = {}) =>
+  (await owner.call(route, { limit: 200, ...filter })).items;
+
+async function everyThread(team) {
+  const open = await list(team, 'listConversations');
+  const closed = await list(team, 'listConversations', { filter: 'closed' });
+  const threads = [];
+  for (const conversation of [...open, ...closed])
+    threads.push({ ...conversation, messages: await team.thread(conversation) });
+  return threads;
+}
+
+test.each([
+  ['plumbing', /water heater/i],
+  ['lawn_care', /mow/],
+  ['cleaning', /deep clean/],
+  ['healthcare', /new patients/],
+  ['other', /free estimates/],
+])(
+  'the week of a business in %s reads like its trade, and fills every filter',
+  async (industry, words) => {
+    const team = await createTeam(server, { industry });
+    await press('/sample-week', team);
+
+    const threads = await everyThread(team);
+    expect(threads.flatMap(({ messages }) => messages.map(({ body }) => body)).join()).toMatch(
+      words,
+    );
+    expect(threads.filter(({ status }) => status === 'closed')).toHaveLength(3);
+    expect(await team.owner.call('countConversations')).toMatchObject({
+      all: 9,
+      unassigned: 3,
+      mine: 2,
+      leads: 4,
+      unread: 4,
+    });
+    expect(await list(team, 'listMembers')).toHaveLength(5);
+    const contacts = await list(team, 'listContacts');
+    expect(contacts.filter(({ name, tags }) => name && tags.length > 0)).toHaveLength(12);
+  },
+);
+
+test("past replies are on the customers' phones at their time, and trouble neither sender nor team", async () => {
+  const team = await createTeam(server);
+  await press('/pretend-phones', team);
+  const { socket, events } = await listen(team.owner);
+  await press('/sample-week', team);
+  await expect.poll(() => events.at(-1)?.type).toBe(RELOAD_EVENT);
+  socket.close();
+  expect(events.map(({ type }) => type)).not.toContain(ALERT_EVENT);
+  expect((await server.visitor.dev('/pushes')).items).toEqual([]);
+  expect(server.carrier.attempts).toEqual([]);
+
+  const threads = await everyThread(team);
+  const replies = threads
+    .flatMap(({ messages }) => messages)
+    .filter(({ direction }) => direction === 'out');
+  expect(replies.filter(({ status }) => status !== 'delivered')).toMatchObject([
+    { status: 'failed' },
+  ]);
+  const ages = replies.map(({ createdAt }) => Date.now() - Date.parse(createdAt));
+  expect(Math.min(...ages)).toBeGreaterThan(HOUR);
+  expect(Math.max(...ages)).toBeGreaterThan(5 * DAY);
+
+  for (const { contactPhone, messages } of threads) {
+    const search = new URLSearchParams({ businessId: team.business.id, phone: contactPhone });
+    expect((await server.visitor.dev(`/chat?${search}`)).items).toMatchObject(
+      messages
+        .filter(({ status }) => status !== 'failed')
+        .map(({ body, createdAt, direction }) => ({
+          body,
+          at: createdAt,
+          isMine: direction === 'in',
+        })),
+    );
+  }
+});
+
+test('pressing twice, at once or later, adds nothing', async () => {
+  const [once, twice] = [await createTeam(server), await createTeam(server)];
+  await press('/sample-week', once);
+  expect(await details(twice)).toMatchObject({ hasSampleWeek: false });
+  await Promise.all([press('/sample-week', twice), press('/sample-week', twice)]);
+  const sizes = async (team) => (await everyThread(team)).map(({ messages }) => messages.length);
+  expect(await sizes(twice)).toEqual(await sizes(once));
+
+  const { seq } = await twice.owner.call('getAccount');
+  await press('/sample-week', twice);
+  expect(await twice.owner.call('getAccount')).toMatchObject({ seq });
+  expect(await details(twice)).toMatchObject({ hasSampleWeek: true });
+});
+
+test('the week leaves alone a number that the business knows', async () => {
+  const team = await createTeam(server);
+  const lead = await team.newLead('Mine', `${team.business.phoneNumber.slice(0, 5)}5550120`);
+  await press('/sample-week', team);
+  expect(await team.thread(lead)).toMatchObject([{ body: 'Mine' }]);
+});
+
+test('the week needs a business number', async () => {
+  const owner = await signIn(server);
+  const profile = {
+    name: 'Half Way',
+    industry: 'moving',
+    timeZone: 'America/Denver',
+    ownerName: 'Sam',
+  };
+  const business = await owner.call('createBusiness', profile);
+  await expect(press('/sample-week', { business })).rejects.toThrow(/409.*Claim a business number/);
+});
+
+test('the team fills to 50 with people who can sign in, and a week still fits after', async () => {
+  const team = await createTeam(server, { name: '水道屋 🚰' });
+  await Promise.all([press('/full-team', team), press('/full-team', team)]);
+  await press('/sample-week', team);
+
+  const members = await list(team, 'listMembers');
+  expect(members).toHaveLength(50);
+  expect(await everyThread(team)).toHaveLength(12);
+  const newest = await signIn(server, members.at(-1).email);
+  expect((await newest.call('getAccount')).member).toEqual(members.at(-1));
+});
+
+test('a waiting invite keeps its place, which is filled once it is free', async () => {
+  const team = await createTeam(server);
+  const { id } = await team.owner.call('createInvite', { email: newEmail() });
+  expect(await press('/full-team', team)).toMatchObject({ memberCount: 49 });
+  expect(await details(team)).toMatchObject({ isTeamFull: true });
+
+  await team.owner.call('revokeInvite', { inviteId: id });
+  expect(await details(team)).toMatchObject({ isTeamFull: false });
+  expect(await press('/full-team', team)).toMatchObject({ memberCount: 50 });
+});
