@@ -1,5 +1,6 @@
 // The helpers that need no Vitest, for journeys and the benchmark.
 export * from './client.ts';
 export * from './databases.ts';
+export * from './processes.ts';
 export * from './socket.ts';
 export * from './team.ts';

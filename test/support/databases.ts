@@ -45,3 +45,18 @@ export async function createDatabase(template = 'template1'): Promise<ScratchDat
     },
   };
 }
+
+export async function tablesHolding(url: string, text: string): Promise<string[]> {
+  const tables = await query<{ name: string }>(
+    url,
+    `select schemaname || '.' || tablename as name from pg_tables where schemaname in ('public', 'graphile_worker')`,
+  );
+  const searches = tables.map(
+    ({ name }) =>
+      `select '${name}' as name from ${name} entry where strpos(lower(entry::text), lower($1)) > 0`,
+  );
+  const found = await query<{ name: string }>(url, `${searches.join(' union ')} order by 1`, [
+    text,
+  ]);
+  return found.map(({ name }) => name);
+}

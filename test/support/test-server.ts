@@ -3,7 +3,7 @@ import type { Pace, ServerOptions } from '@sbm/server';
 import type pg from 'pg';
 import { afterAll, inject } from 'vitest';
 import { Client } from './client.ts';
-import { createDatabase, query } from './databases.ts';
+import { createDatabase, query, tablesHolding } from './databases.ts';
 import { fakeLogin } from './fake-login.ts';
 import { ScriptedCarrier } from './scripted-carrier.ts';
 
@@ -17,6 +17,8 @@ export interface TestServer extends DevServer {
   visitor: Client;
   /** Runs SQL as the owning login. */
   sql<Row extends pg.QueryResultRow>(text: string, values?: unknown[]): Promise<Row[]>;
+  /** The product's tables, waiting tasks included, in which some row holds this text. */
+  tablesHolding(text: string): Promise<string[]>;
   moveClockBy(milliseconds: number): Promise<void>;
   /** One more server on the same database and carrier. */
   startAnother(): Promise<DevServer>;
@@ -62,6 +64,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}): P
     carrier,
     visitor,
     sql: (text, values) => query(database.url, text, values),
+    tablesHolding: (text) => tablesHolding(database.url, text),
     moveClockBy: (milliseconds) =>
       visitor.dev('/clock', { now: new Date(server.clock.now().getTime() + milliseconds) }),
     startAnother: start,

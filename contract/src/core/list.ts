@@ -54,7 +54,7 @@ export function defineList<Filter extends z.ZodRawShape, E extends Entity>({
   return {
     method: 'GET',
     access: 'member',
-    input: z.object({ ...filter, ...paging }) as z.ZodObject<Filter & typeof paging>,
+    input: z.object({ ...filter, ...paging }),
     output: pageOf(list.kind.shape),
     outdatedBy: [list.kind],
     matches: () => true,

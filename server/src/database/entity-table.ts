@@ -64,7 +64,7 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
     if (values.length === 0) return [];
     const rows = await untyped(tx)
       .insertInto(table)
-      .values(values as never)
+      .values(values)
       .$if(skipExisting, (query) => query.onConflict((conflict) => conflict.doNothing()))
       .returning(kind.fields)
       .execute();
@@ -85,9 +85,8 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
     kind,
     columns: kind.fields as EntityTable<Name, E>['columns'],
     select,
-    get: async (tx, id) => only((await select(tx).where(hasId(id)).execute()) as E[]),
-    lock: async (tx, id) =>
-      only((await select(tx).where(hasId(id)).forNoKeyUpdate().execute()) as E[]),
+    get: async (tx, id) => only(await select(tx).where(hasId(id)).execute()),
+    lock: async (tx, id) => only(await select(tx).where(hasId(id)).forNoKeyUpdate().execute()),
     insert: async (tx, values) => only(await insert(tx, [values], false)),
     insertAll: (tx, values) => insert(tx, values, false),
     insertNew: (tx, values) => insert(tx, values, true),

@@ -16,7 +16,7 @@ export interface ApiParts {
 
 async function answer(parts: ApiParts, name: RouteName, request: FastifyRequest): Promise<object> {
   const route: Route = routes[name];
-  const handler = parts.handlers[name] as Action | Procedure;
+  const handler: Action | Procedure = parts.handlers[name];
   const session = await admit(request, route, parts.authenticate);
   const input = readInput(request, route);
   const key = readWriteKey(request, input, session);

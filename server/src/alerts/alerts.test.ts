@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import { createTeam, signIn, startTestServer } from '@sbm/test';
+import { expect, test } from 'vitest';
+
+const sent = [];
+const server = await startTestServer({
+  push: {
+    async send(pushes) {
+      sent.push(...pushes);
+      return { deadTokens: pushes.map(({ to }) => to).filter((token) => token.startsWith('dead')) };
+    },
+  },
+});
+
+async function addPhone(client, pushToken = randomUUID()) {
+  await client.call('registerDevice', { pushToken });
+  return pushToken;
+}
+
+async function pushesFrom(cause) {
+  sent.length = 0;
+  await cause();
+  await expect.poll(() => server.sql('select from unpushed_alerts')).toEqual([]);
+  return [...sent];
+}
+
+const phonesRungBy = async (cause) => (await pushesFrom(cause)).map(({ to }) => to).sort();
+
+test('a lead goes to every device of all who want lead alerts, and opens its conversation', async () => {
+  const team = await createTeam(server);
+  const quiet = await team.addMember();
+  await quiet.call('updateMe', { leadAlerts: false });
+  await addPhone(quiet);
+  const phones = [
+    await addPhone(team.owner),
+    await addPhone(await signIn(server, team.owner.member.email)),
+  ];
+
+  const pushes = await pushesFrom(() => team.text('+15125550100', 'Need a quote for AC repair'));
+  expect(pushes.map(({ to }) => to).sort()).toEqual(phones.sort());
+  expect(pushes[0]).toMatchObject({
+    title: 'New lead: (512) 555-0100',
+    body: 'Need a quote for AC repair',
+    data: { path: `/inbox/${(await team.conversationWith('+15125550100')).id}` },
+  });
+});
+
+test('a later text goes to those who want unassigned texts, then to the assignee alone', async () => {
+  const team = await createTeam(server);
+  const luis = await team.addMember();
+  await luis.call('updateMe', { unassignedAlerts: false });
+  const { id: conversationId, contactPhone } = await team.newLead();
+  const [danas, luiss] = [await addPhone(team.owner), await addPhone(luis)];
+  const assign = (assigneeId) => () =>
+    team.owner.call('updateConversation', { conversationId, assigneeId });
+
+  expect(await phonesRungBy(() => team.text(contactPhone, 'Anyone there?'))).toEqual([danas]);
+  expect(await phonesRungBy(assign(team.owner.member.id))).toEqual([]);
+  expect(await phonesRungBy(assign(luis.member.id))).toEqual([luiss]);
+  expect(await phonesRungBy(assign(luis.member.id))).toEqual([]);
+  expect(await phonesRungBy(() => team.text(contactPhone, 'Thanks'))).toEqual([luiss]);
+});
+
+test('healthcare hides who wrote and what by default, and a member can show it', async () => {
+  const team = await createTeam(server, { industry: 'healthcare' });
+  expect((await team.addMember()).member.hideAlertText).toBe(true);
+  await addPhone(team.owner);
+  expect(await pushesFrom(() => team.newLead('My test results'))).toMatchObject([
+    { title: 'New lead', body: 'Open the app to read it.' },
+  ]);
+
+  await team.owner.call('updateMe', { hideAlertText: false });
+  expect(await pushesFrom(() => team.newLead('My test results'))).toMatchObject([
+    { body: 'My test results' },
+  ]);
+});
+
+test('a business that changes to healthcare hides the text too', async () => {
+  const { owner } = await createTeam(server);
+  await owner.call('updateBusiness', { industry: 'healthcare' });
+  expect((await owner.call('getAccount')).member.hideAlertText).toBe(true);
+});
+
+test.each([
+  ['signs out', (owner) => owner.call('signOut')],
+  [
+    'could not sign out, and another registers it',
+    async (_owner, phone) => addPhone((await createTeam(server)).owner, phone),
+  ],
+])("a shared phone gets none of A's alerts once A %s", async (_what, handOver) => {
+  const team = await createTeam(server);
+  await handOver(team.owner, await addPhone(team.owner));
+  expect(await pushesFrom(() => team.text('+15125550100', 'Private'))).toEqual([]);
+});
+
+test('a dead token is dropped', async () => {
+  const team = await createTeam(server);
+  await addPhone(team.owner, 'dead-phone');
+  expect(await phonesRungBy(() => team.newLead())).toEqual(['dead-phone']);
+  expect(await phonesRungBy(() => team.newLead())).toEqual([]);
+});

@@ -1,0 +1,71 @@
+import { readSettings, startDevServer } from '@sbm/dev';
+import { createDatabase, createTeam, startTestServer } from '@sbm/test';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { conversations } from '../inbox/tables.ts';
+
+const server = await startTestServer();
+const [ours, theirs] = [await createTeam(server), await createTeam(server)];
+const asUs = (work) => server.transactAt(server.clock)({ businessId: ours.business.id }, work);
+
+test("every table that names a business shows an action none of another's rows", async () => {
+  await theirs.owner.call('sendMessage', {
+    conversationId: (await theirs.newLead()).id,
+    body: 'Hi',
+  });
+  const tables = await server.sql(`
+    select relname as name, relrowsecurity as secured, relforcerowsecurity as forced
+    from pg_class join pg_attribute on attrelid = pg_class.oid
+    where relnamespace = 'public'::regnamespace and relkind = 'r' and attname = 'business_id'`);
+
+  expect(tables.map(({ name }) => name)).toContain('messages');
+  for (const { name, secured, forced } of tables) {
+    const { rows } = await asUs((tx) =>
+      sql`select from ${sql.table(name)} where business_id <> ${ours.business.id}`.execute(tx.db),
+    );
+    expect({ name, secured, forced, rows }).toEqual({
+      name,
+      secured: true,
+      forced: false,
+      rows: [],
+    });
+  }
+});
+
+test('an action can neither write for another business nor read sign-in codes', async () => {
+  const foreignWrite = asUs((tx) =>
+    tx.db.insertInto('writeKeys').values({ businessId: theirs.business.id, key: 'a' }).execute(),
+  );
+  await expect(foreignWrite).rejects.toThrow('row-level security');
+  await expect(asUs((tx) => tx.db.selectFrom('signInCodes').selectAll().execute())).rejects.toThrow(
+    'permission denied',
+  );
+});
+
+test('the loser of a deadlock runs again, and its first run leaves no event', async () => {
+  const [a, b] = [await ours.newLead(), await ours.newLead()];
+  const { seq } = await ours.owner.call('getAccount');
+  let runs = 0;
+  const cross = (first, second) =>
+    asUs(async (tx) => {
+      await conversations.update(tx, first.id, { isLead: false });
+      runs++;
+      await expect.poll(() => runs).toBeGreaterThanOrEqual(2);
+      await conversations.update(tx, second.id, { isLead: false });
+    });
+  await Promise.all([cross(a, b), cross(b, a)]);
+
+  expect(runs).toBe(3);
+  expect((await ours.owner.call('listEvents', { after: seq })).items).toHaveLength(4);
+});
+
+test('several servers can start at once on an empty database', async () => {
+  const database = await createDatabase();
+  const settings = readSettings({ DATABASE_URL: database.url, PORT: '0' });
+  const servers = await Promise.all([1, 2, 3].map(() => startDevServer(settings)));
+  onTestFinished(async () => {
+    await Promise.all(servers.map((started) => started.stop()));
+    await database.drop();
+  });
+  for (const { url } of servers) expect((await fetch(`${url}/health`)).status).toBe(200);
+});

@@ -1,0 +1,60 @@
+import type { Route } from '@sbm/contract';
+import type { z } from 'zod';
+import { newEmail, newPhone, type Team } from './team.ts';
+
+/** A word that stands in everything a person can type, so that a leak of any of it shows. */
+export const SECRET = 'Marmalade';
+
+/** Gives a business one of every entity. Answers with their ids, by the name that an input uses. */
+export async function makeOneOfEverything(
+  team: Team,
+  word = SECRET,
+): Promise<Record<string, unknown>> {
+  const { owner } = team;
+  const { member } = await team.addMember({ name: word });
+  const invite = await owner.call('createInvite', { email: newEmail(), name: word });
+  const contact = await owner.call('createContact', {
+    name: word,
+    phone: newPhone(),
+    tags: [word],
+  });
+  const conversation = await team.newLead(word, contact.phone);
+  const message = await owner.call('sendMessage', { conversationId: conversation.id, body: word });
+  return {
+    memberId: member.id,
+    assigneeId: member.id,
+    inviteId: invite.id,
+    contactId: contact.id,
+    conversationId: conversation.id,
+    messageId: message.id,
+  };
+}
+
+/** A required field takes the first of these that it accepts. */
+const SAMPLE_VALUES = [
+  'Sample',
+  'sample@example.com',
+  '+15125550100',
+  '512',
+  'member',
+  'plumbing',
+  'America/Chicago',
+  1000,
+  true,
+];
+
+/** A valid input for any route: its required fields, and the one named by `also`. */
+export function sampleInput(
+  route: Route,
+  ids: Record<string, unknown>,
+  also?: string,
+): Record<string, unknown> {
+  const input: Record<string, unknown> = {};
+  for (const [name, field] of Object.entries<z.ZodType>(route.input.shape)) {
+    if (name !== also && field.safeParse(undefined).success) continue;
+    input[name] = ids[name] ?? SAMPLE_VALUES.find((value) => field.safeParse(value).success);
+    if (input[name] === undefined)
+      throw new Error(`Add a sample for the input "${name}" to everything.ts`);
+  }
+  return input;
+}
