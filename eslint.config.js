@@ -64,7 +64,7 @@ const featureZones = Object.entries(sharedFolders).flatMap(([workspace, shared])
   ];
 });
 
-const tests = ['**/*.test.{ts,tsx}', 'test/journeys/**', 'app/test/**'];
+const tests = ['**/*.test.{ts,tsx}', '**/*.journey.ts', 'app/test/**'];
 const missingOnPhones = [
   'crypto',
   'window',

@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export * from '../../support/anywhere.ts';
+export * from './accessibility.ts';
+export * from './clock.ts';
+export * from './fixtures.ts';
