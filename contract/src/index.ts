@@ -9,6 +9,7 @@ export * from './business/industries.ts';
 export * from './business/routes.ts';
 export * from './business/settings.ts';
 export * from './contacts/contact.ts';
+export * from './contacts/import.ts';
 export * from './contacts/routes.ts';
 export * from './contacts/search.ts';
 export * from './contacts/tags.ts';

@@ -4,3 +4,4 @@ export * from './databases.ts';
 export * from './processes.ts';
 export * from './socket.ts';
 export * from './team.ts';
+export * from './workbook.ts';
