@@ -1,20 +1,28 @@
 import { businessKind } from './business/business.ts';
+import { campaignKind } from './campaigns/campaign.ts';
 import { contactKind } from './contacts/contact.ts';
 import type { Kind } from './core/entity.ts';
 import { conversationKind } from './inbox/conversation.ts';
 import { messageKind } from './inbox/message.ts';
 import { inviteKind, memberKind } from './team/member.ts';
+import { savedReplyKind } from './templates/saved-replies.ts';
 
 export const kinds: Kind[] = [
   businessKind,
   memberKind,
   inviteKind,
+  savedReplyKind,
   contactKind,
   conversationKind,
   messageKind,
+  campaignKind,
 ];
+
+const kindsByEvent = new Map(
+  kinds.flatMap((kind) => Object.values(kind.events).map((type: string) => [type, kind] as const)),
+);
 
 /** The kind whose entity an event carries. A deletion carries only its id and last version. */
 export function kindOfEvent(type: string): Kind | undefined {
-  return kinds.find((kind) => Object.values(kind.events).includes(type));
+  return kindsByEvent.get(type);
 }

@@ -1,11 +1,20 @@
 import { z } from 'zod';
 import { PRODUCT_NAME } from './accounts/account.ts';
 import { refusalShape } from './core/refusal.ts';
-import { hasBody, pathParameters, type Route } from './core/route.ts';
+import { fileAnswer, hasBody, pathParameters, type Route } from './core/route.ts';
 import { routes } from './routes.ts';
 
 function asJson(schema: object): object {
   return { 'application/json': { schema } };
+}
+
+const FILE = { type: 'string', format: 'binary' };
+const FILE_FORM = {
+  'multipart/form-data': { schema: { type: 'object', properties: { file: FILE } } },
+};
+
+function describeOutput({ output }: Route): object {
+  return output === fileAnswer ? { '*/*': { schema: FILE } } : asJson(z.toJSONSchema(output));
 }
 
 function describeInput(route: Route): object {
@@ -27,6 +36,7 @@ function describeInput(route: Route): object {
     properties: Object.fromEntries(inputs.filter(([name]) => !isParameter(name))),
     required: required.filter((name) => !isParameter(name)),
   };
+  if (route.upload) return { parameters, requestBody: { content: FILE_FORM } };
   return { parameters, requestBody: hasBody(route) ? { content: asJson(body) } : undefined };
 }
 
@@ -41,7 +51,7 @@ export function openApiDocument(): object {
       security: route.access === 'public' ? [] : [{ session: [] }],
       ...describeInput(route),
       responses: {
-        200: { description: 'Done', content: asJson(z.toJSONSchema(route.output)) },
+        200: { description: 'Done', content: describeOutput(route) },
         default: { $ref: '#/components/responses/refusal' },
       },
     };

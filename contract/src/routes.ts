@@ -2,23 +2,28 @@ import type { z } from 'zod';
 import { accountRoutes } from './accounts/routes.ts';
 import { alertRoutes } from './alerts/routes.ts';
 import { businessRoutes } from './business/routes.ts';
+import { campaignRoutes } from './campaigns/routes.ts';
 import { contactRoutes } from './contacts/routes.ts';
 import { eventRoutes } from './core/events.ts';
-import type { ListOrder } from './core/list.ts';
 import { inboxRoutes } from './inbox/routes.ts';
+import { settingsRoutes } from './settings.ts';
 import { teamRoutes } from './team/routes.ts';
+import { savedReplyRoutes } from './templates/saved-replies.ts';
 import { textingRoutes } from './texting/routes.ts';
 
 /** The whole API. The server, the app's client and the OpenAPI document all come from it. */
 export const routes = {
   ...eventRoutes,
   ...businessRoutes,
+  ...settingsRoutes,
   ...textingRoutes,
   ...teamRoutes,
   ...accountRoutes,
   ...alertRoutes,
+  ...savedReplyRoutes,
   ...contactRoutes,
   ...inboxRoutes,
+  ...campaignRoutes,
 };
 
 export type Routes = typeof routes;
@@ -31,5 +36,5 @@ export type CheckedInput<Name extends RouteName> = z.output<Routes[Name]['input'
 export type RouteOutput<Name extends RouteName> = z.output<Routes[Name]['output']>;
 
 export type ListName = {
-  [Name in RouteName]: Routes[Name] extends { order: ListOrder } ? Name : never;
+  [Name in RouteName]: Routes[Name] extends { pageSize: number } ? Name : never;
 }[RouteName];

@@ -7,6 +7,8 @@ import { alertHandlers } from './alerts/devices.ts';
 import type { PushGateway } from './alerts/gateway.ts';
 import { deliverPushes } from './alerts/pushes.ts';
 import { businesses, businessHandlers } from './business/businesses.ts';
+import { campaignHandlers } from './campaign-routes.ts';
+import { campaigns } from './campaigns/tables.ts';
 import { contactHandlers } from './contacts/handlers.ts';
 import { contacts } from './contacts/table.ts';
 import type { Clock } from './core/clock.ts';
@@ -23,6 +25,7 @@ import { teamHandlers } from './team/handlers.ts';
 import { inviteMailer } from './team/invite-mail.ts';
 import { invites } from './team/invites.ts';
 import { members } from './team/members.ts';
+import { savedReplies, savedReplyHandlers } from './templates/saved-replies.ts';
 import type { MessagingGateway } from './texting/gateway.ts';
 import { textingHandlers } from './texting/numbers.ts';
 
@@ -47,8 +50,10 @@ export function routeHandlers(parts: FeatureParts): Handlers<Routes> {
     ...teamHandlers(inviteMailer(mailer, appUrl)),
     ...accountHandlers({ ownerDb, transact, clock, login, wakeups }),
     ...alertHandlers(ownerDb),
+    ...savedReplyHandlers,
     ...contactHandlers,
     ...inboxHandlers,
+    ...campaignHandlers,
   };
 }
 
@@ -56,7 +61,16 @@ export function taskHandlers({ transact, ownerDb, clock, push }: FeatureParts): 
   return [pruneLog(ownerDb, clock), pruneCodes(ownerDb, clock), deliverPushes(transact, push)];
 }
 
-const entityTables = [businesses, members, invites, contacts, conversations, messages];
+const entityTables = [
+  businesses,
+  members,
+  invites,
+  savedReplies,
+  contacts,
+  conversations,
+  messages,
+  campaigns,
+];
 
 export function getEntity(tx: Tx, kind: Kind, id: string): Promise<Entity> {
   const table = entityTables.find((candidate) => candidate.kind === kind);

@@ -20,7 +20,16 @@ export async function makeOneOfEverything(
   });
   const conversation = await team.newLead(word, contact.phone);
   const message = await owner.call('sendMessage', { conversationId: conversation.id, body: word });
+  const savedReply = await owner.call('createSavedReply', { title: word, body: word });
+  const campaign = await owner.call('createCampaign', {
+    template: `Hi {first_name}, ${word}`,
+    tags: [word],
+    outsideHours: true,
+  });
   return {
+    savedReplyId: savedReply.id,
+    campaignId: campaign.id,
+    contactIds: [contact.id],
     memberId: member.id,
     assigneeId: member.id,
     inviteId: invite.id,
@@ -51,7 +60,7 @@ export function sampleInput(
 ): Record<string, unknown> {
   const input: Record<string, unknown> = {};
   for (const [name, field] of Object.entries<z.ZodType>(route.input.shape)) {
-    if (name !== also && field.safeParse(undefined).success) continue;
+    if (name !== also && name !== 'everyone' && field.safeParse(undefined).success) continue;
     input[name] = ids[name] ?? SAMPLE_VALUES.find((value) => field.safeParse(value).success);
     if (input[name] === undefined)
       throw new Error(`Add a sample for the input "${name}" to everything.ts`);

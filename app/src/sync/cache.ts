@@ -3,6 +3,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   compareKeys,
+  entityOnly,
   kindOfEvent,
   kinds,
   sortKey,
@@ -66,7 +67,7 @@ function put(cache: Cache, kind: Kind | undefined, entity: Entity): void {
   if (!kind || entity.version <= knownVersion(cache, kind, entity.id)) return;
   if (kind.parent && rowKey(kind.parent.kind, parentId(kind, entity)) in cache.tombstones) return;
   delete cache.tombstones[rowKey(kind, entity.id)];
-  (cache.tables[kind.name] ??= {})[entity.id] = entity;
+  (cache.tables[kind.name] ??= {})[entity.id] = entityOnly(kind, entity);
 }
 
 function remove(cache: Cache, kind: Kind, { id, version }: Entity): void {
@@ -91,7 +92,7 @@ function putPage(cache: Cache, { read, page }: Loaded): void {
   for (const entity of page.items) put(cache, routeOf(read.name).kind, entity);
   if (!isList(read)) return;
 
-  const { order } = listOf(read);
+  const order = listOf(read).order(read.input);
   const last = page.items.at(-1);
   const boundary = page.nextCursor && last ? sortKey(order, last) : null;
   const before = cache.lists[read.key];

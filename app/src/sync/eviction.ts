@@ -37,7 +37,8 @@ export function chooseWhatToKeep(cache: Cache, memberId: string): Kept {
   function keepList(read: Read): void {
     const loaded = cache.lists[read.key];
     if (!loaded || room <= 0) return;
-    const { kind, order } = listOf(read);
+    const { kind } = listOf(read);
+    const order = listOf(read).order(read.input);
     const all = rowsOfList(read, tables.get(kind) ?? [], { memberId, boundary: loaded.boundary });
     const cut = all.findIndex((entity, at) => at === ROWS_PER_LIST || !keep(kind, entity));
     const last = all[cut - 1];

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { inboxFilter, routes } from '@sbm/contract';
+import { DAY, inboxFilter, routes } from '@sbm/contract';
 import { createTeam, mailedCode, newEmail, newPhone, signIn, startTestServer } from '@sbm/test';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
@@ -19,6 +19,9 @@ async function createWorld() {
 }
 
 const CHANGES_NO_ENTITY = null;
+const REPLY = { title: 'Thanks', body: 'Thanks, {first_name}!' };
+const CAMPAIGN = { template: 'Spring tune-ups are here', everyone: true };
+const inDays = (days) => new Date(Date.now() + days * DAY).toISOString();
 
 /** Every write of the contract. An entry sets the scene, and gives back the action itself. */
 const writes = {
@@ -50,6 +53,24 @@ const writes = {
     return () => server.visitor.call('signIn', { email, code });
   },
   createContact: byOwner(() => ({ name: 'Maria Lopez', phone: newPhone() })),
+  updateContact: byOwner(({ lead }) => ({
+    contactId: lead.contactId,
+    name: 'Maria',
+    phone: newPhone(),
+    optedOut: true,
+  })),
+  deleteContact: byOwner((world) => ({ contactId: leaveThread(world).contactId })),
+  deleteContacts: byOwner((world) => ({ contactIds: [leaveThread(world).contactId] })),
+  tagContacts: byOwner(() => ({ matching: {}, tag: 'Pool' })),
+  updateSettings: byOwner(() => ({ optOutLine: 'Text STOP to end.' })),
+  createSavedReply: byOwner(() => REPLY),
+  updateSavedReply: byOwner(async (world) => ({ ...(await savedReply(world)), title: 'Hours' })),
+  deleteSavedReply: byOwner(savedReply),
+  previewCampaign: CHANGES_NO_ENTITY,
+  createCampaign: byOwner(() => ({ ...CAMPAIGN, outsideHours: true })),
+  stopCampaign: byOwner(async ({ owner }) => ({
+    campaignId: (await owner.call('createCampaign', { ...CAMPAIGN, sendAt: inDays(2) })).id,
+  })),
   openConversation: byOwner(() => ({ phone: newPhone() })),
   updateConversation: byOwner(({ thread }) => ({ ...thread, status: 'closed' })),
   markRead: byOwner(({ thread, lead }) => ({ ...thread, messageId: lead.lastInboundId })),
@@ -74,6 +95,8 @@ const happenings = {
 const lists = {
   listMembers: () => [{}],
   listInvites: () => [{}],
+  listSavedReplies: () => [{}],
+  listCampaigns: () => [{}],
   listContacts: () => [{}, { q: 'maria' }],
   listConversations: () => inboxFilter.options.map((filter) => ({ filter })),
   listMessages: ({ thread }) => (thread ? [thread] : []),
@@ -84,6 +107,15 @@ function byOwner(inputOf) {
     const input = await inputOf(world);
     return () => world.owner.call(name, input);
   };
+}
+
+async function savedReply({ owner }) {
+  return { savedReplyId: (await owner.call('createSavedReply', REPLY)).id };
+}
+
+/** A deleted thread cannot be loaded afresh. */
+function leaveThread(world) {
+  return Object.assign(world, { thread: undefined }).lead;
 }
 
 async function byInvited({ invite }, name) {

@@ -3,11 +3,10 @@ import type { Entity, Page } from '@sbm/contract';
 import { failureOf, isRefusal, type Send } from './api';
 import { pageAnswered, readsShown, type Loaded } from './cache';
 import type { Unsubscribe } from './parts';
-import { isList, isSearch, type Read } from './reads';
+import { isList, isSearch, listOf, type Read } from './reads';
 import { outcomeChanged, type Outcome, type SyncStore } from './store';
 import { createListSelector, selectEntity, selectIsGone } from './views';
 
-const PAGE = 50;
 const LARGEST_PAGE = 200;
 
 export interface Loader {
@@ -27,14 +26,11 @@ export function createLoader(store: SyncStore, send: Send): Loader {
     return [...new Map([...watchers].map(({ read }) => [read.key, read])).values()];
   }
 
-  async function fetchPage(
-    read: Read,
-    cursor?: string | null,
-    limit = PAGE,
-  ): Promise<Page<Entity>> {
+  async function fetchPage(read: Read, cursor?: string | null, atLeast = 0): Promise<Page<Entity>> {
     if (!isList(read)) {
       return { items: [(await send(read.name, read.input)) as Entity], nextCursor: null };
     }
+    const limit = atLeast > listOf(read).pageSize ? atLeast : undefined;
     return (await send(read.name, { limit, ...read.input, cursor })) as Page<Entity>;
   }
 
@@ -42,7 +38,7 @@ export function createLoader(store: SyncStore, send: Send): Loader {
     const before = store.getState().cache.lists[read.key];
     if (before && !before.boundary) return undefined;
     // A list that lost its cursor is read again from the top, until it passes its boundary.
-    const limit = before && !before.cursor ? LARGEST_PAGE : PAGE;
+    const limit = before && !before.cursor ? LARGEST_PAGE : 0;
     let cursor = before?.cursor;
     do {
       const page = await fetchPage(read, cursor, limit);
@@ -79,7 +75,7 @@ export function createLoader(store: SyncStore, send: Send): Loader {
 
   async function fetchAnew(read: Read): Promise<Loaded[]> {
     const shown = isList(read) ? createListSelector(read)(store.getState()).length : 0;
-    const limit = Math.min(Math.max(shown, PAGE), LARGEST_PAGE);
+    const limit = Math.min(shown, LARGEST_PAGE);
     try {
       return [{ read, page: await fetchPage(read, null, limit) }];
     } catch (error) {

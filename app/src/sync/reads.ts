@@ -62,10 +62,11 @@ export function rowsOfList(
   keyOf = sortKey,
 ): Entity[] {
   const list = listOf(read);
+  const order = list.order(read.input);
   return rows
     .filter((row) => list.matches(row, read.input, memberId))
-    .map((row) => ({ row, key: keyOf(list.order, row) }))
-    .filter(({ key }) => !boundary || compareKeys(list.order, key, boundary) <= 0)
-    .sort((a, b) => compareKeys(list.order, a.key, b.key))
+    .map((row) => ({ row, key: keyOf(order, row) }))
+    .filter(({ key }) => !boundary || compareKeys(order, key, boundary) <= 0)
+    .sort((a, b) => compareKeys(order, a.key, b.key))
     .map(({ row }) => row);
 }

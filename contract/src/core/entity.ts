@@ -15,6 +15,8 @@ export interface EntityEvents {
 /** A kind of thing that the server stores, announces in events, and the app keeps in its store. */
 export interface Kind<E extends Entity = Entity> {
   name: string;
+  /** What a message calls it. */
+  noun: string;
   shape: z.ZodType<E>;
   fields: string[];
   events: EntityEvents;
@@ -28,6 +30,7 @@ export function defineKind<Shape extends z.ZodRawShape>(
   name: string,
   fields: Shape,
   options: {
+    noun?: string;
     events?: Partial<EntityEvents>;
     parent?: { kind: Kind; field: keyof Shape & string };
   } = {},
@@ -35,6 +38,7 @@ export function defineKind<Shape extends z.ZodRawShape>(
   const shape: z.ZodObject = z.object({ id: z.guid(), version: z.int(), ...fields });
   return {
     name,
+    noun: options.noun ?? name.replace(/-/g, ' '),
     shape: shape as z.ZodType as z.ZodType<Entity & z.output<z.ZodObject<Shape>>>,
     fields: Object.keys(shape.shape),
     events: {
@@ -45,6 +49,13 @@ export function defineKind<Shape extends z.ZodRawShape>(
     },
     parent: options.parent,
   };
+}
+
+/** The entity alone, without what an answer or a row holds beside it. */
+export function entityOnly<E extends Entity>(kind: Kind<E>, holder: E): E {
+  return Object.fromEntries(
+    kind.fields.map((name) => [name, holder[name as keyof E]]),
+  ) as object as E;
 }
 
 /** The fields that a PATCH names. */

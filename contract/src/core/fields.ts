@@ -8,7 +8,8 @@ export const id = z.guid().toLowerCase();
 
 export const instant = z.iso
   .datetime({ offset: true, abort: true, error: 'Give the time with its date and UTC offset.' })
-  .overwrite((time) => (Number.isNaN(Date.parse(time)) ? time : new Date(time).toISOString()));
+  .overwrite((time) => (Number.isNaN(Date.parse(time)) ? time : new Date(time).toISOString()))
+  .regex(/^20\d\d-/, 'Give a time in this century.');
 
 export function text(label: string, maxLength: number, missing?: string): z.ZodString {
   return z

@@ -11,7 +11,7 @@ const paging = {
     .int(BAD_LIMIT)
     .min(1, BAD_LIMIT)
     .max(200, BAD_LIMIT)
-    .default(50),
+    .optional(),
 };
 
 export interface Page<Item> {
@@ -36,19 +36,23 @@ export interface ListRoute<
 > extends Route<z.ZodObject<Filter & typeof paging>, Page<E>> {
   access: 'member';
   kind: Kind<E>;
-  order: ListOrder;
+  order(filter: z.input<z.ZodObject<Filter>>): ListOrder;
+  /** How many a page holds when no `limit` is given. */
+  pageSize: number;
   matches(entity: E, filter: z.input<z.ZodObject<Filter>>, memberId: string): boolean;
 }
 
 export function defineList<Filter extends z.ZodRawShape, E extends Entity>({
   filter,
+  order,
   ...list
 }: {
   summary: string;
   path: string;
   kind: Kind<E>;
   filter: Filter;
-  order: ListOrder & { field: keyof E };
+  order: (ListOrder & { field: keyof E }) | ListRoute<Filter, E>['order'];
+  pageSize?: number;
   matches?: ListRoute<Filter, E>['matches'];
 }): ListRoute<Filter, E> {
   return {
@@ -58,6 +62,8 @@ export function defineList<Filter extends z.ZodRawShape, E extends Entity>({
     output: pageOf(list.kind.shape),
     outdatedBy: [list.kind],
     matches: () => true,
+    order: typeof order === 'function' ? order : () => order,
+    pageSize: 50,
     ...list,
   };
 }

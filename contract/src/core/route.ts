@@ -17,6 +17,10 @@ export interface Route<Input extends z.ZodObject = z.ZodObject, Output = unknown
   kind?: Kind;
   /** For counts, searches and previews: the kinds whose events outdate the answer. */
   outdatedBy?: Kind[];
+  /** For a POST that is harmless to repeat, such as a preview: no key or answer is recorded. */
+  keyless?: true;
+  /** The body is a multipart `file`, and so the input is the query. */
+  upload?: { maxBytes: number };
   /** Makes the write one for the outbox. Applying it over its own result must change nothing. */
   apply?(input: z.output<Input>, context: WriteContext): Change[];
 }
@@ -27,11 +31,36 @@ export function defineRoute<Input extends z.ZodObject, Output, const A extends A
   return route;
 }
 
+export function defineUpload<Input extends z.ZodObject, Output, const A extends Access>(
+  route: Omit<Route<Input, Output>, 'method'> & { access: A; upload: object },
+): Route<Input, Output> & { access: A; upload: object } {
+  return { ...route, method: 'POST' };
+}
+
 export function answersWith<E extends Entity>(kind: Kind<E>): { kind: Kind; output: z.ZodType<E> } {
   return { kind, output: kind.shape };
 }
 
+/** The entity, and beside it fields that no event carries and the store does not keep. */
+export function answersWithMore<E extends Entity, More extends z.ZodRawShape>(
+  kind: Kind<E>,
+  more: More,
+): { kind: Kind; output: z.ZodType<E & z.output<z.ZodObject<More>>> } {
+  const output: z.ZodType = (kind.shape as z.ZodType as z.ZodObject).extend(more);
+  return { kind, output: output as z.ZodType<E & z.output<z.ZodObject<More>>> };
+}
+
 export const nothing = z.object({});
+
+export interface FileAnswer {
+  contentType: string;
+  /** Makes it a download. Only pictures and sound that we have checked go without. */
+  fileName?: string;
+  body: Uint8Array | AsyncIterable<Uint8Array | string>;
+}
+
+/** The output of a route that answers with a file instead of JSON. */
+export const fileAnswer = z.custom<FileAnswer>();
 
 export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
 /** When a write that waited in the outbox was really made. */
@@ -41,8 +70,9 @@ export function pathParameters(route: Route): string[] {
   return route.path.match(/:\w+/g)?.map((parameter) => parameter.slice(1)) ?? [];
 }
 
+/** True when the input travels as JSON. */
 export function hasBody(route: Route): boolean {
-  return route.method === 'POST' || route.method === 'PATCH';
+  return (route.method === 'POST' || route.method === 'PATCH') && !route.upload;
 }
 
 export interface RouteRequest {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineKind, type EntityOf } from '../core/entity.ts';
 import { shorten } from '../core/text.ts';
-import { textStatus } from '../texting/text.ts';
+import { textPurposes, textStatus } from '../texting/text.ts';
 import { conversationKind, type LastMessage } from './conversation.ts';
 
 export const messageKind = defineKind(
@@ -15,6 +15,9 @@ export const messageKind = defineKind(
     status: z.enum([...textStatus.options, 'received']),
     reason: z.string().nullable().describe('Why a text failed or was skipped, in plain words.'),
     sendAt: z.iso.datetime().nullable().describe('When a text that is being held will go.'),
+    purpose: z.enum(textPurposes).nullable().describe('Of a text that we sent.'),
+    topic: z.string().nullable().describe('What it is about, such as `campaign`.'),
+    subjectId: z.guid().nullable().describe('The id of what it is about.'),
     providerId: z.string().nullable(),
     sentById: z.guid().nullable(),
     sentByName: z.string().nullable().describe('Stays when the member leaves.'),

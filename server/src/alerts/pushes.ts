@@ -1,4 +1,5 @@
 import { lockScreenWording, type Alert } from '@sbm/contract';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Owned } from '../database/tables.ts';
 import type { Transact, Tx } from '../database/tx.ts';
@@ -16,6 +17,13 @@ const pushAlert = new Task('push-alert', z.object({ alertId: z.guid() }));
 export async function queuePush(tx: Tx, alert: Alert): Promise<void> {
   await tx.db.insertInto('unpushedAlerts').values({ id: alert.id, alert }).execute();
   await pushAlert.enqueue(tx, { alertId: alert.id });
+}
+
+export async function dropAlertsAbout(tx: Tx, conversationIds: string[]): Promise<void> {
+  await tx.db
+    .deleteFrom('unpushedAlerts')
+    .where(sql<boolean>`alert ->> 'conversationId' = any(${conversationIds})`)
+    .execute();
 }
 
 async function pushesFor(tx: Tx, alertId: string): Promise<Push[]> {

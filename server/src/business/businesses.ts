@@ -1,5 +1,10 @@
-import { businessKind, type Business, type businessRoutes } from '@sbm/contract';
-import type { UpdateObject } from 'kysely';
+import {
+  businessKind,
+  type Business,
+  type businessRoutes,
+  type settingsRoutes,
+} from '@sbm/contract';
+import { sql, type UpdateObject } from 'kysely';
 import { entityTable } from '../database/entity-table.ts';
 import type { EntityColumns, Tables } from '../database/tables.ts';
 import { Signal, type Tx } from '../database/tx.ts';
@@ -34,7 +39,11 @@ export async function changeBusiness(
   return tx.business;
 }
 
-export const businessHandlers: Handlers<typeof businessRoutes> = {
+export const businessHandlers: Handlers<typeof businessRoutes & typeof settingsRoutes> = {
   getBusiness: (tx) => Promise.resolve(tx.business),
   updateBusiness: (tx, _actor, profile) => changeBusiness(tx, profile),
+  updateSettings(tx, _actor, settings) {
+    const reset = Object.entries(settings).flatMap(([name, value]) => (value === null ? name : []));
+    return changeBusiness(tx, { settings: sql`(settings || ${settings}) - ${reset}::text[]` });
+  },
 };

@@ -1,4 +1,5 @@
 import { contactKind, contactSortName, searchableText, tagKey, type Contact } from '@sbm/contract';
+import type { Generated } from 'kysely';
 import { entityTable } from '../database/entity-table.ts';
 import type { EntityColumns } from '../database/tables.ts';
 
@@ -10,7 +11,8 @@ interface LookupColumns {
 
 declare module '../database/tables.ts' {
   interface Tables {
-    contacts: EntityColumns<Contact, 'optedOut'> & LookupColumns;
+    contacts: EntityColumns<Contact, 'optedOut'> &
+      LookupColumns & { shortSearchText: Generated<string> };
   }
 }
 

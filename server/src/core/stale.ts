@@ -14,6 +14,6 @@ export function refuseIfStale<E extends Entity>(
       !isDeepStrictEqual(entity[name], changes[name]),
   );
   if (!changedSince) return;
-  const message = `This ${kind.name} changed in the meantime, so your change was not made.`;
+  const message = `This ${kind.noun} changed in the meantime, so your change was not made.`;
   throw new Refusal(409, 'stale', message, current(kind, entity));
 }

@@ -35,6 +35,11 @@ export interface EntityTable<Name extends keyof Tables, E extends Entity> {
   deleteWhere(tx: Tx, where: Where<Name>): Promise<E[]>;
 }
 
+/** Takes any number of values, as one parameter. */
+export function isOneOf(column: string, values: readonly string[]): () => Expression<SqlBool> {
+  return () => sql<SqlBool>`${sql.ref(column)} = any(${values})`;
+}
+
 export const nextVersion = sql<number>`version + 1`;
 
 export function entityTable<Name extends keyof Tables, E extends Entity>(
@@ -47,7 +52,7 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
   const hasId = (id: string) => (): Expression<SqlBool> => sql<SqlBool>`id = ${id}`;
 
   function only([entity]: E[]): E {
-    if (!entity) throw notFound(kind.name);
+    if (!entity) throw notFound(kind.noun);
     return entity;
   }
 

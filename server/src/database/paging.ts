@@ -7,6 +7,17 @@ import type { Tables } from './tables.ts';
 
 const cursorShape = z.tuple([z.union([z.string(), z.number()]), z.guid()]);
 
+interface List {
+  order(filter: never): ListOrder;
+  pageSize: number;
+}
+
+/** A list's input. Its filter can choose the order. */
+interface Paging {
+  cursor?: string | null;
+  limit?: number;
+}
+
 function badCursor(): Refusal {
   return invalid('This cursor does not belong to this list.', 'cursor');
 }
@@ -22,9 +33,11 @@ function readCursor(cursor: string): SortKey {
 /** The rows that follow the cursor. Rows added or moved meanwhile never shift a later page. */
 export async function readPage<Name extends keyof Tables, E extends Entity>(
   rows: SelectQueryBuilder<Tables, Name, E>,
-  order: ListOrder,
-  { cursor, limit }: { cursor?: string; limit: number },
+  list: List,
+  input: Paging,
 ): Promise<Page<E>> {
+  const { cursor, limit = list.pageSize } = input;
+  const order = list.order(input as never);
   const column = sql.ref(order.field);
   let query = rows
     .orderBy(column, order.direction)
@@ -39,12 +52,24 @@ export async function readPage<Name extends keyof Tables, E extends Entity>(
   const found = (await query.execute().catch((error: unknown) => {
     throw cursor && isBadValue(error) ? badCursor() : error;
   })) as E[];
+  return toPage(found, order, limit);
+}
+
+function toPage<E extends Entity>(found: E[], order: ListOrder, limit: number): Page<E> {
   const items = found.slice(0, limit);
   const last = found.length > limit && items.at(-1);
-  return {
-    items,
-    nextCursor: last
-      ? Buffer.from(JSON.stringify(sortKey(order, last))).toString('base64url')
-      : null,
-  };
+  const key = last && JSON.stringify(sortKey(order, last));
+  return { items, nextCursor: key ? Buffer.from(key).toString('base64url') : null };
+}
+
+/** Everything in a list, a page at a time, for an export that never holds it all. */
+export async function* everyItem<Item>(
+  read: (cursor: string | null) => Promise<Page<Item>>,
+): AsyncGenerator<Item> {
+  let cursor: string | null = null;
+  do {
+    const page: Page<Item> = await read(cursor);
+    yield* page.items;
+    cursor = page.nextCursor;
+  } while (cursor);
 }

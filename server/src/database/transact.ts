@@ -1,4 +1,4 @@
-import type { Business } from '@sbm/contract';
+import { RELOAD_EVENT, type Business } from '@sbm/contract';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Clock } from '../core/clock.ts';
@@ -10,6 +10,8 @@ import type { Scope, Transact, Tx, Wire } from './tx.ts';
 import type { WakeTopic, Wakeups } from './wakeups.ts';
 
 const DEADLOCK_RETRIES = 3;
+/** After a bulk change of more than this, loading afresh is quicker than following it. */
+const MAX_EVENTS = 1500;
 
 const enterBusiness = prepared<
   { businessId?: string; businessNumber?: string; role: string; key?: string },
@@ -32,7 +34,11 @@ interface Effects {
 }
 
 async function commit({ client, now }: Tx, effects: Effects): Promise<void> {
-  const { eventTypes, eventData, forgetEarlierEvents } = effects;
+  const { forgetEarlierEvents } = effects;
+  const { eventTypes, eventData } =
+    effects.eventTypes.length > MAX_EVENTS
+      ? { eventTypes: [RELOAD_EVENT], eventData: [{}] }
+      : effects;
   // Both are sent at once, so the lock on the event counter never waits for this process.
   await Promise.all([
     eventTypes.length > 0 &&

@@ -1,7 +1,15 @@
-import { routes, type Route, type RouteName, type Routes } from '@sbm/contract';
+import {
+  fileAnswer,
+  routes,
+  type FileAnswer,
+  type Route,
+  type RouteName,
+  type Routes,
+} from '@sbm/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Clock } from '../core/clock.ts';
 import type { Transact } from '../database/tx.ts';
+import { readUpload, sendFile } from './files.ts';
 import type { Action, Authenticate, Handlers, MemberSession, Procedure } from './handler.ts';
 import { runOnce, type GetEntity } from './once.ts';
 import { admit, readDoneAt, readInput, readWriteKey } from './request.ts';
@@ -16,17 +24,19 @@ export interface ApiParts {
 
 async function answer(parts: ApiParts, name: RouteName, request: FastifyRequest): Promise<object> {
   const route: Route = routes[name];
-  const handler: Action | Procedure = parts.handlers[name];
+  const handler = parts.handlers[name] as Action | Procedure;
   const session = await admit(request, route, parts.authenticate);
   const input = readInput(request, route);
-  const key = readWriteKey(request, input, session);
+  const key = route.keyless ? undefined : readWriteKey(request, input, session);
+  const file = route.upload && (await readUpload(request, route.upload.maxBytes));
+  const given = file ? { ...input, file } : input;
   if (typeof handler !== 'function')
-    return (await handler.outsideTransaction(session, input, key)) ?? {};
+    return (await handler.outsideTransaction(session, given, key)) ?? {};
 
   const { member } = session as MemberSession;
   const actor = { ...member, doneAt: readDoneAt(request, parts.clock.now().toISOString()) };
   return parts.transact({ businessId: actor.businessId, key }, (tx) => {
-    const run = async (): Promise<object> => (await handler(tx, actor, input)) ?? {};
+    const run = async (): Promise<object> => (await handler(tx, actor, given)) ?? {};
     return key ? runOnce(tx, { key, route, input }, run, parts.getEntity) : run();
   });
 }
@@ -38,9 +48,11 @@ export function serveApi(http: FastifyInstance, parts: ApiParts): void {
       method: routes[name].method,
       url: routes[name].path,
       exposeHeadRoute: false,
-      handler(request, reply) {
+      async handler(request, reply) {
         void reply.header('cache-control', 'no-store');
-        return answer(parts, name, request);
+        const answered = await answer(parts, name, request);
+        const isFile = (routes[name] as Route).output === fileAnswer;
+        return isFile ? sendFile(reply, answered as FileAnswer) : answered;
       },
     });
   }

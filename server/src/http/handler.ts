@@ -1,6 +1,7 @@
 import type { Access, Role, Route } from '@sbm/contract';
 import type { z } from 'zod';
 import type { Tx } from '../database/tx.ts';
+import type { UploadedFile } from './files.ts';
 
 /** The member who does something. */
 export interface Actor {
@@ -30,7 +31,8 @@ interface Callers extends Record<Access, unknown> {
   owner: MemberSession;
 }
 
-type Input<R extends Route> = z.output<R['input']>;
+type Input<R extends Route> = z.output<R['input']> &
+  (R extends { upload: object } ? { file: UploadedFile } : unknown);
 
 /** A route that answers with nothing needs no return value. */
 type Answer<R extends Route> = Promise<

@@ -1,4 +1,5 @@
 import fastifyCors from '@fastify/cors';
+import fastifyMultipart from '@fastify/multipart';
 import fastifyWebsocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { answerError } from './errors.ts';
@@ -30,8 +31,10 @@ export async function createHttp(
   await http.register(fastifyCors, {
     origin: allowedOrigins,
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+    exposedHeaders: ['content-disposition'],
     maxAge: 7200,
   });
+  await http.register(fastifyMultipart);
   await http.register(fastifyWebsocket, {
     options: { maxPayload: MAX_FRAME_BYTES },
     // The library has already closed the socket, with the code that names the fault.

@@ -7,58 +7,64 @@ import {
   type Conversation,
   type Member,
 } from '@sbm/contract';
+import { dropAlertsAbout } from '../alerts/pushes.ts';
 import { ensureContact } from '../contacts/contacts.ts';
+import { copyFromContacts } from '../contacts/copies.ts';
 import { contacts } from '../contacts/table.ts';
-import { Refusal } from '../core/refusal.ts';
+import { notFound } from '../core/refusal.ts';
 import { refuseIfStale } from '../core/stale.ts';
+import { isOneOf } from '../database/entity-table.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
 import { members } from '../team/members.ts';
 import { alertOfAssignment } from './alerts.ts';
 import { conversations, messages } from './tables.ts';
 
-type ContactCopy = Pick<Conversation, 'contactId' | 'contactName' | 'contactPhone' | 'consent'> & {
-  searchText: string;
-};
+export const showContactsOnConversations = copyFromContacts(conversations, {
+  contactName: 'name',
+  contactPhone: 'phone',
+  consent: 'consent',
+  searchText: 'shortSearchText',
+});
 
-/** A conversation carries what its row shows of the contact, so that one event draws it. */
-function contactCopy({ id, name, phone, consent }: Contact): ContactCopy {
-  return {
-    contactId: id,
-    contactName: name,
-    contactPhone: phone,
-    consent,
-    searchText: searchableText([name, phone]),
-  };
-}
-
-export async function showContactOnConversation(tx: Tx, contact: Contact): Promise<void> {
-  const copy = contactCopy(contact);
-  await conversations.updateWhere(
-    tx,
-    (eb) => eb('contactId', '=', contact.id).and(eb.not(eb.and(copy))),
-    copy,
-  );
-}
-
-/** The conversations of contacts that the caller has locked. A new one starts in no list. */
-export async function ensureConversations(
+/** For contacts that the caller has locked. A new conversation starts in no list. */
+export function addMissingConversations(
   tx: Tx,
   people: Contact[],
   id?: string,
 ): Promise<Conversation[]> {
-  await conversations.insertNew(
-    tx,
-    people.map((contact) => ({ id, ...contactCopy(contact), status: 'closed' })),
-  );
-  return conversations
-    .select(tx)
-    .where(
-      'contactId',
-      'in',
-      people.map((contact) => contact.id),
-    )
-    .execute();
+  const rows = people.map(({ id: contactId, name, phone, consent }) => ({
+    id,
+    contactId,
+    contactName: name,
+    contactPhone: phone,
+    consent,
+    searchText: searchableText([name, phone]),
+    status: 'closed' as const,
+  }));
+  return conversations.insertNew(tx, rows);
+}
+
+/** By contact id. The contacts are locked, so their numbers stay as they are until the commit. */
+export async function conversationsWith(
+  tx: Tx,
+  contactIds: string[],
+  newId?: string,
+): Promise<Map<string, Conversation>> {
+  const people = contacts.select(tx).where(isOneOf('id', contactIds)).orderBy('id');
+  await addMissingConversations(tx, await people.forNoKeyUpdate().execute(), newId);
+  const found = await conversations.select(tx).where(isOneOf('contactId', contactIds)).execute();
+  return new Map(found.map((conversation) => [conversation.contactId, conversation]));
+}
+
+export async function conversationWith(
+  tx: Tx,
+  contactId: string,
+  newId?: string,
+): Promise<Conversation> {
+  const conversation = (await conversationsWith(tx, [contactId], newId)).get(contactId);
+  if (!conversation) throw notFound('contact');
+  return conversation;
 }
 
 export async function openConversation(
@@ -66,11 +72,8 @@ export async function openConversation(
   _actor: Actor,
   { id, contactId = '', phone }: CheckedInput<'openConversation'>,
 ): Promise<Conversation> {
-  const contact = phone
-    ? (await ensureContact(tx, phone)).contact
-    : await contacts.lock(tx, contactId);
-  const [conversation] = await ensureConversations(tx, [contact], id);
-  if (!conversation) throw new Refusal(409, 'duplicate', 'Another conversation has this id.');
+  const withId = phone ? (await ensureContact(tx, phone)).contact.id : contactId;
+  const conversation = await conversationWith(tx, withId, id);
   if (conversation.lastMessageAt) return conversation;
   return conversations.update(tx, conversation.id, { status: 'open', lastMessageAt: tx.now });
 }
@@ -119,4 +122,14 @@ export async function unassignConversations(tx: Tx, member: Member): Promise<voi
   await conversations.updateWhere(tx, (eb) => eb('assigneeId', '=', member.id), {
     assigneeId: null,
   });
+}
+
+export async function deleteConversationsWith(tx: Tx, contactIds: string[]): Promise<void> {
+  const theirs = tx.db.selectFrom('conversations').where(isOneOf('contactId', contactIds));
+  const ids = (await theirs.select('id').forUpdate().execute()).map(({ id }) => id);
+  // By thread, which also finds the texts to numbers that they had before.
+  const inThreads = tx.db.selectFrom('messages').select('id').where(isOneOf('conversationId', ids));
+  await tx.db.deleteFrom('texts').where('id', 'in', inThreads).execute();
+  await dropAlertsAbout(tx, ids);
+  await conversations.deleteWhere(tx, isOneOf('id', ids));
 }

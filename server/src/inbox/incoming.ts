@@ -12,7 +12,7 @@ import { ensureContact } from '../contacts/contacts.ts';
 import { nextVersion } from '../database/entity-table.ts';
 import { prepared } from '../database/prepared.ts';
 import type { Tx } from '../database/tx.ts';
-import { ensureConversations } from './conversations.ts';
+import { addMissingConversations } from './conversations.ts';
 import { conversations, messages } from './tables.ts';
 
 export interface InboundText {
@@ -77,7 +77,7 @@ export async function addInboundMessage(
   let [conversation] = await bringToTop(tx, { ...news, isLead: false });
   if (!conversation) {
     const { contact, isNew } = await ensureContact(tx, text.from);
-    await ensureConversations(tx, [contact]);
+    await addMissingConversations(tx, [contact]);
     isNewLead = isNew && mayBeLead;
     [conversation] = await bringToTop(tx, { ...news, isLead: isNewLead });
   }

@@ -25,7 +25,7 @@ export function listConversations(
     .where('lastMessageAt', 'is not', null)
     .where((eb) => eb.and(filterRule(input, actor.id)));
   if (input.q) query = query.where(matchesQuery(input.q));
-  return readPage(query, inboxRoutes.listConversations.order, input);
+  return readPage(query, inboxRoutes.listConversations, input);
 }
 
 export function countConversations(
@@ -60,7 +60,7 @@ export async function listMessages(
   const { id } = await conversations.get(tx, input.conversationId);
   return readPage(
     messages.select(tx).where('conversationId', '=', id),
-    inboxRoutes.listMessages.order,
+    inboxRoutes.listMessages,
     input,
   );
 }

@@ -8,9 +8,10 @@ import {
 } from '@sbm/contract';
 import { sql } from 'kysely';
 import { Refusal } from '../core/refusal.ts';
+import { isOneOf } from '../database/entity-table.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
-import { queueTexts, retryText, type TextChange, type TextTerms } from '../texting/texts.ts';
+import { queueTexts, retryText, type TextsChange, type TextTerms } from '../texting/texts.ts';
 import { conversations, messages } from './tables.ts';
 
 export interface OutgoingText {
@@ -42,6 +43,8 @@ export async function textInThreads(
       body,
       status: 'queued',
       sendAt: queued?.sendAt,
+      purpose: terms.purpose,
+      ...terms.about,
       sentById: sender?.id,
       sentByName: sender?.name,
       createdAt: sender?.doneAt ?? tx.now,
@@ -84,9 +87,10 @@ export async function retryMessage(
   return messages.get(tx, messageId);
 }
 
-export async function showTextInThread(tx: Tx, { before, text }: TextChange): Promise<void> {
-  const { id, status, reason, sendAt, providerId } = text;
-  const [message] = await messages.updateWhere(tx, (eb) => eb('id', '=', id), {
+export async function showTextsInThreads(tx: Tx, { texts, changes }: TextsChange): Promise<void> {
+  const { status, reason, sendAt, providerId } = changes;
+  const ids = texts.map(({ id }) => id);
+  const shown = await messages.updateWhere(tx, isOneOf('id', ids), {
     status,
     reason,
     sendAt,
@@ -94,10 +98,11 @@ export async function showTextInThread(tx: Tx, { before, text }: TextChange): Pr
   });
 
   const failed = status === 'failed';
-  if (!message || failed === (before.status === 'failed')) return;
+  if (!status || texts.every((text) => failed === (text.status === 'failed'))) return;
+  const threadIds = shown.map(({ conversationId }) => conversationId);
   await conversations.updateWhere(
     tx,
-    (eb) => eb('id', '=', message.conversationId).and(sql`last_message ->> 'id'`, '=', id),
+    () => sql`id = any(${threadIds}) and last_message ->> 'id' = any(${ids})`,
     { lastMessage: sql`last_message || ${{ failed }}` },
   );
 }

@@ -11,10 +11,11 @@ import {
   type SendOptions,
 } from './gateway.ts';
 import type { Pace } from './pace.ts';
-import { changeText, lockText, type Text } from './texts.ts';
+import { changeTexts, lockText, type Text } from './texts.ts';
 
 const NO_ANSWER = 'The carrier did not answer.';
 const MAY_HAVE_GONE = 'The carrier did not answer, so it may have been sent.';
+const DID_NOT_GO = { unansweredSince: null, sentAt: null };
 
 export interface AttemptParts {
   transact: Transact;
@@ -71,7 +72,7 @@ export async function send(parts: AttemptParts, from: string, attempted: Text): 
     // Even after the last attempt the carrier is asked once more, so this never fails the text.
     const wait = pace.backoff[attempts - 1] ?? pace.gap;
     return ifStillOpen(parts, attempted, (tx, text) =>
-      changeText(tx, text, { dueAt: addTime(tx.now, wait) }),
+      changeTexts(tx, [text], { dueAt: addTime(tx.now, wait) }),
     );
   }
   if (!(answer instanceof CarrierRefusal)) {
@@ -81,14 +82,14 @@ export async function send(parts: AttemptParts, from: string, attempted: Text): 
   }
 
   if (answer.kind === 'opted-out') {
-    await transact({ businessId }, (tx) => decideConsent(tx, phone, tx.now, () => 'stopped'));
+    await transact({ businessId }, (tx) => decideConsent(tx, phone, 'stoppedAt', tx.now));
   }
   return ifStillOpen(parts, attempted, (tx, text) => {
     const next: Partial<Text> =
       answer.kind === 'passing'
         ? retryOrFail(tx, pace, attempts, answer.message)
         : { status: 'failed', reason: answer.message };
-    return changeText(tx, text, { ...next, unansweredSince: null });
+    return changeTexts(tx, [text], { ...next, ...DID_NOT_GO });
   });
 }
 
@@ -112,7 +113,7 @@ function afterAsking(
   if (outcome === 'unknown' && attempts > 0)
     return retryOrFail(tx, pace, attempts + 1, MAY_HAVE_GONE);
   const isOutOfAttempts = attempts > pace.backoff.length;
-  return { unansweredSince: null, ...(isOutOfAttempts && { status: 'failed', reason: NO_ANSWER }) };
+  return { ...DID_NOT_GO, ...(isOutOfAttempts && { status: 'failed', reason: NO_ANSWER }) };
 }
 
 /** Carriers have no idempotency key, so only "did not go" lets a text be sent again. */
@@ -134,6 +135,6 @@ export async function ask(parts: AttemptParts, from: string, attempted: Text): P
     return transact({ businessId }, (tx) => recordDelivery(tx, finding, attempted));
   }
   return ifStillOpen(parts, attempted, (tx, text) =>
-    changeText(tx, text, afterAsking(tx, pace, text, finding.outcome)),
+    changeTexts(tx, [text], afterAsking(tx, pace, text, finding.outcome)),
   );
 }

@@ -1,63 +1,96 @@
-import type { Consent } from '@sbm/contract';
-import { sql } from 'kysely';
+import { whyNotTextable, type Consent } from '@sbm/contract';
+import { sql, type Generated } from 'kysely';
+import { isOneOf } from '../database/entity-table.ts';
+import { prepared } from '../database/prepared.ts';
 import type { Owned } from '../database/tables.ts';
+import { takeTurn } from '../database/turns.ts';
 import { Signal, type Tx } from '../database/tx.ts';
+import { skipWaitingTexts } from './waiting-texts.ts';
+
+/** When each last happened. The consent derives from these, so their order of arrival is no matter. */
+interface ConsentTimes {
+  stoppedAt: string | null;
+  startedAt: string | null;
+  /** Recorded only while they are stopped. */
+  wroteAt: string | null;
+  staffAt: string | null;
+  blockedAt: string | null;
+}
 
 declare module '../database/tables.ts' {
   interface Tables {
     /** By phone number, so that an opt-out outlives the contact. No row means `allowed`. */
-    consents: Owned & { phone: string; consent: Consent; decidedAt: string };
+    consents: Owned & ConsentTimes & { phone: string; consent: Generated<Consent> };
   }
 }
 
 export interface ConsentChange {
-  phone: string;
-  before: Consent;
+  phones: string[];
   consent: Consent;
 }
 
 export const consentChanged = new Signal<ConsentChange>();
 
+const findConsent = prepared<{ phone: string }, { consent: Consent }>('find consent', (db, param) =>
+  db.selectFrom('consents').select('consent').where('phone', '=', param('phone')),
+);
+
 export async function readConsent(tx: Tx, phone: string): Promise<Consent> {
-  const row = await tx.db
-    .selectFrom('consents')
-    .select('consent')
-    .where('phone', '=', phone)
-    .executeTakeFirst();
+  const [row] = await findConsent(tx, { phone });
   return row?.consent ?? 'allowed';
 }
 
 /** Lines up the writes about one number, also while it has no row yet. */
-export async function lockPhone(tx: Tx, phone: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${tx.business.id + phone}, 0))`.execute(
-    tx.db,
-  );
+export function lockPhone(tx: Tx, phone: string): Promise<void> {
+  return takeTurn(tx, phone);
 }
 
-/** Moves a number's consent on, unless it was decided later than `at`: texts can arrive out of order. */
+async function announceChange(tx: Tx, change: ConsentChange): Promise<void> {
+  await skipWaitingTexts(tx, isOneOf('phone', change.phones), ({ phone, purpose }) =>
+    whyNotTextable(phone, change.consent, purpose),
+  );
+  await tx.announce(consentChanged, change);
+}
+
+/** Records that something happened to these numbers at a time or, with null, that staff undid it. */
+export async function recordConsent(
+  tx: Tx,
+  phones: string[],
+  happening: keyof ConsentTimes,
+  at: string | null,
+): Promise<ConsentChange[]> {
+  const time = sql.ref(happening);
+  const { rows: changes } = await sql<ConsentChange>`
+    with recorded as (
+      insert into consents (phone, ${time}) select distinct unnest(${phones}::text[]), ${at}::timestamptz
+      on conflict (business_id, phone) do update
+      set ${time} = ${at && sql`greatest(consents.${time}, excluded.${time})`}
+      returning phone, consent)
+    select recorded.consent, array_agg(phone) as phones
+    from recorded left join consents before using (phone)
+    where recorded.consent <> coalesce(before.consent, 'allowed')
+    group by recorded.consent
+  `.execute(tx.db);
+  for (const change of changes) await announceChange(tx, change);
+  return changes;
+}
+
+/** For one number. Answers with its new consent, if that changed. */
 export async function decideConsent(
   tx: Tx,
   phone: string,
-  at: string,
-  decide: (before: Consent) => Consent,
-): Promise<ConsentChange | undefined> {
+  happening: keyof ConsentTimes,
+  at: string | null,
+): Promise<Consent | undefined> {
   await lockPhone(tx, phone);
-  const before = await readConsent(tx, phone);
-  const decision = { consent: decide(before), decidedAt: at };
-  const stored = await tx.db
-    .insertInto('consents')
-    .values({ phone, ...decision })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['businessId', 'phone'])
-        .doUpdateSet(decision)
-        .where('consents.decidedAt', '<=', at),
-    )
-    .returning('consent')
-    .executeTakeFirst();
-  if (!stored || stored.consent === before) return undefined;
+  const [change] = await recordConsent(tx, [phone], happening, at);
+  return change?.consent;
+}
 
-  const change = { phone, before, consent: stored.consent };
-  await tx.announce(consentChanged, change);
-  return change;
+export async function forgetUnlessOptedOut(tx: Tx, phones: string[]): Promise<void> {
+  await tx.db
+    .deleteFrom('consents')
+    .where(isOneOf('phone', phones))
+    .where('consent', '=', 'allowed')
+    .execute();
 }

@@ -2,7 +2,7 @@ import { toStorable, type TextStatus } from '@sbm/contract';
 import { z } from 'zod';
 import type { Tx } from '../database/tx.ts';
 import type { DeliveryStatus } from './gateway.ts';
-import { changeText, lockText, type Text } from './texts.ts';
+import { changeTexts, lockText, type Text } from './texts.ts';
 
 export interface TextReference {
   businessId: string;
@@ -46,12 +46,13 @@ export async function applyDelivery(tx: Tx, text: Text, delivery: Delivery): Pro
   if (status === text.status && text.providerId !== null) return;
   const reason =
     status === 'failed' ? toStorable(delivery.reason ?? 'The carrier could not deliver it.') : null;
-  await changeText(tx, text, {
+  await changeTexts(tx, [text], {
     status,
     reason,
     providerId: delivery.id,
     unansweredSince: null,
     sendAt: null,
+    sentAt: status === 'failed' ? null : (text.sentAt ?? tx.now),
   });
 }
 

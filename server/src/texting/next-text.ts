@@ -1,7 +1,7 @@
 import { whyNotTextable } from '@sbm/contract';
 import type { Tx } from '../database/tx.ts';
 import { readConsent } from './consent.ts';
-import { changeText, heldUntil, type Text } from './texts.ts';
+import { changeTexts, heldUntil, type Text } from './texts.ts';
 
 // Keeps one transaction short when hundreds of texts must be held or skipped.
 const MAX_PASSED_OVER = 25;
@@ -36,6 +36,7 @@ async function lockFirstInLine(tx: Tx): Promise<Text | 'blocked' | undefined> {
 }
 
 async function whyNotSend(tx: Tx, text: Text, at: string): Promise<string | null> {
+  if (text.withdrawn) return text.withdrawn;
   if (text.expiresAt && text.expiresAt <= at) return 'It could not be sent in time.';
   return whyNotTextable(text.phone, await readConsent(tx, text.phone), text.purpose);
 }
@@ -57,12 +58,13 @@ export async function takeNextText(tx: Tx): Promise<Turn | undefined> {
     const sendAt = heldUntil(tx, text);
     const reason = await whyNotSend(tx, text, sendAt ?? tx.now);
     if (reason) {
-      await changeText(tx, text, { status: 'skipped', reason, sendAt: null });
+      await changeTexts(tx, [text], { status: 'skipped', reason, sendAt: null });
     } else if (sendAt) {
-      await changeText(tx, text, { sendAt, dueAt: sendAt });
+      await changeTexts(tx, [text], { sendAt, dueAt: sendAt });
     } else {
-      const attempt = { attempts: text.attempts + 1, unansweredSince: tx.now, sendAt: null };
-      return { step: 'send', text: await changeText(tx, text, attempt) };
+      const attempt = { attempts: text.attempts + 1, unansweredSince: tx.now, sentAt: tx.now };
+      await changeTexts(tx, [text], { ...attempt, sendAt: null });
+      return { step: 'send', text: { ...text, ...attempt } };
     }
   }
   return undefined;

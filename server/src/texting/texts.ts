@@ -1,6 +1,16 @@
-import { firstTextingTime, textPurposes, type TextPurpose, type TextStatus } from '@sbm/contract';
+import {
+  addTime,
+  DAY,
+  firstTextingTime,
+  MAX_TEXT_LENGTH,
+  MINUTE,
+  textPurposes,
+  type TextPurpose,
+  type TextStatus,
+} from '@sbm/contract';
 import type { Generated, Selectable, Updateable } from 'kysely';
-import { Refusal } from '../core/refusal.ts';
+import { invalid, Refusal } from '../core/refusal.ts';
+import { isOneOf } from '../database/entity-table.ts';
 import type { Owned } from '../database/tables.ts';
 import { Signal, type Tx } from '../database/tx.ts';
 
@@ -11,7 +21,11 @@ interface TextsTable extends Owned {
   body: string;
   purpose: TextPurpose;
   priority: number;
-  about: string | null;
+  topic: string | null;
+  subjectId: string | null;
+  asks: boolean;
+  /** Why it stopped being true. */
+  withdrawn: string | null;
   keepsHours: boolean;
   notBefore: string | null;
   expiresAt: string | null;
@@ -27,6 +41,8 @@ interface TextsTable extends Owned {
   attempts: Generated<number>;
   /** Set before the carrier is called and cleared by its answer, so a crash leaves it set. */
   unansweredSince: string | null;
+  /** When it last left for the carrier. Null if the customer surely does not have it. */
+  sentAt: string | null;
 }
 
 declare module '../database/tables.ts' {
@@ -37,10 +53,17 @@ declare module '../database/tables.ts' {
 
 export type Text = Selectable<TextsTable>;
 
+/** A feature finds and withdraws its texts by this. */
+export interface About {
+  topic: string;
+  subjectId?: string;
+}
+
 export interface TextTerms {
   purpose: TextPurpose;
-  /** What the text is about, such as `campaign <id>`. A feature withdraws its texts by this. */
-  about?: string;
+  about?: About;
+  /** It asks for a YES, until it expires or is withdrawn. */
+  asks?: boolean;
   notBefore?: string;
   expiresAt?: string;
   /** Lets a notice or a promotion go outside texting hours. */
@@ -53,13 +76,16 @@ export interface NewText {
   body: string;
 }
 
-export interface TextChange {
-  before: Text;
-  text: Text;
+const VISIBLE = ['status', 'reason', 'sendAt', 'providerId'] as const;
+
+export interface TextsChange {
+  /** As they were. */
+  texts: Text[];
+  changes: Partial<Pick<Text, (typeof VISIBLE)[number]>>;
 }
 
 /** Announced when something changed that a person can see. */
-export const textChanged = new Signal<TextChange>();
+export const textsChanged = new Signal<TextsChange>();
 
 /** The time that a text must wait for, or null if it may go now. */
 export function heldUntil(tx: Tx, text: Pick<Text, 'notBefore' | 'keepsHours'>): string | null {
@@ -68,18 +94,30 @@ export function heldUntil(tx: Tx, text: Pick<Text, 'notBefore' | 'keepsHours'>):
   return allowed > tx.now ? allowed : null;
 }
 
+/** Checks a time that a member chose for sending. One that has only just passed means now. */
+export function checkSendAt(tx: Tx, sendAt?: string | null, chosenAt = tx.now): string | undefined {
+  if (!sendAt) return undefined;
+  if (sendAt < addTime(chosenAt, -5 * MINUTE)) throw invalid('This time has passed.', 'sendAt');
+  if (sendAt > addTime(tx.now, 366 * DAY)) throw invalid('Choose a time within a year.', 'sendAt');
+  return sendAt > tx.now ? sendAt : undefined;
+}
+
 /** The one door by which every text leaves. The sender takes it from here. */
 export async function queueTexts(tx: Tx, texts: NewText[], terms: TextTerms): Promise<Text[]> {
   if (!tx.business.phoneNumber) {
     throw new Refusal(409, 'no_number', 'Claim a business number before you send texts.');
   }
-  const { purpose, about, notBefore = null, expiresAt, anyHour } = terms;
+  if (texts.some(({ body }) => body.length > MAX_TEXT_LENGTH)) {
+    throw invalid('This text would be over 1,600 characters. Shorten it, or its template.');
+  }
+  const { purpose, about, notBefore = null, expiresAt, anyHour, asks = false } = terms;
   const keepsHours = !anyHour && (purpose === 'notice' || purpose === 'promotion');
   const sendAt = heldUntil(tx, { notBefore, keepsHours });
   const shared = {
     purpose,
     priority: textPurposes.indexOf(purpose),
-    about,
+    ...about,
+    asks,
     keepsHours,
     notBefore,
     expiresAt,
@@ -98,30 +136,27 @@ export function lockText(tx: Tx, id: string): Promise<Text | undefined> {
   return tx.db.selectFrom('texts').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
 }
 
-const VISIBLE = ['status', 'reason', 'sendAt', 'providerId'] as const;
-
-/** `before` must be locked. */
-export async function changeText(
+/** The texts must be locked. */
+export async function changeTexts(
   tx: Tx,
-  before: Text,
+  before: Text[],
   changes: Updateable<TextsTable>,
-): Promise<Text> {
-  const text = await tx.db
-    .updateTable('texts')
-    .set(changes)
-    .where('id', '=', before.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  if (VISIBLE.some((field) => text[field] !== before[field])) {
-    await tx.announce(textChanged, { before, text });
-  }
-  return text;
+): Promise<void> {
+  const ids = before.map(({ id }) => id);
+  await tx.db.updateTable('texts').set(changes).where(isOneOf('id', ids)).execute();
+  const texts = before.filter((text) =>
+    VISIBLE.some((field) => changes[field] !== undefined && changes[field] !== text[field]),
+  );
+  if (texts.length > 0) await tx.announce(textsChanged, { texts, changes });
 }
 
 export async function retryText(tx: Tx, id: string): Promise<void> {
   const text = await lockText(tx, id);
   if (text?.status !== 'failed') return;
+  if (text.withdrawn) {
+    throw new Refusal(409, 'withdrawn', `This text can no longer be sent. ${text.withdrawn}`);
+  }
   const fresh = { reason: null, providerId: null, attempts: 0, dueAt: tx.now };
-  await changeText(tx, text, { ...fresh, status: 'queued', round: text.round + 1 });
+  await changeTexts(tx, [text], { ...fresh, status: 'queued', round: text.round + 1 });
   tx.wakeAfterCommit('texts');
 }

@@ -9,8 +9,17 @@ call keep_per_business('business_numbers');
 create table consents (
   business_id uuid references businesses on delete cascade,
   phone text,
-  consent text not null,
-  decided_at timestamptz not null,
+  stopped_at timestamptz,
+  started_at timestamptz,
+  wrote_at timestamptz,
+  staff_at timestamptz,
+  blocked_at timestamptz,
+  consent text generated always as (case
+    when blocked_at is not null then 'blocked'
+    when stopped_at >= coalesce(started_at, stopped_at) then
+      case when wrote_at > stopped_at then 'stopped_then_wrote' else 'stopped' end
+    when staff_at >= coalesce(started_at, staff_at) then 'opted_out_by_staff'
+    else 'allowed' end) stored,
   primary key (business_id, phone)
 );
 call keep_per_business('consents');
@@ -23,7 +32,10 @@ create table texts (
   body text not null,
   purpose text not null,
   priority smallint not null,
-  about text,
+  topic text,
+  subject_id uuid,
+  asks boolean not null,
+  withdrawn text,
   keeps_hours boolean not null,
   not_before timestamptz,
   expires_at timestamptz,
@@ -35,10 +47,12 @@ create table texts (
   round int not null default 1,
   attempts int not null default 0,
   unanswered_since timestamptz,
+  sent_at timestamptz,
   primary key (business_id, id)
 );
 call keep_per_business('texts');
 create index texts_due on texts (business_id, due_at) where status = 'queued';
 create index texts_in_order on texts (business_id, priority, position) where status = 'queued';
-create index texts_by_phone on texts (business_id, phone, position);
+create index texts_by_phone on texts (business_id, phone, sent_at);
+create index texts_by_subject on texts (business_id, subject_id) where subject_id is not null;
 create index texts_by_provider_id on texts (business_id, provider_id) where provider_id is not null;

@@ -13,6 +13,8 @@ create table contacts (
   is_customer boolean not null,
   sort_name text collate "C" not null,
   search_text text collate "C" not null,
+  -- Its first two parts, the name and the number, by which a conversation is found.
+  short_search_text text generated always as (split_part(search_text, ' ', 1) || ' ' || split_part(search_text, ' ', 2)) stored,
   tag_keys text[] not null,
   created_at timestamptz not null,
   primary key (business_id, id),

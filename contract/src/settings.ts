@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { businessKind } from './business/business.ts';
+import { optOutLine } from './campaigns/wording.ts';
+import { answersWith, defineRoute } from './core/route.ts';
+import { textingHours } from './texting/hours.ts';
+
+/** In the order in which Settings lists them. */
+export const templates = [optOutLine];
+
+const settings = [textingHours, ...templates];
+
+type SettingsShape = {
+  [S in (typeof settings)[number] as S['name']]: z.ZodOptional<z.ZodNullable<S['shape']>>;
+};
+
+export const settingsRoutes = {
+  updateSettings: defineRoute({
+    summary: 'Change settings and templates. Null puts one back to its default',
+    method: 'PATCH',
+    path: '/api/settings',
+    access: 'owner',
+    input: z.strictObject(
+      Object.fromEntries(
+        settings.map(({ name, shape }) => [name, shape.nullish()]),
+      ) as SettingsShape,
+      'One of these is not a setting.',
+    ),
+    ...answersWith(businessKind),
+  }),
+};

@@ -1,0 +1,39 @@
+import { Readable } from 'node:stream';
+import { toStorable, type FileAnswer } from '@sbm/contract';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { invalid, Refusal } from '../core/refusal.ts';
+
+export interface UploadedFile {
+  name: string;
+  bytes: Buffer;
+}
+
+/** Room for the form's own headers and boundaries. */
+const FORM_BYTES = 64 * 1024;
+
+export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<UploadedFile> {
+  const limit = `A file can be at most ${Math.round(maxBytes / 2 ** 20)} MB.`;
+  const tooLarge = new Refusal(413, 'too_large', limit, { field: 'file' });
+  if (Number(request.headers['content-length']) > maxBytes + FORM_BYTES) throw tooLarge;
+
+  const noFile = invalid('Send the file as the part "file" of a multipart form.', 'file');
+  try {
+    const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } });
+    if (!part) throw noFile;
+    return { name: toStorable(part.filename ?? ''), bytes: await part.toBuffer() };
+  } catch (error) {
+    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
+      ? tooLarge
+      : noFile;
+  }
+}
+
+export function sendFile(reply: FastifyReply, file: FileAnswer): FastifyReply {
+  const { contentType, fileName, body } = file;
+  const safeName = fileName?.replace(/[^\w. -]/g, '_');
+  return reply
+    .type(contentType)
+    .header('content-disposition', safeName ? `attachment; filename="${safeName}"` : 'inline')
+    .header('x-content-type-options', 'nosniff')
+    .send(body instanceof Uint8Array ? body : Readable.from(body, { objectMode: false }));
+}
