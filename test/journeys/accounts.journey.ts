@@ -1,39 +1,144 @@
-import { expect, expectAccessible, mailedCode, newEmail, test } from './support/index.ts';
+import type { Page } from '@playwright/test';
+import {
+  button,
+  dialog,
+  expect,
+  expectAccessible,
+  inboxRows,
+  mailedCode,
+  newEmail,
+  test,
+} from './support/index.ts';
 
 const EMPTY_INBOX = 'No conversations yet — share your business number.';
 
+async function askForCode(page: Page, email: string) {
+  await page.getByLabel('E-mail').fill(email);
+  await button(page, 'Send sign-in code').click();
+  await expect(page.getByText('Check your e-mail')).toBeVisible();
+  return mailedCode(new URL(page.url()).origin, email);
+}
+
+async function enterCode(page: Page, code: string) {
+  await page.getByLabel(/^(Sign-in|Invite) code/).fill(code);
+  await button(page, 'Sign in').click();
+}
+
 test('acceptance check 1: a new user signs in, creates a business and claims a number', async ({
-  server,
   open,
 }) => {
-  const email = newEmail();
-  const page = await open('/');
-  await page.getByLabel('E-mail').fill(email);
+  const page = await open('/', { timezoneId: 'America/Denver' });
+  await expect(page.getByLabel('E-mail')).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Send sign-in code' }).click();
-  await expect(page.getByText('Check your e-mail')).toBeVisible();
-  await page.getByLabel('Sign-in code').fill(await mailedCode(server.url, email));
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await enterCode(page, await askForCode(page, newEmail()));
 
   await page.getByLabel('Your name').fill('Dana Whitfield');
   await page.getByLabel('Business name').fill('Hill Country Plumbing');
-  await page.getByRole('button', { name: 'Industry' }).click();
-  await page.getByRole('dialog').getByText('Plumbing').click();
-  await page.getByLabel('Area code').fill('512');
+  await button(page, 'Industry').click();
+  await dialog(page, 'Industry').getByText('Plumbing').click();
+  await expect(button(page, /^Time zone/)).toContainText('Mountain');
+  await page.getByLabel('Area code').fill('212');
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await button(page, 'Continue').click();
+  await expect(page.getByText('No numbers are available in 212.')).toBeVisible();
 
-  await page.getByRole('group', { name: 'Available numbers' }).getByRole('button').first().click();
+  // Someone who leaves half way comes back to this step.
+  await page.goto('/');
+  await page.getByLabel('Area code').fill('303');
+  await button(page, /^\(303\) 555/)
+    .first()
+    .click();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Claim (512)' }).click();
+  await button(page, /^Claim \(303\)/).click();
 
   await expect(page.getByText(EMPTY_INBOX)).toBeVisible();
+  await expect(button(page, 'Copy number')).toBeVisible();
   await expectAccessible(page);
 });
 
-test('a session survives a reload', async ({ team, open }) => {
-  const page = await open('/', { as: team.owner, size: 'desk' });
+test('a sign-in that fails or is cancelled says so, and can be tried again', async ({
+  team,
+  open,
+}) => {
+  const { email } = team.owner.member;
+  const page = await open('/', { size: 'desk' });
+  const failure = page.getByRole('alert').getByText('Sign-in failed, try again.', { exact: true });
+
+  await askForCode(page, email);
+  await button(page, 'Cancel').click();
+  await expect(failure).toBeVisible();
+
+  const code = await askForCode(page, email);
+  await expect(failure).toBeHidden();
+  await enterCode(
+    page,
+    code.replace(/\d/g, (digit) => String((Number(digit) + 1) % 10)),
+  );
+  await expect(failure).toBeVisible();
+  await expect(page).toHaveURL('/sign-in');
+  await expectAccessible(page);
+
+  await enterCode(page, ` ${code.slice(0, 4)} ${code.slice(4)} `);
   await expect(page.getByText(EMPTY_INBOX)).toBeVisible();
-  await page.reload();
+});
+
+test('an invited colleague joins with the code, and is signed out when removed', async ({
+  server,
+  team,
+  open,
+}) => {
+  await team.newLead();
+  const email = newEmail();
+  const owner = await open('/settings/team', { as: team.owner, size: 'desk' });
+  await button(owner, 'Invite').click();
+  await owner.getByLabel('E-mail').fill(email);
+  await owner.getByLabel('Name (optional)').fill('Luis Ortega');
+  await button(owner, 'Send invite').click();
+  await expect(owner.getByText('1 member and 1 waiting invite')).toBeVisible();
+
+  const colleague = await open('/');
+  await button(colleague, 'I have an invite code').click();
+  await colleague.getByLabel('E-mail').fill(email);
+  await enterCode(colleague, await mailedCode(server.url, email));
+  await expect(inboxRows(colleague)).toContainText('Need a quote for AC repair');
+  await expect(owner.getByText('2 members', { exact: true })).toBeVisible();
+  await expectAccessible(owner);
+
+  await button(owner, /Luis Ortega/).click();
+  await button(owner, 'Remove from team').click();
+  await button(owner, 'Remove').click();
+  await expect(colleague).toHaveURL('/sign-in');
+});
+
+test('someone who signs in while an invite waits is asked whether to join', async ({
+  team,
+  open,
+}) => {
+  const { email } = await team.owner.call('createInvite', { email: newEmail() });
+  const page = await open('/');
+  await enterCode(page, await askForCode(page, email));
+
+  await expect(page.getByText('Join Hill Country Plumbing?')).toBeVisible();
+  await page.getByLabel('Your name').fill('Priya Raman');
+  await button(page, 'Join').click();
   await expect(page.getByText(EMPTY_INBOX)).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await button(page, 'Team').click();
+  await expect(page.getByText('2 members', { exact: true })).toBeVisible();
+  await expect(button(page, 'Invite')).toBeHidden();
+});
+
+test('acceptance check 10: a team of 50 cannot invite another person', async ({ team, open }) => {
+  await team.owner.dev('/full-team', { businessId: team.business.id });
+  const page = await open('/settings/team', { as: team.owner });
+  await expect(page.getByText(/^50 members/)).toBeVisible();
+
+  await button(page, 'Invite').click();
+  await page.getByLabel('E-mail').fill(newEmail());
+  await button(page, 'Send invite').click();
+
+  await expect(page.getByRole('alert')).toHaveText('Team limit of 50 reached.');
+  await expectAccessible(page);
+  expect((await team.owner.call('listInvites')).items).toEqual([]);
 });

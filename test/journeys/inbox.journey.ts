@@ -1,0 +1,137 @@
+import { conversationPath, formatPhone } from '@sbm/contract';
+import {
+  button,
+  composer,
+  dialog,
+  expect,
+  expectAccessible,
+  inboxRows,
+  newPhone,
+  reply,
+  test,
+  textsOnPhone,
+  thread,
+} from './support/index.ts';
+
+test('acceptance check 2: a text from a stranger is pushed, and shows as a lead in two windows', async ({
+  team,
+  open,
+}) => {
+  const phone = newPhone();
+  const pushToken = `ExponentPushToken[${team.owner.member.id}]`;
+  await team.owner.call('registerDevice', { pushToken });
+  const windows = [
+    await open('/', { as: team.owner }),
+    await open('/', { as: await team.addMember(), size: 'desk', colorScheme: 'dark' }),
+  ];
+  for (const page of windows) await expect(page.getByText('No conversations yet')).toBeVisible();
+
+  await team.text(phone, 'Need a quote for AC repair');
+
+  await expect
+    .poll(async () => (await team.owner.dev<{ items: object[] }>('/pushes')).items, {
+      timeout: 10_000,
+    })
+    .toContainEqual(
+      expect.objectContaining({
+        to: pushToken,
+        title: `New lead: ${formatPhone(phone)}`,
+        body: 'Need a quote for AC repair',
+      }),
+    );
+  for (const page of windows) {
+    await expect(inboxRows(page)).toContainText(formatPhone(phone));
+    await expect(inboxRows(page).getByText('Lead', { exact: true })).toBeVisible();
+    await expect(inboxRows(page).getByLabel('Unread')).toBeVisible();
+    await expect(button(page, 'Leads, 1')).toBeVisible();
+    await expectAccessible(page);
+  }
+  expect((await team.owner.call('listContacts')).items).toMatchObject([{ phone }]);
+});
+
+test('acceptance check 3: a reply goes from queued to sent to delivered', async ({
+  team,
+  open,
+}) => {
+  const { contactPhone } = await team.newLead();
+  const page = await open('/', { as: team.owner });
+  await inboxRows(page).click();
+  // A step lasts about a second, which polling could miss.
+  const steps = await thread(page).evaluateHandle((element) => {
+    const seen: string[] = [];
+    new MutationObserver(() => {
+      const step = /Queued|Sent|Delivered/.exec(element.textContent)?.[0];
+      if (step && step !== seen.at(-1)) seen.push(step);
+    }).observe(element, { subtree: true, childList: true, characterData: true });
+    return seen;
+  });
+
+  await reply(page, 'On my way');
+
+  await expect.poll(() => steps.jsonValue()).toEqual(['Queued', 'Sent', 'Delivered']);
+  expect(await textsOnPhone(team, contactPhone)).toEqual(['On my way']);
+  await expectAccessible(page);
+});
+
+test('an alert shows as a banner, which opens its conversation', async ({ team, open }) => {
+  const page = await open('/settings', { as: team.owner });
+  await expect(button(page, 'Sign out')).toBeVisible();
+
+  const { id } = await team.newLead('Water heater is leaking');
+  await button(page.getByRole('alert'), /New lead.*Water heater is leaking/).click();
+
+  await expect(page).toHaveURL(conversationPath(id));
+  await expect(thread(page)).toContainText('Water heater is leaking');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await button(page, 'Back').click();
+  await expect(inboxRows(page)).toContainText('Water heater is leaking');
+  await expect(inboxRows(page).getByLabel('Unread')).toBeHidden();
+});
+
+test('a failed text gives its reason, and Retry sends it once', async ({ team, open }) => {
+  const { id, contactPhone } = await team.newLead();
+  const page = await open(conversationPath(id), { as: team.owner, size: 'desk' });
+  await team.owner.dev('/faults', { carrier: 'rejects' });
+
+  await composer(page).fill('We can come at 3');
+  await composer(page).press('Enter');
+  await expect(thread(page)).toContainText('This number cannot receive texts.');
+  await expect(inboxRows(page)).toContainText('Failed');
+  await expectAccessible(page);
+
+  await team.owner.dev('/faults', { carrier: 'ok' });
+  await button(page, 'Retry').click();
+  await expect(thread(page)).toContainText('Delivered');
+  await expect(inboxRows(page)).not.toContainText('Failed');
+  expect(await textsOnPhone(team, contactPhone)).toEqual(['We can come at 3']);
+});
+
+test('a conversation is started, assigned and closed, and reopens when the customer writes', async ({
+  team,
+  open,
+}) => {
+  await team.addMember({ name: 'Luis Ortega' });
+  const page = await open('/', { as: team.owner });
+  await button(page, 'New text').click();
+  await page.getByLabel('Name or phone number').fill('646.555.0142');
+  await button(page, 'Text (646) 555-0142').click();
+  await reply(page, 'Your quote: https://example.com/quote');
+  await expect(thread(page).getByRole('link')).toHaveAttribute('href', 'https://example.com/quote');
+
+  await composer(page).fill('Does Friday suit');
+  await button(page, 'Assign').click();
+  await dialog(page, 'Assign to').getByText('Luis Ortega').click();
+  await expect(page.getByText('Assigned to Luis Ortega')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(button(page, 'All, 0')).toBeVisible();
+  await button(page, 'Closed').click();
+  await expect(inboxRows(page)).toContainText('(646) 555-0142');
+
+  await team.text('+16465550142', 'Looks good');
+  await button(page.getByRole('alert'), 'Dismiss').click();
+  await button(page, 'Unassigned, 1').click();
+  await inboxRows(page).filter({ hasText: 'Looks good' }).click();
+  await expect(thread(page)).toContainText('Looks good');
+  await page.reload();
+  await expect(composer(page)).toHaveValue('Does Friday suit');
+});
