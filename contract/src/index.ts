@@ -26,6 +26,7 @@ export * from './core/refusal.ts';
 export * from './core/route.ts';
 export * from './core/text.ts';
 export * from './core/time.ts';
+export * from './core/wall-clock.ts';
 export * from './inbox/conversation.ts';
 export * from './inbox/message.ts';
 export * from './inbox/routes.ts';

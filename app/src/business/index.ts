@@ -3,4 +3,5 @@ export { NeedsConnection } from './needs-connection';
 export { ProfileFields } from './profile-fields';
 export { SettingsMenu, type SettingsSection } from './settings-menu';
 export { SettingsScreen } from './settings-screen';
-export { deviceTimeZone } from './time-zones';
+export { deviceTimeZone, timeZoneLabel } from './time-zones';
+export { WeeklyHoursEditor } from './weekly-hours';

@@ -6,7 +6,7 @@ export interface TimeView {
   now: number;
 }
 
-function localTime(instant: string | number, timeZone: string): DateTime {
+export function localTime(instant: string | number, timeZone: string): DateTime {
   return DateTime.fromMillis(new Date(instant).getTime(), { zone: timeZone, locale: 'en-US' });
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useFormState, type FieldValues, type Path } from 'react-hook-form';
 import { Notice } from '../notice';
+import { ClockField, type ClockFieldProps } from './date-time-fields';
 import { Picker, type PickerProps } from './picker';
 import { SwitchRow, type SwitchRowProps } from './switch-row';
 import { TextField, type TextFieldProps } from './text-field';
@@ -41,6 +42,22 @@ export function FormChoice<Typed extends FieldValues, Checked>({
   return (
     <Picker<string>
       value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}
+
+export function FormClock<Typed extends FieldValues, Checked>({
+  form,
+  name,
+  ...props
+}: Bound<Typed, Checked, ClockFieldProps>): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return (
+    <ClockField
+      value={field.value ?? ''}
       onChange={field.onChange}
       error={fieldState.error?.message}
       {...props}
