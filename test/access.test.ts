@@ -86,7 +86,8 @@ describe('the owner of another business', async () => {
       if (references(route).length === 0) {
         const answer = await intruder.attempt(name, sampleInput(route, ownIds));
         expect([200, 409]).toContain(answer.status);
-        expect(JSON.stringify(answer.body)).not.toContain(SECRET);
+        const file = String(answer.body.body);
+        expect(JSON.stringify(answer.body) + file).not.toContain(SECRET);
       }
       expect(await victimsWrites()).toEqual([]);
     },

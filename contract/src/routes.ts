@@ -3,6 +3,7 @@ import { accountRoutes } from './accounts/routes.ts';
 import { alertRoutes } from './alerts/routes.ts';
 import { businessRoutes } from './business/routes.ts';
 import { campaignRoutes } from './campaigns/routes.ts';
+import { importRoutes } from './contacts/import.ts';
 import { contactRoutes } from './contacts/routes.ts';
 import { eventRoutes } from './core/events.ts';
 import { inboxRoutes } from './inbox/routes.ts';
@@ -22,6 +23,7 @@ export const routes = {
   ...alertRoutes,
   ...savedReplyRoutes,
   ...contactRoutes,
+  ...importRoutes,
   ...inboxRoutes,
   ...campaignRoutes,
 };

@@ -10,6 +10,7 @@ import { businesses, businessHandlers } from './business/businesses.ts';
 import { campaignHandlers } from './campaign-routes.ts';
 import { campaigns } from './campaigns/tables.ts';
 import { contactHandlers } from './contacts/handlers.ts';
+import { importHandlers } from './contacts/import/import-contacts.ts';
 import { contacts } from './contacts/table.ts';
 import type { Clock } from './core/clock.ts';
 import type { Mailer } from './core/mailer.ts';
@@ -52,6 +53,7 @@ export function routeHandlers(parts: FeatureParts): Handlers<Routes> {
     ...alertHandlers(ownerDb),
     ...savedReplyHandlers,
     ...contactHandlers,
+    ...importHandlers(transact),
     ...inboxHandlers,
     ...campaignHandlers,
   };

@@ -14,6 +14,17 @@ export interface Answer<Body> {
 
 type HeaderValues = Record<string, string>;
 
+type FileContent = string | Uint8Array<ArrayBuffer>;
+
+/** A route that takes an upload gets it as `file`. */
+type Input<Name extends RouteName> = RouteInput<Name> & { file?: FileContent };
+
+function formWith(file: FileContent): FormData {
+  const form = new FormData();
+  form.set('file', new Blob([file]), 'upload');
+  return form;
+}
+
 /** Calls the API over HTTP, as one person. */
 export class Client {
   constructor(
@@ -24,34 +35,40 @@ export class Client {
   async request<Body>(
     method: string,
     path: string,
-    json?: unknown,
+    body?: unknown,
     headers?: HeaderValues,
   ): Promise<Answer<Body>> {
+    const isForm = body instanceof FormData;
     const response = await fetch(this.url + path, {
       method,
-      body: JSON.stringify(json),
+      body: isForm ? body : JSON.stringify(body),
       headers: {
-        ...(json !== undefined && { 'content-type': 'application/json' }),
+        ...(body !== undefined && !isForm && { 'content-type': 'application/json' }),
         ...(this.token && { authorization: `Bearer ${this.token}` }),
         ...headers,
       },
     });
-    return { status: response.status, body: (await response.json()) as Body };
+    const contentType = response.headers.get('content-type') ?? '';
+    const answer = contentType.includes('json')
+      ? await response.json()
+      : { contentType, body: Buffer.from(await response.arrayBuffer()) };
+    return { status: response.status, body: answer as Body };
   }
 
   /** For a call that may be refused. */
   attempt<Name extends RouteName>(
     name: Name,
-    input?: RouteInput<Name>,
+    input?: Input<Name>,
     headers?: HeaderValues,
   ): Promise<Answer<RouteOutput<Name> & RefusalBody>> {
-    const { method, url, json } = toRequest(routes[name], input ?? {});
-    return this.request(method, url, json, headers);
+    const { file, ...fields } = input ?? {};
+    const { method, url, json } = toRequest(routes[name], fields);
+    return this.request(method, url, file === undefined ? json : formWith(file), headers);
   }
 
   async call<Name extends RouteName>(
     name: Name,
-    input?: RouteInput<Name>,
+    input?: Input<Name>,
     headers?: HeaderValues,
   ): Promise<RouteOutput<Name>> {
     return succeeded(name, await this.attempt(name, input, headers));

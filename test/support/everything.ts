@@ -52,6 +52,10 @@ const SAMPLE_VALUES = [
   true,
 ];
 
+const SAMPLE_FILES: Record<string, string | Uint8Array> = {
+  '/api/contact-imports': 'Name,Phone\nSample,5125550100',
+};
+
 /** A valid input for any route: its required fields, and the one named by `also`. */
 export function sampleInput(
   route: Route,
@@ -65,5 +69,5 @@ export function sampleInput(
     if (input[name] === undefined)
       throw new Error(`Add a sample for the input "${name}" to everything.ts`);
   }
-  return input;
+  return route.upload ? { ...input, file: SAMPLE_FILES[route.path] } : input;
 }

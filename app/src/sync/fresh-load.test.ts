@@ -61,6 +61,9 @@ const writes = {
   })),
   deleteContact: byOwner((world) => ({ contactId: leaveThread(world).contactId })),
   deleteContacts: byOwner((world) => ({ contactIds: [leaveThread(world).contactId] })),
+  importContacts: byOwner(({ lead }) => ({
+    file: `Name,Phone\nMaria Lopez,${lead.contactPhone}\nMaria Chen,${newPhone()}`,
+  })),
   tagContacts: byOwner(() => ({ matching: {}, tag: 'Pool' })),
   updateSettings: byOwner(() => ({ optOutLine: 'Text STOP to end.' })),
   createSavedReply: byOwner(() => REPLY),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import * as field from '../core/fields.ts';
+import { defineRoute, defineUpload, fileAnswer } from '../core/route.ts';
 import { tag } from './tags.ts';
 
 const MEGABYTES = 50;
@@ -144,3 +145,22 @@ export const importReport = z.object({
 });
 
 export type ImportReport = z.output<typeof importReport>;
+
+export const importRoutes = {
+  importContacts: defineUpload({
+    summary: 'Import a CSV, Excel or vCard file. It only adds, so a second time it changes nothing',
+    path: '/api/contact-imports',
+    access: 'member',
+    upload: { maxBytes: importLimits.bytes },
+    input: importOptions,
+    output: importReport,
+  }),
+  exportContacts: defineRoute({
+    summary: 'Download every contact as a CSV file that can be imported again',
+    method: 'GET',
+    path: '/api/contact-export',
+    access: 'owner',
+    input: z.object({}),
+    output: fileAnswer,
+  }),
+};

@@ -30,6 +30,12 @@ function lockByPhone(tx: Tx, phone: string): Promise<Contact | undefined> {
   return contacts.select(tx).where('phone', '=', phone).forNoKeyUpdate().executeTakeFirst();
 }
 
+/** An import that added this contact just now could not see a STOP that we have yet to commit. */
+async function withTrueConsent(tx: Tx, contact: Contact): Promise<Contact> {
+  const consent = await readConsent(tx, contact.phone);
+  return consent === contact.consent ? contact : contacts.update(tx, contact.id, { consent });
+}
+
 /** Adds the contact, or answers with the one that has the number, locked. */
 export async function ensureContact(
   tx: Tx,
@@ -42,7 +48,8 @@ export async function ensureContact(
   for (let tries = 0; tries < 3; tries++) {
     const [added] = await contacts.insertNew(tx, [{ ...row, createdAt: tx.now }]);
     const contact = added ?? (await lockByPhone(tx, phone));
-    if (contact) return { contact, isNew: contact === added };
+    if (contact?.consent === consent) return { contact, isNew: contact === added };
+    if (contact) return { contact: await withTrueConsent(tx, contact), isNew: false };
   }
   throw new Refusal(409, 'duplicate', 'Another contact has this id.');
 }

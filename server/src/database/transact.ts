@@ -36,7 +36,7 @@ interface Effects {
 async function commit({ client, now }: Tx, effects: Effects): Promise<void> {
   const { forgetEarlierEvents } = effects;
   const { eventTypes, eventData } =
-    effects.eventTypes.length > MAX_EVENTS
+    effects.eventTypes.length > MAX_EVENTS || effects.eventTypes.includes(RELOAD_EVENT)
       ? { eventTypes: [RELOAD_EVENT], eventData: [{}] }
       : effects;
   // Both are sent at once, so the lock on the event counter never waits for this process.

@@ -40,7 +40,7 @@ function meaningAlone(column: Draft): ColumnMeaning | undefined {
     if (column.values.some(isPhone) || meaning === 'name') return meaning;
     return anyOf(TEXTS).test(words) ? 'textsAllowed' : 'ignore';
   }
-  if (isOpen && mostly(column, isPhone)) {
+  if ((isOpen || meaning === 'textsAllowed') && mostly(column, isPhone)) {
     if (anyOf(TEXTS).test(words)) return 'textPhone';
     if (anyOf(NOT_MAIN).test(words)) return 'otherPhone';
     if (anyOf(MAIN, 'contacto?$').test(words)) return 'phone';

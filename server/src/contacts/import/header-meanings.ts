@@ -24,11 +24,12 @@ function just(words: string): RegExp {
 /** The first rule whose patterns all match decides. */
 const RULES: [ColumnMeaning, ...RegExp[]][] = [
   ['otherPhone', /\b(day|night) time\b/, anyOf(PHONE)],
+  ['optedOut', anyOf(REFUSES, 'do not'), anyOf(TEXTS)],
   ['ignore', anyOf(ABOUT_THE_RECORD, SOMEONE_ELSE)],
   ['ignore', anyOf('(?:account|acct|invoice|order|job|license|card|serial|ref) (?:number|no|num)')],
   ['doNotService', anyOf('(?:do not|dont|no) (?:service|serve|book)|banned|blacklist(?:ed)?')],
   ['optedOut', anyOf(`(?:do not|dont|no|ne pas) (?:${TEXTS}|message|contact|contact[ae]r)|dnc`)],
-  ['optedOut', anyOf(REFUSES, 'do not'), anyOf(TEXTS)],
+  ['textPhone', anyOf(TEXTS), anyOf(`(?:${ANY_PHONE}|number)$`)],
   ['textsAllowed', anyOf(AGREES, 'status'), anyOf(TEXTS)],
   // Leaving a mailing list says nothing about texts.
   ['ignore', anyOf(EMAIL), anyOf(REFUSES, AGREES, 'not|status|type|label|name|domain|marketing')],

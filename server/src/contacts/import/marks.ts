@@ -1,17 +1,21 @@
 // A source's tags, and what it says about a person's standing.
 import { oneLine, valuesOf, yesOrNo, type Fact } from './facts.ts';
-import { TEXTED_STOP } from './own-layout.ts';
+import { BLOCKED, TEXTED_STOP } from './own-layout.ts';
 import { wordsOf } from './words.ts';
+
+export const OPT_OUTS = ['staffAt', 'stoppedAt', 'blockedAt'] as const;
+
+export type OptOut = (typeof OPT_OUTS)[number];
 
 export interface Mark {
   tag?: string;
-  optOut?: 'opted_out_by_staff' | 'stopped';
+  optOut?: OptOut;
   isCustomer?: boolean;
 }
 
 const ARCHIVED: Mark = { tag: 'Archived' };
 const INACTIVE: Mark = { tag: 'Inactive' };
-const OPTED_OUT: Mark = { optOut: 'opted_out_by_staff' };
+const OPTED_OUT: Mark = { optOut: 'staffAt' };
 const DO_NOT_SERVICE: Mark = { ...OPTED_OUT, tag: 'Do not service' };
 const NOTIFICATIONS_OFF: Mark = { ...OPTED_OUT, tag: 'Notifications off' };
 const CUSTOMER: Mark = { isCustomer: true };
@@ -43,7 +47,8 @@ function markOf({ meaning, value }: Fact): Mark | undefined {
     case 'status':
       return statusMark(value) ?? (yesOrNo(value) === false ? INACTIVE : undefined);
     case 'optedOut':
-      if (value === TEXTED_STOP) return { optOut: 'stopped' };
+      if (value === TEXTED_STOP) return { optOut: 'stoppedAt' };
+      if (value === BLOCKED) return { optOut: 'blockedAt' };
       // Whatever is not a no counts here, such as the date on which they asked.
       return yesOrNo(value) === false || /^(subscribed|opt(ed)?.?in|not\b.*|unknown)$/i.test(value)
         ? statusMark(value)
@@ -59,13 +64,17 @@ export function marksIn(facts: Fact[], tags: string[]): Mark[] {
   return tags.some((tag) => statusMark(tag)?.optOut) ? [...marks, OPTED_OUT] : marks;
 }
 
-export function isBuiltInGroup(tag: string): boolean {
-  return /^(\* .*|my ?contacts|starred( in android)?)$/i.test(tag);
+export function splitTags(list: string): string[] {
+  return list
+    .split(/[,;|\n]/)
+    .map(oneLine)
+    .filter(Boolean);
 }
+
+const BUILT_IN_GROUP = /^(\* .*|my ?contacts|starred( in android)?)$/i;
 
 export function tagsIn(facts: Fact[]): string[] {
   return valuesOf(facts, 'tags')
-    .flatMap((value) => value.split(/ ::: |[,;|\n]/))
-    .map(oneLine)
-    .filter(Boolean);
+    .flatMap((list) => splitTags(list.replaceAll(':::', ',').replace(/"([^"]*)"/g, '$1')))
+    .filter((tag) => !BUILT_IN_GROUP.test(tag));
 }

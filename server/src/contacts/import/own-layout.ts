@@ -10,5 +10,6 @@ export const OWN_HEADERS = [
   'Opted out of texts',
 ];
 
-/** An opt-out that only the customer can lift. */
+// The opt-outs that are more than a "Yes": only the customer lifts the one, and nothing passes the other.
 export const TEXTED_STOP = 'Texted STOP';
+export const BLOCKED = 'Number blocked';

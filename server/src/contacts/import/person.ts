@@ -1,7 +1,7 @@
 import { field } from '@sbm/contract';
 import { addressesIn } from './addresses.ts';
 import { firstOf, isFiller, oneLine, valuesOf, type Fact } from './facts.ts';
-import { isBuiltInGroup, marksIn, tagsIn, type Mark } from './marks.ts';
+import { marksIn, splitTags, tagsIn, type Mark } from './marks.ts';
 import type { FoundPhone } from './phone-cell.ts';
 import { choosePhone, type NoPhone } from './phones.ts';
 
@@ -59,9 +59,7 @@ export function personFrom(allFacts: Fact[]): Person | Untextable {
     if (found.length === 0 && value.includes('@')) notes.push(`E-mail: ${oneLine(value)}`);
     return found;
   });
-  const tags = tagsIn(facts)
-    .map((tag) => tag.replace(/^"(.*)"$/, '$1').trim())
-    .filter((tag) => tag && !isBuiltInGroup(tag));
+  const tags = tagsIn(facts);
   return {
     phone: chosen.phone,
     names: name ? [name] : [],
@@ -82,7 +80,7 @@ export function personAsWritten(facts: Fact[]): Person | Untextable {
     ...person,
     names: valuesOf(facts, 'name'),
     addresses: valuesOf(facts, 'address'),
-    tags: tagsIn(facts),
+    tags: valuesOf(facts, 'tags').flatMap(splitTags),
     marks: marksIn(facts, []),
     notes: [...valuesOf(facts, 'notes'), ...person.notes],
   };

@@ -9,9 +9,14 @@ export interface Repeat {
   cause: 'same_phone' | 'same_customer';
 }
 
+export interface Listed {
+  row: number;
+  person: Person;
+}
+
 /** Everyone in a file, once per number. */
 export class Roster {
-  readonly people = new Map<string, { row: number; person: Person }>();
+  readonly people = new Map<string, Listed>();
   readonly repeats: Repeat[] = [];
   readonly skipped: (Untextable & { row: number })[] = [];
 
