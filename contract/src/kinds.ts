@@ -6,6 +6,9 @@ import { conversationKind } from './inbox/conversation.ts';
 import { messageKind } from './inbox/message.ts';
 import { inviteKind, memberKind } from './team/member.ts';
 import { savedReplyKind } from './templates/saved-replies.ts';
+import { jobKind } from './schedule/job.ts';
+import { seriesKind } from './schedule/series.ts';
+import { slotOfferKind } from './slot-offers/offer.ts';
 
 export const kinds: Kind[] = [
   businessKind,
@@ -16,6 +19,9 @@ export const kinds: Kind[] = [
   conversationKind,
   messageKind,
   campaignKind,
+  jobKind,
+  seriesKind,
+  slotOfferKind,
 ];
 
 const kindsByEvent = new Map(

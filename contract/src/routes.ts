@@ -11,6 +11,8 @@ import { settingsRoutes } from './settings.ts';
 import { teamRoutes } from './team/routes.ts';
 import { savedReplyRoutes } from './templates/saved-replies.ts';
 import { textingRoutes } from './texting/routes.ts';
+import { scheduleRoutes } from './schedule/routes.ts';
+import { slotOfferRoutes } from './slot-offers/offer.ts';
 
 /** The whole API. The server, the app's client and the OpenAPI document all come from it. */
 export const routes = {
@@ -26,6 +28,8 @@ export const routes = {
   ...importRoutes,
   ...inboxRoutes,
   ...campaignRoutes,
+  ...scheduleRoutes,
+  ...slotOfferRoutes,
 };
 
 export type Routes = typeof routes;

@@ -3,11 +3,28 @@ import { businessKind } from './business/business.ts';
 import { optOutLine } from './campaigns/wording.ts';
 import { answersWith, defineRoute } from './core/route.ts';
 import { textingHours } from './texting/hours.ts';
+import {
+  bookedText,
+  cancelledText,
+  movedText,
+  reminderDays,
+  reminderText,
+} from './schedule/wording.ts';
+import { offerText, slotBookedText, slotTakenText } from './slot-offers/wording.ts';
 
 /** In the order in which Settings lists them. */
-export const templates = [optOutLine];
+export const templates = [
+  bookedText,
+  movedText,
+  cancelledText,
+  reminderText,
+  offerText,
+  slotBookedText,
+  slotTakenText,
+  optOutLine,
+];
 
-const settings = [textingHours, ...templates];
+const settings = [textingHours, reminderDays, ...templates];
 
 type SettingsShape = {
   [S in (typeof settings)[number] as S['name']]: z.ZodOptional<z.ZodNullable<S['shape']>>;

@@ -37,7 +37,7 @@ export async function startDevServer(
   settings: DevSettings,
   adjust = (options: ServerOptions): ServerOptions => options,
 ): Promise<DevServer> {
-  const { databaseUrl, appUrl, allowedOrigins, host, port } = settings;
+  const { databaseUrl, publicUrl, appUrl, allowedOrigins, host, port } = settings;
   const logger = createLogger(settings.logLevel);
   const pool = createPool({ connectionString: databaseUrl, max: 4 }, logger);
   await pool.query(await readFile(new URL('stand-ins/schema.sql', import.meta.url), 'utf8'));
@@ -46,6 +46,7 @@ export async function startDevServer(
   const mailbox = await startMailbox(pool, clock);
   const options = adjust({
     databaseUrl,
+    publicUrl,
     appUrl,
     allowedOrigins,
     webAppFolder: builtAppFolder(),

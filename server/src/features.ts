@@ -29,6 +29,14 @@ import { members } from './team/members.ts';
 import { savedReplies, savedReplyHandlers } from './templates/saved-replies.ts';
 import type { MessagingGateway } from './texting/gateway.ts';
 import { textingHandlers } from './texting/numbers.ts';
+import type { CustomerPage } from './pages/serve.ts';
+import { scheduleHandlers } from './schedule/handlers.ts';
+import { sendReminder } from './schedule/reminders.ts';
+import { allSeries, jobs } from './schedule/tables.ts';
+import { keepMakingVisits } from './schedule/visits.ts';
+import { slotOfferHandlers } from './slot-offers/handlers.ts';
+import { endPassedOffer, slotOffers } from './slot-offers/offers.ts';
+import { slotPage } from './slot-offers/page.ts';
 
 export interface FeatureParts {
   transact: Transact;
@@ -55,12 +63,25 @@ export function routeHandlers(parts: FeatureParts): Handlers<Routes> {
     ...contactHandlers,
     ...importHandlers(transact),
     ...inboxHandlers,
+    ...scheduleHandlers,
     ...campaignHandlers,
+    ...slotOfferHandlers,
   };
 }
 
-export function taskHandlers({ transact, ownerDb, clock, push }: FeatureParts): TaskHandler[] {
-  return [pruneLog(ownerDb, clock), pruneCodes(ownerDb, clock), deliverPushes(transact, push)];
+export function taskHandlers({ ownerDb, clock, push }: FeatureParts): TaskHandler[] {
+  return [
+    pruneLog(ownerDb, clock),
+    pruneCodes(ownerDb, clock),
+    deliverPushes(push),
+    keepMakingVisits,
+    sendReminder,
+    endPassedOffer,
+  ];
+}
+
+export function customerPages(parts: FeatureParts): CustomerPage[] {
+  return [slotPage(parts.transact)];
 }
 
 const entityTables = [
@@ -72,6 +93,9 @@ const entityTables = [
   conversations,
   messages,
   campaigns,
+  jobs,
+  allSeries,
+  slotOffers,
 ];
 
 export function getEntity(tx: Tx, kind: Kind, id: string): Promise<Entity> {

@@ -1,11 +1,21 @@
-import { isReaction, isTextable, readConsentRequest } from '@sbm/contract';
+import {
+  asKeyword,
+  isReaction,
+  isTextable,
+  readConsentRequest,
+  REMINDER_TOPIC,
+  type Conversation,
+} from '@sbm/contract';
 import { countAnswer } from './campaigns/progress.ts';
 import type { Tx } from './database/tx.ts';
 import { alertOfLead, alertOfText } from './inbox/alerts.ts';
-import { addInboundMessage, type InboundText } from './inbox/incoming.ts';
+import { addInboundMessage, markHandled, type InboundText } from './inbox/incoming.ts';
 import { noteTextedConsent } from './inbox/notes.ts';
+import { confirmJob, visitingToday, warnOfCancel } from './schedule/answers.ts';
+import { lockSchedule } from './schedule/rows.ts';
+import { claimSlot } from './slot-offers/claims.ts';
 import { decideConsent } from './texting/consent.ts';
-import { lastTextSentTo } from './texting/sent-texts.ts';
+import { isOnlyQuestion, lastTextSentTo, type SentText } from './texting/sent-texts.ts';
 
 async function receiveConsentRequest(
   tx: Tx,
@@ -17,20 +27,45 @@ async function receiveConsentRequest(
   const { conversation } = await addInboundMessage(tx, text, false);
   if (changedTo) await noteTextedConsent(tx, conversation.id, changedTo);
   if (request === 'stop') await countAnswer(tx, await lastTextSentTo(tx, text.from), 'optedOut');
+  if (asKeyword(text.body) === 'cancel') await warnOfCancel(tx, conversation);
+}
+
+/** True if a lone YES answered a question of ours, and needs no other alert. */
+async function receiveYes(tx: Tx, conversation: Conversation, asked: SentText): Promise<boolean> {
+  const { topic, subjectId, withdrawn, expiresAt } = asked;
+  const isOld = expiresAt !== null && expiresAt <= tx.now;
+  if (!subjectId || isOld || !(await isOnlyQuestion(tx, conversation.contactPhone, asked))) {
+    return false;
+  }
+  if (topic === REMINDER_TOPIC) {
+    if (withdrawn) return false;
+    await confirmJob(tx, subjectId);
+  } else {
+    const outcome = await claimSlot(tx, subjectId, conversation.contactId);
+    if (outcome !== 'booked') return outcome === 'too-late';
+  }
+  await markHandled(tx, conversation);
+  return true;
 }
 
 /** Decides, in order, what a customer's text means. */
 export async function receiveText(tx: Tx, text: InboundText): Promise<void> {
+  const keyword = asKeyword(text.body);
+  // These may change a job, and the schedule's lock comes before the conversation's.
+  if (keyword === 'yes' || keyword === 'cancel') await lockSchedule(tx);
+
   const isFromPerson = isTextable(text.from);
   const request = isFromPerson && readConsentRequest(text.body);
   if (request) return receiveConsentRequest(tx, text, request);
 
-  const [{ conversation, isNewLead }, lastText] = await Promise.all([
+  const [{ conversation, isNewLead }, lastText, visitorIds] = await Promise.all([
     addInboundMessage(tx, text, isFromPerson),
     lastTextSentTo(tx, text.from),
+    visitingToday(tx, text.from),
   ]);
   if (isReaction(text.body) && !isNewLead) return;
   if (conversation.consent === 'stopped') await decideConsent(tx, text.from, 'wroteAt', text.at);
   await countAnswer(tx, lastText, 'replied');
-  await (isNewLead ? alertOfLead(tx, conversation) : alertOfText(tx, conversation));
+  if (keyword === 'yes' && lastText && (await receiveYes(tx, conversation, lastText))) return;
+  await (isNewLead ? alertOfLead(tx, conversation) : alertOfText(tx, conversation, visitorIds));
 }

@@ -18,7 +18,7 @@ import { startWakeups } from './database/wakeups.ts';
 import { startFeeds } from './events/feeds.ts';
 import { startSocketWatch } from './events/socket-watch.ts';
 import { serveSocket } from './events/socket.ts';
-import { getEntity, routeHandlers, taskHandlers } from './features.ts';
+import { customerPages, getEntity, routeHandlers, taskHandlers } from './features.ts';
 import { serveApi } from './http/api.ts';
 import type { Authenticate } from './http/handler.ts';
 import { createHttp } from './http/http.ts';
@@ -28,10 +28,13 @@ import type { MessagingGateway } from './texting/gateway.ts';
 import { carrierPace, type Pace } from './texting/pace.ts';
 import { startSender } from './texting/sender.ts';
 import { wiring } from './wiring.ts';
+import { servePages } from './pages/serve.ts';
 
 /** What an entry point hands in. */
 export interface ServerOptions {
   databaseUrl: string;
+  /** Where customers and providers reach this server. */
+  publicUrl: string;
   /** Where people open the app. */
   appUrl: string;
   /** The folder of the exported browser app, to serve at `/`. */
@@ -77,12 +80,12 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
   const wakeups = startWakeups(databaseUrl, logger);
   const transactAt = (time: Clock): Transact =>
-    createTransact({ pool, role, wakeups, wiring, clock: time });
+    createTransact({ pool, role, wakeups, wiring, publicUrl: options.publicUrl, clock: time });
   const transact = transactAt(clock);
   const login = options.createLogin({ ownerDb, mailer, clock });
   const parts = { ...options, transact, ownerDb, wakeups, login };
 
-  const tasks = await startTaskRunner(databaseUrl, taskHandlers(parts), logger);
+  const tasks = await startTaskRunner(databaseUrl, taskHandlers(parts), parts);
   const sender = startSender({ transact, ownerDb, wakeups, clock, messaging, pace, logger });
   const feeds = startFeeds({ transact, ownerDb, wakeups, logger });
   const watch = startSocketWatch((ids) => liveSessions(ownerDb, ids), wakeups, logger);
@@ -93,6 +96,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   serveApi(http, { handlers: routeHandlers(parts), authenticate, transact, getEntity, clock });
   http.get('/api/openapi.json', () => openApiDocument());
   serveSocket(http, { authenticate, transact, feeds, watch, clock });
+  servePages(http, customerPages(parts), parts);
   messaging.addCallbackRoutes(http, (report) => receiveReport(transact, report));
   await serveWebApp(http, options.webAppFolder);
 

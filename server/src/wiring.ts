@@ -20,15 +20,38 @@ import { hideAlertTextForHealthcare, memberLeaving, ownerDemoted } from './team/
 import { consentChanged } from './texting/consent.ts';
 import { textsChanged } from './texting/texts.ts';
 import { rescheduleHeldTexts } from './texting/waiting-texts.ts';
+import { campaignStopped } from './campaigns/campaigns.ts';
+import { keepJobTextsTrue, replanReminders, withdrawJobTexts } from './schedule/reminders.ts';
+import {
+  deleteJobsOf,
+  jobsChanged,
+  jobsLeaving,
+  scheduleChanged,
+  showContactsOnJobs,
+  showContactsOnSeries,
+  unassignJobs,
+} from './schedule/rows.ts';
+import { endFilledOffers, stopOffer, unassignOffers } from './slot-offers/offers.ts';
+import { keepFreedSlots } from './slot-offers/slots.ts';
 
 /** What an earlier feature causes in later ones. Reactions run in order, in the same transaction. */
 export const wiring: Wire[] = [
-  businessChanged.causes(rescheduleHeldTexts, hideAlertTextForHealthcare),
+  businessChanged.causes(rescheduleHeldTexts, hideAlertTextForHealthcare, replanReminders),
   textsChanged.causes(showTextsInThreads, countCampaignTexts),
   consentChanged.causes(showConsentOnContacts),
   ownerDemoted.causes(revokeInvitesSentBy),
-  memberLeaving.causes(revokeInvitesSentBy, endSessionsOf, unassignConversations),
-  contactsChanged.causes(showContactsOnConversations),
+  memberLeaving.causes(
+    revokeInvitesSentBy,
+    endSessionsOf,
+    unassignConversations,
+    unassignJobs,
+    unassignOffers,
+  ),
+  contactsChanged.causes(showContactsOnConversations, showContactsOnSeries, showContactsOnJobs),
   staffChangedConsent.causes(noteStaffConsent),
-  contactsLeaving.causes(skipDeletedRecipients, deleteConversationsWith),
+  contactsLeaving.causes(deleteJobsOf, skipDeletedRecipients, deleteConversationsWith),
+  jobsChanged.causes(keepJobTextsTrue),
+  jobsLeaving.causes(withdrawJobTexts, keepFreedSlots),
+  scheduleChanged.causes(endFilledOffers),
+  campaignStopped.causes(stopOffer),
 ];

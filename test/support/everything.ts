@@ -1,9 +1,15 @@
-import type { Route } from '@sbm/contract';
+import { addTime, DAY, HOUR, type Period, type Route } from '@sbm/contract';
 import type { z } from 'zod';
 import { newEmail, newPhone, type Team } from './team.ts';
 
 /** A word that stands in everything a person can type, so that a leak of any of it shows. */
 export const SECRET = 'Marmalade';
+
+/** An hour, that many days from now. */
+export function daysAhead(days: number): Period {
+  const start = addTime(new Date().toISOString(), days * DAY);
+  return { start, end: addTime(start, HOUR) };
+}
 
 /** Gives a business one of every entity. Answers with their ids, by the name that an input uses. */
 export async function makeOneOfEverything(
@@ -26,7 +32,30 @@ export async function makeOneOfEverything(
     tags: [word],
     outsideHours: true,
   });
+  const booking = { contactId: contact.id, service: word, notes: word, ...daysAhead(30) };
+  const job = await owner.call('createJob', { ...booking, repeat: { unit: 'week' } });
+  const canceller = await owner.call('createContact', { phone: newPhone() });
+  const freed = await owner.call('createJob', {
+    contactId: canceller.id,
+    service: 'Repair',
+    ...daysAhead(31),
+  });
+  await owner.call('deleteJob', { jobId: freed.id });
+  const offer = await owner.call('createCampaign', {
+    kind: 'slot_promo',
+    jobId: freed.id,
+    template: 'Hi {first_name}, {slot_time} is free',
+    everyone: true,
+    outsideHours: true,
+  });
   return {
+    ...daysAhead(40),
+    from: booking.start,
+    to: booking.end,
+    jobId: job.id,
+    seriesId: job.seriesId,
+    changes: [{ jobId: job.id }],
+    offerId: offer.id,
     savedReplyId: savedReply.id,
     campaignId: campaign.id,
     contactIds: [contact.id],

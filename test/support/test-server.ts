@@ -6,6 +6,7 @@ import { Client } from './client.ts';
 import { createDatabase, query, tablesHolding } from './databases.ts';
 import { fakeLogin } from './fake-login.ts';
 import { ScriptedCarrier } from './scripted-carrier.ts';
+import { freePort } from './processes.ts';
 
 const quickPace: Pace = { gap: 5, timeout: 3000, backoff: [20, 40, 80] };
 
@@ -30,15 +31,18 @@ export interface TestServer extends DevServer {
  */
 export async function startTestServer(overrides: Partial<ServerOptions> = {}): Promise<TestServer> {
   const database = await createDatabase(inject('templateDatabase'));
-  const settings = readSettings({
-    DATABASE_URL: database.url,
-    PORT: '0',
-    LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
-  });
   const carrier = new ScriptedCarrier();
   const running: DevServer[] = [];
 
   async function start(): Promise<DevServer> {
+    // Known beforehand, because links to customer pages hold it.
+    const port = await freePort();
+    const settings = readSettings({
+      DATABASE_URL: database.url,
+      PORT: String(port),
+      PUBLIC_URL: `http://127.0.0.1:${port}`,
+      LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+    });
     const server = await startDevServer(settings, (options) => ({
       ...options,
       createLogin: fakeLogin,

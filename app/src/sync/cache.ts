@@ -59,8 +59,9 @@ export function parentId({ parent }: Kind, entity: Entity): string {
   return String(entity[parent?.field as keyof Entity]);
 }
 
+/** Version 0 is never stored: it has no row on the server, so no event would keep it current. */
 function knownVersion(cache: Cache, kind: Kind, id: string): number {
-  return cache.tables[kind.name]?.[id]?.version ?? cache.tombstones[rowKey(kind, id)] ?? -1;
+  return cache.tables[kind.name]?.[id]?.version ?? cache.tombstones[rowKey(kind, id)] ?? 0;
 }
 
 function put(cache: Cache, kind: Kind | undefined, entity: Entity): void {

@@ -74,6 +74,17 @@ const writes = {
   stopCampaign: byOwner(async ({ owner }) => ({
     campaignId: (await owner.call('createCampaign', { ...CAMPAIGN, sendAt: inDays(2) })).id,
   })),
+  createJob: byOwner(weeklyJob),
+  updateJob: byOwner(async (world) => ({
+    ...(await job(world)),
+    start: inDays(2),
+    end: inDays(3),
+    following: true,
+  })),
+  updateJobs: byOwner(async (world) => ({
+    changes: [{ ...(await job(world)), status: 'completed' }],
+  })),
+  deleteJob: byOwner(async (world) => ({ ...(await job(world)), following: true })),
   openConversation: byOwner(() => ({ phone: newPhone() })),
   updateConversation: byOwner(({ thread }) => ({ ...thread, status: 'closed' })),
   markRead: byOwner(({ thread, lead }) => ({ ...thread, messageId: lead.lastInboundId })),
@@ -99,6 +110,10 @@ const lists = {
   listMembers: () => [{}],
   listInvites: () => [{}],
   listSavedReplies: () => [{}],
+  listJobs: () => [{ from: inDays(-1), to: inDays(60), stored: true }],
+  listSeries: () => [{}],
+  listContactJobs: ({ thread, lead }) => (thread ? [{ contactId: lead.contactId }] : []),
+  listSlotOffers: () => [],
   listCampaigns: () => [{}],
   listContacts: () => [{}, { q: 'maria' }],
   listConversations: () => inboxFilter.options.map((filter) => ({ filter })),
@@ -114,6 +129,21 @@ function byOwner(inputOf) {
 
 async function savedReply({ owner }) {
   return { savedReplyId: (await owner.call('createSavedReply', REPLY)).id };
+}
+
+function weeklyJob({ lead: { contactId }, luis }) {
+  const period = { start: inDays(1), end: inDays(1.1) };
+  return {
+    contactId,
+    assigneeId: luis.member.id,
+    service: 'Mowing',
+    ...period,
+    repeat: { unit: 'week' },
+  };
+}
+
+async function job(world) {
+  return { jobId: (await world.owner.call('createJob', weeklyJob(world))).id };
 }
 
 /** A deleted thread cannot be loaded afresh. */

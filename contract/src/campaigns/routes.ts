@@ -14,6 +14,12 @@ export const campaignDraft = z.object({
   tags: z.array(tag).max(100).default([]).describe('Anyone with one of these.'),
   pastCustomers: z.boolean().default(false).describe('Adds everyone who is a customer.'),
   everyone: z.boolean().default(false),
+  jobId: field.id.nullish().describe('For a slot offer: the job that was cancelled or deleted.'),
+  service: field
+    .requiredText('A service', 120, 'Say what you are offering.')
+    .default('Appointment')
+    .describe('For a slot offer: what a claim books.'),
+  skipBookedThatWeek: z.boolean().default(false),
   sendAt: field.instant.nullish(),
   outsideHours: z.boolean().default(false).describe('Lets it go outside texting hours.'),
 });

@@ -54,3 +54,13 @@ export function formatRecent(instant: string, { timeZone, now }: TimeView): stri
   if (daysAgo < 7) return time.toFormat('ccc');
   return time.toFormat(daysAgo < 300 ? 'LLL d' : 'LLL d, yyyy');
 }
+
+/** `Fri, Mar 12 at 9:00 AM`: for a text, which must stay true whenever it is sent or read. */
+export function formatAppointment(instant: string, timeZone: string): string {
+  return localTime(instant, timeZone).toFormat("ccc, LLL d 'at' h:mm a");
+}
+
+/** `Friday, March 12` */
+export function formatFullDay(instant: string, timeZone: string): string {
+  return localTime(instant, timeZone).toFormat('cccc, LLLL d');
+}

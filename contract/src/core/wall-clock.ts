@@ -12,8 +12,15 @@ export function toWallClock(instant: string | number, timeZone: string): WallClo
   return { date: local.toFormat('yyyy-MM-dd'), time: local.toFormat('HH:mm') };
 }
 
-/** Null while a part is missing. A time that a clock change skips moves on by as much. */
-export function fromWallClock({ date, time }: WallClock, timeZone: string): string | null {
+/** A time that a clock change skips moves on by as much. One that comes twice is the first. */
+export function instantAt({ date, time }: WallClock, timeZone: string): string {
   const local = DateTime.fromISO(`${date}T${time}`, { zone: timeZone });
-  return date && time && local.isValid ? local.toJSDate().toISOString() : null;
+  return new Date(Math.min(...local.getPossibleOffsets().map(Number))).toISOString();
+}
+
+/** For a form: null while a part is missing. */
+export function fromWallClock(clock: WallClock, timeZone: string): string | null {
+  const { date, time } = clock;
+  const isWhole = date && time && DateTime.fromISO(`${date}T${time}`).isValid;
+  return isWhole ? instantAt(clock, timeZone) : null;
 }

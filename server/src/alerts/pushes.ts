@@ -2,7 +2,7 @@ import { lockScreenWording, type Alert } from '@sbm/contract';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Owned } from '../database/tables.ts';
-import type { Transact, Tx } from '../database/tx.ts';
+import type { Tx } from '../database/tx.ts';
 import { Task, type TaskHandler } from '../tasks/task.ts';
 import type { Push, PushGateway } from './gateway.ts';
 
@@ -47,11 +47,11 @@ async function pushesFor(tx: Tx, alertId: string): Promise<Push[]> {
   }));
 }
 
-export function deliverPushes(transact: Transact, gateway: PushGateway): TaskHandler {
-  return pushAlert.handledBy(async (businessId, { alertId }) => {
-    const pushes = await transact({ businessId }, (tx) => pushesFor(tx, alertId));
+export function deliverPushes(gateway: PushGateway): TaskHandler {
+  return pushAlert.handledBy(async ({ alertId }, inBusiness) => {
+    const pushes = await inBusiness((tx) => pushesFor(tx, alertId));
     const deadTokens = pushes.length > 0 ? (await gateway.send(pushes)).deadTokens : [];
-    await transact({ businessId }, async ({ db }) => {
+    await inBusiness(async ({ db }) => {
       await db.deleteFrom('unpushedAlerts').where('id', '=', alertId).execute();
       if (deadTokens.length > 0)
         await db.deleteFrom('devices').where('pushToken', 'in', deadTokens).execute();

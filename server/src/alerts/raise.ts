@@ -5,27 +5,29 @@ import { prepared } from '../database/prepared.ts';
 import type { Tx } from '../database/tx.ts';
 import { queuePush } from './pushes.ts';
 
-/** One member, or everyone who has a preference switched on. */
-export type Audience = { memberId: string } | { wanting: 'leadAlerts' | 'unassignedAlerts' };
+/** These members, and also everyone who has a preference switched on or is an owner. */
+export interface Audience {
+  memberIds?: string[];
+  wanting?: 'leadAlerts' | 'unassignedAlerts' | 'ownerAlerts';
+}
 
-const findAudience = prepared<
-  { memberId?: string; wanting?: string },
-  { memberIds: string[] | null; hasDevice: boolean }
->('find audience', (db, param) =>
-  db
-    .selectFrom('members')
-    .select([
-      sql<string[] | null>`json_agg(id)`.as('memberIds'),
-      sql<boolean>`bool_or(exists (select from devices where member_id = members.id))`.as(
-        'hasDevice',
+const findAudience = prepared<Audience, { memberIds: string[] | null; hasDevice: boolean }>(
+  'find audience',
+  (db, param) =>
+    db
+      .selectFrom('members')
+      .select([
+        sql<string[] | null>`json_agg(id)`.as('memberIds'),
+        sql<boolean>`bool_or(exists (select from devices where member_id = members.id))`.as(
+          'hasDevice',
+        ),
+      ])
+      .where(
+        sql<boolean>`id = any(${param('memberIds')}) or case ${param('wanting')}::text
+          when 'leadAlerts' then lead_alerts
+          when 'unassignedAlerts' then unassigned_alerts
+          when 'ownerAlerts' then role = 'owner' end`,
       ),
-    ])
-    .where(
-      sql<boolean>`case ${param('wanting')}::text
-        when 'leadAlerts' then lead_alerts
-        when 'unassignedAlerts' then unassigned_alerts
-        else id = ${param('memberId')} end`,
-    ),
 );
 
 /** Reaches running apps through the log, and the audience's devices by push. */

@@ -22,6 +22,7 @@ export interface EntityTable<Name extends keyof Tables, E extends Entity> {
   kind: Kind<E>;
   columns: (keyof E & keyof Tables[Name] & string)[];
   select(tx: Tx): SelectQueryBuilder<Tables, Name, E>;
+  find(tx: Tx, id: string): Promise<E | undefined>;
   /** Refuses with a 404 if there is none. */
   get(tx: Tx, id: string): Promise<E>;
   /** As `get`, and holds off other writers until the commit. */
@@ -38,6 +39,10 @@ export interface EntityTable<Name extends keyof Tables, E extends Entity> {
 /** Takes any number of values, as one parameter. */
 export function isOneOf(column: string, values: readonly string[]): () => Expression<SqlBool> {
   return () => sql<SqlBool>`${sql.ref(column)} = any(${values})`;
+}
+
+export function idsOf(rows: { id: string }[]): string[] {
+  return rows.map(({ id }) => id);
 }
 
 export const nextVersion = sql<number>`version + 1`;
@@ -90,6 +95,7 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
     kind,
     columns: kind.fields as EntityTable<Name, E>['columns'],
     select,
+    find: async (tx, id) => (await select(tx).where(hasId(id)).execute())[0],
     get: async (tx, id) => only(await select(tx).where(hasId(id)).execute()),
     lock: async (tx, id) => only(await select(tx).where(hasId(id)).forNoKeyUpdate().execute()),
     insert: async (tx, values) => only(await insert(tx, [values], false)),

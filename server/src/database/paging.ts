@@ -1,4 +1,11 @@
-import { sortKey, type Entity, type ListOrder, type Page, type SortKey } from '@sbm/contract';
+import {
+  compareKeys,
+  sortKey,
+  type Entity,
+  type ListOrder,
+  type Page,
+  type SortKey,
+} from '@sbm/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { invalid, type Refusal } from '../core/refusal.ts';
@@ -35,6 +42,8 @@ export async function readPage<Name extends keyof Tables, E extends Entity>(
   rows: SelectQueryBuilder<Tables, Name, E>,
   list: List,
   input: Paging,
+  /** Members of the list that have no row. */
+  besides: E[] = [],
 ): Promise<Page<E>> {
   const { cursor, limit = list.pageSize } = input;
   const order = list.order(input as never);
@@ -43,8 +52,9 @@ export async function readPage<Name extends keyof Tables, E extends Entity>(
     .orderBy(column, order.direction)
     .orderBy(sql.ref('id'), order.direction)
     .limit(limit + 1);
-  if (cursor) {
-    const [value, id] = readCursor(cursor);
+  const after = cursor ? readCursor(cursor) : null;
+  if (after) {
+    const [value, id] = after;
     const follows = sql.raw(order.direction === 'asc' ? '>' : '<');
     query = query.where(sql<boolean>`(${column}, id) ${follows} (${value}, ${id})`);
   }
@@ -52,7 +62,16 @@ export async function readPage<Name extends keyof Tables, E extends Entity>(
   const found = (await query.execute().catch((error: unknown) => {
     throw cursor && isBadValue(error) ? badCursor() : error;
   })) as E[];
-  return toPage(found, order, limit);
+  if (besides.length === 0) return toPage(found, order, limit);
+
+  const place = (entity: E, key: SortKey): number =>
+    compareKeys(order, sortKey(order, entity), key);
+  const stored = new Set(found.map(({ id }) => id));
+  const others = besides.filter(
+    (entity) => !stored.has(entity.id) && (!after || place(entity, after) > 0),
+  );
+  const all = [...found, ...others].sort((a, b) => place(a, sortKey(order, b)));
+  return toPage(all, order, limit);
 }
 
 function toPage<E extends Entity>(found: E[], order: ListOrder, limit: number): Page<E> {

@@ -57,9 +57,11 @@ export interface TransactParts {
   clock: Clock;
   wakeups: Wakeups;
   wiring: Wire[];
+  publicUrl: string;
 }
 
-export function createTransact({ pool, role, clock, wakeups, wiring }: TransactParts): Transact {
+export function createTransact(parts: TransactParts): Transact {
+  const { pool, role, clock, wakeups, wiring, publicUrl } = parts;
   const reactions = new Map(wiring);
 
   async function begin(client: pg.PoolClient, scope: Scope, effects: Effects): Promise<Tx> {
@@ -70,11 +72,13 @@ export function createTransact({ pool, role, clock, wakeups, wiring }: TransactP
     if (!entered) throw notFound('business');
 
     const { isRepeat, ...business } = entered;
+    const now = clock.now().toISOString();
     const tx: Tx = {
       db: dbOn(client),
       client,
       business,
-      now: clock.now().toISOString(),
+      now: scope.notBefore && scope.notBefore > now ? scope.notBefore : now,
+      publicUrl,
       isRepeat,
       emit(type, data) {
         effects.eventTypes.push(type);

@@ -10,6 +10,8 @@ export interface Tx {
   business: Business;
   /** The product's time at the start of the transaction. */
   now: string;
+  /** Where customers reach this server. */
+  publicUrl: string;
   /** True when the transaction's key was used before, so its work is already done. */
   isRepeat: boolean;
   /** Adds an event to the business's log at the commit. */
@@ -37,7 +39,12 @@ export type Wire = [signal: object, reactions: Reaction<unknown>[]];
 export type Scope = ({ businessId: string } | { businessNumber: string }) & {
   /** Recorded with the transaction's writes; see `isRepeat`. */
   key?: string;
+  /** The earliest that its time can be. */
+  notBefore?: string;
 };
 
 /** Runs `work`, again if it meets a deadlock. An unknown business is a 404 refusal. */
 export type Transact = <Result>(scope: Scope, work: (tx: Tx) => Promise<Result>) => Promise<Result>;
+
+/** `Transact`, for one business. */
+export type InBusiness = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;

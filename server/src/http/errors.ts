@@ -25,14 +25,20 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
   });
 }
 
+/** What to answer. A cause on our side is logged. */
+export function refusalFor(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
+  const refusal = asRefusal(error);
+  // The route's pattern, not its address, which can hold a token or a search.
+  if (refusal.cause)
+    request.log.error({ err: refusal.cause, route: request.routeOptions.url }, refusal.body.code);
+  return refusal;
+}
+
 export function answerError(
   error: FastifyError | Refusal,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const refusal = asRefusal(error);
-  // The route's pattern, not its address, which can hold a token or a search.
-  if (refusal.cause)
-    request.log.error({ err: refusal.cause, route: request.routeOptions.url }, refusal.body.code);
-  void reply.status(refusal.status).send(refusal.body);
+  const { status, body } = refusalFor(error, request);
+  void reply.status(status).send(body);
 }

@@ -24,12 +24,15 @@ export function alertOfLead(tx: Tx, conversation: Conversation): Promise<void> {
   }));
 }
 
-export function alertOfText(tx: Tx, conversation: Conversation): Promise<void> {
-  const { assigneeId } = conversation;
-  const audience: Audience = assigneeId
-    ? { memberId: assigneeId }
-    : { wanting: 'unassignedAlerts' };
-  return alertAbout(tx, conversation, audience, (who) => ({
+/** Its assignee or, with none, those who want unassigned texts; and any others who are named. */
+export function audienceOf({ assigneeId }: Conversation, otherIds: string[] = []): Audience {
+  return assigneeId
+    ? { memberIds: [assigneeId, ...otherIds] }
+    : { memberIds: otherIds, wanting: 'unassignedAlerts' };
+}
+
+export function alertOfText(tx: Tx, conversation: Conversation, alsoIds?: string[]): Promise<void> {
+  return alertAbout(tx, conversation, audienceOf(conversation, alsoIds), (who) => ({
     title: who,
     discreetTitle: 'New text',
   }));
@@ -42,7 +45,7 @@ export async function alertOfAssignment(
 ): Promise<void> {
   const { assigneeId } = conversation;
   if (!assigneeId || assigneeId === actor.id) return;
-  await alertAbout(tx, conversation, { memberId: assigneeId }, (who) => ({
+  await alertAbout(tx, conversation, { memberIds: [assigneeId] }, (who) => ({
     title: `${actor.name} assigned ${who} to you`,
     discreetTitle: 'Conversation assigned to you',
   }));

@@ -89,3 +89,8 @@ export async function addInboundMessage(
   }
   return { conversation, isNewLead };
 }
+
+/** For the text just added, once the product has dealt with it: nobody needs to read it. */
+export async function markHandled(tx: Tx, { id, unreadCount }: Conversation): Promise<void> {
+  await conversations.update(tx, id, { unreadCount: unreadCount - 1 });
+}

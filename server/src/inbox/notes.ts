@@ -1,9 +1,11 @@
-import type { Consent, Contact } from '@sbm/contract';
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { asLastMessage, type Consent, type Contact, type Conversation } from '@sbm/contract';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
 import type { About } from '../texting/texts.ts';
 import { conversationWith } from './conversations.ts';
-import { messages } from './tables.ts';
+import { conversations, messages } from './tables.ts';
 
 /** A line in the thread that tells the team what happened. It moves and opens nothing. */
 export async function noteInThread(
@@ -20,6 +22,21 @@ export async function noteInThread(
     body,
     ...about,
     createdAt: at,
+  });
+}
+
+/** For something that a customer did outside the thread, and a person should follow up. */
+export async function raiseAsLead(
+  tx: Tx,
+  conversationId: string,
+  words: string,
+): Promise<Conversation> {
+  await noteInThread(tx, conversationId, words);
+  return conversations.update(tx, conversationId, {
+    status: 'open',
+    isLead: true,
+    lastMessage: asLastMessage(randomUUID(), 'in', words),
+    lastMessageAt: sql`greatest(last_message_at, ${tx.now})`,
   });
 }
 

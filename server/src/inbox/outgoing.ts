@@ -52,22 +52,33 @@ export async function textInThreads(
   );
 }
 
-export async function sendMessage(
+type OneText<Terms> = Terms & { id?: string; body: string };
+
+/** A text that the product sends by itself. */
+export async function textAutomatically(
+  tx: Tx,
+  conversationId: string,
+  { id = randomUUID(), body, ...terms }: OneText<TextTerms>,
+): Promise<void> {
+  const conversation = await conversations.lock(tx, conversationId);
+  await textInThreads(tx, [{ id, conversation, body }], terms);
+}
+
+/** A text that a member types or sends by a tap. It opens the conversation and moves it to the top. */
+export async function textPersonally(
   tx: Tx,
   actor: Actor,
-  { conversationId, id = randomUUID(), body }: CheckedInput<'sendMessage'>,
+  conversationId: string,
+  { id = randomUUID(), body, ...terms }: OneText<Omit<TextTerms, 'purpose'>>,
 ): Promise<Message> {
   const conversation = await conversations.lock(tx, conversationId);
-  const reason = whyNotTextable(conversation.contactPhone, conversation.consent, 'personal');
-  if (reason) throw new Refusal(409, 'not_textable', reason);
-
   // A reply that waited offline keeps its time, but never one before the message above it.
-  const previous = conversation.lastMessageAt ?? tx.now;
+  const previous = conversation.lastMessageAt ?? actor.doneAt;
   const doneAt = actor.doneAt > previous ? actor.doneAt : previous;
   const [message] = await textInThreads(
     tx,
     [{ id, conversation, body }],
-    { purpose: 'personal' },
+    { ...terms, purpose: 'personal' },
     { ...actor, doneAt },
   );
   await conversations.update(tx, conversationId, {
@@ -76,6 +87,21 @@ export async function sendMessage(
     lastMessageAt: doneAt,
   });
   return message as Message;
+}
+
+/** For an action whose whole point is its text. */
+export function refuseUnlessTextable({ contactPhone, consent }: Conversation): void {
+  const reason = whyNotTextable(contactPhone, consent, 'personal');
+  if (reason) throw new Refusal(409, 'not_textable', reason);
+}
+
+export async function sendMessage(
+  tx: Tx,
+  actor: Actor,
+  { conversationId, id, body }: CheckedInput<'sendMessage'>,
+): Promise<Message> {
+  refuseUnlessTextable(await conversations.lock(tx, conversationId));
+  return textPersonally(tx, actor, conversationId, { id, body });
 }
 
 export async function retryMessage(

@@ -6,6 +6,7 @@ import type { Logger } from '../core/logger.ts';
 import { startLoop, type Loop } from '../core/loop.ts';
 import { createPool } from '../database/connection.ts';
 import type { TaskHandler } from './task.ts';
+import type { Transact } from '../database/tx.ts';
 
 const CONCURRENCY = 4;
 const HEARTBEAT = 5 * SECOND;
@@ -25,7 +26,7 @@ async function beat(pool: pg.Pool, runnerId: string): Promise<number> {
 export async function startTaskRunner(
   connectionString: string,
   handlers: TaskHandler[],
-  logger: Logger,
+  { transact, logger }: { transact: Transact; logger: Logger },
 ): Promise<{ stop(): Promise<void> }> {
   const pgPool = createPool({ connectionString, max: CONCURRENCY + 1 }, logger);
   const events = new EventEmitter() as WorkerEvents;
@@ -47,7 +48,7 @@ export async function startTaskRunner(
     noHandleSignals: true,
     logger: new WorkerLogger(() => (level, message) => logger.debug({ level }, message)),
     taskList: Object.fromEntries(
-      handlers.map((task) => [task.name, (payload) => task.run(payload)]),
+      handlers.map((task) => [task.name, (payload) => task.run(payload, transact)]),
     ),
     parsedCronItems: parseCronItems(
       handlers.flatMap(({ name, cron }) => (cron ? [{ task: name, match: cron }] : [])),

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Tx } from '../database/tx.ts';
+import { Refusal } from '../core/refusal.ts';
+import { prepared } from '../database/prepared.ts';
+import type { InBusiness, Transact, Tx } from '../database/tx.ts';
 
 // With the runner's growing back-off, the last of these comes after about three and a half hours.
 const MAX_ATTEMPTS = 10;
@@ -9,8 +11,20 @@ export interface TaskHandler {
   name: string;
   /** Set for upkeep that runs on a schedule, and for no one business. */
   cron?: string;
-  run(payload: unknown): Promise<void>;
+  run(payload: unknown, transact: Transact): Promise<void>;
 }
+
+const enqueueTasks = prepared<{ name: string; runs: string; now: string }, object>(
+  'enqueue tasks',
+  (db, param) =>
+    db.selectNoFrom(
+      sql`enqueue_tasks(${param('name')}, ${param('runs')}, ${param('now')}, ${MAX_ATTEMPTS})`.as(
+        'done',
+      ),
+    ),
+);
+
+const storedTask = z.object({ businessId: z.guid(), input: z.unknown(), at: z.iso.datetime() });
 
 /** Work for later. Its input holds ids alone: it reads the state anew, and is safe to run twice. */
 export class Task<Input> {
@@ -19,20 +33,35 @@ export class Task<Input> {
     private readonly input: z.ZodType<Input>,
   ) {}
 
-  async enqueue(tx: Tx, input: Input, at: string = tx.now): Promise<void> {
-    const delay = Date.parse(at) - Date.parse(tx.now);
-    await sql`select enqueue_task(${this.name}, ${JSON.stringify(input)}, ${delay}, ${MAX_ATTEMPTS})`.execute(
-      tx.db,
-    );
+  /** It takes the place of one with the same input that is still waiting. */
+  enqueue(tx: Tx, input: Input, at: string = tx.now): Promise<void> {
+    return this.enqueueAll(tx, [{ input, at }]);
   }
 
-  handledBy(run: (businessId: string, input: Input) => Promise<void>): TaskHandler {
-    const stored = z.object({ businessId: z.guid(), input: z.unknown() });
+  async enqueueAll(tx: Tx, runs: { input: Input; at: string }[]): Promise<void> {
+    if (runs.length === 0) return;
+    await enqueueTasks(tx, { name: this.name, runs: JSON.stringify(runs), now: tx.now });
+  }
+
+  /** For a task that is one action. */
+  runs(action: (tx: Tx, input: Input) => Promise<unknown>): TaskHandler {
+    return this.handledBy(async (input, inBusiness) => {
+      await inBusiness((tx) => action(tx, input));
+    });
+  }
+
+  /** For a task that calls a gateway between its transactions. */
+  handledBy(run: (input: Input, inBusiness: InBusiness) => Promise<void>): TaskHandler {
     return {
       name: this.name,
-      run: (payload) => {
-        const { businessId, input } = stored.parse(payload);
-        return run(businessId, this.input.parse(input));
+      run: (payload, transact) => {
+        const { businessId, input, at } = storedTask.parse(payload);
+        // The database's clock says when a task is due, and this process's may be a little behind.
+        const inBusiness: InBusiness = (work) => transact({ businessId, notBefore: at }, work);
+        return run(this.input.parse(input), inBusiness).catch((error: unknown) => {
+          // What it was about has been deleted since.
+          if (!(error instanceof Refusal && error.status === 404)) throw error;
+        });
       },
     };
   }

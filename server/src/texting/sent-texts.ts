@@ -3,14 +3,17 @@ import { prepared } from '../database/prepared.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Text } from './texts.ts';
 
-export type SentText = Pick<Text, 'id' | 'topic' | 'subjectId' | 'asks' | 'withdrawn'> & {
+export type SentText = Pick<
+  Text,
+  'id' | 'topic' | 'subjectId' | 'asks' | 'withdrawn' | 'expiresAt'
+> & {
   sentAt: string;
 };
 
 const findLastSent = prepared<{ phone: string }, SentText>('find last text sent', (db, param) =>
   db
     .selectFrom('texts')
-    .select(['id', 'topic', 'subjectId', 'asks', 'withdrawn', 'sentAt'])
+    .select(['id', 'topic', 'subjectId', 'asks', 'withdrawn', 'expiresAt', 'sentAt'])
     .where('phone', '=', param('phone'))
     .where('sentAt', 'is not', null)
     .orderBy('sentAt', 'desc')

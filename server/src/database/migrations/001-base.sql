@@ -90,14 +90,17 @@ begin
   from json_array_elements(payloads) with ordinality as event (payload, number);
 end $$;
 
--- The task tables are closed to the restricted role, so it adds a task through here.
-create function enqueue_task(name text, input json, delay_ms float8, max_attempts int)
-returns void language sql security definer set search_path = public, pg_temp as $$
-  select graphile_worker.add_job(
+-- The task tables are closed to the restricted role, so it adds tasks through here.
+create function enqueue_tasks(name text, runs json, product_time timestamptz, attempts int)
+returns void language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform graphile_worker.add_job(
     name,
-    json_build_object('businessId', current_business_id(), 'input', input),
-    run_at := clock_timestamp() + delay_ms * interval '1 millisecond',
-    max_attempts := max_attempts)
-$$;
+    json_build_object('businessId', current_business_id(), 'input', input, 'at', at),
+    run_at := clock_timestamp() + extract(epoch from at::timestamptz - product_time) * interval '1 second',
+    max_attempts := attempts,
+    job_key := concat_ws(' ', name, current_business_id(), input))
+  from json_to_recordset(runs) as run (input json, at text);
+end $$;
 
 create table task_runners (id text primary key, seen_at timestamptz not null);
