@@ -10,6 +10,7 @@ import {
   invite,
   member,
   message,
+  savedReply,
 } from './support/samples';
 
 interface Visit {
@@ -35,6 +36,13 @@ const visits: Record<string, Visit> = {
   '(app)/settings/index': { shows: member.name },
   '(app)/settings/business': { shows: 'Central Time (Chicago)' },
   '(app)/settings/team': { shows: invite.email },
+  '(app)/settings/texting-hours': { shows: '12:00 PM – 8:00 PM' },
+  '(app)/settings/templates/index': { shows: 'Opt-out line' },
+  '(app)/settings/templates/[name]': {
+    url: '/settings/templates/optOutLine',
+    shows: 'Reply STOP to opt out.',
+  },
+  '(app)/settings/saved-replies': { shows: savedReply.title },
   '(app)/settings/profile': { shows: member.email },
   '(app)/settings/notifications': { shows: 'Notifications are on' },
 };

@@ -3,6 +3,8 @@ import { Column, ScrollScreen, useIsDesk } from '@/ui';
 
 interface SettingsScreenProps {
   title: string;
+  /** For a screen one level further down, which needs Back at a desk too. */
+  back?: string;
   /** The main button, which stays in view. */
   action?: ReactNode;
   /** Stands above the button: why it failed, or why it would. */

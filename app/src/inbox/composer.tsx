@@ -4,6 +4,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef, useState, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
 import { useDraft, useSync } from '@/sync';
+import { SavedReplyButton } from '@/templates/saved-reply-button';
 import {
   Column,
   IconButton,
@@ -40,7 +41,7 @@ export function Composer({
   conversation: Conversation;
   onSent: () => void;
 }): ReactNode {
-  const { id, contactPhone, consent } = conversation;
+  const { id, contactName, contactPhone, consent } = conversation;
   const styles = useStyles();
   const colors = useColors();
   const sync = useSync();
@@ -79,6 +80,12 @@ export function Composer({
       {!!refusal && <Notice tone="danger" message={refusal} />}
       {(!blocked || !!text) && (
         <Inline gap="sm" align="flex-end">
+          <SavedReplyButton
+            contactName={contactName}
+            text={text}
+            onChange={setText}
+            input={input}
+          />
           <TextInput
             ref={input}
             multiline

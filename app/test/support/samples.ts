@@ -10,6 +10,7 @@ import type {
   Message,
   RouteName,
   RouteOutput,
+  SavedReply,
 } from '@sbm/contract';
 import { addTime, DAY } from '@sbm/contract';
 import { randomUUID } from 'node:crypto';
@@ -106,6 +107,13 @@ export const conversation: Conversation = {
   lastInboundId: message.id,
 };
 
+export const savedReply: SavedReply = {
+  ...entity(),
+  title: 'Running late',
+  body: 'Hi {first_name}, we are about 20 minutes behind.',
+  createdAt: now,
+};
+
 export const account: Account = {
   email: member.email,
   member,
@@ -123,6 +131,7 @@ export const entities: Record<string, Entity[]> = {
   contact: [contact],
   conversation: [conversation],
   message: [message],
+  'saved-reply': [savedReply],
 };
 
 export type Answers = { [Name in RouteName]?: RouteOutput<Name> };

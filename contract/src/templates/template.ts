@@ -66,6 +66,20 @@ export function wordingOf(business: Business, template: Template): string {
   );
 }
 
+export function isReworded(business: Business, template: Template): boolean {
+  return wordingOf(business, template) !== defaultWording(business, template);
+}
+
+/** The text as an invented customer would get it. */
+export function writeExample(
+  business: Business,
+  template: Template,
+  wording = wordingOf(business, template),
+): string {
+  const examples = template.placeholders.map(({ name, example }) => [name, example] as const);
+  return fillTemplate(wording, { ...Object.fromEntries(examples), business_name: business.name });
+}
+
 /** The text as this contact will get it. */
 export function writeText(
   business: Business,

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Column, makeStyles, radius, space, Text } from '@/ui';
 import { splitAtLinks } from './links';
 import { MessageStatus } from './message-status';
+import { isAutomatic, TextOrigin } from './text-origin';
 
 interface BubbleProps {
   message: Message;
@@ -22,7 +23,9 @@ export const Bubble = memo(function Bubble({
 }: BubbleProps): ReactNode {
   const styles = useStyles();
   const isOurs = message.direction === 'out';
-  const stuck = !!refusal || message.status === 'failed' || message.status === 'skipped';
+  const isHeld = message.status === 'queued' && !!message.sendAt;
+  const stuck = !!refusal || isHeld || message.status === 'failed' || message.status === 'skipped';
+  const automatic = isAutomatic(message);
   const look = isOurs ? 'ours' : 'theirs';
   return (
     <Column
@@ -30,16 +33,18 @@ export const Bubble = memo(function Bubble({
       align={isOurs ? 'flex-end' : 'flex-start'}
       style={endsGroup ? styles.last : styles.grouped}
     >
+      {automatic && <TextOrigin message={message} />}
       <View
         style={[
           styles.bubble,
           styles[look],
           endsGroup && styles[`${look}Tail`],
+          automatic && styles.automatic,
           stuck && styles.stuck,
         ]}
       >
         {message.body.trim() ? (
-          <Text selectable color={isOurs && !stuck ? 'onGraphite' : 'text'}>
+          <Text selectable color={isOurs && !stuck && !automatic ? 'onGraphite' : 'text'}>
             {splitAtLinks(message.body).map(({ text, href }, index) =>
               href ? (
                 <Link
@@ -81,6 +86,7 @@ const useStyles = makeStyles((colors) => ({
   ours: { backgroundColor: colors.graphite, borderColor: colors.graphite },
   theirsTail: { borderBottomLeftRadius: space.xxs },
   oursTail: { borderBottomRightRadius: space.xxs },
+  automatic: { backgroundColor: colors.selected, borderColor: colors.line },
   stuck: { backgroundColor: colors.background, borderColor: colors.outline, borderStyle: 'dashed' },
   link: { textDecorationLine: 'underline' },
   theirLink: { color: colors.accent },

@@ -26,7 +26,9 @@ const looks: Record<TextStatus | 'refused', { label: string; icon: Glyph; color:
 };
 
 function explanation({ status, reason, sendAt }: Message, timeView: TimeView): string | null {
-  if (status === 'queued') return sendAt && `Will go out: ${formatDayAndTime(sendAt, timeView)}`;
+  if (status === 'queued' && sendAt && Date.parse(sendAt) > timeView.now) {
+    return `Will go out: ${formatDayAndTime(sendAt, timeView)}`;
+  }
   return status === 'failed' || status === 'skipped' ? reason : null;
 }
 

@@ -13,6 +13,7 @@ function sharesGroup(message: Message, next: Message | undefined): boolean {
     ['received', 'delivered'].includes(message.status) &&
     next.status === message.status &&
     next.direction === message.direction &&
+    next.purpose === message.purpose &&
     next.sentByName === message.sentByName &&
     Date.parse(next.createdAt) - Date.parse(message.createdAt) < GROUP_GAP
   );

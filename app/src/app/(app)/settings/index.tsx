@@ -1,5 +1,8 @@
 import { Redirect } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Store from 'lucide-react-native/icons/store';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
@@ -14,6 +17,14 @@ const sections: SettingsSection[] = [
     screens: [
       { title: 'Business profile', icon: Store, path: '/settings/business' },
       { title: 'Team', icon: Users, path: '/settings/team' },
+    ],
+  },
+  {
+    title: 'Texting',
+    screens: [
+      { title: 'Texting hours', icon: Clock, path: '/settings/texting-hours' },
+      { title: 'Templates', icon: FileText, path: '/settings/templates' },
+      { title: 'Saved replies', icon: MessageSquareText, path: '/settings/saved-replies' },
     ],
   },
   {

@@ -1,0 +1,1 @@
+export { TextingHoursScreen as default } from '@/texting';

@@ -1,0 +1,63 @@
+import { CAMPAIGN_TOPIC, type Message } from '@sbm/contract';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, Inline, radius, sizes, space, Text, Touchable, type Glyph } from '@/ui';
+
+interface Origin {
+  label: string;
+  icon: Glyph;
+  /** The screen of what the text is about. */
+  pathOf?: (subjectId: string) => string;
+}
+
+/** By `message.topic`. A feature that sends texts adds its own. */
+const origins: Record<string, Origin> = {
+  [CAMPAIGN_TOPIC]: {
+    label: 'Campaign',
+    icon: Megaphone,
+    pathOf: (id) => `/contacts/campaigns/${id}`,
+  },
+};
+
+const ANY_OTHER: Origin = { label: 'Automatic text', icon: Zap };
+
+/** True of a text that nobody wrote to this one person. */
+export function isAutomatic({ purpose }: Message): boolean {
+  return !!purpose && purpose !== 'personal';
+}
+
+/** Says what sent an automatic text, and leads there. */
+export function TextOrigin({ message: { topic, subjectId } }: { message: Message }): ReactNode {
+  const { label, icon, pathOf } = origins[topic ?? ''] ?? ANY_OTHER;
+  const path = subjectId && pathOf?.(subjectId);
+  const words = (
+    <Inline gap="xs">
+      <Icon icon={icon} size={14} />
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      {!!path && <Icon icon={ChevronRight} size={14} />}
+    </Inline>
+  );
+  if (!path) return words;
+  return (
+    <Touchable role="link" onPress={() => router.navigate(path)} style={styles.target}>
+      {words}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A thumb's height, in the room of a caption.
+  target: {
+    minHeight: sizes.touch,
+    justifyContent: 'center',
+    marginVertical: -space.md,
+    paddingLeft: space.sm,
+    borderRadius: radius.control,
+  },
+});
