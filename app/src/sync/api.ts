@@ -8,6 +8,7 @@ import {
   type RefusalBody,
   type RouteName,
   type RouteOutput,
+  type RouteRequest,
 } from '@sbm/contract';
 import ky from 'ky';
 import { withDeadline } from './pacing';
@@ -57,34 +58,48 @@ export function isRefusal({ status }: Failure): boolean {
   return status !== undefined && status < 500 && ![401, 408, 429].includes(status);
 }
 
+export interface OutgoingRequest extends RouteRequest {
+  headers: Record<string, string>;
+}
+
+/** Carries a request to the server, and brings back the answer's status and parsed body. */
+export type Transport = (request: OutgoingRequest) => Promise<{ status: number; body: unknown }>;
+
 export type Send = <Name extends RouteName>(
   name: Name,
   input: object,
-  write?: { key?: string; doneAt?: string },
+  options?: { key?: string; doneAt?: string; transport?: Transport },
 ) => Promise<RouteOutput<Name>>;
 
 /** A sender keeps one token for life, so nothing of one member's can leave under another's name. */
 export function createSender(parts: Pick<SyncParts, 'apiUrl' | 'fetch'>, token?: string): Send {
-  return async (name, input, write) => {
-    const { url, ...request } = toRequest(routes[name], input);
+  const asJson: Transport = async ({ url, ...request }) => {
+    const response = await ky(url, {
+      ...request,
+      fetch: parts.fetch,
+      retry: 0,
+      timeout: TIMEOUT,
+      throwHttpErrors: false,
+    });
+    // ky's time-out ends at the headers, and a signal can die in the middle of the body.
+    return { status: response.status, body: await withDeadline(TIMEOUT, response.json()) };
+  };
+
+  return async (name, input, { key, doneAt, transport = asJson } = {}) => {
+    const request = toRequest(routes[name], input);
     try {
-      const response = await ky(parts.apiUrl + url, {
+      const { status, body } = await transport({
         ...request,
+        url: parts.apiUrl + request.url,
         headers: {
-          authorization: token && `Bearer ${token}`,
-          [IDEMPOTENCY_KEY_HEADER]: write?.key,
-          [DONE_AT_HEADER]: write?.doneAt,
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(key && { [IDEMPOTENCY_KEY_HEADER]: key }),
+          ...(doneAt && { [DONE_AT_HEADER]: doneAt }),
         },
-        fetch: parts.fetch,
-        retry: 0,
-        timeout: TIMEOUT,
-        throwHttpErrors: false,
       });
-      // ky's time-out ends at the headers, and a signal can die in the middle of the body.
-      const body = await withDeadline(TIMEOUT, response.json<RouteOutput<typeof name>>());
-      if (response.ok && typeof body === 'object') return body;
+      if (status < 300 && typeof body === 'object') return body as RouteOutput<typeof name>;
       // What a proxy or a hotel's Wi-Fi page says does not parse, and so counts as no answer.
-      throw new SyncError({ ...refusalShape.parse(body), status: response.status });
+      throw new SyncError({ ...refusalShape.parse(body), status });
     } catch (error) {
       throw new SyncError(failureOf(error));
     }

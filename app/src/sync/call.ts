@@ -1,5 +1,5 @@
 import type { Entity, Page, RouteInput, RouteName, RouteOutput } from '@sbm/contract';
-import { failureOf, isRefusal, type Send } from './api';
+import { failureOf, isRefusal, type Send, type Transport } from './api';
 import { rowsAnswered, type Row } from './cache';
 import { routeOf } from './reads';
 import type { SyncStore } from './store';
@@ -7,7 +7,7 @@ import type { SyncStore } from './store';
 export type Call = <Name extends RouteName>(
   name: Name,
   input: RouteInput<Name>,
-  options?: { key?: string },
+  options?: { key?: string; transport?: Transport },
 ) => Promise<RouteOutput<Name>>;
 
 function rowsOfAnswer(name: RouteName, answer: object): Row[] {
@@ -47,7 +47,7 @@ export function createCall(send: Send, newId: () => string): Call {
     undecided.set(name, attempt);
     const decided = (): void => void (undecided.get(name) === attempt && undecided.delete(name));
     try {
-      const answer = await send(name, input, { key: attempt.key });
+      const answer = await send(name, input, { ...options, key: attempt.key });
       decided();
       return answer;
     } catch (error) {

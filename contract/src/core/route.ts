@@ -37,6 +37,10 @@ export function defineUpload<Input extends z.ZodObject, Output, const A extends 
   return { ...route, method: 'POST' };
 }
 
+export function fileTooLarge(maxBytes: number): string {
+  return `A file can be at most ${Math.round(maxBytes / 2 ** 20)} MB.`;
+}
+
 export function answersWith<E extends Entity>(kind: Kind<E>): { kind: Kind; output: z.ZodType<E> } {
   return { kind, output: kind.shape };
 }

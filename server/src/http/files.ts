@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { toStorable, type FileAnswer } from '@sbm/contract';
+import { fileTooLarge, toStorable, type FileAnswer } from '@sbm/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { invalid, Refusal } from '../core/refusal.ts';
 
@@ -12,8 +12,7 @@ export interface UploadedFile {
 const FORM_BYTES = 64 * 1024;
 
 export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<UploadedFile> {
-  const limit = `A file can be at most ${Math.round(maxBytes / 2 ** 20)} MB.`;
-  const tooLarge = new Refusal(413, 'too_large', limit, { field: 'file' });
+  const tooLarge = new Refusal(413, 'too_large', fileTooLarge(maxBytes), { field: 'file' });
   if (Number(request.headers['content-length']) > maxBytes + FORM_BYTES) throw tooLarge;
 
   const noFile = invalid('Send the file as the part "file" of a multipart form.', 'file');
