@@ -83,6 +83,22 @@ test("past replies are on the customers' phones at their time, and trouble neith
   }
 });
 
+test('the schedule has every kind of job, and a slot to promote', async () => {
+  const team = await createTeam(server, { industry: 'lawn_care' });
+  await press('/sample-week', team);
+  const [from, to] = [-9, 30].map((days) => new Date(Date.now() + days * DAY).toISOString());
+  const jobs = await list(team, 'listJobs', { from, to });
+  for (const kind of [
+    { status: 'completed', service: 'Storm cleanup' },
+    { status: 'scheduled', assigneeId: null },
+    { version: 0, service: 'Mow and edge' },
+  ]) {
+    expect(jobs).toContainEqual(expect.objectContaining(kind));
+  }
+  const { id: jobId, start } = jobs.find(({ status }) => status === 'cancelled');
+  expect(await team.owner.call('getSlot', { jobId })).toMatchObject({ start });
+});
+
 test('pressing twice, at once or later, adds nothing', async () => {
   const [once, twice] = [await createTeam(server), await createTeam(server)];
   await press('/sample-week', once);
