@@ -1,6 +1,7 @@
 export { newId } from './new-id';
 export { apiUrl } from './api-url';
 export { isInFront, onFrontChange } from './front';
+export { openMaps } from './maps';
 export { network } from './network';
 export { secrets } from './secrets';
 export { canShare, shareText } from './share';

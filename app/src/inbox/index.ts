@@ -2,4 +2,4 @@ export { ActionButton } from './action-bar';
 export { ConversationScreen } from './conversation-screen';
 export { CustomerDetails } from './customer-details';
 export { InboxScreen, NoConversationOpen } from './list/inbox-screen';
-export { useRefusalWording } from './use-refusal-wording';
+export { useRefusalWording, type RefusalWording } from './use-refusal-wording';

@@ -7,7 +7,7 @@ import {
 import { useStored, type Write } from '@/sync';
 import { customerName } from './names';
 
-interface RefusalWording {
+export interface RefusalWording {
   title: string;
   /** The screen that shows the write in place, with its own ways to mend it. */
   path?: string;

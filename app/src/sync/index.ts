@@ -3,6 +3,7 @@ export type { Sync } from './create-sync';
 export type { Write } from './store';
 export { SyncProvider } from './sync-provider';
 export {
+  useAllStored,
   useEntity,
   useList,
   useQuery,

@@ -5,7 +5,7 @@ import type { Failure } from './api';
 import { queries } from './queries';
 import { isSearch, readOfKey, toRead, type Read } from './reads';
 import { useSelect, useSync } from './use-sync';
-import { createListSelector, selectEntity, selectIsGone, selectStored } from './views';
+import { createListSelector, selectAll, selectEntity, selectIsGone, selectStored } from './views';
 
 const SEARCH_WAIT = 250;
 const NO_ITEMS: Entity[] = [];
@@ -95,6 +95,11 @@ export function useStored<E extends Entity>(
   id: string | null | undefined,
 ): E | undefined {
   return useSelect((state) => selectStored(state, kind, id));
+}
+
+/** Every stored row of a kind, and the `derived` ones that have no row yet. Waiting writes show on both. */
+export function useAllStored<E extends Entity>(kind: Kind<E>, derived: E[]): E[] {
+  return useSelect((state) => selectAll(state, kind, derived));
 }
 
 export interface QueryView<Data> {

@@ -57,6 +57,23 @@ export function selectStored<E extends Entity>(
   return id ? (selectTable(state, kind)?.[id] as E | undefined) : undefined;
 }
 
+const withDerived = weakMapMemoize((table: Table | undefined, derived: Entity[]): Table => ({
+  ...Object.fromEntries(derived.map((row) => [row.id, row])),
+  ...table,
+}));
+
+const rowsOf = weakMapMemoize((table: Table | undefined) => Object.values(table ?? {}));
+
+export function selectAll<E extends Entity>(
+  { cache, client }: State,
+  kind: Kind<E>,
+  derived: E[],
+): E[] {
+  const member = client.account?.member;
+  const table = withDerived(cache.tables[kind.name], derived);
+  return rowsOf(member ? applyWrites(client.writes, table, member, kind) : undefined) as E[];
+}
+
 function idOfRead(state: State, read: Read): string {
   return state.client.outcomes[read.key]?.id ?? idInPath(read) ?? '';
 }

@@ -6,13 +6,14 @@ import type {
   Conversation,
   Entity,
   Invite,
+  Job,
   Member,
   Message,
   RouteName,
   RouteOutput,
   SavedReply,
 } from '@sbm/contract';
-import { addTime, DAY } from '@sbm/contract';
+import { addTime, DAY, HOUR, untouchedJob } from '@sbm/contract';
 import { randomUUID } from 'node:crypto';
 
 const now = new Date().toISOString();
@@ -114,6 +115,25 @@ export const savedReply: SavedReply = {
   createdAt: now,
 };
 
+export const job: Job = {
+  ...entity(),
+  ...untouchedJob,
+  businessId: business.id,
+  contactId: contact.id,
+  contactName: contact.name,
+  contactPhone: contact.phone,
+  conversationId: conversation.id,
+  assigneeId: member.id,
+  service: 'Water heater repair',
+  start: now,
+  end: addTime(now, 2 * HOUR),
+  address: '12 Pecan Street, Unit 4',
+  priceCents: 12_000,
+  notes: 'Gate code 4471',
+  remind: true,
+  createdAt: now,
+};
+
 export const account: Account = {
   email: member.email,
   member,
@@ -131,6 +151,8 @@ export const entities: Record<string, Entity[]> = {
   contact: [contact],
   conversation: [conversation],
   message: [message],
+  job: [job],
+  series: [],
   'saved-reply': [savedReply],
 };
 
@@ -141,5 +163,9 @@ export const answers: Answers = {
   signIn: { token: SESSION_TOKEN },
   listEvents: { items: [], nextCursor: null, serverTime: now },
   searchNumbers: { items: ['+15125550142'], nextCursor: null },
+  listServices: {
+    items: [{ service: 'Drain cleaning', minutes: 90, priceCents: 18_900 }],
+    nextCursor: null,
+  },
   countConversations: { all: 1, unassigned: 1, mine: 0, leads: 1, unread: 0 },
 };

@@ -1,11 +1,13 @@
 import { formatCount } from '@sbm/contract';
 import { router, usePathname } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Settings from 'lucide-react-native/icons/settings';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
 import { Alerts } from '@/alerts';
 import { useRefusalWording } from '@/inbox';
+import { useJobRefusalWording } from '@/schedule/refusals';
 import { useConnection, useOutbox, useQuery, useSync, type Write } from '@/sync';
 import { Button, messageOf, Notice, TabShell, useAttempt, type Tab } from '@/ui';
 
@@ -24,7 +26,8 @@ function OfflineBanner(): ReactNode {
 }
 
 function RefusedWrite({ write }: { write: Write }): ReactNode {
-  const { title = 'Your change was not saved', path } = useRefusalWording(write) ?? {};
+  const wordings = [useRefusalWording(write), useJobRefusalWording(write)];
+  const { title = 'Your change was not saved', path } = wordings.find(Boolean) ?? {};
   const sync = useSync();
   const attempt = useAttempt();
   // Nobody asked for a thread to be marked as read, so nobody is asked to mend it.
@@ -74,6 +77,7 @@ export default function SignedInLayout(): ReactNode {
   const unread = useQuery('countConversations', {}).data?.unread;
   const tabs: Tab[] = [
     { name: 'inbox', label: 'Inbox', icon: Inbox, unread },
+    { name: 'schedule', label: 'Schedule', icon: CalendarDays },
     { name: 'settings', label: 'Settings', icon: Settings },
   ];
   return (

@@ -1,0 +1,57 @@
+import {
+  addDays,
+  formatDay,
+  formatTime,
+  instantAt,
+  MINUTE,
+  toWallClock,
+  weekdayOf,
+  type Period,
+  type TimeView,
+} from '@sbm/contract';
+import { DateTime } from 'luxon';
+
+export const DAY_MINUTES = 24 * 60;
+
+export function dateOf(instant: string | number, timeZone: string): string {
+  return toWallClock(instant, timeZone).date;
+}
+
+/** Weeks run from Monday, as repeat rules count them. */
+export function mondayOf(date: string): string {
+  return addDays(date, 1 - weekdayOf(date));
+}
+
+export function weekOf(date: string): string[] {
+  return Array.from({ length: 7 }, (_, day) => addDays(mondayOf(date), day));
+}
+
+/** From the start of the first date to the end of the last. */
+export function periodOfDays(first: string, last: string, timeZone: string): Period {
+  return {
+    start: instantAt({ date: first, time: '00:00' }, timeZone),
+    end: instantAt({ date: addDays(last, 1), time: '00:00' }, timeZone),
+  };
+}
+
+/** Writes a date by one of Luxon's formats. */
+export function formatDate(date: string, format: string): string {
+  return DateTime.fromISO(date, { zone: 'utc', locale: 'en-US' }).toFormat(format);
+}
+
+export function minutesOf({ start, end }: Period): number {
+  return Math.round((Date.parse(end) - Date.parse(start)) / MINUTE);
+}
+
+/** `1 hr 30 min` */
+export function formatLength(minutes: number): string {
+  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
+  return [hours && `${hours} hr`, rest && `${rest} min`].filter(Boolean).join(' ');
+}
+
+/** `Tomorrow, 9:00 AM – 10:30 AM` */
+export function formatPeriod({ start, end }: Period, view: TimeView): string {
+  const [startDay, endDay] = [formatDay(start, view), formatDay(end, view)];
+  const until = `${startDay === endDay ? '' : `${endDay}, `}${formatTime(end, view.timeZone)}`;
+  return `${startDay}, ${formatTime(start, view.timeZone)} – ${until}`;
+}
