@@ -36,6 +36,8 @@ const visits: Record<string, Visit> = {
   '(app)/inbox/[id]': { url: `/inbox/${conversation.id}`, shows: message.body },
   '(app)/schedule/index': { shows: job.service },
   '(app)/schedule/jobs/[id]': { url: `/schedule/jobs/${job.id}`, shows: job.notes },
+  '(app)/contacts/index': { shows: contact.name },
+  '(app)/contacts/[id]': { url: `/contacts/${contact.id}`, shows: '12 Pecan Street' },
   '(app)/settings/index': { shows: member.name },
   '(app)/settings/business': { shows: 'Central Time (Chicago)' },
   '(app)/settings/team': { shows: invite.email },

@@ -1,4 +1,10 @@
-import { MAX_TEXT_LENGTH, textBody, whyNotTextable, type Conversation } from '@sbm/contract';
+import {
+  consentWording,
+  MAX_TEXT_LENGTH,
+  textBody,
+  whyNotTextable,
+  type Conversation,
+} from '@sbm/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef, useState, type ReactNode } from 'react';
@@ -74,9 +80,7 @@ export function Composer({
   return (
     <Column gap="sm" style={styles.composer}>
       {!!blocked && <Notice tone="warning" icon={Ban} message={blocked} />}
-      {!blocked && consent !== 'allowed' && (
-        <Notice message="They opted out of bulk and automatic texts. Your own replies still go." />
-      )}
+      {!blocked && consent !== 'allowed' && <Notice message={consentWording[consent].meaning} />}
       {!!refusal && <Notice tone="danger" message={refusal} />}
       {(!blocked || !!text) && (
         <Inline gap="sm" align="flex-end">

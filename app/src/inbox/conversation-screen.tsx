@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { NamePrompt } from '@/contacts';
 import { useEntity } from '@/sync';
 import {
   AboveKeyboard,
@@ -47,6 +48,8 @@ function OpenConversation({
   const assignee = useAssigneeName(conversation, 'you');
   const thread = useRef<ThreadHandle>(null);
   const [showsDetails, setShowsDetails] = useState(false);
+  // A link in the sheet leads to another screen, which the sheet would cover.
+  if (!useIsFocused() && showsDetails) setShowsDetails(false);
   const { contactName, contactPhone, assigneeId, status } = conversation;
   const facts = [
     !isDesk && contactName && formatPhone(contactPhone),
@@ -72,6 +75,7 @@ function OpenConversation({
           </Inline>
         }
       >
+        <NamePrompt contactId={conversation.contactId} />
         <AboveKeyboard>
           <Column grow style={styles.thread}>
             <Thread ref={thread} conversation={conversation} />

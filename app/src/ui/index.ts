@@ -7,7 +7,7 @@ export { FormChoice, FormClock, FormError, FormSwitch, FormText } from './form/b
 export { ClockInput } from './form/clock-input';
 export { ClockField, DateTimeField } from './form/date-time-fields';
 export { Field } from './form/field';
-export { Picker, PickerSheet, type Option } from './form/picker';
+export { Picker, PickerButton, PickerSheet, type Option } from './form/picker';
 export { SearchField } from './form/search-field';
 export { SwitchRow } from './form/switch-row';
 export { keyboards, TextField } from './form/text-field';

@@ -167,5 +167,7 @@ export const answers: Answers = {
     items: [{ service: 'Drain cleaning', minutes: 90, priceCents: 18_900 }],
     nextCursor: null,
   },
+  countContacts: { count: 1, customers: 0 },
+  listTags: { items: [{ tag: 'hvac', count: 1 }], nextCursor: null },
   countConversations: { all: 1, unassigned: 1, mine: 0, leads: 1, unread: 0 },
 };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineKind, type EntityOf } from '../core/entity.ts';
+import { defineKind, namedFields, type EntityOf } from '../core/entity.ts';
 import * as field from '../core/fields.ts';
 import { formatPhone } from '../core/phone.ts';
 import { foldText } from '../core/text.ts';
@@ -46,4 +46,21 @@ export function nameOrNumber(name: string, phone: string): string {
 export function contactSortName(name: string, phone: string): string {
   const folded = foldText(name);
   return folded ? `a ${[...folded].slice(0, 60).join('')}` : `b ${phone}`;
+}
+
+export function contactPath(contactId: string): string {
+  return `/contacts/${contactId}`;
+}
+
+/** The input that changes only what differs, and says what the member saw there. */
+export function contactEdit(
+  contact: Contact,
+  wanted: Partial<ContactDetails>,
+): Partial<ContactDetails> & { contactId: string; seen: Partial<Contact> } {
+  const changed = (Object.keys(namedFields(wanted)) as (keyof ContactDetails)[]).filter(
+    (name) => JSON.stringify(wanted[name]) !== JSON.stringify(contact[name]),
+  );
+  const changedOf = (source: Partial<ContactDetails>): Partial<ContactDetails> =>
+    Object.fromEntries(changed.map((name) => [name, source[name]]));
+  return { ...changedOf(wanted), contactId: contact.id, seen: changedOf(contact) };
 }

@@ -3,6 +3,7 @@ import * as field from '../core/fields.ts';
 import { defineList, pageOf } from '../core/list.ts';
 import { patch, seen } from '../core/offline.ts';
 import { answersWith, defineRoute, nothing } from '../core/route.ts';
+import { afterStaffChoice } from '../texting/consent.ts';
 import { contactDetails, contactKind, contactSortName } from './contact.ts';
 import { matchesSearch } from './search.ts';
 import { hasTag, tag } from './tags.ts';
@@ -14,6 +15,7 @@ const selection = z
   .object({
     contactIds: z.array(field.id).min(1).max(10_000, 'Choose at most 10,000 contacts at a time.'),
     matching: z.strictObject(contactFilter),
+    except: z.array(field.id).max(10_000).describe('Contacts to leave out of those that match.'),
   })
   .partial()
   .refine(
@@ -78,10 +80,14 @@ export const contactRoutes = {
     input: contactDetails.partial().extend({ contactId: field.id, seen: seen(contactKind) }),
     ...answersWith(contactKind),
     apply: ({ contactId, seen, ...changes }) => [
-      patch(contactKind, contactId, ({ name, phone }) => ({
-        ...changes,
-        sortName: contactSortName(changes.name ?? name, changes.phone ?? phone),
-      })),
+      patch(contactKind, contactId, (before) => {
+        const consent = afterStaffChoice(before.consent, changes.optedOut);
+        const sortName = contactSortName(
+          changes.name ?? before.name,
+          changes.phone ?? before.phone,
+        );
+        return { ...changes, sortName, consent, optedOut: consent !== 'allowed' };
+      }),
     ],
   }),
   deleteContact: defineRoute({

@@ -28,3 +28,14 @@ export const tagList = z
   .array(tag)
   .max(tagLimits.perContact, `A contact can have at most ${tagLimits.perContact} tags.`)
   .transform(uniqueTags);
+
+export function splitTags(typed: string): string[] {
+  return typed.split(/[,;|]/).flatMap((part) => part.trim() || []);
+}
+
+/** Tags as one line of a form, which has one place for a message. */
+export const typedTags = z.string().transform((typed, context) => {
+  const { data, error } = tagList.safeParse(splitTags(typed));
+  for (const { message } of error?.issues ?? []) context.addIssue(message);
+  return data ?? z.NEVER;
+});

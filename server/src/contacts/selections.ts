@@ -19,12 +19,13 @@ export const contactsLeaving = new Signal<string[]>();
 
 async function lockSelected(
   tx: Tx,
-  { contactIds, matching = {} }: ContactSelection,
+  { contactIds, matching = {}, except = [] }: ContactSelection,
 ): Promise<(Pick<Contact, 'id' | 'phone'> & { tagKeys: string[] })[]> {
   const found = await tx.db
     .selectFrom('contacts')
     .select(['id', 'phone', 'tagKeys'])
     .where(contactIds ? isOneOf('id', contactIds) : matchesFilter(matching))
+    .where((eb) => eb.not(isOneOf('id', except)()))
     .orderBy('id')
     .forUpdate()
     .execute();

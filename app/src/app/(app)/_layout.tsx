@@ -3,6 +3,7 @@ import { router, usePathname } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
 import { Alerts } from '@/alerts';
@@ -77,6 +78,7 @@ export default function SignedInLayout(): ReactNode {
   const unread = useQuery('countConversations', {}).data?.unread;
   const tabs: Tab[] = [
     { name: 'inbox', label: 'Inbox', icon: Inbox, unread },
+    { name: 'contacts', label: 'Contacts', icon: Users },
     { name: 'schedule', label: 'Schedule', icon: CalendarDays },
     { name: 'settings', label: 'Settings', icon: Settings },
   ];

@@ -119,38 +119,67 @@ export function PickerSheet<Value extends string>({
   );
 }
 
-export interface PickerProps<Value extends string> extends FieldProps, Choice<Value> {
+interface PickerButtonProps extends FieldProps {
+  /** The words for what is chosen. */
+  chosen: string | undefined;
   placeholder?: string;
   disabled?: boolean;
+  onPress: () => void;
+  /** The sheet that it opens. */
+  children: ReactNode;
 }
 
-export function Picker<Value extends string>({
+/** A field whose value is chosen in a sheet. */
+export function PickerButton({
   label,
   hint,
   error,
+  chosen,
   placeholder = 'Choose…',
   disabled,
-  ...choice
-}: PickerProps<Value>): ReactNode {
+  onPress,
+  children,
+}: PickerButtonProps): ReactNode {
   const control = useControlStyles();
-  const [open, setOpen] = useState(false);
-  const chosen = choice.options.find((option) => option.value === choice.value);
   return (
     <Field label={label} hint={hint} error={error}>
       <Touchable
-        aria-label={chosen ? `${label}: ${chosen.label}` : label}
+        aria-label={chosen ? `${label}: ${chosen}` : label}
         aria-haspopup="dialog"
         disabled={disabled}
-        onPress={() => setOpen(true)}
+        onPress={onPress}
         style={[control.box, styles.button, !!error && control.invalid, disabled && control.locked]}
       >
         <Text color={chosen ? 'text' : 'muted'} style={styles.value}>
-          {chosen?.label ?? placeholder}
+          {chosen ?? placeholder}
         </Text>
         {!disabled && <Icon icon={ChevronDown} />}
       </Touchable>
-      <PickerSheet title={label} open={open} onClose={() => setOpen(false)} {...choice} />
+      {children}
     </Field>
+  );
+}
+
+export type PickerProps<Value extends string> = Choice<Value> &
+  Omit<PickerButtonProps, 'chosen' | 'onPress' | 'children'>;
+
+export function Picker<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...field
+}: PickerProps<Value>): ReactNode {
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  return (
+    <PickerButton {...field} chosen={chosen?.label} onPress={() => setOpen(true)}>
+      <PickerSheet
+        title={field.label}
+        open={open}
+        onClose={() => setOpen(false)}
+        {...{ options, value, onChange }}
+      />
+    </PickerButton>
   );
 }
 

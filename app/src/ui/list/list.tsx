@@ -13,6 +13,10 @@ interface ListProps<Item> {
   /** The inside of a row. The list makes it a button, so it holds no buttons of its own. */
   renderItem: (item: Item) => ReactNode;
   onOpen: (item: Item) => unknown;
+  /** A long press. */
+  onHold?: (item: Item) => void;
+  /** Makes the rows check boxes. */
+  isChecked?: (item: Item) => boolean;
   /** A row's name for screen readers, where its words alone leave something out. */
   describeItem?: (item: Item) => string;
   selectedId?: string;
@@ -34,6 +38,8 @@ export function List<Item extends { id: string }>({
   list,
   renderItem,
   onOpen,
+  onHold,
+  isChecked,
   describeItem,
   selectedId,
   empty,
@@ -69,7 +75,10 @@ export function List<Item extends { id: string }>({
           id={listId + item.id}
           aria-label={describeItem?.(item)}
           aria-current={item.id === selectedId}
+          role={isChecked ? 'checkbox' : 'button'}
+          aria-checked={isChecked?.(item)}
           onPress={() => void onOpen(item)}
+          onLongPress={onHold && (() => onHold(item))}
           style={[styles.row, item.id === selectedId && styles.selected]}
           {...rowProps}
         >

@@ -1,0 +1,5 @@
+// Screens are imported by their own paths, so that each loads with its route.
+export { ContactBadges, ContactFacts, Fact } from './contact-facts';
+export { ContactPicker, ContactPickerSheet, FormContact } from './contact-picker';
+export { EditContactSheet } from './contact-sheets';
+export { NamePrompt } from './name-prompt';

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { ContactsScreen } from '@/contacts/list/contacts-screen';
+
+/** The Contacts list, with what later features add to its header (`actions`) and menu (`links`). */
+export function ContactList({ openId }: { openId?: string }): ReactNode {
+  return <ContactsScreen openId={openId} />;
+}
