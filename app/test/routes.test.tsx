@@ -37,6 +37,7 @@ const visits: Record<string, Visit> = {
   '(app)/schedule/index': { shows: job.service },
   '(app)/schedule/jobs/[id]': { url: `/schedule/jobs/${job.id}`, shows: job.notes },
   '(app)/contacts/index': { shows: contact.name },
+  '(app)/contacts/import': { shows: 'Choose a file' },
   '(app)/contacts/[id]': { url: `/contacts/${contact.id}`, shows: '12 Pecan Street' },
   '(app)/settings/index': { shows: member.name },
   '(app)/settings/business': { shows: 'Central Time (Chicago)' },

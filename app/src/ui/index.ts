@@ -21,6 +21,7 @@ export { Logo } from './logo';
 export { Notice } from './notice';
 export { useConfirm, useToast } from './overlay/overlays';
 export { Sheet } from './overlay/sheet';
+export { ProgressBar } from './progress-bar';
 export { Row, Section } from './row';
 export { Header, useGoBack } from './screen/header';
 export { AboveKeyboard, KeyboardScrollView } from './screen/keyboard';
