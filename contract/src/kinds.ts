@@ -9,6 +9,9 @@ import { savedReplyKind } from './templates/saved-replies.ts';
 import { jobKind } from './schedule/job.ts';
 import { seriesKind } from './schedule/series.ts';
 import { slotOfferKind } from './slot-offers/offer.ts';
+import { paymentKind } from './payments/payment.ts';
+import { paymentRequestKind } from './payments/request.ts';
+import { reviewInviteKind } from './reviews/invite.ts';
 
 export const kinds: Kind[] = [
   businessKind,
@@ -22,6 +25,9 @@ export const kinds: Kind[] = [
   jobKind,
   seriesKind,
   slotOfferKind,
+  paymentRequestKind,
+  paymentKind,
+  reviewInviteKind,
 ];
 
 const kindsByEvent = new Map(

@@ -13,6 +13,9 @@ import { savedReplyRoutes } from './templates/saved-replies.ts';
 import { textingRoutes } from './texting/routes.ts';
 import { scheduleRoutes } from './schedule/routes.ts';
 import { slotOfferRoutes } from './slot-offers/offer.ts';
+import { bookRoutes } from './payments/books.ts';
+import { paymentRoutes } from './payments/routes.ts';
+import { reviewRoutes } from './reviews/invite.ts';
 
 /** The whole API. The server, the app's client and the OpenAPI document all come from it. */
 export const routes = {
@@ -30,6 +33,9 @@ export const routes = {
   ...campaignRoutes,
   ...scheduleRoutes,
   ...slotOfferRoutes,
+  ...paymentRoutes,
+  ...bookRoutes,
+  ...reviewRoutes,
 };
 
 export type Routes = typeof routes;

@@ -11,6 +11,13 @@ import {
   reminderText,
 } from './schedule/wording.ts';
 import { offerText, slotBookedText, slotTakenText } from './slot-offers/wording.ts';
+import {
+  businessCurrency,
+  paymentReminders,
+  paymentReminderText,
+  paymentRequestText,
+} from './payments/wording.ts';
+import { reviewAutomation, reviewText } from './reviews/invite.ts';
 
 /** In the order in which Settings lists them. */
 export const templates = [
@@ -21,10 +28,20 @@ export const templates = [
   offerText,
   slotBookedText,
   slotTakenText,
+  paymentRequestText,
+  paymentReminderText,
+  reviewText,
   optOutLine,
 ];
 
-const settings = [textingHours, reminderDays, ...templates];
+const settings = [
+  textingHours,
+  reminderDays,
+  businessCurrency,
+  paymentReminders,
+  reviewAutomation,
+  ...templates,
+];
 
 type SettingsShape = {
   [S in (typeof settings)[number] as S['name']]: z.ZodOptional<z.ZodNullable<S['shape']>>;

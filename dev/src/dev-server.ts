@@ -21,6 +21,7 @@ import { addDevRoutes } from './stand-ins/dev-routes.ts';
 import { addFaultRoutes } from './stand-ins/faults.ts';
 import { addMailRoutes, startMailbox } from './stand-ins/mailbox.ts';
 import { addPushRoutes, standInPush } from './stand-ins/push.ts';
+import { standInPayments } from './stand-ins/payments.ts';
 
 /** How often each process looks for a moved clock and for callbacks that are due. */
 const TICK_MS = 150;
@@ -54,6 +55,7 @@ export async function startDevServer(
     logger,
     mailer: smtpMailer(mailbox.smtpUrl, 'no-reply@example.com'),
     messaging: standInCarrier(pool, clock),
+    payments: standInPayments(pool, clock),
     push: standInPush(pool, clock),
     createLogin: mailedCodeLogin,
   });

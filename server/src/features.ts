@@ -37,6 +37,15 @@ import { keepMakingVisits } from './schedule/visits.ts';
 import { slotOfferHandlers } from './slot-offers/handlers.ts';
 import { endPassedOffer, slotOffers } from './slot-offers/offers.ts';
 import { slotPage } from './slot-offers/page.ts';
+import type { PaymentGateway } from './payments/gateway.ts';
+import { paymentHandlers } from './payments/handlers.ts';
+import { payPage } from './payments/page.ts';
+import { followUpOnCheckouts } from './payments/reconcile.ts';
+import { expireRequest, remindOfPayment } from './payments/requests.ts';
+import { paymentRequests, payments } from './payments/tables.ts';
+import { sendDueInvite } from './reviews/automation.ts';
+import { reviewHandlers } from './reviews/handlers.ts';
+import { reviewInvites } from './reviews/invites.ts';
 
 export interface FeatureParts {
   transact: Transact;
@@ -46,6 +55,7 @@ export interface FeatureParts {
   login: Login;
   mailer: Mailer;
   messaging: MessagingGateway;
+  payments: PaymentGateway;
   push: PushGateway;
   appUrl: string;
 }
@@ -66,10 +76,13 @@ export function routeHandlers(parts: FeatureParts): Handlers<Routes> {
     ...scheduleHandlers,
     ...campaignHandlers,
     ...slotOfferHandlers,
+    ...paymentHandlers(parts),
+    ...reviewHandlers,
   };
 }
 
-export function taskHandlers({ ownerDb, clock, push }: FeatureParts): TaskHandler[] {
+export function taskHandlers(parts: FeatureParts): TaskHandler[] {
+  const { ownerDb, clock, push } = parts;
   return [
     pruneLog(ownerDb, clock),
     pruneCodes(ownerDb, clock),
@@ -77,11 +90,15 @@ export function taskHandlers({ ownerDb, clock, push }: FeatureParts): TaskHandle
     keepMakingVisits,
     sendReminder,
     endPassedOffer,
+    followUpOnCheckouts(parts.payments),
+    expireRequest,
+    remindOfPayment,
+    sendDueInvite,
   ];
 }
 
 export function customerPages(parts: FeatureParts): CustomerPage[] {
-  return [slotPage(parts.transact)];
+  return [slotPage(parts.transact), payPage(parts.payments, parts.transact)];
 }
 
 const entityTables = [
@@ -96,6 +113,9 @@ const entityTables = [
   jobs,
   allSeries,
   slotOffers,
+  paymentRequests,
+  payments,
+  reviewInvites,
 ];
 
 export function getEntity(tx: Tx, kind: Kind, id: string): Promise<Entity> {

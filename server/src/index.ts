@@ -8,3 +8,4 @@ export { invalid, notFound, Refusal } from './core/refusal.ts';
 export { createServer, type Server, type ServerOptions } from './server.ts';
 export * from './texting/gateway.ts';
 export type { Pace } from './texting/pace.ts';
+export * from './payments/gateway.ts';

@@ -29,6 +29,8 @@ import { carrierPace, type Pace } from './texting/pace.ts';
 import { startSender } from './texting/sender.ts';
 import { wiring } from './wiring.ts';
 import { servePages } from './pages/serve.ts';
+import type { PaymentGateway } from './payments/gateway.ts';
+import { receivePaymentNews } from './payments/reconcile.ts';
 
 /** What an entry point hands in. */
 export interface ServerOptions {
@@ -46,6 +48,7 @@ export interface ServerOptions {
   mailer: Mailer;
   messaging: MessagingGateway;
   pace?: Pace;
+  payments: PaymentGateway;
   push: PushGateway;
   createLogin: (parts: LoginParts) => Login;
 }
@@ -70,7 +73,7 @@ function serveHealth(http: FastifyInstance, ownerDb: Db): void {
 
 /** Migrates the database and starts the background work. */
 export async function createServer(options: ServerOptions): Promise<Server> {
-  const { databaseUrl, clock, logger, mailer, messaging, pace = carrierPace } = options;
+  const { databaseUrl, clock, logger, mailer, messaging, payments, pace = carrierPace } = options;
   const pool = createActionPool(databaseUrl, logger);
   const ownerDb = createDb(pool);
   const role = await prepareDatabase(ownerDb, databaseUrl).catch(async (error: unknown) => {
@@ -98,6 +101,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   serveSocket(http, { authenticate, transact, feeds, watch, clock });
   servePages(http, customerPages(parts), parts);
   messaging.addCallbackRoutes(http, (report) => receiveReport(transact, report));
+  payments.addCallbackRoutes(http, receivePaymentNews(payments, transact));
   await serveWebApp(http, options.webAppFolder);
 
   http.addHook('onClose', async () => {

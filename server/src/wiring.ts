@@ -33,11 +33,31 @@ import {
 } from './schedule/rows.ts';
 import { endFilledOffers, stopOffer, unassignOffers } from './slot-offers/offers.ts';
 import { keepFreedSlots } from './slot-offers/slots.ts';
+import {
+  anonymizePayments,
+  detachPayments,
+  showContactsOnPayments,
+  showContactsOnRequests,
+} from './payments/forget.ts';
+import { paymentReceived, paymentUndone } from './payments/ledger.ts';
+import {
+  followReviewSettings,
+  inviteAfterPayment,
+  releaseHeldInvites,
+  skipHeldInvites,
+  skipInviteOf,
+} from './reviews/automation.ts';
+import { followInviteTexts } from './reviews/invites.ts';
 
 /** What an earlier feature causes in later ones. Reactions run in order, in the same transaction. */
 export const wiring: Wire[] = [
-  businessChanged.causes(rescheduleHeldTexts, hideAlertTextForHealthcare, replanReminders),
-  textsChanged.causes(showTextsInThreads, countCampaignTexts),
+  businessChanged.causes(
+    rescheduleHeldTexts,
+    hideAlertTextForHealthcare,
+    replanReminders,
+    followReviewSettings,
+  ),
+  textsChanged.causes(showTextsInThreads, countCampaignTexts, followInviteTexts),
   consentChanged.causes(showConsentOnContacts),
   ownerDemoted.causes(revokeInvitesSentBy),
   memberLeaving.causes(
@@ -47,11 +67,24 @@ export const wiring: Wire[] = [
     unassignJobs,
     unassignOffers,
   ),
-  contactsChanged.causes(showContactsOnConversations, showContactsOnSeries, showContactsOnJobs),
+  contactsChanged.causes(
+    showContactsOnConversations,
+    showContactsOnSeries,
+    showContactsOnJobs,
+    showContactsOnRequests,
+    showContactsOnPayments,
+  ),
   staffChangedConsent.causes(noteStaffConsent),
-  contactsLeaving.causes(deleteJobsOf, skipDeletedRecipients, deleteConversationsWith),
-  jobsChanged.causes(keepJobTextsTrue),
-  jobsLeaving.causes(withdrawJobTexts, keepFreedSlots),
+  contactsLeaving.causes(
+    deleteJobsOf,
+    skipDeletedRecipients,
+    deleteConversationsWith,
+    anonymizePayments,
+  ),
+  jobsChanged.causes(keepJobTextsTrue, releaseHeldInvites),
+  jobsLeaving.causes(withdrawJobTexts, keepFreedSlots, detachPayments, skipHeldInvites),
   scheduleChanged.causes(endFilledOffers),
   campaignStopped.causes(stopOffer),
+  paymentReceived.causes(inviteAfterPayment),
+  paymentUndone.causes(skipInviteOf),
 ];

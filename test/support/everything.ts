@@ -48,7 +48,16 @@ export async function makeOneOfEverything(
     everyone: true,
     outsideHours: true,
   });
+  const bill = { contactId: contact.id, jobId: job.id, amountCents: 12_000, description: word };
+  await owner.dev('/payments', { linkUrl: (await owner.call('requestPayment', bill)).linkUrl });
+  const payment = await owner.call('recordPayment', { ...bill, method: 'cash' });
+  const request = await owner.call('requestPayment', bill);
+  await owner.call('updateBusiness', { reviewUrl: 'https://example.com/review' });
+  const reviewInvite = await owner.call('inviteToReview', { contactId: contact.id, again: true });
   return {
+    paymentId: payment.id,
+    requestId: request.id,
+    reviewInviteId: reviewInvite.id,
     ...daysAhead(40),
     from: booking.start,
     to: booking.end,
@@ -76,6 +85,7 @@ const SAMPLE_VALUES = [
   '512',
   'member',
   'plumbing',
+  'cash',
   'America/Chicago',
   1000,
   true,
@@ -98,5 +108,7 @@ export function sampleInput(
     if (input[name] === undefined)
       throw new Error(`Add a sample for the input "${name}" to everything.ts`);
   }
+  // Only a slot offer looks at its job.
+  if (also === 'jobId' && 'everyone' in input) input.kind = 'slot_promo';
   return route.upload ? { ...input, file: SAMPLE_FILES[route.path] } : input;
 }

@@ -54,7 +54,9 @@ export function failureOf(error: unknown): Failure {
 }
 
 /** True when the server said no. After any other failure, a write may or may not have happened. */
-export function isRefusal({ status }: Failure): boolean {
+export function isRefusal({ status, code }: Failure): boolean {
+  // Waiting for a provider to come back would hold up every text behind this write.
+  if (code === 'payments_unavailable') return true;
   return status !== undefined && status < 500 && ![401, 408, 429].includes(status);
 }
 

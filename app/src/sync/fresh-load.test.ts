@@ -9,7 +9,7 @@ import { selectBusiness } from './views';
 const server = await startTestServer();
 
 async function createWorld() {
-  const team = await createTeam(server);
+  const team = await createTeam(server, { reviewUrl: 'https://example.com/review' });
   const luis = await team.addMember({ role: 'owner' });
   const invite = await luis.call('createInvite', { email: newEmail(), name: 'Priya' });
   const lead = await team.newLead();
@@ -85,6 +85,17 @@ const writes = {
     changes: [{ ...(await job(world)), status: 'completed' }],
   })),
   deleteJob: byOwner(async (world) => ({ ...(await job(world)), following: true })),
+  requestPayment: byOwner(bill),
+  resendPaymentRequest: byOwner(request),
+  cancelPaymentRequest: byOwner(request),
+  recordPayment: byOwner(async (world) => ({ ...(await bill(world)), ...(await request(world)) })),
+  refundPayment: byOwner(cash),
+  voidPayment: byOwner(cash),
+  dismissPaymentWarning: byOwner(cash),
+  connectPayouts: CHANGES_NO_ENTITY,
+  inviteToReview: byOwner(({ lead: { contactId } }) => ({ contactId })),
+  sendReviewInviteNow: byOwner(waitingInvite),
+  cancelReviewInvite: byOwner(waitingInvite),
   openConversation: byOwner(() => ({ phone: newPhone() })),
   updateConversation: byOwner(({ thread }) => ({ ...thread, status: 'closed' })),
   markRead: byOwner(({ thread, lead }) => ({ ...thread, messageId: lead.lastInboundId })),
@@ -111,6 +122,10 @@ const lists = {
   listInvites: () => [{}],
   listSavedReplies: () => [{}],
   listJobs: () => [{ from: inDays(-1), to: inDays(60), stored: true }],
+  listPaymentRequests: () => [{}, { outstanding: true }],
+  listPayments: () => [{}, { withWarning: true }],
+  listUnbilledJobs: () => [{}],
+  listReviewInvites: () => [{}],
   listSeries: () => [{}],
   listContactJobs: ({ thread, lead }) => (thread ? [{ contactId: lead.contactId }] : []),
   listSlotOffers: () => [],
@@ -144,6 +159,30 @@ function weeklyJob({ lead: { contactId }, luis }) {
 
 async function job(world) {
   return { jobId: (await world.owner.call('createJob', weeklyJob(world))).id };
+}
+
+async function bill(world) {
+  const { contactId } = world.lead;
+  return {
+    contactId,
+    ...(await job(world)),
+    amountCents: 4500,
+    description: 'Mowing',
+    method: 'cash',
+  };
+}
+
+async function request(world) {
+  return { requestId: (await world.owner.call('requestPayment', await bill(world))).id };
+}
+
+async function cash(world) {
+  return { paymentId: (await world.owner.call('recordPayment', await bill(world))).id };
+}
+
+async function waitingInvite(world) {
+  await cash(world);
+  return { reviewInviteId: (await world.owner.call('listReviewInvites')).items[0].id };
 }
 
 /** A deleted thread cannot be loaded afresh. */

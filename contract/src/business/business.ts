@@ -24,3 +24,6 @@ export const businessProfile = z.object({
   timeZone: field.timeZone,
   reviewUrl: field.blankable(field.webLink).optional(),
 });
+
+const BAD_DELAY = 'The delay can be from 0 minutes to 30 days.';
+export const reviewDelayMinutes = z.int(BAD_DELAY).min(0, BAD_DELAY).max(43_200, BAD_DELAY);

@@ -1,5 +1,5 @@
 import { answersWith, defineRoute, nothing } from '../core/route.ts';
-import { businessKind, businessProfile } from './business.ts';
+import { businessKind, businessProfile, reviewDelayMinutes } from './business.ts';
 
 export const businessRoutes = {
   getBusiness: defineRoute({
@@ -15,7 +15,7 @@ export const businessRoutes = {
     method: 'PATCH',
     path: '/api/business',
     access: 'owner',
-    input: businessProfile.partial(),
+    input: businessProfile.extend({ reviewDelayMinutes }).partial(),
     ...answersWith(businessKind),
   }),
 };

@@ -1,15 +1,12 @@
 import { notFound, type Clock } from '@sbm/server';
 import { findSession, startSession } from '@sbm/server/accounts/sessions.ts';
-import { alertHandlers } from '@sbm/server/alerts/devices.ts';
+import { registerDevice } from '@sbm/server/alerts/devices.ts';
 import type { Db } from '@sbm/server/database/tables.ts';
 import type { FastifyInstance } from 'fastify';
 import { aboutBusiness, checked } from '../stand-ins/dev-routes.ts';
 
 /** Signs a phone in for each member who has none. The sessions' tokens are never shown or kept. */
 async function handOutPhones(ownerDb: Db, clock: Clock, businessId: string): Promise<void> {
-  const { registerDevice } = alertHandlers(ownerDb);
-  if (typeof registerDevice === 'function') throw new Error('Expected a procedure');
-
   const team = await ownerDb
     .selectFrom('members')
     .leftJoin('devices', (join) =>
@@ -24,7 +21,8 @@ async function handOutPhones(ownerDb: Db, clock: Clock, businessId: string): Pro
     const token = await startSession(ownerDb, { sub: userId, email }, clock.now().toISOString());
     const session = await findSession(ownerDb, token);
     if (!session?.member) continue;
-    await registerDevice.outsideTransaction(
+    await registerDevice(
+      ownerDb,
       { ...session, member: session.member },
       { pushToken: `ExponentPushToken[pretend-${id}]` },
     );

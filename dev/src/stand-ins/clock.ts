@@ -25,11 +25,16 @@ export async function createMovableClock(pool: pg.Pool): Promise<MovableClock> {
   };
 }
 
-async function bringTasksForward(pool: pg.Pool, milliseconds: number): Promise<void> {
+/** A task that was added after the move already goes by the new time. */
+async function bringTasksForward(
+  pool: pg.Pool,
+  milliseconds: number,
+  movedAt: Date,
+): Promise<void> {
   await pool.query(
     `select graphile_worker.reschedule_jobs(array[id], run_at := run_at - $1 * interval '1 millisecond')
-     from graphile_worker.jobs where run_at > now()`,
-    [milliseconds],
+     from graphile_worker.jobs where run_at > now() and updated_at <= $2`,
+    [milliseconds, movedAt],
   );
 }
 
@@ -45,9 +50,10 @@ export function addClockRoutes(
     const target = Date.parse(checked(z.object({ now: field.instant }), request.body).now);
     const jump = target - clock.now().getTime();
     if (jump < 0) throw invalid('The clock only moves forward.', 'now');
-    await setSwitch(pool, 'clock offset', target - Date.now());
+    const movedAt = new Date();
+    await setSwitch(pool, 'clock offset', target - movedAt.getTime());
     await settle();
-    await bringTasksForward(pool, jump);
+    await bringTasksForward(pool, jump, movedAt);
     return { now: clock.now() };
   });
 }

@@ -46,3 +46,27 @@ create table if not exists dev.sample_phones (
   phone text not null,
   primary key (business_id, person)
 );
+
+create table if not exists dev.charges (
+  position bigint generated always as identity,
+  id text primary key,
+  key text not null unique,
+  reference text not null,
+  amount_cents int not null,
+  currency text not null,
+  description text not null,
+  return_url text not null,
+  expires_at timestamptz not null,
+  status text not null default 'open',
+  paid_at timestamptz,
+  is_disputed boolean not null default false
+);
+create index if not exists charges_by_link on dev.charges (return_url);
+
+create table if not exists dev.refunds (
+  id text primary key,
+  key text unique,
+  charge_id text not null references dev.charges,
+  amount_cents int not null,
+  status text not null default 'succeeded'
+);

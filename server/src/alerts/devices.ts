@@ -1,6 +1,6 @@
 import type { alertRoutes } from '@sbm/contract';
 import type { Db, Owned } from '../database/tables.ts';
-import type { Handlers } from '../http/handler.ts';
+import type { Handlers, MemberSession } from '../http/handler.ts';
 
 declare module '../database/tables.ts' {
   interface Tables {
@@ -9,17 +9,23 @@ declare module '../database/tables.ts' {
 }
 
 /** Needs the owning login: on a shared phone the token passes from one business to another. */
+export async function registerDevice(
+  ownerDb: Db,
+  { id: sessionId, member }: MemberSession,
+  { pushToken }: { pushToken: string },
+): Promise<void> {
+  const holder = { businessId: member.businessId, memberId: member.id, sessionId };
+  await ownerDb
+    .insertInto('devices')
+    .values({ pushToken, ...holder })
+    .onConflict((conflict) => conflict.column('pushToken').doUpdateSet(holder))
+    .execute();
+}
+
 export function alertHandlers(ownerDb: Db): Handlers<typeof alertRoutes> {
   return {
     registerDevice: {
-      async outsideTransaction({ id: sessionId, member }, { pushToken }) {
-        const holder = { businessId: member.businessId, memberId: member.id, sessionId };
-        await ownerDb
-          .insertInto('devices')
-          .values({ pushToken, ...holder })
-          .onConflict((conflict) => conflict.column('pushToken').doUpdateSet(holder))
-          .execute();
-      },
+      outsideTransaction: (session, input) => registerDevice(ownerDb, session, input),
     },
   };
 }

@@ -36,3 +36,8 @@ export function notFound(what: string): Refusal {
 export function current(kind: Kind, entity: Entity): Pick<RefusalBody, 'current'> {
   return { current: { kind: kind.name, entity: { ...entity } } };
 }
+
+/** For the `catch` of work that has nothing left to do once its subject is gone. */
+export function unlessDeleted(error: unknown): void {
+  if (!(error instanceof Refusal && error.status === 404)) throw error;
+}

@@ -10,7 +10,14 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Clock } from '../core/clock.ts';
 import type { Transact } from '../database/tx.ts';
 import { readUpload, sendFile } from './files.ts';
-import type { Action, Authenticate, Handlers, MemberSession, Procedure } from './handler.ts';
+import type {
+  Action,
+  Authenticate,
+  Handlers,
+  MemberSession,
+  PreparedAction,
+  Procedure,
+} from './handler.ts';
 import { runOnce, type GetEntity } from './once.ts';
 import { admit, readDoneAt, readInput, readWriteKey } from './request.ts';
 
@@ -22,21 +29,29 @@ export interface ApiParts {
   clock: Clock;
 }
 
+function refuseWith(error: Error): Action {
+  return () => Promise.reject(error);
+}
+
 async function answer(parts: ApiParts, name: RouteName, request: FastifyRequest): Promise<object> {
   const route: Route = routes[name];
-  const handler = parts.handlers[name] as Action | Procedure;
+  const handler = parts.handlers[name] as Action | PreparedAction | Procedure;
   const session = await admit(request, route, parts.authenticate);
   const input = readInput(request, route);
   const key = route.keyless ? undefined : readWriteKey(request, input, session);
   const file = route.upload && (await readUpload(request, route.upload.maxBytes));
   const given = file ? { ...input, file } : input;
-  if (typeof handler !== 'function')
+  if ('outsideTransaction' in handler)
     return (await handler.outsideTransaction(session, given, key)) ?? {};
 
+  const action =
+    'prepare' in handler
+      ? await handler.prepare(session as MemberSession, given).catch(refuseWith)
+      : handler;
   const { member } = session as MemberSession;
   const actor = { ...member, doneAt: readDoneAt(request, parts.clock.now().toISOString()) };
   return parts.transact({ businessId: actor.businessId, key }, (tx) => {
-    const run = async (): Promise<object> => (await handler(tx, actor, given)) ?? {};
+    const run = async (): Promise<object> => (await action(tx, actor, given)) ?? {};
     return key ? runOnce(tx, { key, route, input }, run, parts.getEntity) : run();
   });
 }

@@ -47,8 +47,13 @@ export interface Procedure<R extends Route = Route> {
   outsideTransaction(caller: Callers[R['access']], input: Input<R>, key?: string): Answer<R>;
 }
 
+/** For an action that needs a gateway or slow work first. A repeat is answered even if that fails. */
+export interface PreparedAction<R extends Route = Route> {
+  prepare(caller: MemberSession, input: Input<R>): Promise<Action<R>>;
+}
+
 export type Handlers<Table extends Record<string, Route>> = {
   [Name in keyof Table]: Table[Name]['access'] extends 'member' | 'owner'
-    ? Action<Table[Name]> | Procedure<Table[Name]>
+    ? Action<Table[Name]> | PreparedAction<Table[Name]> | Procedure<Table[Name]>
     : Procedure<Table[Name]>;
 };

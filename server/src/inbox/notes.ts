@@ -12,7 +12,7 @@ export async function noteInThread(
   tx: Tx,
   conversationId: string,
   body: string,
-  about?: About,
+  about?: About & { id?: string },
   at = tx.now,
 ): Promise<void> {
   await messages.insert(tx, {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { Refusal } from '../core/refusal.ts';
+import { unlessDeleted } from '../core/refusal.ts';
 import { prepared } from '../database/prepared.ts';
 import type { InBusiness, Transact, Tx } from '../database/tx.ts';
 
@@ -58,10 +58,7 @@ export class Task<Input> {
         const { businessId, input, at } = storedTask.parse(payload);
         // The database's clock says when a task is due, and this process's may be a little behind.
         const inBusiness: InBusiness = (work) => transact({ businessId, notBefore: at }, work);
-        return run(this.input.parse(input), inBusiness).catch((error: unknown) => {
-          // What it was about has been deleted since.
-          if (!(error instanceof Refusal && error.status === 404)) throw error;
-        });
+        return run(this.input.parse(input), inBusiness).catch(unlessDeleted);
       },
     };
   }

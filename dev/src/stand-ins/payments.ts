@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { SECOND } from '@sbm/contract';
+import {
+  notFound,
+  PaymentRefusal,
+  type Clock,
+  type PaymentGateway,
+  type ProviderRefund,
+} from '@sbm/server';
+import type pg from 'pg';
+import { callBackLater } from './callbacks.ts';
+import { addCheckoutRoutes, CALLBACK_PATH, readCharge } from './checkout.ts';
+import { readFaults } from './faults.ts';
+
+/** A payment provider at which every business is connected from the start. */
+export function standInPayments(pool: pg.Pool, clock: Clock): PaymentGateway {
+  async function reach(): Promise<void> {
+    if ((await readFaults(pool)).payments === 'down') throw new Error('The provider is down');
+  }
+
+  async function refundsOf(id: string): Promise<ProviderRefund[]> {
+    const { rows } = await pool.query<ProviderRefund>(
+      'select id, key, amount_cents as "amountCents", status from dev.refunds where charge_id = $1',
+      [id],
+    );
+    return rows;
+  }
+
+  return {
+    accountStatus: () => reach().then(() => 'ready'),
+    createAccount: ({ key }) => reach().then(() => `account-${key}`),
+    createOnboardingLink: (_account, returnUrl) => reach().then(() => returnUrl),
+
+    async createPaymentLink(amountCents, currency, description, options) {
+      await reach();
+      const { key, reference, returnUrl, expiresAt } = options;
+      const { rows } = await pool.query<{ id: string }>(
+        `insert into dev.charges (id, key, reference, amount_cents, currency, description, return_url, expires_at)
+         values ($1, $2, $3, $4, $5, $6, $7, $8) on conflict (key) do update set key = $2 returning id`,
+        [randomUUID(), key, reference, amountCents, currency, description, returnUrl, expiresAt],
+      );
+      if (!rows[0]) throw notFound('charge');
+      return { id: rows[0].id, url: new URL(`/c/checkout/${rows[0].id}`, returnUrl).href };
+    },
+
+    async readPayment(id) {
+      await reach();
+      const { status, paidAt, isDisputed } = await readCharge(pool, clock, id);
+      return { status, paidAt: paidAt ?? undefined, isDisputed, refunds: await refundsOf(id) };
+    },
+
+    async closePaymentLink(id) {
+      await reach();
+      await pool.query(
+        `update dev.charges set status = 'expired' where id = $1 and status = 'open'`,
+        [id],
+      );
+    },
+
+    async refund(id, amountCents, { key }) {
+      await reach();
+      const charge = await readCharge(pool, clock, id);
+      const others = (await refundsOf(id)).filter(
+        (made) => made.key !== key && made.status !== 'failed',
+      );
+      const total = others.reduce((sum, made) => sum + made.amountCents, amountCents);
+      if (charge.status !== 'paid' || total > charge.amountCents) {
+        throw new PaymentRefusal('It is more than is left of the payment.');
+      }
+      await pool.query(
+        'insert into dev.refunds (id, key, charge_id, amount_cents) values ($1, $2, $3, $4) on conflict do nothing',
+        [randomUUID(), key, id, amountCents],
+      );
+      await callBackLater(pool, CALLBACK_PATH, { reference: charge.reference }, SECOND);
+    },
+
+    addCallbackRoutes: (http, receive) => addCheckoutRoutes(http, { pool, clock, receive }),
+  };
+}

@@ -1,0 +1,74 @@
+import { formatAppointment, formatMoney, isPayable, type PaymentRequest } from '@sbm/contract';
+import { html } from 'hono/html';
+import type { Transact, Tx } from '../database/tx.ts';
+import { button, notice, type Html, type PageContent } from '../pages/frame.ts';
+import type { Link } from '../pages/links.ts';
+import type { CustomerPage } from '../pages/serve.ts';
+import { openCheckout } from './checkout.ts';
+import { liveCheckout } from './follow-ups.ts';
+import type { PaymentGateway } from './gateway.ts';
+import { PAY_PAGE } from './requests.ts';
+import { paymentRequests, payments } from './tables.ts';
+
+function bill({ amountCents, currency, description }: PaymentRequest): Html {
+  return html`<div>
+    <p>
+      <span class="figure">${formatMoney(amountCents)}</span> <span class="muted">${currency}</span>
+    </p>
+    <p>${description}</p>
+  </div>`;
+}
+
+async function receipt(tx: Tx, request: PaymentRequest, paidAt: string): Promise<PageContent> {
+  const { id: requestId, contactId } = request;
+  const payment = await payments
+    .select(tx)
+    .where((eb) => eb.and({ contactId, requestId, paidAt }))
+    .executeTakeFirst();
+  const refunded = payment?.refundedCents ?? 0;
+  return {
+    title: 'Receipt',
+    body: html`<h1 class="success">Paid. Thank you!</h1>
+      ${bill(request)} ${refunded > 0 && html`<p>${formatMoney(refunded)} has been refunded.</p>`}
+      <p class="muted">
+        Paid on ${formatAppointment(paidAt, tx.business.timeZone)}. Keep this link as your receipt.
+      </p>`,
+  };
+}
+
+async function show(tx: Tx, { subjectId }: Link): Promise<PageContent> {
+  const request = await paymentRequests.get(tx, subjectId);
+  if (request.paidAt) return receipt(tx, request, request.paidAt);
+  const checkout = await liveCheckout(tx, request.id);
+  if (checkout?.status === 'processing') {
+    return notice('Your payment is on its way', 'It can take a few days. You need not pay again.');
+  }
+  if (request.status === 'cancelled') {
+    return notice('This request was cancelled', 'There is nothing to pay here.');
+  }
+  if (!isPayable(request, tx.now)) {
+    return notice('This link has expired', 'Text or call us, and we’ll send you a new one.');
+  }
+
+  const hasFailed = request.status === 'failed';
+  return {
+    title: 'Payment request',
+    // Someone who comes back from paying can be here before the provider's word is.
+    head: checkout && html`<script src="/c/assets/pay/await-payment.js" defer></script>`,
+    body: html`<h1>Payment request</h1>
+      ${bill(request)}
+      ${hasFailed && html`<p class="danger">Your payment failed, and you were not charged. Please try again.</p>`}
+      ${button(`Pay ${formatMoney(request.amountCents)}`)}`,
+  };
+}
+
+export function payPage(gateway: PaymentGateway, transact: Transact): CustomerPage {
+  return {
+    name: PAY_PAGE,
+    assets: [new URL('assets/', import.meta.url)],
+    show,
+    data: async (tx, link) => ({ status: (await paymentRequests.get(tx, link.subjectId)).status }),
+    press: ({ businessId, subjectId }) =>
+      openCheckout(gateway, (work) => transact({ businessId }, work), subjectId),
+  };
+}
