@@ -18,6 +18,7 @@ export const campaignKind = defineKind('campaign', {
   skippedCount: z.int(),
   repliedCount: z.int(),
   optedOutCount: z.int(),
+  sendAt: z.iso.datetime().nullable().describe('The time that its sender chose.'),
   waitsUntil: z.iso.datetime().nullable().describe('When the texts that are being held will go.'),
   stoppedAt: z.iso.datetime().nullable(),
   createdByName: z.string(),

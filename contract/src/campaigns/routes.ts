@@ -38,6 +38,7 @@ const campaignPreview = z.object({
       people: z.array(person).describe('Up to 100.'),
     }),
   ),
+  costlyCharacters: z.array(z.string()).describe('Those that cut a segment from 160 to 70.'),
   whyEmpty: z.string().nullable(),
   opensAt: z.iso.datetime().nullable().describe('Set when it would start outside texting hours.'),
   pausesAt: z.iso.datetime().nullable().describe('Set when texting hours end before it does.'),

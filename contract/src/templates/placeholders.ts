@@ -1,4 +1,9 @@
+import { firstName } from './first-name.ts';
+
 const PLACEHOLDER = /\{\{?([^{}]*)\}\}?/g;
+
+/** How other tools write theirs. Left alone, one would reach customers as it stands. */
+const FOREIGN_PLACEHOLDER = /[[<%]([\w -]+)[\]>%]/g;
 
 export interface Placeholder {
   /** As it is written between braces. */
@@ -36,6 +41,10 @@ export function whyNotFillable(template: string, known: Placeholder[]): string |
     const choices = known.map(({ name }) => `{${name}}`).join(', ');
     return `${typed} is not a placeholder. You can use ${choices}.`;
   }
+  for (const [typed, used = ''] of template.matchAll(FOREIGN_PLACEHOLDER)) {
+    const meant = known.find(({ name }) => isSameName(used, name));
+    if (meant) return `Write {${meant.name}} in place of ${typed}.`;
+  }
   const unclosed = /\{\w+|\w+\}/.exec(template.replace(PLACEHOLDER, ' '));
   return unclosed && `${unclosed[0]} is missing a brace.`;
 }
@@ -47,23 +56,6 @@ export function fillTemplate(template: string, values: Record<string, string>): 
     PLACEHOLDER,
     (typed, used: string) => entries.find(([name]) => isSameName(used, name))?.[1] ?? typed,
   );
-}
-
-const TITLE = /^(mr|mrs|ms|miss|mx|dr|prof|rev)\.?$/i;
-const LAST_NAME_FIRST = /^\S+,\s*(?!(?:inc|llc|ltd|co|jr|sr|md|dds)\b)(?=\p{L})/iu;
-
-/** What to call someone after "Hi". */
-export function firstName(name: string): string {
-  const [first = '', second, third] = name
-    .trim()
-    .replace(LAST_NAME_FIRST, '')
-    .split(/[\s,]+/);
-  if (TITLE.test(first) && second && !third) return `${first} ${second}`;
-  const word = TITLE.test(first) ? (second ?? '') : first;
-  if (!/\p{L}/u.test(word) || /@|^(the|and|unknown)$/i.test(word)) return 'there';
-  // Initials such as "TJ" stay as they are.
-  const isShouted = word.length > 2 && /^\p{Lu}+$/u.test(word);
-  return word.charAt(0).toUpperCase() + (isShouted ? word.slice(1).toLowerCase() : word.slice(1));
 }
 
 export function commonValues(

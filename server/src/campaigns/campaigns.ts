@@ -7,6 +7,7 @@ import {
   readSetting,
   SECOND,
   textingHours,
+  writePromotion,
   type Campaign,
   type CampaignDraft,
   type CampaignPreview,
@@ -21,7 +22,7 @@ import { textInThreads } from '../inbox/outgoing.ts';
 import { checkSendAt } from '../texting/texts.ts';
 import { isAbout, withdrawTexts } from '../texting/waiting-texts.ts';
 import { describeAudience, listLeftOut, whyEmpty, writeTexts, type CampaignPlan } from './plan.ts';
-import { segmentCounter } from './segments.ts';
+import { costlyCharacters, segmentCounter } from './segments.ts';
 import { campaigns } from './tables.ts';
 
 export const campaignStopped = new Signal<Campaign>();
@@ -33,13 +34,15 @@ export function previewCampaign(tx: Tx, draft: CampaignDraft, plan: CampaignPlan
   const hours = readSetting(tx.business, textingHours);
   const { opens, closes } = openPeriod(hours, tx.business.timeZone, wanted);
   const opensAt = opens > wanted ? opens : null;
+  const endsAt = addTime(opensAt ?? wanted, recipients.length * SECOND);
   return {
     count: recipients.length,
     recipients: recipients.map((text) => ({ ...text, segments: countSegments(text.body) })),
     leftOut: listLeftOut(plan),
+    costlyCharacters: costlyCharacters(writePromotion(tx.business, plan.template, '')),
     whyEmpty: recipients.length === 0 ? whyEmpty(draft, plan) : null,
     opensAt,
-    pausesAt: addTime(opensAt ?? wanted, recipients.length * SECOND) > closes ? closes : null,
+    pausesAt: !draft.outsideHours && endsAt > closes ? closes : null,
   };
 }
 
@@ -78,6 +81,7 @@ export async function startCampaign(
     audience: describeAudience(draft),
     recipientCount: outgoing.length,
     queuedCount: outgoing.length,
+    sendAt: terms.notBefore,
     waitsUntil: first?.sendAt,
     createdByName: actor.name,
     createdAt: tx.now,

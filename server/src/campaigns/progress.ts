@@ -32,11 +32,14 @@ async function recount(tx: Tx, campaignId: string): Promise<void> {
   await campaigns.lock(tx, campaignId);
   const counts = await tx.db
     .selectFrom('recipients')
-    .select(({ fn }) => [
+    .select(({ fn, eb }) => [
       ...recipientGroup.options.map((group) =>
         fn.countAll<number>().filterWhere(IN_GROUP[group]).as(`${group}Count`),
       ),
-      fn.min('sendAt').filterWhere(IN_GROUP.queued).as('waitsUntil'),
+      fn
+        .min('sendAt')
+        .filterWhere(eb('sendAt', '>', tx.now).and(IN_GROUP.queued))
+        .as('waitsUntil'),
     ])
     .where('campaignId', '=', campaignId)
     .executeTakeFirstOrThrow();

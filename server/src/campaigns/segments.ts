@@ -10,3 +10,8 @@ export function segmentCounter(): (body: string) => number {
     return count;
   };
 }
+
+/** The characters that SMS's own alphabet lacks. One is enough to shorten every segment. */
+export function costlyCharacters(body: string): string[] {
+  return [...new Set(new SegmentedMessage(body).getNonGsmCharacters())];
+}

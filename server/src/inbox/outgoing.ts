@@ -116,11 +116,14 @@ export async function retryMessage(
 export async function showTextsInThreads(tx: Tx, { texts, changes }: TextsChange): Promise<void> {
   const { status, reason, sendAt, providerId } = changes;
   const ids = texts.map(({ id }) => id);
+  // A text that was held joins the thread where the customer gets it, not where it was written.
+  const isReleased = sendAt === null && !status;
   const shown = await messages.updateWhere(tx, isOneOf('id', ids), {
     status,
     reason,
     sendAt,
     providerId,
+    ...(isReleased && { position: sql<number>`default`, createdAt: tx.now }),
   });
 
   const failed = status === 'failed';

@@ -25,6 +25,7 @@ create table campaigns (
   skipped_count int not null default 0,
   replied_count int not null default 0,
   opted_out_count int not null default 0,
+  send_at timestamptz,
   waits_until timestamptz,
   stopped_at timestamptz,
   created_by_name text not null,

@@ -1,0 +1,5 @@
+import { formatCount } from '@sbm/contract';
+
+export function formatPeople(count: number): string {
+  return formatCount(count, 'person', 'people');
+}
