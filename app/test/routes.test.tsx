@@ -5,6 +5,7 @@ import { launch, ROUTER_FOLDER, settle } from './support/launch';
 import {
   account,
   business,
+  campaign,
   contact,
   conversation,
   invite,
@@ -39,6 +40,12 @@ const visits: Record<string, Visit> = {
   '(app)/contacts/index': { shows: contact.name },
   '(app)/contacts/import': { shows: 'Choose a file' },
   '(app)/contacts/[id]': { url: `/contacts/${contact.id}`, shows: '12 Pecan Street' },
+  '(app)/contacts/campaigns/index': { shows: campaign.template },
+  '(app)/contacts/campaigns/new': { shows: 'Past customers' },
+  '(app)/contacts/campaigns/[id]': {
+    url: `/contacts/campaigns/${campaign.id}`,
+    shows: 'Time left: about 2 minutes.',
+  },
   '(app)/settings/index': { shows: member.name },
   '(app)/settings/business': { shows: 'Central Time (Chicago)' },
   '(app)/settings/team': { shows: invite.email },

@@ -1,4 +1,5 @@
 // The helpers that need no Vitest, for journeys and the benchmark.
+export * from './audience.ts';
 export * from './client.ts';
 export * from './databases.ts';
 export * from './processes.ts';

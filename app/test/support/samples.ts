@@ -2,6 +2,7 @@
 import type {
   Account,
   Business,
+  Campaign,
   Contact,
   Conversation,
   Entity,
@@ -108,6 +109,28 @@ export const conversation: Conversation = {
   lastInboundId: message.id,
 };
 
+export const campaign: Campaign = {
+  ...entity(),
+  businessId: business.id,
+  kind: 'bulk',
+  template: 'Hi {first_name}, spring tune-ups are here.',
+  audience: 'Past customers',
+  status: 'sending',
+  recipientCount: 200,
+  queuedCount: 120,
+  sentCount: 78,
+  deliveredCount: 70,
+  failedCount: 1,
+  skippedCount: 1,
+  repliedCount: 3,
+  optedOutCount: 1,
+  sendAt: null,
+  waitsUntil: null,
+  stoppedAt: null,
+  createdByName: member.name,
+  createdAt: now,
+};
+
 export const savedReply: SavedReply = {
   ...entity(),
   title: 'Running late',
@@ -153,6 +176,7 @@ export const entities: Record<string, Entity[]> = {
   message: [message],
   job: [job],
   series: [],
+  campaign: [campaign],
   'saved-reply': [savedReply],
 };
 
@@ -169,5 +193,6 @@ export const answers: Answers = {
   },
   countContacts: { count: 1, customers: 0 },
   listTags: { items: [{ tag: 'hvac', count: 1 }], nextCursor: null },
+  getCampaign: { ...campaign, recipientIds: [contact.id] },
   countConversations: { all: 1, unassigned: 1, mine: 0, leads: 1, unread: 0 },
 };

@@ -2,6 +2,7 @@ import { RELOAD_EVENT } from '@sbm/contract';
 import { Refusal } from '@sbm/server';
 import type pg from 'pg';
 import { readSwitch, setSwitch } from '../stand-ins/switches.ts';
+import { addCampaign, addSavedReplies } from './campaigns.ts';
 import { addColleagues } from './colleagues.ts';
 import { addCustomers } from './customers.ts';
 import { addJobs } from './jobs.ts';
@@ -9,7 +10,14 @@ import { addThreads } from './threads.ts';
 import { SampleWeek, type SamplePart, type SampleTools } from './week.ts';
 
 /** In order. A feature adds its file here, and a business that was filled before gets just that part. */
-const PARTS: Record<string, SamplePart> = { addColleagues, addCustomers, addThreads, addJobs };
+const PARTS: Record<string, SamplePart> = {
+  addColleagues,
+  addCustomers,
+  addSavedReplies,
+  addCampaign,
+  addThreads,
+  addJobs,
+};
 
 export async function missingParts(pool: pg.Pool, businessId: string): Promise<SamplePart[]> {
   const done = await readSwitch<string[]>(pool, `sample parts ${businessId}`, []);

@@ -1,9 +1,11 @@
 import { MINUTE, type Conversation } from '@sbm/contract';
+import { countAnswer } from '@sbm/server/campaigns/progress.ts';
 import type { Tx } from '@sbm/server/database/tx.ts';
 import type { Actor } from '@sbm/server/http/handler.ts';
 import { markRead, openConversation, updateConversation } from '@sbm/server/inbox/conversations.ts';
 import { addInboundMessage } from '@sbm/server/inbox/incoming.ts';
 import { sendMessage } from '@sbm/server/inbox/outgoing.ts';
+import { lastTextSentTo } from '@sbm/server/texting/sent-texts.ts';
 import { newCarrierId } from '../stand-ins/carrier.ts';
 import { actAs } from './hiring.ts';
 import { settleText } from './past-texts.ts';
@@ -32,7 +34,8 @@ async function playThread(
   const handlerId = plot.handler && week.idOf(plot.handler);
 
   // Not `receiveText`, which would alert the team of what is long past.
-  function receive(tx: Tx, body: string): Promise<unknown> {
+  async function receive(tx: Tx, body: string): Promise<unknown> {
+    await countAnswer(tx, await lastTextSentTo(tx, phone), 'replied');
     return addInboundMessage(
       tx,
       { providerId: newCarrierId(), from: phone, body, at: tx.now },

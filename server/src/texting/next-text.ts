@@ -2,6 +2,7 @@ import { whyNotTextable } from '@sbm/contract';
 import type { Tx } from '../database/tx.ts';
 import { readConsent } from './consent.ts';
 import { changeTexts, heldUntil, type Text } from './texts.ts';
+import { holdDueTexts } from './waiting-texts.ts';
 
 // Keeps one transaction short when hundreds of texts must be held or skipped.
 const MAX_PASSED_OVER = 25;
@@ -61,6 +62,7 @@ export async function takeNextText(tx: Tx): Promise<Turn | undefined> {
       await changeTexts(tx, [text], { status: 'skipped', reason, sendAt: null });
     } else if (sendAt) {
       await changeTexts(tx, [text], { sendAt, dueAt: sendAt });
+      await holdDueTexts(tx);
     } else {
       const attempt = { attempts: text.attempts + 1, unansweredSince: tx.now, sentAt: tx.now };
       await changeTexts(tx, [text], { ...attempt, sendAt: null });

@@ -27,6 +27,20 @@ export async function skipWaitingTexts(
   }
 }
 
+/** Outside texting hours, holds in one step all that is due and can wait for them. */
+export async function holdDueTexts(tx: Tx): Promise<void> {
+  const opensAt = heldUntil(tx, { keepsHours: true, notBefore: null });
+  if (!opensAt) return;
+  const due = await lockWaiting(tx, (eb) =>
+    eb.and([
+      eb.and({ keepsHours: true, withdrawn: null }),
+      eb('dueAt', '<=', tx.now),
+      eb('expiresAt', 'is', null).or('expiresAt', '>', opensAt),
+    ]),
+  );
+  await changeTexts(tx, due, { sendAt: opensAt, dueAt: opensAt });
+}
+
 export function isAbout(subjectIds: string[], ...topics: string[]): Where<'texts'> {
   return (eb) => eb.and([isOneOf('subjectId', subjectIds)(), eb('topic', 'in', topics)]);
 }
