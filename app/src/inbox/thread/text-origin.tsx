@@ -1,5 +1,7 @@
-import { CAMPAIGN_TOPIC, type Message } from '@sbm/contract';
+import { CAMPAIGN_TOPIC, JOB_TOPIC, REMINDER_TOPIC, type Message } from '@sbm/contract';
 import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Zap from 'lucide-react-native/icons/zap';
@@ -14,6 +16,8 @@ interface Origin {
   pathOf?: (subjectId: string) => string;
 }
 
+const jobPath = (id: string): string => `/schedule/jobs/${id}`;
+
 /** By `message.topic`. A feature that sends texts adds its own. */
 const origins: Record<string, Origin> = {
   [CAMPAIGN_TOPIC]: {
@@ -21,6 +25,8 @@ const origins: Record<string, Origin> = {
     icon: Megaphone,
     pathOf: (id) => `/contacts/campaigns/${id}`,
   },
+  [JOB_TOPIC]: { label: 'Job update', icon: CalendarDays, pathOf: jobPath },
+  [REMINDER_TOPIC]: { label: 'Reminder', icon: Bell, pathOf: jobPath },
 };
 
 const ANY_OTHER: Origin = { label: 'Automatic text', icon: Zap };
