@@ -32,6 +32,7 @@ export const columnMeaningLabels = {
   areaCode: 'Area code',
   callingCode: 'Country code',
   email: 'E-mail',
+  otherEmail: 'Other e-mail',
   address: 'Full address',
   street: 'Street',
   street2: 'Apartment or suite',

@@ -18,7 +18,7 @@ export interface Column {
 type Draft = Pick<Column, 'header' | 'values'> & { words: string; meaning?: ColumnMeaning };
 
 const isPhone = (value: string): boolean =>
-  findPhones(value).some(({ label }) => label.length < 16);
+  findPhones(value).some(({ label }) => label.length < 30);
 const isEmail = (value: string): boolean => /^[^\s@]+@\S+$/.test(value);
 const isYesOrNo = (value: string): boolean => yesOrNo(value) !== undefined;
 const isStreet = (value: string): boolean => /^\d+\w? \S+ \p{L}/u.test(value);
@@ -27,7 +27,7 @@ const isOneWord = (value: string): boolean => isName(value) && !value.includes('
 
 function mostly({ values }: Draft, test: (value: string) => boolean): boolean {
   const filled = values.filter((value) => !isFiller(value));
-  return filled.filter(test).length * 2 > filled.length;
+  return filled.length > 0 && filled.filter(test).length * 2 >= filled.length;
 }
 
 /** "Customer", "Contact", "Text" and "Home" each mean what their values show. */

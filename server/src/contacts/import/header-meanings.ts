@@ -5,7 +5,7 @@ import { anyOf, FAX, MOBILE, NOT_MAIN, PHONE, SOMEONE_ELSE, TEXTS, wordsOf } fro
 const ANY_PHONE = `${PHONE}|${MOBILE}`;
 const EMAIL = 'email|emailaddress|correo|courriel|^mail$|adresse (?:mail|electronique)';
 const PERSON =
-  'customer|cust|client|cliente|contact|contacto|patient|paciente|person|member|lead|guest|homeowner|resident|tenant|subscriber|invitee|recipient';
+  'customer|cust|client|cliente|contact|contacto|patient|paciente|person|member|lead|guest|homeowner|parent|guardian|resident|tenant|subscriber|invitee|recipient';
 const ADDRESS = 'address|addr|direccion|domicilio|adresse';
 const STREET = 'street|calle|rue';
 const MESSAGES = `${TEXTS}|${ANY_PHONE}|notification|message|messaging|contact|marketing`;
@@ -17,7 +17,7 @@ const ABOUT_THE_RECORD =
 
 /** The whole header, apart from words such as "customer" or "primary" around it. */
 function just(words: string): RegExp {
-  const padding = `${PERSON}|primary|main|billing|your|the|of|del?|du|s|1|required|optional`;
+  const padding = `${PERSON}|primary|main|billing|what|is|your|the|of|del?|du|s|1|required|optional`;
   return new RegExp(`^(?:(?:${padding})s? )*(?:${words})s?(?: (?:${padding}))*$`);
 }
 
@@ -36,7 +36,10 @@ const RULES: [ColumnMeaning, ...RegExp[]][] = [
   ['optedOut', anyOf(REFUSES), anyOf(MESSAGES)],
   ['optedOut', just('(?:is )?(?:opt(?:ed)? ?out|unsubscribed?|blocked|do not call)')],
   ['textsAllowed', anyOf(AGREES), anyOf(MESSAGES)],
-  ['textsAllowed', just(`(?:(?:${TEXTS}) )?notification(?:s on)?|opt(?:ed)? ?in`)],
+  [
+    'textsAllowed',
+    just(`(?:(?:${TEXTS}) )?notification(?:s on)?|(?:${TEXTS}) reminder|opt(?:ed)? ?in`),
+  ],
   ['archived', just('(?:is )?(?:archived?|inactive|archivado|inactivo|inactif)')],
   ['isCustomer', /^(is|is a|existing|past|current|es) (customer|client|cliente)$/],
   ['status', just('status|(?:is )?active|lifecycle stage|estatus|statut|activo|actif')],
@@ -54,10 +57,14 @@ const RULES: [ColumnMeaning, ...RegExp[]][] = [
   ['mobile', anyOf(MOBILE)],
   ['otherPhone', anyOf(PHONE), anyOf(NOT_MAIN, '[2-9]')],
   ['otherPhone', anyOf('landline|pager|callback')],
-  ['phone', anyOf(PHONE, 'contact (?:number|no)|numero de contacto')],
+  [
+    'phone',
+    anyOf(PHONE, 'contact (?:number|no|info|information|detail)|best number|numero de contacto'),
+  ],
+  ['otherEmail', anyOf(EMAIL), anyOf('other|additional|alt|alternate|secondary|cc|[2-9]')],
   ['email', anyOf(EMAIL)],
 
-  ['ignore', anyOf(ADDRESS), /\b(type|label|name)$|\d billing$/],
+  ['ignore', anyOf(ADDRESS), /\b(type|label|name|company)$|\d billing$/],
   ['address', anyOf(ADDRESS), anyOf('formatted|full|complete|completa')],
   ['city', anyOf('city|town|locality|suburb|ciudad|municipio|localidad|ville')],
   ['zip', anyOf('zip|zipcode|post(?:al)? ?code|(?:codigo|code) postal|^cp$|^postal$')],
@@ -70,9 +77,12 @@ const RULES: [ColumnMeaning, ...RegExp[]][] = [
 
   ['name', just('first (?:name )?(?:and )?last(?: name)?|last (?:name )?first(?: name)?')],
   ['name', just('nombres? y apellido|nom (?:et )?prenom|prenom (?:et )?nom|name last first')],
-  ['firstName', just('(?:first|given|fore|f) ?name|first|prenom|primer nombre|nombre de pila')],
+  [
+    'firstName',
+    just('(?:first|given|fore|f) ?name|(?:name )?first|prenom|primer nombre|nombre de pila'),
+  ],
   ['middleName', just('(?:middle|additional) ?name|middle(?: initial)?|mi|segundo nombre')],
-  ['lastName', just('(?:last|family|sur|l) ?name|last|nom de famille')],
+  ['lastName', just('(?:last|family|sur|l) ?name|(?:name )?last|nom de famille')],
   ['lastName', anyOf('apellido')],
   [
     'company',
@@ -80,7 +90,10 @@ const RULES: [ColumnMeaning, ...RegExp[]][] = [
       '(?:associated )?(?:company|business|organi[sz]ation|org)(?: 1)?(?: ?name)?|account name|(?:nombre de la )?empresa|negocio|compania|(?:nom de l)?entreprise|societe|compagnie',
     ),
   ],
-  ['name', just(`(?:full|display)? ?name|nombre(?: completo)?|nom(?: complet)?|who|${PERSON}`)],
+  [
+    'name',
+    just(`(?:full|display|^owners?)? ?name|nombre(?: completo)?|nom(?: complet)?|who|${PERSON}`),
+  ],
   ['tags', anyOf('tag|etiqueta|etiquette')],
   [
     'tags',

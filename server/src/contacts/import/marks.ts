@@ -58,6 +58,13 @@ function markOf({ meaning, value }: Fact): Mark | undefined {
   }
 }
 
+const REQUEST = /\b(do not|don['’]?t) (text|contact|service)(?= *([.,;!)]|$))/im;
+
+/** A flat "Do not text" in the notes. "Do not text before 9" is none. */
+export function requestsIn(notes: string[]): string[] {
+  return notes.flatMap((note) => REQUEST.exec(note)?.[0] ?? []);
+}
+
 /** An owner's own tag, such as "Do not text", opts out too. */
 export function marksIn(facts: Fact[], tags: string[]): Mark[] {
   const marks = facts.flatMap((fact) => markOf(fact) ?? []);

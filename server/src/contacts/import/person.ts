@@ -1,9 +1,9 @@
 import { field } from '@sbm/contract';
 import { addressesIn } from './addresses.ts';
 import { firstOf, isFiller, oneLine, valuesOf, type Fact } from './facts.ts';
-import { marksIn, splitTags, tagsIn, type Mark } from './marks.ts';
+import { marksIn, requestsIn, splitTags, tagsIn, type Mark } from './marks.ts';
 import type { FoundPhone } from './phone-cell.ts';
-import { choosePhone, type NoPhone } from './phones.ts';
+import { choosePhone, isPhoneColumn, type NoPhone } from './phones.ts';
 
 /** Someone who can be texted. The first name, e-mail and address are theirs; the rest become notes. */
 export interface Person {
@@ -29,6 +29,13 @@ function nameIn(facts: Fact[]): string {
   return oneLine(firstOf(facts, 'name') || joined || firstOf(facts, 'company'));
 }
 
+/** A column such as "Contact info" holds numbers and e-mail addresses alike. */
+function emailCells(facts: Fact[]): string[] {
+  const all = facts.filter(({ value }) => value.includes('@'));
+  const amongPhones = all.filter(({ meaning }) => isPhoneColumn(meaning)).map(({ value }) => value);
+  return [...valuesOf(all, 'email'), ...valuesOf(all, 'otherEmail'), ...amongPhones];
+}
+
 function emailsIn(value: string): string[] {
   return value
     .split(/[\s,;:<>()|/"]+/)
@@ -49,14 +56,18 @@ export function personFrom(allFacts: Fact[]): Person | Untextable {
     const isSurname = meaning === 'lastName' && value === 'Null';
     return isSurname || !isFiller(value);
   });
-  const name = nameIn(facts);
   const chosen = choosePhone(facts);
-  if ('cause' in chosen) return { ...chosen, name };
+  if ('cause' in chosen) return { ...chosen, name: nameIn(facts) };
 
+  // A list with no columns has lines like "Ana Ruiz 512-555-0100".
+  const isLine = facts.length === 1 && !facts[0]?.header;
+  const name = isLine ? chosen.remark : nameIn(facts);
   const notes = [...notesIn(facts, name), ...chosen.notes];
-  const emails = valuesOf(facts, 'email').flatMap((value) => {
-    const found = emailsIn(value);
-    if (found.length === 0 && value.includes('@')) notes.push(`E-mail: ${oneLine(value)}`);
+  if (chosen.remark && !isLine) notes.push(`Phone: ${chosen.remark}`);
+
+  const emails = emailCells(facts).flatMap((cell) => {
+    const found = emailsIn(cell);
+    if (found.length === 0) notes.push(`E-mail: ${oneLine(cell)}`);
     return found;
   });
   const tags = tagsIn(facts);
@@ -67,7 +78,7 @@ export function personFrom(allFacts: Fact[]): Person | Untextable {
     addresses: addressesIn(facts),
     otherPhones: chosen.otherPhones,
     tags,
-    marks: marksIn(facts, tags),
+    marks: marksIn(facts, [...tags, ...requestsIn(notes)]),
     notes,
   };
 }

@@ -21,11 +21,13 @@ const LONGEST_CELL = 1000;
 
 /** Undoes what a spreadsheet does to a number, as long as it kept every digit. */
 function asTyped(cell: string): string {
-  if (/^\d{1,2}(,\d{3}){3}(\.0+)?$|^\d+\.0{1,2}$/.test(cell)) return cell.replace(/,|\.0+$/g, '');
+  const whole = /^(1?\d(?:[\s.,]\d{3}){3}|\d+)(?:[.,]00?)?$/.exec(cell)?.[1];
+  if (whole) return whole.replace(/\D/g, '');
   const [, first, rest = '', power] = /^(\d)[.,](\d+)e\+?(\d+)$/i.exec(cell) ?? [];
   if (first) return rest.length >= Number(power) ? String(Number(`${first}.${rest}e${power}`)) : '';
   return cell
     .normalize('NFKC')
+    .replace(/(?<![\w.+-])[\w.+-]+@[\w.-]+/g, '')
     .replace(/\p{Cf}/gu, '')
     .replace(/[\p{Pd}−]/gu, '-');
 }

@@ -86,6 +86,8 @@ function whyNone(phones: KnownPhone[], [unread]: string[]): NoPhone {
 
 export interface ChosenPhone {
   phone: string;
+  /** What stands beside it, if that is more than "cell" or "home". */
+  remark: string;
   /** The remaining numbers, without faxes. */
   otherPhones: FoundPhone[];
   notes: string[];
@@ -110,9 +112,9 @@ export function choosePhone(facts: Fact[]): ChosenPhone | NoPhone {
   const notes = unread.map((value) => `Other number: ${oneLine(value)}`);
   if (extension) notes.push(`Phone ext. ${extension}`);
   const labelWords = label ? wordsOf(label).split(' ') : [];
-  if (labelWords.some((word) => !USUAL_WORD.test(word))) notes.push(`Phone: ${label}`);
+  const remark = labelWords.every((word) => USUAL_WORD.test(word)) ? '' : label;
   const otherPhones = phones.filter((other) => other.phone !== phone && other.kind !== 'fax');
-  return { phone, otherPhones, notes };
+  return { phone, remark, otherPhones, notes };
 }
 
 export function describePhone({ phone, extension, label }: FoundPhone): string {

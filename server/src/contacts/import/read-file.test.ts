@@ -92,6 +92,23 @@ describe('layouts', () => {
     ['Name , Phone', ' "Ana Ruiz" , "512-555-0100" ', {}],
     ['Name,Phone', '"Ana" Ruiz,5125550100', { name: '"Ana" Ruiz' }],
     ['Phone', '5125550100', { name: '' }],
+    ['', 'Ana Ruiz - (512) 555-0100', { notes: '' }],
+    ['Name (First),Name (Last),Cell Phone (Text OK)', 'Ana,Ruiz,5125550100', {}],
+    ['Pet Name,Owner Name,Owner Phone', 'Rex,Ana Ruiz,5125550100', {}],
+    ['Service,What is your name?,Best number to reach you', 'Mowing,Ana Ruiz,5125550100', {}],
+    [
+      'Name,Contact info',
+      'Ana Ruiz,5125550100 a@example.com',
+      { email: 'a@example.com', notes: '' },
+    ],
+    [
+      'Name,Cell,Other email,Email',
+      'Ana Ruiz,5125550100,b@example.com,a@example.com',
+      { email: 'a@example.com' },
+    ],
+    ['Name,Phone', 'Ana Ruiz,5125550100\nTotal,2145550121', {}],
+    ['Name,Phone,Notes', 'Ana Ruiz,5125550100,Calls only. DO NOT TEXT!', { optsOut: true }],
+    ['Name,Phone,Notes', 'Ana Ruiz,5125550100,Do not text before 9', {}],
     ['', 'Ana,Ruiz,5125550100,ana@example.com', { email: 'ana@example.com' }],
     ['', `5125550100;Ana Ruiz;${ELM};Has 2 dogs`, { address: ELM, notes: 'Has 2 dogs' }],
   ])('%s: %s', async (header, row, expected) => {
@@ -139,6 +156,7 @@ describe('a phone cell', () => {
   test.each([
     ['5125550100.0', ''],
     ['5,125,550,100', ''],
+    ['5 125 550 100', ''],
     ['5.125550100E+09', ''],
     ['５１２‑５５５‑０１００', ''],
     ['tel:+1-512-555-0100;ext=7', 'Phone ext. 7'],
@@ -172,6 +190,8 @@ describe('refusals', () => {
 
   test.each([
     ['is empty', 'file', () => ' \n'],
+    ['no contacts below it', 'file', () => rows(0)],
+    ['side by side', 'file', () => 'Name,Phone,,Name,Phone\nAna,5125550100,,Bo,5125550101'],
     ['is a PDF', 'file', () => '%PDF-1.7\n5125550100'],
     ['is a picture', 'file', () => Buffer.from('ffd8ffe000104a464946', 'hex')],
     ['older Office file', 'file', () => Buffer.from('d0cf11e0a1b11ae1', 'hex')],

@@ -2,6 +2,7 @@ import { importLimits, type ColumnMeaning } from '@sbm/contract';
 import { understandColumns, type Column } from './columns.ts';
 import type { Fact } from './facts.ts';
 import { findHeader, rowHoldsPhone } from './header.ts';
+import { isPhoneColumn } from './phones.ts';
 import { tooManyRows, unreadable } from './refusals.ts';
 import type { Row } from './rows.ts';
 
@@ -28,7 +29,10 @@ function repeats(header: Row, row: Row): boolean {
 /** A total, or a report's last word, such as its date, set off by an empty row. */
 function isFooter(row: Row, index: number, rows: Row[]): boolean {
   const [first = ''] = row.cells.values();
-  const isSetOff = index === rows.length - 1 && row.number - (rows[index - 1]?.number ?? 0) > 1;
+  const isLast = index === rows.length - 1;
+  // A sum may look like a phone number.
+  if (isLast && TOTAL.test(first)) return true;
+  const isSetOff = isLast && row.number - (rows[index - 1]?.number ?? 0) > 1;
   const isRemark = row.cells.size === 1 && (/\d/.test(first) ? isSetOff : !/\p{L}/u.test(first));
   return (isRemark || TOTAL.test(first)) && !rowHoldsPhone(row);
 }
@@ -48,6 +52,13 @@ function firstValues(header: Row | undefined, rows: Row[]): Pick<Column, 'header
   }));
 }
 
+const isNameColumn = (meaning: ColumnMeaning): boolean => ['name', 'lastName'].includes(meaning);
+
+function hasTwice(columns: Column[], isOfKind: (meaning: ColumnMeaning) => boolean): boolean {
+  const headers = columns.filter((c) => c.header && isOfKind(c.meaning)).map((c) => c.header);
+  return new Set(headers).size < headers.length;
+}
+
 export function understandTable(all: Row[], chosen: Map<number, ColumnMeaning>): Table {
   const header = findHeader(all)?.row;
   if (!header && !holdsPhones(all))
@@ -58,7 +69,12 @@ export function understandTable(all: Row[], chosen: Map<number, ColumnMeaning>):
   const below = header ? all.filter((r) => r.number > header.number && !repeats(header, r)) : all;
   const rows = below.filter((row, index) => !isFooter(row, index, below));
   if (rows.length > importLimits.rows) throw tooManyRows();
-  return { columns: understandColumns(firstValues(header, rows), chosen), rows };
+  if (rows.length === 0) throw unreadable('This file has a header, but no contacts below it.');
+
+  const columns = understandColumns(firstValues(header, rows), chosen);
+  if (hasTwice(columns, isPhoneColumn) && hasTwice(columns, isNameColumn))
+    throw unreadable('This file has two lists side by side. Move one of them below the other.');
+  return { columns, rows };
 }
 
 export function rowFacts(row: Row, columns: Column[]): Fact[] {
