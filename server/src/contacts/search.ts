@@ -1,14 +1,24 @@
-import { searchTerms, tagKey, type CheckedInput, type RouteOutput } from '@sbm/contract';
+import {
+  contactRoutes,
+  searchTerms,
+  tagKey,
+  type CheckedInput,
+  type Contact,
+  type Page,
+  type RouteOutput,
+} from '@sbm/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Where } from '../database/entity-table.ts';
+import { readPage } from '../database/paging.ts';
 import type { Tx } from '../database/tx.ts';
+import { contacts } from './table.ts';
 
 type ContactFilter = CheckedInput<'countContacts'>;
 
 /** True for the rows whose `search_text` holds every term of the query. */
 export function matchesQuery(query: string): RawBuilder<boolean> {
-  const patterns = searchTerms(query).map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql`search_text like all(${patterns})`;
+  const found = searchTerms(query).map((term) => sql`strpos(search_text, ${term}) > 0`);
+  return sql`(${sql.join([sql`true`, ...found], sql` and `)})`;
 }
 
 export function hasAnyTag(tags: string[]): RawBuilder<boolean> {
@@ -17,6 +27,34 @@ export function hasAnyTag(tags: string[]): RawBuilder<boolean> {
 
 export function matchesFilter({ q, tag }: ContactFilter): Where<'contacts'> {
   return (eb) => eb.and([...(q ? [matchesQuery(q)] : []), ...(tag ? [hasAnyTag([tag])] : [])]);
+}
+
+/** A subquery, so that the planner counts on stopping early, however few rows it knows of. */
+const FIRST_LOOK = sql<number>`(select 1000)`;
+
+/**
+ * What is common fills a page from the first names. What is rare is found quicker by reading every
+ * row as it lies than in the order of names. The planner cannot tell which of the two a query is.
+ */
+export async function listContacts(
+  tx: Tx,
+  input: CheckedInput<'listContacts'>,
+): Promise<Page<Contact>> {
+  const all = tx.db.selectFrom('contacts').selectAll();
+  function pageAmong(rows: typeof all, filter: ContactFilter): Promise<Page<Contact>> {
+    const query = tx.db
+      .selectFrom(rows.as('contacts'))
+      .select(contacts.columns)
+      .where(matchesFilter(filter));
+    return readPage(query, contactRoutes.listContacts, input);
+  }
+  if (!input.q) return pageAmong(all, input);
+
+  const early = await pageAmong(all.orderBy('sortName').orderBy('id').limit(FIRST_LOOK), input);
+  // An offset keeps the planner from moving the order inside.
+  return early.nextCursor
+    ? early
+    : pageAmong(all.where(matchesFilter(input)).offset(sql.lit(0)), {});
 }
 
 export function countContacts(

@@ -37,7 +37,13 @@ export const blankContact: Omit<ContactFields, 'phone'> = {
 export function contactRow(fields: ContactFields): ContactFields & LookupColumns {
   const { name, phone, email, address, tags, notes, isCustomer } = fields;
   return {
-    ...{ name, phone, email, address, tags, notes, isCustomer },
+    name,
+    phone,
+    email,
+    address,
+    tags,
+    notes,
+    isCustomer,
     sortName: contactSortName(name, phone),
     searchText: searchableText([name, phone, email, address]),
     tagKeys: tags.map(tagKey),

@@ -144,6 +144,21 @@ test('an import that fails late stores nothing, and a long one lists only its fi
   expect(both[0].rows).toHaveLength(importLimits.listedRows);
 });
 
+test('a search finds everyone among many, whether the word is common or rare', async () => {
+  const team = await createTeam(server);
+  await importInto(team, `Name,Phone\n${manyRows(1100)}\nZoë Patel,5125550100`);
+  const found = [];
+  let cursor;
+  do {
+    const page = await team.owner.call('listContacts', { q: 'pat', limit: 200, cursor });
+    found.push(...page.items.map(({ id }) => id));
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect([found.length, new Set(found).size]).toEqual([1101, 1101]);
+  const { items } = await team.owner.call('listContacts', { q: 'zoe' });
+  expect(items).toMatchObject([{ id: found.at(-1) }]);
+});
+
 /** Holds up whoever needs what the query locks, until the answer is called. */
 async function holdUp(lock, values) {
   const client = new pg.Client(server.databaseUrl);

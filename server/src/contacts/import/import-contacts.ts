@@ -11,7 +11,7 @@ import type { Handlers } from '../../http/handler.ts';
 import { contactsChanged } from '../contacts.ts';
 import { exportContacts } from '../export.ts';
 import { contactRow } from '../table.ts';
-import { inBatches } from './batches.ts';
+import { twoBatchesAtATime } from './batches.ts';
 import { recordOptOuts } from './opt-outs.ts';
 import { changesAnything, planFor, type Plan, type PlanOptions } from './plan.ts';
 import { readContactFile, type ContactFile } from './read-file.ts';
@@ -70,8 +70,9 @@ export async function importFile(
   if (!options.preview) await takeTurn(tx, 'import');
   const report = startReport(file);
   const changed = new Set<string>();
-  for await (const people of inBatches(file.roster.people.values())) {
-    for (const plan of await importBatch(tx, people, options)) {
+  const everyone = file.roster.people.values();
+  for await (const plans of twoBatchesAtATime(everyone, (some) => importBatch(tx, some, options))) {
+    for (const plan of plans) {
       reportPlan(report, plan);
       if (changesAnything(plan)) changed.add(plan.phone);
     }

@@ -1,7 +1,6 @@
 // A source's tags, and what it says about a person's standing.
 import { oneLine, valuesOf, yesOrNo, type Fact } from './facts.ts';
 import { BLOCKED, TEXTED_STOP } from './own-layout.ts';
-import { wordsOf } from './words.ts';
 
 export const OPT_OUTS = ['staffAt', 'stoppedAt', 'blockedAt'] as const;
 
@@ -23,14 +22,17 @@ const CUSTOMER: Mark = { isCustomer: true };
 const STATUSES: [RegExp, Mark][] = [
   [/^(archived?|archivado)$/, ARCHIVED],
   [/^(inactive|inactivo|inactif)$/, INACTIVE],
-  [/^((do not|dont) (service|serve|book)|banned|blacklisted)$/, DO_NOT_SERVICE],
+  [/^((do ?not|dont) ?(service|serve|book)|banned|blacklisted)$/, DO_NOT_SERVICE],
   [/^notifications off$/, NOTIFICATIONS_OFF],
-  [/^((do not|dont|no) (texts?|sms|contact)|dnc|opt(ed)? ?out|unsubscribed|stop)$/, OPTED_OUT],
+  [/^((do ?not|dont|no) ?(texts?|sms|contact)|dnc|opt(ed)? ?out|unsubscribed|stop)$/, OPTED_OUT],
   [/^(customer|cliente?)$/, CUSTOMER],
 ];
 
 function statusMark(value: string): Mark | undefined {
-  const words = wordsOf(value);
+  const words = value
+    .toLowerCase()
+    .replace(/['’.!]/g, '')
+    .replace(/[\s_-]+/g, ' ');
   return STATUSES.find(([pattern]) => pattern.test(words))?.[1];
 }
 
@@ -67,7 +69,7 @@ export function requestsIn(notes: string[]): string[] {
 
 /** An owner's own tag, such as "Do not text", opts out too. */
 export function marksIn(facts: Fact[], tags: string[]): Mark[] {
-  const marks = facts.flatMap((fact) => markOf(fact) ?? []);
+  const marks = facts.map(markOf).filter((mark) => mark !== undefined);
   return tags.some((tag) => statusMark(tag)?.optOut) ? [...marks, OPTED_OUT] : marks;
 }
 

@@ -15,8 +15,11 @@ function clip(text: string, length: number): string {
   return `${text.slice(0, length - 1).replace(/\p{Surrogate}$/u, '')}…`;
 }
 
+function others(all: string[]): string[] {
+  return all.filter((one) => one !== all[0]);
+}
+
 function noteLines({ names, emails, addresses, otherPhones, notes }: Person): Set<string> {
-  const others = (all: string[]): string[] => all.filter((one) => one !== all[0]);
   const phones = new Map(otherPhones.map((other) => [other.phone, other]));
   return new Set([
     ...notes,

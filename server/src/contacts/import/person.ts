@@ -74,12 +74,13 @@ export function personFrom(allFacts: Fact[]): Person | Untextable {
   return {
     phone: chosen.phone,
     names: name ? [name] : [],
-    emails,
-    addresses: addressesIn(facts),
-    otherPhones: chosen.otherPhones,
-    tags,
+    // A copy drops the spare room of a grown array, which adds up over 100,000 people.
+    emails: emails.slice(),
+    addresses: addressesIn(facts).slice(),
+    otherPhones: chosen.otherPhones.slice(),
+    tags: tags.slice(),
     marks: marksIn(facts, [...tags, ...requestsIn(notes)]),
-    notes,
+    notes: notes.slice(),
   };
 }
 

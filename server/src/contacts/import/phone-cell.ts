@@ -17,6 +17,7 @@ const NUMBER = new RegExp(
   String.raw`(?<!\d)(${INTERNATIONAL}|${NORTH_AMERICAN})(?:${EXTENSION}|${PAUSE})?(?!\d)`,
   'gi',
 );
+const JUST_A_NUMBER = new RegExp(`^${NORTH_AMERICAN}$`);
 const LONGEST_CELL = 1000;
 
 /** Undoes what a spreadsheet does to a number, as long as it kept every digit. */
@@ -46,6 +47,9 @@ function tidyLabel(words: string): string {
 
 export function findPhones(cell: string): FoundPhone[] {
   if (cell.length > LONGEST_CELL) return [];
+  const only = JUST_A_NUMBER.test(cell) && normalizePhone(cell);
+  if (only) return [{ phone: only, extension: '', label: '' }];
+
   const text = asTyped(cell);
   const matches = [...text.matchAll(NUMBER)];
   const ends = [0, ...matches.map((match) => match.index + match[0].length)];

@@ -104,7 +104,7 @@ export function choosePhone(facts: Fact[]): ChosenPhone | NoPhone {
     if (found.length === 0 && kind !== 'fax' && /\d/.test(fact.value)) unread.push(fact.value);
   }
 
-  const [chosen] = BEST_FIRST.flatMap((best) => phones.filter(({ kind }) => kind === best));
+  const chosen = BEST_FIRST.map((best) => phones.find(({ kind }) => kind === best)).find(Boolean);
   if (!chosen) return whyNone(phones, unread);
 
   const { phone, label } = chosen;

@@ -42,7 +42,7 @@ export async function planFor(tx: Tx, people: Listed[], options: PlanOptions): P
   return people.map(({ row, person }) => {
     const { phone } = person;
     const [saved, known] = [savedByPhone.get(phone), consents.get(phone)];
-    const { fields, isCut } = mergePerson(saved ?? { ...blankContact, phone }, person, options);
+    const { fields, isCut } = mergePerson(saved ?? { phone, ...blankContact }, person, options);
     const gains = FIELDS.filter((name) => saved && String(fields[name]) !== String(saved[name]));
     const optOuts = newOptOuts(person, known);
     const wasOptedOut = (known?.consent ?? 'allowed') !== 'allowed';

@@ -27,18 +27,18 @@ export function cardFacts(card: Property[]): Fact[] {
   const labels = card.filter(({ name, group }) => name === 'X-ABLABEL' && group);
   const ownLabels = new Map(labels.map(({ group, value }) => [group, value]));
   const facts: Fact[] = [];
+  function add(meaning: ColumnMeaning, text: string | undefined, group: string): void {
+    const value = text && cleanText(text);
+    if (value) facts.push({ meaning, value, header: meaning, group });
+  }
 
   for (const [index, property] of card.entries()) {
-    const add = (meaning: ColumnMeaning, text = ''): void => {
-      const value = cleanText(text);
-      if (value) facts.push({ meaning, value, header: property.name, group: String(index) });
-    };
-    const meaning = MEANINGS[property.name];
+    const [meaning, group] = [MEANINGS[property.name], String(index)];
     if (Array.isArray(meaning)) {
       const parts = valueParts(property.value);
-      meaning.forEach((partMeaning, part) => add(partMeaning, parts[part]));
-    } else if (meaning) add(meaning, unescapeValue(property.value));
-    if (property.name === 'TEL') add('phoneLabel', phoneLabel(property, ownLabels));
+      meaning.forEach((partMeaning, part) => add(partMeaning, parts[part], group));
+    } else if (meaning) add(meaning, unescapeValue(property.value), group);
+    if (property.name === 'TEL') add('phoneLabel', phoneLabel(property, ownLabels), group);
   }
   return facts;
 }

@@ -90,6 +90,7 @@ export function unescapeValue(value: string): string {
 
 /** The parts of a name, address or organization. */
 export function valueParts(value: string): string[] {
+  if (!value.includes('\\')) return value.split(';');
   const parts: string[] = [];
   let start = 0;
   for (const match of value.matchAll(/\\.|;/g)) {
