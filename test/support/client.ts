@@ -49,7 +49,7 @@ export class Client {
       },
     });
     const contentType = response.headers.get('content-type') ?? '';
-    const answer = contentType.includes('json')
+    const answer: unknown = contentType.includes('json')
       ? await response.json()
       : { contentType, body: Buffer.from(await response.arrayBuffer()) };
     return { status: response.status, body: answer as Body };
