@@ -50,6 +50,7 @@ const visits: Record<string, Visit> = {
   '(app)/settings/business': { shows: 'Central Time (Chicago)' },
   '(app)/settings/team': { shows: invite.email },
   '(app)/settings/texting-hours': { shows: '12:00 PM – 8:00 PM' },
+  '(app)/settings/reminders': { shows: 'The day before' },
   '(app)/settings/templates/index': { shows: 'Opt-out line' },
   '(app)/settings/templates/[name]': {
     url: '/settings/templates/optOutLine',

@@ -48,6 +48,8 @@ function OpenConversation({
   const assignee = useAssigneeName(conversation, 'you');
   const thread = useRef<ThreadHandle>(null);
   const [showsDetails, setShowsDetails] = useState(false);
+  // A link in the sheet leads to another screen, which the sheet must not cover.
+  if (!useIsFocused() && showsDetails) setShowsDetails(false);
   // A link in the sheet leads to another screen, which the sheet would cover.
   if (!useIsFocused() && showsDetails) setShowsDetails(false);
   const { contactName, contactPhone, assigneeId, status } = conversation;

@@ -30,3 +30,8 @@ export function changesIn(write: Write): JobChangeInput[] {
   if (write.route === 'updateJobs') return write.input.changes;
   return write.route === 'updateJob' ? [write.input] : [];
 }
+
+/** What is done or called off stays where it was. */
+export function canMove({ status }: Job): boolean {
+  return status !== 'completed' && status !== 'cancelled';
+}

@@ -1,13 +1,16 @@
 import {
   addDays,
+  addTime,
   formatDay,
   formatTime,
   instantAt,
+  localTime,
   MINUTE,
   toWallClock,
   weekdayOf,
   type Period,
   type TimeView,
+  type WallClock,
 } from '@sbm/contract';
 import { DateTime } from 'luxon';
 
@@ -54,4 +57,27 @@ export function formatPeriod({ start, end }: Period, view: TimeView): string {
   const [startDay, endDay] = [formatDay(start, view), formatDay(end, view)];
   const until = `${startDay === endDay ? '' : `${endDay}, `}${formatTime(end, view.timeZone)}`;
   return `${startDay}, ${formatTime(start, view.timeZone)} – ${until}`;
+}
+
+/** The wall clock at so many minutes from a date's midnight, be it before or days after. */
+export function clockAt(date: string, minutes: number): WallClock {
+  const written = new Date(Date.parse(date) + minutes * MINUTE).toISOString();
+  return { date: written.slice(0, 10), time: written.slice(11, 16) };
+}
+
+export function minutesBetween(from: WallClock, to: WallClock): number {
+  return minutesOf({ start: `${from.date}T${from.time}Z`, end: `${to.date}T${to.time}Z` });
+}
+
+export function minuteOfDay(instant: string | number, timeZone: string): number {
+  const { hour, minute } = localTime(instant, timeZone);
+  return hour * 60 + minute;
+}
+
+/** Moves a period on the wall clock, so that 9:00 stays 9:00 across a clock change. It keeps its length. */
+export function shiftPeriod({ start, end }: Period, minutes: number, timeZone: string): Period {
+  if (minutes === 0) return { start, end };
+  const clock = clockAt(dateOf(start, timeZone), minuteOfDay(start, timeZone) + minutes);
+  const moved = instantAt(clock, timeZone);
+  return { start: moved, end: addTime(moved, Date.parse(end) - Date.parse(start)) };
 }

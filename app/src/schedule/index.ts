@@ -1,6 +1,7 @@
 // The router imports the calendar by itself, which keeps it out of every other screen's load.
 export { toChange } from './changes';
 export { dateOf, formatPeriod, periodOfDays } from './days';
+export { BookSheet } from './form/book-sheet';
 export { JobRow, openJob } from './job-row';
 export { JobScreen, StatusButton, type JobSlots } from './job/job-screen';
 export { customerOf } from './names';

@@ -14,15 +14,19 @@ export interface Offer {
   setSends: (sends: boolean) => void;
 }
 
-/** The text about a change. It starts switched on, unless the job is over. */
-export function useTextOffer(before: Told | undefined, job: Told | undefined): Offer {
+/** The text about a change, which may be an example of several. It starts switched on, unless the job is over. */
+export function useTextOffer(
+  before: Told | undefined,
+  job: Told | undefined,
+  { isExample = false } = {},
+): Offer {
   const business = useBusiness();
   const { now } = useTimeView();
   const contact = useEntity('getContact', job ? { contactId: job.contactId } : null).entity;
   const [choice, setSends] = useState<boolean>();
   if (!job) return { body: null, sends: false, setSends };
   const body = textAboutChange(business, before, job);
-  const isOptedOut = contact?.optedOut;
+  const isOptedOut = !isExample && contact?.optedOut;
   const sends = !!body && !isOptedOut && (choice ?? Date.parse(job.end) > now);
   return { body, isOptedOut, sends, setSends };
 }

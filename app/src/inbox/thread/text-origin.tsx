@@ -1,4 +1,4 @@
-import { CAMPAIGN_TOPIC, JOB_TOPIC, REMINDER_TOPIC, type Message } from '@sbm/contract';
+import { CAMPAIGN_TOPIC, JOB_TOPIC, jobPath, REMINDER_TOPIC, type Message } from '@sbm/contract';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -16,8 +16,6 @@ interface Origin {
   pathOf?: (subjectId: string) => string;
 }
 
-const jobPath = (id: string): string => `/schedule/jobs/${id}`;
-
 /** By `message.topic`. A feature that sends texts adds its own. */
 const origins: Record<string, Origin> = {
   [CAMPAIGN_TOPIC]: {
@@ -31,15 +29,20 @@ const origins: Record<string, Origin> = {
 
 const ANY_OTHER: Origin = { label: 'Automatic text', icon: Zap };
 
+/** The screen of what a text or a line in the thread is about. */
+export function subjectPath({ topic, subjectId }: Message): string | undefined {
+  return subjectId ? origins[topic ?? '']?.pathOf?.(subjectId) : undefined;
+}
+
 /** True of a text that nobody wrote to this one person. */
 export function isAutomatic({ purpose }: Message): boolean {
   return !!purpose && purpose !== 'personal';
 }
 
 /** Says what sent an automatic text, and leads there. */
-export function TextOrigin({ message: { topic, subjectId } }: { message: Message }): ReactNode {
-  const { label, icon, pathOf } = origins[topic ?? ''] ?? ANY_OTHER;
-  const path = subjectId && pathOf?.(subjectId);
+export function TextOrigin({ message }: { message: Message }): ReactNode {
+  const { label, icon } = origins[message.topic ?? ''] ?? ANY_OTHER;
+  const path = subjectPath(message);
   const words = (
     <Inline gap="xs">
       <Icon icon={icon} size={14} />

@@ -1,4 +1,4 @@
-import { formatTime, type Conversation } from '@sbm/contract';
+import type { Conversation } from '@sbm/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -21,6 +21,7 @@ import {
   Text,
 } from '@/ui';
 import { Bubble } from './bubble';
+import { SystemLine } from './system-line';
 import { threadRows, type ThreadRow } from './thread-rows';
 import { useMarkRead } from './use-mark-read';
 
@@ -66,13 +67,7 @@ export function Thread({
 
   function renderRow(row: ThreadRow): ReactNode {
     if (row.type === 'day') return <DayDivider day={row.day} />;
-    if (row.type === 'system') {
-      return (
-        <Text variant="caption" color="muted" align="center" style={styles.system}>
-          {row.message.body} · {formatTime(row.message.createdAt, timeView.timeZone)}
-        </Text>
-      );
-    }
+    if (row.type === 'system') return <SystemLine message={row.message} />;
     const refusal = outbox.find(({ id }) => id === row.id)?.refusal?.message;
     return (
       <Bubble
@@ -147,7 +142,6 @@ function DayDivider({ day }: { day: string }): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   row: { width: '100%', maxWidth: 800, alignSelf: 'center', paddingHorizontal: space.lg },
-  system: { paddingHorizontal: space.xl, paddingTop: space.xs, paddingBottom: space.md },
   latest: {
     position: 'absolute',
     bottom: space.md,

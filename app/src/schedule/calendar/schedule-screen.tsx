@@ -1,23 +1,110 @@
-import { addDays } from '@sbm/contract';
-import type { ReactNode } from 'react';
-import { useTimeView } from '@/sync';
-import { ScrollScreen, Section } from '@/ui';
-import { dateOf, periodOfDays } from '../days';
-import { JobRow } from '../job-row';
-import { customerOf } from '../names';
+import { addDays, sharesTime } from '@sbm/contract';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useBusiness } from '@/sync';
+import { Column, Divider, FloatingButton, Screen, useIsDesk } from '@/ui';
+import { canMove } from '../changes';
+import { dateOf, mondayOf, periodOfDays, weekOf } from '../days';
+import { BookSheet } from '../form/book-sheet';
+import type { Known } from '../form/job-values';
+import { toAssigneeId, useCrew } from '../use-crew';
 import { useJobs } from '../use-jobs';
+import { Calendar } from './calendar';
+import { CalendarContext, type CalendarActions } from './calendar-actions';
+import { CalendarNote, LoadFailure } from './calendar-states';
+import { toDay } from './placement';
+import { SelectionBar } from './selection-bar';
+import { Toolbar } from './toolbar';
+import { EVERYONE, usePlace } from './use-place';
+import { WeekAgenda } from './week-agenda';
+
+function toggled(ids: ReadonlySet<string> | null, id: string): Set<string> {
+  const next = new Set(ids);
+  if (!next.delete(id)) next.add(id);
+  return next;
+}
 
 export function ScheduleScreen(): ReactNode {
-  const { now, timeZone } = useTimeView();
-  const today = dateOf(now, timeZone);
-  const jobs = useJobs(periodOfDays(today, addDays(today, 6), timeZone));
+  const { timeZone } = useBusiness();
+  const isDesk = useIsDesk();
+  const crew = useCrew();
+  const { place, today, goTo } = usePlace(crew);
+  const { view, date, member } = place;
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const [booking, book] = useState<Known>();
+
+  const monday = mondayOf(date);
+  const week = useMemo(() => weekOf(monday).map((one) => toDay(one, timeZone)), [monday, timeZone]);
+  const days = useMemo(
+    () => week.filter((day) => view === 'week' || day.date === date),
+    [week, view, date],
+  );
+  const loaded = useJobs(periodOfDays(monday, addDays(monday, 6), timeZone));
+  const assigneeId = member === EVERYONE ? undefined : toAssigneeId(member);
+  const weekJobs = useMemo(
+    () => loaded.items.filter((job) => assigneeId === undefined || job.assigneeId === assigneeId),
+    [loaded.items, assigneeId],
+  );
+  const jobs = useMemo(
+    () => weekJobs.filter((job) => days.some((day) => sharesTime(job, day))),
+    [weekJobs, days],
+  );
+
+  const actions = useMemo<CalendarActions>(
+    () => ({
+      selectedIds,
+      book,
+      goTo,
+      toggle: ({ id }) => setSelectedIds((ids) => toggled(ids, id)),
+    }),
+    [selectedIds, goTo],
+  );
+  const bookHere = (): void => book({ date: date === today ? undefined : date, assigneeId });
+  const shown = { days, jobs, crew, today };
+  const isAgenda = view === 'week' && !isDesk;
+
   return (
-    <ScrollScreen sunken title="Schedule">
-      <Section title="The next seven days">
-        {jobs.items.map((job) => (
-          <JobRow key={job.id} job={job} note={customerOf(job)} />
-        ))}
-      </Section>
-    </ScrollScreen>
+    <CalendarContext value={actions}>
+      <Screen headless title="Schedule">
+        <Toolbar
+          place={place}
+          today={today}
+          crew={crew}
+          week={week}
+          jobs={weekJobs}
+          onSelect={() => setSelectedIds(selectedIds ? null : new Set())}
+          onBook={bookHere}
+        />
+        <Divider />
+        <LoadFailure jobs={loaded} />
+        <Column grow>
+          {isAgenda ? (
+            <WeekAgenda key={monday} {...shown} namesAssignees={member === EVERYONE} />
+          ) : (
+            <Calendar {...shown} member={member} isLoaded={loaded.status !== 'loading'} />
+          )}
+          {loaded.status === 'loading' && <CalendarNote isBusy words="Loading jobs" />}
+          {loaded.status === 'ready' && jobs.length === 0 && !isAgenda && (
+            <CalendarNote words={`No jobs this ${view}. Choose a time to book one.`} />
+          )}
+        </Column>
+        {selectedIds ? (
+          <SelectionBar
+            jobs={jobs.filter(canMove)}
+            selectedIds={selectedIds}
+            onSelect={setSelectedIds}
+          />
+        ) : (
+          !isDesk && <FloatingButton label="Book job" icon={Plus} onPress={bookHere} />
+        )}
+      </Screen>
+      {booking && (
+        <BookSheet
+          known={booking}
+          onClose={() => book(undefined)}
+          onBooked={(job) => goTo({ date: dateOf(job.start, timeZone) })}
+        />
+      )}
+    </CalendarContext>
   );
 }

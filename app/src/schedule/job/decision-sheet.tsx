@@ -5,7 +5,7 @@ import { useSync, useTimeView } from '@/sync';
 import { Button, Column, Notice, Sheet, Text, useAction } from '@/ui';
 import { toChange } from '../changes';
 import { formatPeriod } from '../days';
-import { customerOf } from '../names';
+import { titleOf } from '../names';
 import { ReachField } from '../reach-field';
 import { TextOffer, useTextOffer } from '../text-offer';
 
@@ -60,9 +60,7 @@ export function DecisionSheet({
       }
     >
       <Column gap="xxs">
-        <Text variant="strong">
-          {job.service} for {customerOf(job)}
-        </Text>
+        <Text variant="strong">{titleOf(job)}</Text>
         <Text color="muted">{formatPeriod(job, timeView)}</Text>
       </Column>
       {decision === 'Delete' && (

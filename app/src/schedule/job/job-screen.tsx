@@ -1,6 +1,7 @@
 import { isAhead, nextStatus, type Job, type JobStatus } from '@sbm/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useSync } from '@/sync';
 import {
@@ -17,7 +18,9 @@ import {
   useToast,
 } from '@/ui';
 import { toChange, type JobChanges } from '../changes';
+import { EditSheet } from '../form/edit-sheet';
 import { answerMarks, statusMarks } from '../marks';
+import { OverlapNotice, useOverlaps } from '../overlap-notice';
 import { useJob } from '../use-jobs';
 import { DecisionSheet, type Decision } from './decision-sheet';
 import { JobDetails, JobFacts } from './job-facts';
@@ -64,9 +67,10 @@ function OpenJob({ job, ...slots }: JobSlots & { job: Job }): ReactNode {
   const attempt = useAttempt();
   const toast = useToast();
   const leave = useGoBack('/schedule');
-  const [sheet, setSheet] = useState<'menu' | Decision>();
+  const [sheet, setSheet] = useState<'menu' | 'edit' | Decision>();
   const close = (): void => setSheet(undefined);
   const next = nextStatus(job);
+  const overlaps = useOverlaps(isAhead(job) ? [job] : []);
 
   async function change(changes: JobChanges): Promise<void> {
     close();
@@ -95,7 +99,16 @@ function OpenJob({ job, ...slots }: JobSlots & { job: Job }): ReactNode {
         title="Job"
         back="/schedule"
         actions={
-          <IconButton label="More actions" icon={Ellipsis} onPress={() => setSheet('menu')} />
+          <>
+            <Button
+              compact
+              variant="quiet"
+              label="Edit"
+              icon={Pencil}
+              onPress={() => setSheet('edit')}
+            />
+            <IconButton label="More actions" icon={Ellipsis} onPress={() => setSheet('menu')} />
+          </>
         }
         footer={step ?? slots.lastStep?.(job)}
       >
@@ -122,6 +135,7 @@ function OpenJob({ job, ...slots }: JobSlots & { job: Job }): ReactNode {
           </Notice>
         )}
         <JobFacts job={job} />
+        <OverlapNotice overlaps={overlaps} />
         {slots.sections?.(job)}
         <JobDetails job={job} />
       </ScrollScreen>
@@ -133,7 +147,8 @@ function OpenJob({ job, ...slots }: JobSlots & { job: Job }): ReactNode {
           onClose={close}
         />
       )}
-      {sheet && sheet !== 'menu' && (
+      {sheet === 'edit' && <EditSheet job={job} onClose={close} />}
+      {sheet && sheet !== 'menu' && sheet !== 'edit' && (
         <DecisionSheet job={job} decision={sheet} onClose={close} onDone={afterDecision} />
       )}
     </>

@@ -19,6 +19,10 @@ export interface SheetFrameProps {
   content?: 'form' | 'rows' | 'list';
   /** Buttons that stay in view, the main one last. */
   footer?: ReactNode;
+  /** Stays in view above the footer: why its button failed, or why it would. */
+  notice?: ReactNode;
+  /** Room for two columns at a desk. */
+  wide?: boolean;
   children: ReactNode;
 }
 
@@ -27,6 +31,8 @@ export function SheetFrame({
   onClose,
   content = 'form',
   footer,
+  notice,
+  wide,
   children,
   above,
 }: SheetFrameProps & { above?: ReactNode }): ReactNode {
@@ -56,6 +62,7 @@ export function SheetFrame({
           style={[
             styles.panel,
             isDesk ? styles.dialog : { paddingBottom: insets.bottom },
+            isDesk && wide && styles.wide,
             content === 'list' && styles.tall,
           ]}
         >
@@ -72,6 +79,7 @@ export function SheetFrame({
               {children}
             </ScrollView>
           )}
+          {notice && <View style={styles.notice}>{notice}</View>}
           {footer && <View style={[styles.footer, isDesk && styles.deskFooter]}>{footer}</View>}
         </View>
       </AboveKeyboard>
@@ -92,6 +100,8 @@ const useStyles = makeStyles((colors) => ({
     boxShadow: floatingShadow,
   },
   dialog: { width: 460, marginVertical: space.xl, borderRadius: radius.bubble },
+  wide: { width: 820 },
+  notice: { gap: space.xs, paddingHorizontal: space.lg },
   tall: { height: 600 },
   header: { minHeight: sizes.header, paddingLeft: space.lg, paddingRight: space.sm },
   title: { flex: 1, paddingVertical: space.md },

@@ -2,14 +2,26 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ContactScreen } from '@/contacts/contact-screen';
 import { ContactConversation, TextContactButton } from '@/inbox/contact-conversation';
+import { BookContactButton } from '@/schedule/book-buttons';
+import { ContactJobs } from '@/schedule/contact-jobs';
 
 export default function ContactRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <ContactScreen
       id={id}
-      actions={(contact) => <TextContactButton contact={contact} />}
-      sections={(contact) => <ContactConversation contact={contact} />}
+      actions={(contact) => (
+        <>
+          <TextContactButton contact={contact} />
+          <BookContactButton contact={contact} />
+        </>
+      )}
+      sections={(contact) => (
+        <>
+          <ContactJobs contactId={contact.id} />
+          <ContactConversation contact={contact} />
+        </>
+      )}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -23,6 +24,7 @@ const sections: SettingsSection[] = [
     title: 'Texting',
     screens: [
       { title: 'Texting hours', icon: Clock, path: '/settings/texting-hours' },
+      { title: 'Job reminders', icon: CalendarClock, path: '/settings/reminders' },
       { title: 'Templates', icon: FileText, path: '/settings/templates' },
       { title: 'Saved replies', icon: MessageSquareText, path: '/settings/saved-replies' },
     ],
