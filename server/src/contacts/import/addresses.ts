@@ -53,7 +53,9 @@ function onOneLine(address: string): string {
 /** A person's addresses, each on one line, the most useful first. */
 export function addressesIn(facts: Fact[]): string[] {
   const all = facts.filter((fact) => isAddressPart(fact.meaning));
-  const groups = [...new Set(all.map((fact) => fact.group))].sort((a, b) => rank(a) - rank(b));
+  const groups = [...new Set(all.map((fact) => fact.group))].sort(
+    (a, b) => rank(a) - rank(b) || a.localeCompare(b),
+  );
   return groups
     .flatMap((group) => {
       const parts = all.filter((fact) => fact.group === group);

@@ -91,6 +91,11 @@ describe('layouts', () => {
     ['Ace Pools,(214) 555-0199\n\nName,Cell', 'Ana Ruiz,5125550100\nName,Cell\nTotal,1', {}],
     ['Name , Phone', ' "Ana Ruiz" , "512-555-0100" ', {}],
     ['Name,Phone', '"Ana" Ruiz,5125550100', { name: '"Ana" Ruiz' }],
+    [
+      'Name,Cell,Address 2 Street,Address 1 Street',
+      'Ana Ruiz,5125550100,9 Oak,12 Elm',
+      { address: '12 Elm' },
+    ],
     ['Phone', '5125550100', { name: '' }],
     ['', 'Ana Ruiz - (512) 555-0100', { notes: '' }],
     ['Name (First),Name (Last),Cell Phone (Text OK)', 'Ana,Ruiz,5125550100', {}],
