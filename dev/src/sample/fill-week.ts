@@ -6,6 +6,7 @@ import { addCampaign, addSavedReplies } from './campaigns.ts';
 import { addColleagues } from './colleagues.ts';
 import { addCustomers } from './customers.ts';
 import { addJobs } from './jobs.ts';
+import { addPayments } from './payments.ts';
 import { addThreads } from './threads.ts';
 import { SampleWeek, type SamplePart, type SampleTools } from './week.ts';
 
@@ -17,6 +18,7 @@ const PARTS: Record<string, SamplePart> = {
   addCampaign,
   addThreads,
   addJobs,
+  addPayments,
 };
 
 export async function missingParts(pool: pg.Pool, businessId: string): Promise<SamplePart[]> {

@@ -73,7 +73,7 @@ test("past replies are on the customers' phones at their time, and trouble neith
     const search = new URLSearchParams({ businessId: team.business.id, phone: contactPhone });
     expect((await server.visitor.dev(`/chat?${search}`)).items).toMatchObject(
       messages
-        .filter(({ status }) => status !== 'failed')
+        .filter(({ status, direction }) => status !== 'failed' && direction !== 'system')
         .map(({ body, createdAt, direction }) => ({
           body,
           at: createdAt,
@@ -97,6 +97,26 @@ test('the schedule has every kind of job, and a slot to promote', async () => {
   }
   const { id: jobId, start } = jobs.find(({ status }) => status === 'cancelled');
   expect(await team.owner.call('getSlot', { jobId })).toMatchObject({ start });
+});
+
+test('the books have every kind of payment and invite, and one made online can be refunded', async () => {
+  const team = await createTeam(server, { reviewUrl: 'https://example.com/review' });
+  await press('/sample-week', team);
+  const kinds = async (route, field) =>
+    [...new Set((await list(team, route)).map((item) => item[field]))].sort();
+  expect(await kinds('listPayments', 'method')).toEqual(['card', 'cash', 'cheque']);
+  expect(await kinds('listPaymentRequests', 'status')).toEqual(['failed', 'paid', 'sent']);
+  expect(await kinds('listReviewInvites', 'status')).toEqual(['pending', 'sent', 'skipped']);
+  expect(await list(team, 'listUnbilledJobs')).not.toEqual([]);
+  expect(server.carrier.attempts).toEqual([]);
+
+  const { id: paymentId } = (await list(team, 'listPayments')).find(
+    ({ method }) => method === 'card',
+  );
+  await team.owner.call('refundPayment', { paymentId, amountCents: 500 });
+  await expect
+    .poll(() => team.owner.call('getPayment', { paymentId }))
+    .toMatchObject({ refundedCents: 500 });
 });
 
 test('pressing twice, at once or later, adds nothing', async () => {

@@ -35,6 +35,25 @@ interface CheckoutParts {
   receive: ReceivePaymentNews;
 }
 
+type NewCharge = Omit<Charge, 'status' | 'isDisputed'> & {
+  key: string;
+  currency: string;
+  expiresAt: Date;
+};
+
+/** Answers with the id of the first charge that had this key. */
+export async function keepCharge(pool: pg.Pool, charge: NewCharge): Promise<string> {
+  const { id, key, reference, amountCents, currency, description, returnUrl, paidAt } = charge;
+  const state = [charge.expiresAt, paidAt, paidAt ? 'paid' : 'open'];
+  const { rows } = await pool.query<{ id: string }>(
+    `insert into dev.charges
+       (id, key, reference, amount_cents, currency, description, return_url, expires_at, paid_at, status)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) on conflict (key) do update set key = $2 returning id`,
+    [id, key, reference, amountCents, currency, description, returnUrl, ...state],
+  );
+  return rows[0]?.id ?? id;
+}
+
 export async function readCharge(pool: pg.Pool, clock: Clock, id: string): Promise<Charge> {
   const { rows } = await pool.query<Charge>(
     `select id, reference, amount_cents as "amountCents", description, return_url as "returnUrl",

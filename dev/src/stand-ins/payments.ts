@@ -1,15 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@sbm/contract';
-import {
-  notFound,
-  PaymentRefusal,
-  type Clock,
-  type PaymentGateway,
-  type ProviderRefund,
-} from '@sbm/server';
+import { PaymentRefusal, type Clock, type PaymentGateway, type ProviderRefund } from '@sbm/server';
 import type pg from 'pg';
 import { callBackLater } from './callbacks.ts';
-import { addCheckoutRoutes, CALLBACK_PATH, readCharge } from './checkout.ts';
+import { addCheckoutRoutes, CALLBACK_PATH, keepCharge, readCharge } from './checkout.ts';
 import { readFaults } from './faults.ts';
 
 /** A payment provider at which every business is connected from the start. */
@@ -33,14 +27,15 @@ export function standInPayments(pool: pg.Pool, clock: Clock): PaymentGateway {
 
     async createPaymentLink(amountCents, currency, description, options) {
       await reach();
-      const { key, reference, returnUrl, expiresAt } = options;
-      const { rows } = await pool.query<{ id: string }>(
-        `insert into dev.charges (id, key, reference, amount_cents, currency, description, return_url, expires_at)
-         values ($1, $2, $3, $4, $5, $6, $7, $8) on conflict (key) do update set key = $2 returning id`,
-        [randomUUID(), key, reference, amountCents, currency, description, returnUrl, expiresAt],
-      );
-      if (!rows[0]) throw notFound('charge');
-      return { id: rows[0].id, url: new URL(`/c/checkout/${rows[0].id}`, returnUrl).href };
+      const id = await keepCharge(pool, {
+        id: randomUUID(),
+        amountCents,
+        currency,
+        description,
+        ...options,
+        paidAt: null,
+      });
+      return { id, url: new URL(`/c/checkout/${id}`, options.returnUrl).href };
     },
 
     async readPayment(id) {

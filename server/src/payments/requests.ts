@@ -73,13 +73,21 @@ function textAbout(
   };
 }
 
+export async function bookDeadlines(
+  tx: Tx,
+  { id: requestId, expiresAt }: PaymentRequest,
+): Promise<void> {
+  const sentAt = addTime(expiresAt, -LINK_DAYS * DAY);
+  await expire.enqueue(tx, { requestId }, expiresAt);
+  await remind.enqueue(tx, { requestId }, addTime(sentAt, PAYMENT_REMINDER_DAYS * DAY));
+}
+
 async function sendLink(tx: Tx, actor: Actor, request: PaymentRequest): Promise<void> {
-  const { id: requestId, conversationId, expiresAt } = request;
+  const { conversationId } = request;
   if (!conversationId) throw notFound('contact');
   refuseUnlessTextable(await conversations.lock(tx, conversationId));
   await textPersonally(tx, actor, conversationId, textAbout(tx, request, paymentRequestText));
-  await expire.enqueue(tx, { requestId }, expiresAt);
-  await remind.enqueue(tx, { requestId }, addTime(tx.now, PAYMENT_REMINDER_DAYS * DAY));
+  await bookDeadlines(tx, request);
 }
 
 export async function requestPayment(
@@ -161,7 +169,7 @@ export const expireRequest = expire.runs(async (tx, { requestId }) => {
   }
 });
 
-export const remindOfPayment = remind.runs(async (tx, { requestId }) => {
+export async function remindIfUnpaid(tx: Tx, { requestId }: { requestId: string }): Promise<void> {
   await lockBooks(tx);
   const request = await paymentRequests.lock(tx, requestId);
   if (!isPayable(request, tx.now) || !readSetting(tx.business, paymentReminders)) return;
@@ -177,4 +185,6 @@ export const remindOfPayment = remind.runs(async (tx, { requestId }) => {
   if (!isDue || !request.conversationId) return;
   const text = textAbout(tx, request, paymentReminderText);
   await textAutomatically(tx, request.conversationId, { ...text, purpose: 'notice' });
-});
+}
+
+export const remindOfPayment = remind.runs(remindIfUnpaid);

@@ -46,7 +46,7 @@ function whyOff(business: Business): string | null {
 }
 
 /** Sends each waiting invite whose time has come, and books the others. */
-async function sendOrPlan(tx: Tx, where: Where<'reviewInvites'>): Promise<void> {
+export async function sendOrPlan(tx: Tx, where: Where<'reviewInvites'>): Promise<void> {
   const waiting = await reviewInvites
     .select(tx)
     .select('anyHour')
