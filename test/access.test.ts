@@ -85,7 +85,7 @@ describe('the owner of another business', async () => {
       }
       if (references(route).length === 0) {
         const answer = await intruder.attempt(name, sampleInput(route, ownIds));
-        expect([200, 409]).toContain(answer.status);
+        expect(name === 'proveMyPhone' ? [400] : [200, 409]).toContain(answer.status);
         const file = String(answer.body.body);
         expect(JSON.stringify(answer.body) + file).not.toContain(SECRET);
       }

@@ -12,6 +12,9 @@ import { slotOfferKind } from './slot-offers/offer.ts';
 import { paymentKind } from './payments/payment.ts';
 import { paymentRequestKind } from './payments/request.ts';
 import { reviewInviteKind } from './reviews/invite.ts';
+import { liveDocKind } from './live-docs/doc.ts';
+import { checklistKind } from './live-docs/routes.ts';
+import { trackingKind } from './tracking/tracking.ts';
 
 export const kinds: Kind[] = [
   businessKind,
@@ -28,6 +31,9 @@ export const kinds: Kind[] = [
   paymentRequestKind,
   paymentKind,
   reviewInviteKind,
+  trackingKind,
+  liveDocKind,
+  checklistKind,
 ];
 
 const kindsByEvent = new Map(

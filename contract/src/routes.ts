@@ -16,6 +16,12 @@ import { slotOfferRoutes } from './slot-offers/offer.ts';
 import { bookRoutes } from './payments/books.ts';
 import { paymentRoutes } from './payments/routes.ts';
 import { reviewRoutes } from './reviews/invite.ts';
+import { callRoutes } from './calls/calls.ts';
+import { teamworkRoutes } from './inbox/teamwork.ts';
+import { liveDocRoutes } from './live-docs/routes.ts';
+import { mediaRoutes } from './media/media.ts';
+import { reportRoutes } from './reports/overview.ts';
+import { trackingRoutes } from './tracking/tracking.ts';
 
 /** The whole API. The server, the app's client and the OpenAPI document all come from it. */
 export const routes = {
@@ -36,6 +42,12 @@ export const routes = {
   ...paymentRoutes,
   ...bookRoutes,
   ...reviewRoutes,
+  ...mediaRoutes,
+  ...teamworkRoutes,
+  ...callRoutes,
+  ...trackingRoutes,
+  ...liveDocRoutes,
+  ...reportRoutes,
 };
 
 export type Routes = typeof routes;

@@ -18,9 +18,23 @@ import {
   paymentRequestText,
 } from './payments/wording.ts';
 import { reviewAutomation, reviewText } from './reviews/invite.ts';
+import { businessHours } from './business/hours.ts';
+import {
+  awayText,
+  missedCallText,
+  sendsAwayReplies,
+  textsMissedCalls,
+  voicemailGreeting,
+} from './calls/calls.ts';
+import { waitingAlertMinutes } from './inbox/teamwork.ts';
+import { docLinkText } from './live-docs/routes.ts';
+import { onMyWayText, trackingText } from './tracking/tracking.ts';
 
 /** In the order in which Settings lists them. */
 export const templates = [
+  missedCallText,
+  awayText,
+  voicemailGreeting,
   bookedText,
   movedText,
   cancelledText,
@@ -28,6 +42,9 @@ export const templates = [
   offerText,
   slotBookedText,
   slotTakenText,
+  trackingText,
+  onMyWayText,
+  docLinkText,
   paymentRequestText,
   paymentReminderText,
   reviewText,
@@ -35,6 +52,10 @@ export const templates = [
 ];
 
 const settings = [
+  businessHours,
+  waitingAlertMinutes,
+  textsMissedCalls,
+  sendsAwayReplies,
   textingHours,
   reminderDays,
   businessCurrency,

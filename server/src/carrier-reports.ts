@@ -1,14 +1,9 @@
-import { isTextable, normalizePhone, shorten, toStorable } from '@sbm/contract';
+import { toStorable } from '@sbm/contract';
 import type { Transact } from './database/tx.ts';
 import { receiveText } from './inbound-text.ts';
 import { readReference, recordDelivery } from './texting/delivery.ts';
 import type { CarrierReport } from './texting/gateway.ts';
-
-/** A carrier's word is taken even for a number too new for our tables, a short code or a brand name. */
-function readAddress(given: string): string {
-  if (isTextable(given)) return given;
-  return normalizePhone(given) ?? (shorten(toStorable(given), 100) || 'Unknown');
-}
+import { readAddress } from './texting/addresses.ts';
 
 /** The single handler for inbound texts and delivery statuses. */
 export function receiveReport(transact: Transact, report: CarrierReport): Promise<void> {
@@ -26,6 +21,12 @@ export function receiveReport(transact: Transact, report: CarrierReport): Promis
     if (tx.isRepeat) return;
     const reportedAt = report.at?.toISOString() ?? tx.now;
     const at = reportedAt < tx.now ? reportedAt : tx.now;
-    await receiveText(tx, { providerId: id, from, body: toStorable(report.body), at });
+    await receiveText(tx, {
+      providerId: id,
+      from,
+      body: toStorable(report.body),
+      at,
+      files: report.files,
+    });
   });
 }

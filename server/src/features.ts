@@ -46,6 +46,17 @@ import { paymentRequests, payments } from './payments/tables.ts';
 import { sendDueInvite } from './reviews/automation.ts';
 import { reviewHandlers } from './reviews/handlers.ts';
 import { reviewInvites } from './reviews/invites.ts';
+import { callHandlers } from './calls/handlers.ts';
+import { closeForgottenCall } from './calls/reports.ts';
+import { fetchInboundMedia } from './inbox/attachments.ts';
+import { nudgeAboutWait } from './inbox/waiting.ts';
+import { checklists } from './live-docs/checklists.ts';
+import { liveDocs } from './live-docs/docs.ts';
+import { liveDocHandlers } from './live-docs/handlers.ts';
+import { carrierMediaPage, mediaHandlers, pruneUploads } from './media/media.ts';
+import { overviewHandlers } from './reports/overview.ts';
+import { trackingHandlers } from './tracking/handlers.ts';
+import { endExpiredSession, trackingSessions } from './tracking/sessions.ts';
 
 export interface FeatureParts {
   transact: Transact;
@@ -72,12 +83,17 @@ export function routeHandlers(parts: FeatureParts): Handlers<Routes> {
     ...savedReplyHandlers,
     ...contactHandlers,
     ...importHandlers(transact),
-    ...inboxHandlers,
+    ...mediaHandlers,
+    ...inboxHandlers(ownerDb),
+    ...callHandlers(parts),
     ...scheduleHandlers,
     ...campaignHandlers,
     ...slotOfferHandlers,
+    ...trackingHandlers,
+    ...liveDocHandlers,
     ...paymentHandlers(parts),
     ...reviewHandlers,
+    ...overviewHandlers,
   };
 }
 
@@ -86,7 +102,12 @@ export function taskHandlers(parts: FeatureParts): TaskHandler[] {
   return [
     pruneLog(ownerDb, clock),
     pruneCodes(ownerDb, clock),
+    pruneUploads(ownerDb, clock),
     deliverPushes(push),
+    fetchInboundMedia(parts.messaging),
+    nudgeAboutWait,
+    closeForgottenCall,
+    endExpiredSession,
     keepMakingVisits,
     sendReminder,
     endPassedOffer,
@@ -98,7 +119,7 @@ export function taskHandlers(parts: FeatureParts): TaskHandler[] {
 }
 
 export function customerPages(parts: FeatureParts): CustomerPage[] {
-  return [slotPage(parts.transact), payPage(parts.payments, parts.transact)];
+  return [carrierMediaPage, slotPage(parts.transact), payPage(parts.payments, parts.transact)];
 }
 
 const entityTables = [
@@ -116,6 +137,9 @@ const entityTables = [
   paymentRequests,
   payments,
   reviewInvites,
+  trackingSessions,
+  liveDocs,
+  checklists,
 ];
 
 export function getEntity(tx: Tx, kind: Kind, id: string): Promise<Entity> {

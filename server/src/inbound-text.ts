@@ -16,6 +16,7 @@ import { lockSchedule } from './schedule/rows.ts';
 import { claimSlot } from './slot-offers/claims.ts';
 import { decideConsent } from './texting/consent.ts';
 import { isOnlyQuestion, lastTextSentTo, type SentText } from './texting/sent-texts.ts';
+import { replyIfAway } from './calls/auto-replies.ts';
 
 async function receiveConsentRequest(
   tx: Tx,
@@ -24,7 +25,10 @@ async function receiveConsentRequest(
 ): Promise<void> {
   const happening = request === 'stop' ? 'stoppedAt' : 'startedAt';
   const changedTo = await decideConsent(tx, text.from, happening, text.at);
-  const { conversation } = await addInboundMessage(tx, text, false);
+  const { conversation } = await addInboundMessage(tx, text, {
+    mayBeLead: false,
+    needsAnswer: false,
+  });
   if (changedTo) await noteTextedConsent(tx, conversation.id, changedTo);
   if (request === 'stop') await countAnswer(tx, await lastTextSentTo(tx, text.from), 'optedOut');
   if (asKeyword(text.body) === 'cancel') await warnOfCancel(tx, conversation);
@@ -50,7 +54,7 @@ async function receiveYes(tx: Tx, conversation: Conversation, asked: SentText): 
 
 /** Decides, in order, what a customer's text means. */
 export async function receiveText(tx: Tx, text: InboundText): Promise<void> {
-  const keyword = asKeyword(text.body);
+  const keyword = text.files?.length ? '' : asKeyword(text.body);
   // These may change a job, and the schedule's lock comes before the conversation's.
   if (keyword === 'yes' || keyword === 'cancel') await lockSchedule(tx);
 
@@ -58,14 +62,16 @@ export async function receiveText(tx: Tx, text: InboundText): Promise<void> {
   const request = isFromPerson && readConsentRequest(text.body);
   if (request) return receiveConsentRequest(tx, text, request);
 
+  const needsAnswer = isFromPerson && !isReaction(text.body);
   const [{ conversation, isNewLead }, lastText, visitorIds] = await Promise.all([
-    addInboundMessage(tx, text, isFromPerson),
+    addInboundMessage(tx, text, { mayBeLead: isFromPerson, needsAnswer }),
     lastTextSentTo(tx, text.from),
     visitingToday(tx, text.from),
   ]);
-  if (isReaction(text.body) && !isNewLead) return;
+  if (conversation.consent === 'blocked' || (isReaction(text.body) && !isNewLead)) return;
   if (conversation.consent === 'stopped') await decideConsent(tx, text.from, 'wroteAt', text.at);
   await countAnswer(tx, lastText, 'replied');
   if (keyword === 'yes' && lastText && (await receiveYes(tx, conversation, lastText))) return;
   await (isNewLead ? alertOfLead(tx, conversation) : alertOfText(tx, conversation, visitorIds));
+  if (needsAnswer) await replyIfAway(tx, conversation, text.at);
 }

@@ -9,3 +9,4 @@ export { createServer, type Server, type ServerOptions } from './server.ts';
 export * from './texting/gateway.ts';
 export type { Pace } from './texting/pace.ts';
 export * from './payments/gateway.ts';
+export type * from './texting/call-gateway.ts';

@@ -31,6 +31,7 @@ import { wiring } from './wiring.ts';
 import { servePages } from './pages/serve.ts';
 import type { PaymentGateway } from './payments/gateway.ts';
 import { receivePaymentNews } from './payments/reconcile.ts';
+import { receiveCallReport } from './calls/reports.ts';
 
 /** What an entry point hands in. */
 export interface ServerOptions {
@@ -100,7 +101,11 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   http.get('/api/openapi.json', () => openApiDocument());
   serveSocket(http, { authenticate, transact, feeds, watch, clock });
   servePages(http, customerPages(parts), parts);
-  messaging.addCallbackRoutes(http, (report) => receiveReport(transact, report));
+  messaging.addCallbackRoutes(
+    http,
+    (report) => receiveReport(transact, report),
+    (report) => receiveCallReport(transact, report),
+  );
   payments.addCallbackRoutes(http, receivePaymentNews(payments, transact));
   await serveWebApp(http, options.webAppFolder);
 

@@ -48,6 +48,11 @@ import {
   skipInviteOf,
 } from './reviews/automation.ts';
 import { followInviteTexts } from './reviews/invites.ts';
+import { forgetPhoneCodes } from './calls/member-phones.ts';
+import { replanNudges } from './inbox/waiting.ts';
+import { copyChecklists } from './live-docs/docs.ts';
+import { tellOfDroppedTexts } from './tracking/on-my-way.ts';
+import { endFinishedTrips, stopSharingOf, endTripsTo } from './tracking/sessions.ts';
 
 /** What an earlier feature causes in later ones. Reactions run in order, in the same transaction. */
 export const wiring: Wire[] = [
@@ -56,8 +61,14 @@ export const wiring: Wire[] = [
     hideAlertTextForHealthcare,
     replanReminders,
     followReviewSettings,
+    replanNudges,
   ),
-  textsChanged.causes(showTextsInThreads, countCampaignTexts, followInviteTexts),
+  textsChanged.causes(
+    showTextsInThreads,
+    countCampaignTexts,
+    followInviteTexts,
+    tellOfDroppedTexts,
+  ),
   consentChanged.causes(showConsentOnContacts),
   ownerDemoted.causes(revokeInvitesSentBy),
   memberLeaving.causes(
@@ -66,6 +77,8 @@ export const wiring: Wire[] = [
     unassignConversations,
     unassignJobs,
     unassignOffers,
+    forgetPhoneCodes,
+    stopSharingOf,
   ),
   contactsChanged.causes(
     showContactsOnConversations,
@@ -81,8 +94,8 @@ export const wiring: Wire[] = [
     deleteConversationsWith,
     anonymizePayments,
   ),
-  jobsChanged.causes(keepJobTextsTrue, releaseHeldInvites),
-  jobsLeaving.causes(withdrawJobTexts, keepFreedSlots, detachPayments, skipHeldInvites),
+  jobsChanged.causes(keepJobTextsTrue, releaseHeldInvites, endFinishedTrips, copyChecklists),
+  jobsLeaving.causes(withdrawJobTexts, keepFreedSlots, detachPayments, skipHeldInvites, endTripsTo),
   scheduleChanged.causes(endFilledOffers),
   campaignStopped.causes(stopOffer),
   paymentReceived.causes(inviteAfterPayment),

@@ -5,6 +5,9 @@ import { newEmail, newPhone, type Team } from './team.ts';
 /** A word that stands in everything a person can type, so that a leak of any of it shows. */
 export const SECRET = 'Marmalade';
 
+/** The smallest picture. */
+export const PIXEL = Buffer.from('R0lGODlhAQABAIAAAAAAAP///ywAAAAAAQABAAACAUwAOw==', 'base64');
+
 /** An hour, that many days from now. */
 export function daysAhead(days: number): Period {
   const start = addTime(new Date().toISOString(), days * DAY);
@@ -54,7 +57,22 @@ export async function makeOneOfEverything(
   const request = await owner.call('requestPayment', bill);
   await owner.call('updateBusiness', { reviewUrl: 'https://example.com/review' });
   const reviewInvite = await owner.call('inviteToReview', { contactId: contact.id, again: true });
+  const picture = await owner.call('uploadPicture', { file: PIXEL });
+  const thread = { conversationId: conversation.id, body: word };
+  await owner.call('sendMessage', { ...thread, pictureIds: [picture.id] });
+  await owner.call('addNote', thread);
+  const session = await owner.call('startTracking', { jobId: job.id });
+  const block = { id: 'first', kind: 'item', text: word } as const;
+  await owner.call('editLiveDoc', { jobId: job.id, baseVersion: 1, ops: [{ op: 'add', block }] });
+  await owner.call('shareLiveDoc', { jobId: job.id });
+  const checklist = await owner.call('createChecklist', { service: word, items: [word] });
   return {
+    mediaId: picture.id,
+    pictureIds: [picture.id],
+    body: 'Sample',
+    sessionId: session.id,
+    ops: [{ op: 'check', blockId: block.id, checked: true }],
+    checklistId: checklist.id,
     paymentId: payment.id,
     requestId: request.id,
     reviewInviteId: reviewInvite.id,
@@ -86,12 +104,16 @@ const SAMPLE_VALUES = [
   'member',
   'plumbing',
   'cash',
+  'typing',
   'America/Chicago',
   1000,
+  30,
+  ['Sample'],
   true,
 ];
 
 const SAMPLE_FILES: Record<string, string | Uint8Array> = {
+  '/api/media': PIXEL,
   '/api/contact-imports': 'Name,Phone\nSample,5125550100',
 };
 
@@ -103,7 +125,7 @@ export function sampleInput(
 ): Record<string, unknown> {
   const input: Record<string, unknown> = {};
   for (const [name, field] of Object.entries<z.ZodType>(route.input.shape)) {
-    if (name !== also && name !== 'everyone' && field.safeParse(undefined).success) continue;
+    if (![also, 'everyone', 'body'].includes(name) && field.safeParse(undefined).success) continue;
     input[name] = ids[name] ?? SAMPLE_VALUES.find((value) => field.safeParse(value).success);
     if (input[name] === undefined)
       throw new Error(`Add a sample for the input "${name}" to everything.ts`);

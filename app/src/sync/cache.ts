@@ -128,7 +128,8 @@ export const cacheSlice = createSlice({
         cache.seq = seq;
         const kind = kindOfEvent(type);
         if (type === kind?.events.deleted) remove(cache, kind, data as Entity);
-        else put(cache, kind, data as Entity);
+        else if (kind?.fields.every((name) => name in (data as Entity)))
+          put(cache, kind, data as Entity);
       }
     },
     readsShown(cache, { payload: keys }: PayloadAction<string[]>) {

@@ -20,6 +20,7 @@ async function createWorld() {
 
 const CHANGES_NO_ENTITY = null;
 const REPLY = { title: 'Thanks', body: 'Thanks, {first_name}!' };
+const CHECKLIST = { service: 'Mowing', items: ['Close the gate'] };
 const CAMPAIGN = { template: 'Spring tune-ups are here', everyone: true };
 const inDays = (days) => new Date(Date.now() + days * DAY).toISOString();
 
@@ -96,6 +97,31 @@ const writes = {
   inviteToReview: byOwner(({ lead: { contactId } }) => ({ contactId })),
   sendReviewInviteNow: byOwner(waitingInvite),
   cancelReviewInvite: byOwner(waitingInvite),
+  uploadPicture: CHANGES_NO_ENTITY,
+  showPresence: CHANGES_NO_ENTITY,
+  reportPoint: CHANGES_NO_ENTITY,
+  requestPhoneCode: CHANGES_NO_ENTITY,
+  proveMyPhone: byOwner(phoneCode),
+  removeMyPhone: byOwner(() => ({})),
+  startCall: byOwner(async (world) => {
+    await world.owner.call('proveMyPhone', await phoneCode(world));
+    return world.thread;
+  }),
+  addNote: byOwner(({ thread }) => ({ ...thread, body: 'Has a dog' })),
+  blockNumber: byOwner(({ thread }) => ({ ...thread, blocked: true })),
+  sendMessageNow: byOwner(laterText),
+  cancelMessage: byOwner(laterText),
+  startTracking: byOwner(job),
+  stopTracking: byOwner(async (world) => ({
+    sessionId: (await world.owner.call('startTracking', await job(world))).id,
+  })),
+  setOffWithoutMap: byOwner(job),
+  editLiveDoc: CHANGES_NO_ENTITY,
+  unshareLiveDoc: CHANGES_NO_ENTITY,
+  shareLiveDoc: byOwner(job),
+  createChecklist: byOwner(() => CHECKLIST),
+  updateChecklist: byOwner(async (world) => ({ ...(await checklist(world)), items: ['Edge'] })),
+  deleteChecklist: byOwner(checklist),
   openConversation: byOwner(() => ({ phone: newPhone() })),
   updateConversation: byOwner(({ thread }) => ({ ...thread, status: 'closed' })),
   markRead: byOwner(({ thread, lead }) => ({ ...thread, messageId: lead.lastInboundId })),
@@ -126,6 +152,8 @@ const lists = {
   listPayments: () => [{}, { withWarning: true }],
   listUnbilledJobs: () => [{}],
   listReviewInvites: () => [{}],
+  listTrackingSessions: () => [{}],
+  listChecklists: () => [{}],
   listSeries: () => [{}],
   listContactJobs: ({ thread, lead }) => (thread ? [{ contactId: lead.contactId }] : []),
   listSlotOffers: () => [],
@@ -183,6 +211,22 @@ async function cash(world) {
 async function waitingInvite(world) {
   await cash(world);
   return { reviewInviteId: (await world.owner.call('listReviewInvites')).items[0].id };
+}
+
+async function phoneCode({ owner }) {
+  const phone = newPhone();
+  await owner.call('requestPhoneCode', { phone });
+  const { body } = await vi.waitUntil(() => server.carrier.textsTo(phone)[0], 20_000);
+  return { code: body.slice(0, 6) };
+}
+
+async function laterText({ owner, thread }) {
+  const text = { ...thread, body: 'Good morning', sendAt: inDays(1) };
+  return { messageId: (await owner.call('sendMessage', text)).id };
+}
+
+async function checklist({ owner }) {
+  return { checklistId: (await owner.call('createChecklist', CHECKLIST)).id };
 }
 
 /** A deleted thread cannot be loaded afresh. */

@@ -45,6 +45,8 @@ export const member: Member = {
   leadAlerts: true,
   unassignedAlerts: true,
   hideAlertText: false,
+  ringMe: true,
+  hasPhone: true,
 };
 
 export const invite: Invite = {
@@ -86,6 +88,9 @@ export const message: Message = {
   purpose: null,
   topic: null,
   subjectId: null,
+  attachments: [],
+  callOutcome: null,
+  callDurationSec: null,
   providerId: 'SM0001',
   sentById: null,
   sentByName: null,
@@ -107,6 +112,8 @@ export const conversation: Conversation = {
   lastMessage: { id: message.id, direction: 'in', preview: 'Need a quote…', failed: false },
   lastMessageAt: now,
   lastInboundId: message.id,
+  lastReplyId: null,
+  waitingSince: null,
 };
 
 export const campaign: Campaign = {

@@ -1,5 +1,7 @@
 import { DateTime } from 'luxon';
 import { z } from 'zod';
+import type { Business } from './business.ts';
+import { defineSetting, readSetting } from './settings.ts';
 
 const timeOfDay = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Give a time like 09:00.');
 
@@ -45,4 +47,33 @@ export function openPeriod(hours: WeeklyHours, timeZone: string, instant: string
 export function firstOpenTime(hours: WeeklyHours, timeZone: string, instant: string): string {
   const { opens } = openPeriod(hours, timeZone, instant);
   return opens > instant ? opens : instant;
+}
+
+/** The time at which the hours have been open for this long since `instant`. */
+export function addOpenTime(
+  hours: WeeklyHours,
+  timeZone: string,
+  instant: string,
+  milliseconds: number,
+): string {
+  const { opens, closes } = openPeriod(hours, timeZone, instant);
+  const reached = Date.parse(opens > instant ? opens : instant) + milliseconds;
+  const beyond = reached - Date.parse(closes);
+  return beyond > 0
+    ? addOpenTime(hours, timeZone, closes, beyond)
+    : new Date(reached).toISOString();
+}
+
+/** Until they are set, the business is always open. */
+export const businessHours = defineSetting<'businessHours', WeeklyHours | null>({
+  name: 'businessHours',
+  shape: weeklyHours.nullable(),
+  initial: null,
+});
+
+/** Null while the business is open. */
+export function nextOpening(business: Business, instant: string): string | null {
+  const hours = readSetting(business, businessHours);
+  const opensAt = hours ? firstOpenTime(hours, business.timeZone, instant) : instant;
+  return opensAt > instant ? opensAt : null;
 }

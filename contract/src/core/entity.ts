@@ -20,6 +20,8 @@ export interface Kind<E extends Entity = Entity> {
   shape: z.ZodType<E>;
   fields: string[];
   events: EntityEvents;
+  /** The event of a large one carries only its id and version, and the app reads it anew. */
+  mayBeLarge?: boolean;
   /** When the parent is deleted these go with it, without events of their own. */
   parent?: { kind: Kind; field: string };
 }
@@ -31,6 +33,7 @@ export function defineKind<Shape extends z.ZodRawShape>(
   fields: Shape,
   options: {
     noun?: string;
+    mayBeLarge?: boolean;
     events?: Partial<EntityEvents>;
     parent?: { kind: Kind; field: keyof Shape & string };
   } = {},
@@ -47,6 +50,7 @@ export function defineKind<Shape extends z.ZodRawShape>(
       deleted: `${name}.deleted`,
       ...options.events,
     },
+    mayBeLarge: options.mayBeLarge,
     parent: options.parent,
   };
 }

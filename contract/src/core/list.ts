@@ -4,7 +4,7 @@ import type { Route } from './route.ts';
 
 const BAD_LIMIT = 'A page holds from 1 to 200 items.';
 
-const paging = {
+export const paging = {
   cursor: z.string().max(4000).optional(),
   limit: z.coerce
     .number<number>(BAD_LIMIT)

@@ -27,13 +27,15 @@ export const conversationKind = defineKind('conversation', {
     .nullable()
     .describe('Null, and in no list, while the thread holds only texts that no person wrote.'),
   lastInboundId: z.guid().nullable().describe("The customer's newest message."),
+  lastReplyId: z.guid().nullable().describe("The team's newest text."),
+  waitingSince: z.iso.datetime().nullable().describe('Set while the customer waits for a person.'),
 });
 
 export type Conversation = EntityOf<typeof conversationKind>;
 
 export const inboxFilter = z.enum(
-  ['all', 'unassigned', 'mine', 'leads', 'closed'],
-  'Choose the filter all, unassigned, mine, leads or closed.',
+  ['all', 'unassigned', 'mine', 'leads', 'waiting', 'closed'],
+  'Choose the filter all, unassigned, mine, leads, waiting or closed.',
 );
 
 export type InboxFilter = z.output<typeof inboxFilter>;
@@ -51,17 +53,21 @@ export function filterRule(
     unassigned: { status: 'open', assigneeId: null },
     mine: { status: 'open', assigneeId: memberId },
     leads: { status: 'open', isLead: true },
+    waiting: { status: 'open' },
     closed: { status: 'closed' },
   };
   return rules[filter ?? 'all'];
 }
 
-export type ConversationChanges = Partial<Pick<Conversation, 'status' | 'assigneeId' | 'isLead'>>;
+export type ConversationChanges = Partial<
+  Pick<Conversation, 'status' | 'assigneeId' | 'isLead'> & { unreadCount: 1; waitingSince: null }
+>;
 
-/** Closing unassigns and marks read; assigning reopens. */
+/** Closing unassigns, marks read and ends a wait. Assigning, or marking unread, reopens. */
 export function withConsequences(changes: ConversationChanges): Partial<Conversation> {
-  if (changes.status === 'closed') return { ...changes, assigneeId: null, unreadCount: 0 };
-  return changes.assigneeId ? { ...changes, status: 'open' } : changes;
+  if (changes.status === 'closed')
+    return { ...changes, assigneeId: null, unreadCount: 0, waitingSince: null };
+  return changes.assigneeId || changes.unreadCount ? { ...changes, status: 'open' } : changes;
 }
 
 export function conversationPath(conversationId: string): string {

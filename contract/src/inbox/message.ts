@@ -3,6 +3,8 @@ import { defineKind, type EntityOf } from '../core/entity.ts';
 import { shorten } from '../core/text.ts';
 import { textPurposes, textStatus } from '../texting/text.ts';
 import { conversationKind, type LastMessage } from './conversation.ts';
+import type { WriteContext } from '../core/offline.ts';
+import { attachment, describeAttachments } from '../media/media.ts';
 
 export const messageKind = defineKind(
   'message',
@@ -10,7 +12,7 @@ export const messageKind = defineKind(
     conversationId: z.guid(),
     position: z.int().describe('Orders the thread. Later messages have higher positions.'),
     direction: z.enum(['in', 'out', 'system']),
-    channel: z.enum(['sms']),
+    channel: z.enum(['sms', 'call', 'note']),
     body: z.string(),
     status: z.enum([...textStatus.options, 'received']),
     reason: z.string().nullable().describe('Why a text failed or was skipped, in plain words.'),
@@ -18,6 +20,12 @@ export const messageKind = defineKind(
     purpose: z.enum(textPurposes).nullable().describe('Of a text that we sent.'),
     topic: z.string().nullable().describe('What it is about, such as `campaign`.'),
     subjectId: z.guid().nullable().describe('The id of what it is about.'),
+    attachments: z.array(attachment),
+    callOutcome: z
+      .enum(['ringing', 'answered', 'missed', 'voicemail', 'placed', 'no_answer', 'not_placed'])
+      .nullable()
+      .describe("`placed` is a member's call whose end we have not heard of."),
+    callDurationSec: z.int().nullable(),
     providerId: z.string().nullable(),
     sentById: z.guid().nullable(),
     sentByName: z.string().nullable().describe('Stays when the member leaves.'),
@@ -34,6 +42,47 @@ export type Message = EntityOf<typeof messageKind>;
 /** The position of a reply that is still in the outbox: after everything that the server has. */
 export const UNSENT_POSITION = Number.MAX_SAFE_INTEGER;
 
-export function asLastMessage(id: string, direction: 'in' | 'out', body: string): LastMessage {
-  return { id, direction, preview: shorten(body, 140) || 'Empty text', failed: false };
+/** The fields that most messages leave empty. */
+export const blankMessage = {
+  reason: null,
+  sendAt: null,
+  purpose: null,
+  topic: null,
+  subjectId: null,
+  attachments: [],
+  callOutcome: null,
+  callDurationSec: null,
+  providerId: null,
+  sentById: null,
+  sentByName: null,
+} satisfies Partial<Message>;
+
+export function unsentMessage(
+  { id, member, doneAt }: WriteContext,
+  conversationId: string,
+  body: string,
+): Omit<Message, 'version'> {
+  return {
+    ...blankMessage,
+    id,
+    conversationId,
+    position: UNSENT_POSITION,
+    direction: 'out',
+    channel: 'sms',
+    body,
+    status: 'queued',
+    purpose: 'personal',
+    sentById: member.id,
+    sentByName: member.name,
+    createdAt: doneAt,
+  };
+}
+
+export function asLastMessage(
+  message: Pick<Message, 'id' | 'direction' | 'body' | 'attachments'>,
+): LastMessage {
+  const { id, direction, body, attachments } = message;
+  const parts = [describeAttachments(attachments), shorten(body, 140)].filter(Boolean);
+  const preview = parts.join(' · ') || 'Empty text';
+  return { id, direction: direction === 'out' ? 'out' : 'in', preview, failed: false };
 }

@@ -4,7 +4,7 @@ import * as field from '../core/fields.ts';
 import { defineList } from '../core/list.ts';
 import { create, patch, seen } from '../core/offline.ts';
 import { answersWith, defineRoute, nothing } from '../core/route.ts';
-import { textBody } from '../texting/text.ts';
+import { caption, EMPTY_TEXT, hasWords } from '../texting/text.ts';
 import {
   conversationKind,
   filterRule,
@@ -12,7 +12,8 @@ import {
   withConsequences,
   type Conversation,
 } from './conversation.ts';
-import { asLastMessage, messageKind, UNSENT_POSITION } from './message.ts';
+import { asLastMessage, messageKind, unsentMessage } from './message.ts';
+import { pictureIds, unsentPicture } from '../media/media.ts';
 
 export const inboxRoutes = {
   listConversations: defineList({
@@ -20,9 +21,13 @@ export const inboxRoutes = {
     path: '/api/conversations',
     kind: conversationKind,
     filter: { filter: inboxFilter.optional(), q: field.search.optional() },
-    order: { field: 'lastMessageAt', direction: 'desc' },
+    order: ({ filter }) =>
+      filter === 'waiting'
+        ? { field: 'waitingSince', direction: 'asc' }
+        : { field: 'lastMessageAt', direction: 'desc' },
     matches: (conversation, filter, memberId) =>
-      conversation.lastMessageAt !== null &&
+      (filter.filter === 'waiting' ? conversation.waitingSince : conversation.lastMessageAt) !==
+        null &&
       Object.entries(filterRule(filter, memberId)).every(
         ([name, value]) => conversation[name as keyof Conversation] === value,
       ) &&
@@ -39,6 +44,7 @@ export const inboxRoutes = {
       unassigned: z.int(),
       mine: z.int(),
       leads: z.int(),
+      waiting: z.int(),
       unread: z.int(),
     }),
     outdatedBy: [conversationKind],
@@ -72,13 +78,13 @@ export const inboxRoutes = {
       assigneeId: field.id.nullable().optional(),
       isLead: z.boolean().optional(),
       status: z.enum(['open', 'closed']).optional(),
+      unreadCount: z.literal(1).optional().describe('Marks it unread.'),
+      waitingSince: z.null().optional().describe('Says that no reply is needed.'),
       seen: seen(conversationKind),
     }),
     ...answersWith(conversationKind),
-    apply: ({ conversationId, assigneeId, isLead, status }) => [
-      patch(conversationKind, conversationId, () =>
-        withConsequences({ assigneeId, isLead, status }),
-      ),
+    apply: ({ conversationId, seen, ...changes }) => [
+      patch(conversationKind, conversationId, () => withConsequences(changes)),
     ],
   }),
   markRead: defineRoute({
@@ -107,33 +113,36 @@ export const inboxRoutes = {
     method: 'POST',
     path: '/api/conversations/:conversationId/messages',
     access: 'member',
-    input: z.object({ conversationId: field.id, id: field.id.optional(), body: textBody }),
-    ...answersWith(messageKind),
-    apply: ({ conversationId, body }, { id, member, doneAt }) => [
-      create(messageKind, {
-        id,
-        conversationId,
-        position: UNSENT_POSITION,
-        direction: 'out',
-        channel: 'sms',
-        body,
-        status: 'queued',
-        reason: null,
-        sendAt: null,
-        purpose: 'personal',
-        topic: null,
-        subjectId: null,
-        providerId: null,
-        sentById: member.id,
-        sentByName: member.name,
-        createdAt: doneAt,
+    input: z
+      .object({
+        conversationId: field.id,
+        id: field.id.optional(),
+        body: caption.default(''),
+        pictureIds: pictureIds.optional(),
+        sendAt: field.instant.nullish(),
+        seen: seen(conversationKind).describe(
+          "With `lastReplyId`, a colleague's newer reply holds this one.",
+        ),
+      })
+      .refine(({ body, pictureIds = [] }) => pictureIds.length > 0 || hasWords(body), {
+        error: EMPTY_TEXT,
+        path: ['body'],
       }),
-      patch(conversationKind, conversationId, () => ({
-        status: 'open' as const,
-        lastMessage: asLastMessage(id, 'out', body),
-        lastMessageAt: doneAt,
-      })),
-    ],
+    ...answersWith(messageKind),
+    apply({ conversationId, body, pictureIds = [], sendAt = null }, write) {
+      const attachments = pictureIds.map(unsentPicture);
+      const message = { ...unsentMessage(write, conversationId, body), attachments, sendAt };
+      return [
+        create(messageKind, message),
+        patch(conversationKind, conversationId, ({ assigneeId }) => ({
+          status: 'open' as const,
+          assigneeId: assigneeId ?? write.member.id,
+          waitingSince: null,
+          lastMessage: asLastMessage(message),
+          lastMessageAt: write.doneAt,
+        })),
+      ];
+    },
   }),
   retryMessage: defineRoute({
     summary: 'Try a failed text again',

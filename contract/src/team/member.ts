@@ -16,6 +16,9 @@ export const alertPreferences = z.object({
   leadAlerts: z.boolean(),
   unassignedAlerts: z.boolean(),
   hideAlertText: z.boolean(),
+  ringMe: z
+    .boolean()
+    .describe('Calls to the business ring their phone, once they have proven one.'),
 });
 
 export const memberKind = defineKind('member', {
@@ -25,6 +28,7 @@ export const memberKind = defineKind('member', {
   email: z.string(),
   role,
   createdAt: z.iso.datetime(),
+  hasPhone: z.boolean(),
   ...alertPreferences.shape,
 });
 

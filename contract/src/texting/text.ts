@@ -4,13 +4,20 @@ import { toStorable } from '../core/text.ts';
 /** In UTF-16 units, as carriers count: most emoji take two. */
 export const MAX_TEXT_LENGTH = 1600;
 
-const EMPTY = 'Write a message first.';
-export const textBody = z
-  .string(EMPTY)
+export const EMPTY_TEXT = 'Write a message first.';
+
+export function hasWords(body: string): boolean {
+  return /[^\s\u200B-\u200F\u2060]/.test(body);
+}
+
+/** The words of a text with pictures, which may be none. */
+export const caption = z
+  .string(EMPTY_TEXT)
   .overwrite(toStorable)
   .trim()
-  .regex(/[^\s\u200B-\u200F\u2060]/, EMPTY)
   .refine((body) => body.length <= MAX_TEXT_LENGTH, 'A text can be at most 1,600 characters.');
+
+export const textBody = caption.refine(hasWords, EMPTY_TEXT);
 
 /** `skipped` is a text that we chose not to send, as after an opt-out. */
 export const textStatus = z.enum(['queued', 'sent', 'delivered', 'failed', 'skipped']);

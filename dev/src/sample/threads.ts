@@ -4,7 +4,7 @@ import type { Tx } from '@sbm/server/database/tx.ts';
 import type { Actor } from '@sbm/server/http/handler.ts';
 import { markRead, openConversation, updateConversation } from '@sbm/server/inbox/conversations.ts';
 import { addInboundMessage } from '@sbm/server/inbox/incoming.ts';
-import { sendMessage } from '@sbm/server/inbox/outgoing.ts';
+import { sendMessage } from '@sbm/server/inbox/replies.ts';
 import { lastTextSentTo } from '@sbm/server/texting/sent-texts.ts';
 import { newCarrierId } from '../stand-ins/carrier.ts';
 import { actAs } from './hiring.ts';
@@ -39,7 +39,7 @@ async function playThread(
     return addInboundMessage(
       tx,
       { providerId: newCarrierId(), from: phone, body, at: tx.now },
-      true,
+      { mayBeLead: true, needsAnswer: true },
     );
   }
 

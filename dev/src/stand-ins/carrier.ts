@@ -111,6 +111,24 @@ export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
         : { outcome: 'did-not-go' };
     },
 
+    async fetchMedia(url) {
+      await reach();
+      const { rows } = await pool.query<{ bytes: Buffer }>(
+        'select bytes from dev.files where url = $1',
+        [url],
+      );
+      if (!rows[0]) throw new Error('The carrier has no such file');
+      return rows[0].bytes;
+    },
+
+    async bridgeCall(memberPhone, _customerPhone, from, { reference }) {
+      await reach();
+      await pool.query(
+        'insert into dev.calls (id, "from", "to", reference) values ($1, $2, $3, $4)',
+        [newCarrierId(), from, memberPhone, reference],
+      );
+    },
+
     addCallbackRoutes: (http, receive) =>
       addDevRoutes(http, (dev) => addTextRoutes(dev, pool, receive)),
   };

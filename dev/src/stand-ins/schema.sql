@@ -70,3 +70,12 @@ create table if not exists dev.refunds (
   amount_cents int not null,
   status text not null default 'succeeded'
 );
+
+create table if not exists dev.files (url text primary key, bytes bytea not null);
+
+create table if not exists dev.calls (
+  id text primary key,
+  "from" text not null,
+  "to" text not null,
+  reference text
+);

@@ -45,6 +45,8 @@ export function idsOf(rows: { id: string }[]): string[] {
   return rows.map(({ id }) => id);
 }
 
+const LARGE_EVENT = 32_000;
+
 export const nextVersion = sql<number>`version + 1`;
 
 export function entityTable<Name extends keyof Tables, E extends Entity>(
@@ -62,7 +64,10 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
   }
 
   function announced(tx: Tx, type: string, rows: object[]): E[] {
-    for (const row of rows) tx.emit(type, row);
+    for (const row of rows as E[]) {
+      const isLarge = kind.mayBeLarge && JSON.stringify(row).length > LARGE_EVENT;
+      tx.emit(type, isLarge ? { id: row.id, version: row.version } : row);
+    }
     return rows as E[];
   }
 

@@ -29,6 +29,7 @@ interface Effects {
   eventTypes: string[];
   eventData: object[];
   forgetEarlierEvents: boolean;
+  frames: string[];
   wakes: Set<WakeTopic>;
   steps: (() => Promise<void>)[];
 }
@@ -85,6 +86,7 @@ export function createTransact(parts: TransactParts): Transact {
         effects.eventData.push(data);
         effects.wakes.add('events');
       },
+      broadcast: (type, data) => void effects.frames.push(JSON.stringify({ type, data })),
       forgetEarlierEvents: () => void (effects.forgetEarlierEvents = true),
       async announce(signal, detail) {
         for (const react of reactions.get(signal) ?? []) await react(tx, detail);
@@ -100,6 +102,7 @@ export function createTransact(parts: TransactParts): Transact {
       eventTypes: [],
       eventData: [],
       forgetEarlierEvents: false,
+      frames: [],
       wakes: new Set(),
       steps: [],
     };
@@ -120,6 +123,7 @@ export function createTransact(parts: TransactParts): Transact {
     }
 
     for (const topic of effects.wakes) wakeups.send(topic, tx.business.id);
+    for (const frame of effects.frames) wakeups.send('frames', tx.business.id, frame);
     for (const step of effects.steps) await step();
     return result;
   }

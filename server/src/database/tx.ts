@@ -16,6 +16,8 @@ export interface Tx {
   isRepeat: boolean;
   /** Adds an event to the business's log at the commit. */
   emit(type: string, data: object): void;
+  /** Sends a passing frame to the business's sockets after the commit. It is never logged. */
+  broadcast(type: string, data: object): void;
   /** Empties the log up to this transaction's own events. */
   forgetEarlierEvents(): void;
   /** Runs what `wiring.ts` connects to the signal, in this transaction. */

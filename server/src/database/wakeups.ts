@@ -5,12 +5,12 @@ import pg from 'pg';
 import type { Logger } from '../core/logger.ts';
 import { startLoop } from '../core/loop.ts';
 
-export type WakeTopic = 'events' | 'texts' | 'sessions';
+export type WakeTopic = 'events' | 'texts' | 'sessions' | 'frames';
 
 /** Hints that a business has something new. One can be lost, so every listener also polls slowly. */
 export interface Wakeups {
-  send(topic: WakeTopic, businessId: string): void;
-  on(topic: WakeTopic, listener: (businessId: string) => void): void;
+  send(topic: WakeTopic, businessId: string, detail?: string): void;
+  on(topic: WakeTopic, listener: (businessId: string, detail: string) => void): void;
   stop(): Promise<void>;
 }
 
@@ -26,8 +26,8 @@ export function startWakeups(connectionString: string, logger: Logger): Wakeups 
   async function listen(): Promise<pg.Client> {
     const connection = new pg.Client({ connectionString, keepAlive: true });
     connection.on('notification', ({ payload = '' }) => {
-      const [from, topic = '', businessId] = payload.split(' ');
-      if (from !== thisProcess) listeners.emit(topic, businessId);
+      const [from, topic = '', businessId, ...detail] = payload.split(' ');
+      if (from !== thisProcess) listeners.emit(topic, businessId, detail.join(' '));
     });
     connection.on('error', () => {
       if (client !== connection) return;
@@ -54,9 +54,9 @@ export function startWakeups(connectionString: string, logger: Logger): Wakeups 
   );
 
   return {
-    send(topic, businessId) {
-      listeners.emit(topic, businessId);
-      unsent.add(`${thisProcess} ${topic} ${businessId}`);
+    send(topic, businessId, detail = '') {
+      listeners.emit(topic, businessId, detail);
+      unsent.add(`${thisProcess} ${topic} ${businessId} ${detail}`);
       loop.wake();
     },
     on(topic, listener) {

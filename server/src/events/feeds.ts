@@ -12,7 +12,8 @@ const SLOW_POLL = 5 * SECOND;
 export interface Follower {
   /** The last event that it was given. */
   after: number;
-  deliver(event: LogEvent, json: string): void;
+  /** A passing frame comes without an event. */
+  deliver(json: string, event?: LogEvent): void;
 }
 
 export interface Feeds {
@@ -47,7 +48,7 @@ export function startFeeds({ transact, ownerDb, wakeups, logger }: FeedParts): F
         const json = JSON.stringify(event);
         for (const follower of waiting) {
           follower.after = event.seq;
-          follower.deliver(event, json);
+          follower.deliver(json, event);
         }
       }
       hasMore ||= events.length === PAGE;
@@ -70,6 +71,9 @@ export function startFeeds({ transact, ownerDb, wakeups, logger }: FeedParts): F
   }
 
   wakeups.on('events', (businessId) => feeds.get(businessId)?.loop.wake());
+  wakeups.on('frames', (businessId, json) => {
+    for (const follower of feeds.get(businessId)?.followers ?? []) follower.deliver(json);
+  });
   const poll = startLoop(wakeThoseBehind, report);
 
   return {

@@ -48,9 +48,9 @@ function readFrame<Frame>(
 function followerFor(socket: WebSocket, memberId: string, after: number): Follower {
   return {
     after,
-    deliver(event, json) {
+    deliver(json, event) {
       if (socket.readyState !== socket.OPEN) return;
-      if (event.type === memberKind.events.deleted && (event.data as Entity).id === memberId) {
+      if (event?.type === memberKind.events.deleted && (event.data as Entity).id === memberId) {
         socket.close(socketCloseCodes.signedOut, 'You are no longer a member.');
       } else if (socket.bufferedAmount > MAX_UNREAD_BYTES) {
         socket.terminate();

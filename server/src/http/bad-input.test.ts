@@ -140,7 +140,7 @@ test('the OpenAPI document describes every route', async () => {
   expect(operations.map(({ operationId }) => operationId).sort()).toEqual(
     Object.keys(routes).sort(),
   );
-  expect(body.paths['/api/conversations/{conversationId}/messages'].post).toMatchObject({
+  expect(body.paths['/api/conversations/{conversationId}/notes'].post).toMatchObject({
     parameters: [{ name: 'conversationId', in: 'path' }],
     requestBody: { content: { 'application/json': { schema: { required: ['body'] } } } },
   });

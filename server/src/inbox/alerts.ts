@@ -31,10 +31,22 @@ export function audienceOf({ assigneeId }: Conversation, otherIds: string[] = []
     : { memberIds: otherIds, wanting: 'unassignedAlerts' };
 }
 
-export function alertOfText(tx: Tx, conversation: Conversation, alsoIds?: string[]): Promise<void> {
+export function alertOfText(
+  tx: Tx,
+  conversation: Conversation,
+  alsoIds?: string[],
+  discreetTitle = 'New text',
+): Promise<void> {
   return alertAbout(tx, conversation, audienceOf(conversation, alsoIds), (who) => ({
     title: who,
-    discreetTitle: 'New text',
+    discreetTitle,
+  }));
+}
+
+export function alertOfWait(tx: Tx, conversation: Conversation, audience: Audience): Promise<void> {
+  return alertAbout(tx, conversation, audience, (who) => ({
+    title: `${who} is still waiting`,
+    discreetTitle: 'A customer is still waiting',
   }));
 }
 

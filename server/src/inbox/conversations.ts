@@ -19,6 +19,8 @@ import type { Actor } from '../http/handler.ts';
 import { members } from '../team/members.ts';
 import { alertOfAssignment } from './alerts.ts';
 import { conversations, messages } from './tables.ts';
+import { WAIT_ENDED } from './waiting.ts';
+import { sql } from 'kysely';
 
 export const showContactsOnConversations = copyFromContacts(conversations, {
   contactName: 'name',
@@ -91,6 +93,8 @@ export async function updateConversation(
   const lastMessageAt = before.lastMessageAt ?? tx.now;
   const conversation = await conversations.update(tx, conversationId, {
     ...changes,
+    ...(changes.waitingSince === null && WAIT_ENDED),
+    ...(changes.isLead && { leadAt: sql<string>`coalesce(lead_at, ${tx.now})` }),
     lastMessageAt,
   });
   if (conversation.assigneeId !== before.assigneeId)

@@ -1,19 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import {
   asLastMessage,
+  blankMessage,
   conversationKind,
   messageKind,
   type Conversation,
   type LastMessage,
   type Message,
 } from '@sbm/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { ensureContact } from '../contacts/contacts.ts';
 import { nextVersion } from '../database/entity-table.ts';
 import { prepared } from '../database/prepared.ts';
 import type { Tx } from '../database/tx.ts';
+import { announceFile } from '../media/inbound.ts';
+import type { CarrierFile } from '../texting/gateway.ts';
+import { fetchAttachments } from './attachments.ts';
 import { addMissingConversations } from './conversations.ts';
-import { conversations, messages } from './tables.ts';
+import { conversations } from './tables.ts';
+import { planNudge } from './waiting.ts';
 
 export interface InboundText {
   providerId: string;
@@ -21,76 +26,122 @@ export interface InboundText {
   body: string;
   /** The carrier's time. */
   at: string;
+  files?: CarrierFile[];
+  /** Makes it the entry of a call. */
+  callOutcome?: Message['callOutcome'];
 }
 
-const bringToTop = prepared<
-  { phone: string; messageId: string; lastMessage: LastMessage; isLead: boolean; now: string },
-  Conversation
->('bring conversation to top', (db, param) =>
-  db
-    .updateTable('conversations')
-    .set({
-      version: nextVersion,
-      status: sql.lit('open'),
-      isLead: sql`is_lead or ${param('isLead')}`,
-      unreadCount: sql`unread_count + 1`,
-      lastMessage: param('lastMessage'),
-      lastMessageAt: sql`greatest(last_message_at, ${param('now')})`,
-      lastInboundId: param('messageId'),
-    })
-    .where('contactPhone', '=', param('phone'))
-    .returning(conversations.columns),
-);
+export interface Arrival {
+  conversation: Conversation;
+  message: Message;
+  isNewLead: boolean;
+}
 
-const insertInbound = prepared<InboundText & { id: string; conversationId: string }, Message>(
-  'insert inbound message',
+type News = Omit<Message, 'conversationId' | 'position'> & {
+  phone: string;
+  lastMessage: LastMessage;
+  leadAt: string | null;
+  waitingSince: string | null;
+  now: string;
+};
+
+function unlessBlocked<Value>(column: string, value: RawBuilder<unknown>): RawBuilder<Value> {
+  return sql`case consent when 'blocked' then ${sql.ref(column)} else ${value} end`;
+}
+
+const addToThread = prepared<News, Conversation & { position: number }>(
+  'add to thread',
   (db, param) =>
     db
-      .insertInto('messages')
-      .values({
-        id: param('id'),
-        conversationId: param('conversationId'),
-        direction: sql.lit('in'),
-        status: sql.lit('received'),
-        body: param('body'),
-        providerId: param('providerId'),
-        createdAt: param('at'),
+      .with('thread', (query) =>
+        query
+          .updateTable('conversations')
+          .set({
+            version: nextVersion,
+            status: unlessBlocked('status', sql`'open'`),
+            isLead: sql`is_lead or ${param('leadAt')}::timestamptz is not null`,
+            leadAt: sql`coalesce(lead_at, ${param('leadAt')})`,
+            unreadCount: unlessBlocked('unreadCount', sql`unread_count + 1`),
+            waitingSince: unlessBlocked(
+              'waitingSince',
+              sql`coalesce(waiting_since, ${param('waitingSince')})`,
+            ),
+            lastMessage: param('lastMessage'),
+            lastMessageAt: sql`greatest(last_message_at, ${param('now')})`,
+            lastInboundId: param('id'),
+          })
+          .where('contactPhone', '=', param('phone'))
+          .returning(conversations.columns),
+      )
+      .with('added', (query) => {
+        const columns = [
+          'id',
+          'direction',
+          'channel',
+          'status',
+          'body',
+          'attachments',
+          'callOutcome',
+          'providerId',
+          'createdAt',
+        ] as const;
+        return query
+          .insertInto('messages')
+          .columns(['conversationId', ...columns])
+          .expression(sql`select id, ${sql.join(columns.map((name) => param(name)))} from thread`)
+          .returning('position');
       })
-      .returning(messages.columns),
+      .selectFrom(['thread', 'added'])
+      .selectAll(),
 );
 
-/** Adds a customer's text to their thread, and opens it. It is a lead if it may be one and the number is unknown. */
+/** Adds a customer's text or call to their thread, and opens it. Only an unknown number becomes a lead. */
 export async function addInboundMessage(
   tx: Tx,
-  text: InboundText,
-  mayBeLead: boolean,
-): Promise<{ conversation: Conversation; isNewLead: boolean }> {
-  const id = randomUUID();
+  { from: phone, at, providerId, body, callOutcome = null, ...text }: InboundText,
+  { mayBeLead, needsAnswer }: { mayBeLead: boolean; needsAnswer: boolean },
+): Promise<Arrival> {
+  const files = text.files?.map(announceFile) ?? [];
+  const content = {
+    ...blankMessage,
+    ...{ id: randomUUID(), version: 1, body, providerId, callOutcome, createdAt: at },
+    direction: 'in',
+    channel: callOutcome ? 'call' : 'sms',
+    status: 'received',
+    attachments: files.map(({ attachment }) => attachment),
+  } as const;
   const news = {
-    phone: text.from,
-    messageId: id,
-    lastMessage: asLastMessage(id, 'in', text.body),
+    ...content,
+    phone,
+    lastMessage: asLastMessage(content),
+    waitingSince: needsAnswer ? tx.now : null,
     now: tx.now,
   };
 
   let isNewLead = false;
-  let [conversation] = await bringToTop(tx, { ...news, isLead: false });
-  if (!conversation) {
-    const { contact, isNew } = await ensureContact(tx, text.from);
+  let [added] = await addToThread(tx, { ...news, leadAt: null });
+  if (!added) {
+    const { contact, isNew } = await ensureContact(tx, phone);
+    isNewLead = isNew && mayBeLead && contact.consent !== 'blocked';
     await addMissingConversations(tx, [contact]);
-    isNewLead = isNew && mayBeLead;
-    [conversation] = await bringToTop(tx, { ...news, isLead: isNewLead });
+    [added] = await addToThread(tx, { ...news, leadAt: isNewLead ? tx.now : null });
   }
-  if (!conversation) throw new Error('The conversation of a locked contact is missing');
+  if (!added) throw new Error('The conversation of a locked contact is missing');
 
+  const { position, ...conversation } = added;
+  const message: Message = { ...content, conversationId: conversation.id, position };
   tx.emit(conversationKind.events.updated, conversation);
-  for (const message of await insertInbound(tx, { ...text, id, conversationId: conversation.id })) {
-    tx.emit(messageKind.events.created, message);
-  }
-  return { conversation, isNewLead };
+  tx.emit(messageKind.events.created, message);
+  await fetchAttachments(tx, { messageId: message.id, contactId: conversation.contactId }, files);
+  if (conversation.waitingSince === tx.now) await planNudge(tx, conversation);
+  return { conversation, message, isNewLead };
 }
 
-/** For the text just added, once the product has dealt with it: nobody needs to read it. */
-export async function markHandled(tx: Tx, { id, unreadCount }: Conversation): Promise<void> {
-  await conversations.update(tx, id, { unreadCount: unreadCount - 1 });
+/** For the text just added, once the product has dealt with it: nobody needs to read or answer it. */
+export async function markHandled(tx: Tx, conversation: Conversation): Promise<void> {
+  const { id, unreadCount, waitingSince } = conversation;
+  await conversations.update(tx, id, {
+    unreadCount: unreadCount - 1,
+    waitingSince: waitingSince === tx.now ? null : waitingSince,
+  });
 }

@@ -22,7 +22,7 @@ export function listConversations(
 ): Promise<Page<Conversation>> {
   let query = conversations
     .select(tx)
-    .where('lastMessageAt', 'is not', null)
+    .where(input.filter === 'waiting' ? 'waitingSince' : 'lastMessageAt', 'is not', null)
     .where((eb) => eb.and(filterRule(input, actor.id)));
   if (input.q) query = query.where(matchesQuery(input.q));
   return readPage(query, inboxRoutes.listConversations, input);
@@ -46,6 +46,7 @@ export function countConversations(
         under('unassigned'),
         under('mine'),
         under('leads'),
+        count.filterWhere('waitingSince', 'is not', null).as('waiting'),
         count.filterWhere('unreadCount', '>', 0).as('unread'),
       ];
     })

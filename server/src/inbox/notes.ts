@@ -1,11 +1,19 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { asLastMessage, type Consent, type Contact, type Conversation } from '@sbm/contract';
+import {
+  asLastMessage,
+  type CheckedInput,
+  type Message,
+  type Consent,
+  type Contact,
+  type Conversation,
+} from '@sbm/contract';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
 import type { About } from '../texting/texts.ts';
-import { conversationWith } from './conversations.ts';
+import { conversationWith, updateConversation } from './conversations.ts';
 import { conversations, messages } from './tables.ts';
+import { decideConsent } from '../texting/consent.ts';
+import { startWait } from './waiting.ts';
 
 /** A line in the thread that tells the team what happened. It moves and opens nothing. */
 export async function noteInThread(
@@ -14,8 +22,8 @@ export async function noteInThread(
   body: string,
   about?: About & { id?: string },
   at = tx.now,
-): Promise<void> {
-  await messages.insert(tx, {
+): Promise<Message> {
+  return messages.insert(tx, {
     conversationId,
     direction: 'system',
     status: 'received',
@@ -31,16 +39,19 @@ export async function raiseAsLead(
   conversationId: string,
   words: string,
 ): Promise<Conversation> {
-  await noteInThread(tx, conversationId, words);
-  return conversations.update(tx, conversationId, {
-    status: 'open',
+  const note = await noteInThread(tx, conversationId, words);
+  return startWait(tx, conversationId, {
     isLead: true,
-    lastMessage: asLastMessage(randomUUID(), 'in', words),
+    lastMessage: asLastMessage(note),
     lastMessageAt: sql`greatest(last_message_at, ${tx.now})`,
   });
 }
 
-export function noteTextedConsent(tx: Tx, conversationId: string, consent: Consent): Promise<void> {
+export function noteTextedConsent(
+  tx: Tx,
+  conversationId: string,
+  consent: Consent,
+): Promise<Message> {
   const body = consent === 'allowed' ? 'They opted back in to texts' : 'They opted out of texts';
   return noteInThread(tx, conversationId, body);
 }
@@ -54,4 +65,40 @@ export async function noteStaffConsent(
     ? 'opted them out of bulk and automatic texts'
     : 'lifted their opt-out';
   await noteInThread(tx, id, `${actor.name} ${deed}`);
+}
+
+export async function addNote(
+  tx: Tx,
+  actor: Actor,
+  { conversationId, id, body }: CheckedInput<'addNote'>,
+): Promise<Message> {
+  await conversations.get(tx, conversationId);
+  return messages.insert(tx, {
+    id,
+    conversationId,
+    direction: 'system',
+    channel: 'note',
+    status: 'received',
+    body,
+    sentById: actor.id,
+    sentByName: actor.name,
+    createdAt: actor.doneAt,
+  });
+}
+
+export async function blockNumber(
+  tx: Tx,
+  actor: Actor,
+  { conversationId, blocked }: CheckedInput<'blockNumber'>,
+): Promise<Conversation> {
+  const { contactPhone } = await conversations.get(tx, conversationId);
+  if (await decideConsent(tx, contactPhone, 'blockedAt', blocked ? tx.now : null)) {
+    await noteInThread(
+      tx,
+      conversationId,
+      `${actor.name} ${blocked ? 'blocked' : 'unblocked'} this number`,
+    );
+  }
+  const changes = blocked && ({ status: 'closed', isLead: false } as const);
+  return updateConversation(tx, actor, { conversationId, ...changes });
 }

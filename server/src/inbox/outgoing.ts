@@ -2,23 +2,25 @@ import { randomUUID } from 'node:crypto';
 import {
   asLastMessage,
   whyNotTextable,
-  type CheckedInput,
+  type Attachment,
   type Conversation,
   type Message,
 } from '@sbm/contract';
 import { sql } from 'kysely';
 import { Refusal } from '../core/refusal.ts';
-import { isOneOf } from '../database/entity-table.ts';
+import { idsOf, isOneOf } from '../database/entity-table.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
-import { queueTexts, retryText, type TextsChange, type TextTerms } from '../texting/texts.ts';
+import { queueTexts, type TextsChange, type TextTerms } from '../texting/texts.ts';
 import { conversations, messages } from './tables.ts';
+import { answeredAt } from './waiting.ts';
 
 export interface OutgoingText {
   /** The id of both the message in the thread and the text in the sender's queue. */
   id: string;
   conversation: Conversation;
   body: string;
+  attachments?: Attachment[];
 }
 
 /** Queues texts and shows each in its thread, without moving or opening the conversation. */
@@ -28,15 +30,17 @@ export async function textInThreads(
   terms: TextTerms,
   sender?: Actor,
 ): Promise<Message[]> {
-  const texts = outgoing.map(({ id, conversation, body }) => ({
+  const texts = outgoing.map(({ id, conversation, body, attachments = [] }) => ({
     id,
     body,
+    mediaIds: idsOf(attachments),
     phone: conversation.contactPhone,
   }));
   const [queued] = await queueTexts(tx, texts, terms);
   return messages.insertAll(
     tx,
-    outgoing.map(({ id, conversation, body }) => ({
+    outgoing.map(({ id, conversation, body, attachments }) => ({
+      attachments,
       id,
       conversationId: conversation.id,
       direction: 'out',
@@ -54,6 +58,12 @@ export async function textInThreads(
 
 type OneText<Terms> = Terms & { id?: string; body: string };
 
+type PersonalText = OneText<Omit<TextTerms, 'purpose'>> & {
+  attachments?: Attachment[];
+  /** Assigns an unassigned conversation to its sender. */
+  takesConversation?: boolean;
+};
+
 /** A text that the product sends by itself. */
 export async function textAutomatically(
   tx: Tx,
@@ -69,7 +79,7 @@ export async function textPersonally(
   tx: Tx,
   actor: Actor,
   conversationId: string,
-  { id = randomUUID(), body, ...terms }: OneText<Omit<TextTerms, 'purpose'>>,
+  { id = randomUUID(), body, attachments = [], takesConversation, ...terms }: PersonalText,
 ): Promise<Message> {
   const conversation = await conversations.lock(tx, conversationId);
   // A reply that waited offline keeps its time, but never one before the message above it.
@@ -77,13 +87,16 @@ export async function textPersonally(
   const doneAt = actor.doneAt > previous ? actor.doneAt : previous;
   const [message] = await textInThreads(
     tx,
-    [{ id, conversation, body }],
+    [{ id, conversation, body, attachments }],
     { ...terms, purpose: 'personal' },
     { ...actor, doneAt },
   );
   await conversations.update(tx, conversationId, {
     status: 'open',
-    lastMessage: asLastMessage(id, 'out', body),
+    ...answeredAt(doneAt),
+    assigneeId: conversation.assigneeId ?? (takesConversation ? actor.id : null),
+    lastReplyId: id,
+    lastMessage: asLastMessage({ id, direction: 'out', body, attachments }),
     lastMessageAt: doneAt,
   });
   return message as Message;
@@ -93,24 +106,6 @@ export async function textPersonally(
 export function refuseUnlessTextable({ contactPhone, consent }: Conversation): void {
   const reason = whyNotTextable(contactPhone, consent, 'personal');
   if (reason) throw new Refusal(409, 'not_textable', reason);
-}
-
-export async function sendMessage(
-  tx: Tx,
-  actor: Actor,
-  { conversationId, id, body }: CheckedInput<'sendMessage'>,
-): Promise<Message> {
-  refuseUnlessTextable(await conversations.lock(tx, conversationId));
-  return textPersonally(tx, actor, conversationId, { id, body });
-}
-
-export async function retryMessage(
-  tx: Tx,
-  _actor: Actor,
-  { messageId }: CheckedInput<'retryMessage'>,
-): Promise<Message> {
-  await retryText(tx, messageId);
-  return messages.get(tx, messageId);
 }
 
 export async function showTextsInThreads(tx: Tx, { texts, changes }: TextsChange): Promise<void> {

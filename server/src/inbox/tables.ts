@@ -1,11 +1,19 @@
 import { conversationKind, messageKind, type Conversation, type Message } from '@sbm/contract';
 import { entityTable } from '../database/entity-table.ts';
 import type { EntityColumns } from '../database/tables.ts';
+import type { Generated } from 'kysely';
 
 declare module '../database/tables.ts' {
   interface Tables {
-    conversations: EntityColumns<Conversation, 'isLead' | 'unreadCount'> & { searchText: string };
-    messages: EntityColumns<Message, 'position' | 'channel'>;
+    conversations: EntityColumns<Conversation, 'isLead' | 'unreadCount'> & {
+      searchText: string;
+      /** How often this wait has been alerted again. */
+      nudges: Generated<number>;
+      leadAt: string | null;
+      firstAnsweredAt: string | null;
+      answeredAt: string | null;
+    };
+    messages: EntityColumns<Message, 'position' | 'channel' | 'attachments'>;
   }
 }
 

@@ -63,9 +63,9 @@ async function alertAssignees(tx: Tx, actor: Actor, changes: JobChange[]): Promi
   }
 }
 
-export function noteAboutJob(tx: Tx, job: Job, words: string): Promise<void> {
+export async function noteAboutJob(tx: Tx, job: Job, words: string): Promise<void> {
   const body = `${words} ${formatAppointment(job.start, tx.business.timeZone)}`;
-  return noteInThread(tx, job.conversationId, body, { topic: JOB_TOPIC, subjectId: job.id });
+  await noteInThread(tx, job.conversationId, body, { topic: JOB_TOPIC, subjectId: job.id });
 }
 
 /** How every change by a member ends: the thread, the customer if wanted, and the assignees hear of it. */

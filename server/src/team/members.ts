@@ -15,7 +15,7 @@ import type { Actor } from '../http/handler.ts';
 
 declare module '../database/tables.ts' {
   interface Tables {
-    members: EntityColumns<Member, 'leadAlerts' | 'unassignedAlerts'>;
+    members: EntityColumns<Member, 'leadAlerts' | 'unassignedAlerts' | 'hasPhone'>;
   }
 }
 
@@ -42,6 +42,7 @@ export function newMember(
     ...person,
     businessId: business.id,
     hideAlertText: business.industry === 'healthcare',
+    ringMe: person.role === 'owner',
     createdAt: now,
   };
 }

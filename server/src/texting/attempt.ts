@@ -12,6 +12,7 @@ import {
 } from './gateway.ts';
 import type { Pace } from './pace.ts';
 import { changeTexts, lockText, type Text } from './texts.ts';
+import type { Turn } from './next-text.ts';
 
 const NO_ANSWER = 'The carrier did not answer.';
 const MAY_HAVE_GONE = 'The carrier did not answer, so it may have been sent.';
@@ -61,11 +62,15 @@ function retryOrFail(tx: Tx, { backoff }: Pace, attempts: number, reason: string
     : { attempts, dueAt: addTime(tx.now, wait) };
 }
 
-export async function send(parts: AttemptParts, from: string, attempted: Text): Promise<void> {
+export async function send(
+  parts: AttemptParts,
+  from: string,
+  attempted: Turn['text'],
+): Promise<void> {
   const { transact, messaging, pace } = parts;
-  const { businessId, phone, body, attempts } = attempted;
+  const { businessId, phone, body, attempts, mediaUrls } = attempted;
   const answer = await callCarrier(parts, attempted, (options) =>
-    messaging.sendMessage(phone, from, body, options),
+    messaging.sendMessage(phone, from, body, { ...options, mediaUrls }),
   );
 
   if (answer === undefined) {

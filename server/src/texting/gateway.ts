@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import type { ReceiveCallReport } from './call-gateway.ts';
 
 /** What a carrier tells us: a customer's text or, with a delivery status, news of one of ours. */
 export interface CarrierReport {
@@ -13,6 +14,13 @@ export interface CarrierReport {
   reason?: string;
   /** When the carrier received the customer's text. */
   at?: Date;
+  files?: CarrierFile[];
+}
+
+/** A file that the carrier holds for us. Only `fetchMedia` knows what its `url` means. */
+export interface CarrierFile {
+  url: string;
+  contentType: string;
 }
 
 export type DeliveryStatus = 'queued' | 'sent' | 'delivered' | 'failed';
@@ -36,6 +44,8 @@ export interface SendOptions {
   reference: string;
   /** Fires when we stop waiting. Nothing may be sent after it. */
   signal: AbortSignal;
+  /** Where the carrier fetches a text's pictures, for a short while. */
+  mediaUrls?: string[];
 }
 
 export interface FindOptions extends SendOptions {
@@ -60,5 +70,18 @@ export interface MessagingGateway {
   ): Promise<{ id: string }>;
   /** Whether an attempt that got no answer went out. */
   findMessage(to: string, from: string, body: string, options: FindOptions): Promise<Finding>;
-  addCallbackRoutes(http: FastifyInstance, receive: ReceiveReport): void;
+  /** Throws for a file over `MAX_FILE_BYTES`. */
+  fetchMedia(url: string, signal: AbortSignal): Promise<Buffer>;
+  /** Rings the member, and reports `picked-up` and `bridge-ended`. The steps then dial the customer. */
+  bridgeCall(
+    memberPhone: string,
+    customerPhone: string,
+    from: string,
+    options: SendOptions,
+  ): Promise<void>;
+  addCallbackRoutes(
+    http: FastifyInstance,
+    receive: ReceiveReport,
+    receiveCall: ReceiveCallReport,
+  ): void;
 }

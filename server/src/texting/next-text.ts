@@ -1,8 +1,9 @@
-import { whyNotTextable } from '@sbm/contract';
+import { addTime, HOUR, whyNotTextable } from '@sbm/contract';
 import type { Tx } from '../database/tx.ts';
 import { readConsent } from './consent.ts';
 import { changeTexts, heldUntil, type Text } from './texts.ts';
 import { holdDueTexts } from './waiting-texts.ts';
+import { createLinks } from '../pages/links.ts';
 
 // Keeps one transaction short when hundreds of texts must be held or skipped.
 const MAX_PASSED_OVER = 25;
@@ -45,7 +46,15 @@ async function whyNotSend(tx: Tx, text: Text, at: string): Promise<string | null
 export interface Turn {
   /** After an attempt with no answer, the carrier is asked before anything is sent again. */
   step: 'send' | 'ask';
-  text: Text;
+  text: Text & { mediaUrls?: string[] };
+}
+
+export const CARRIER_MEDIA_PAGE = 'media';
+
+async function linkPictures(tx: Tx, { mediaIds }: Text): Promise<string[]> {
+  const expiresAt = addTime(tx.now, HOUR);
+  const links = mediaIds.map((subjectId) => ({ page: CARRIER_MEDIA_PAGE, subjectId, expiresAt }));
+  return (await createLinks(tx, links)).map((url, index) => `${url}/files/${mediaIds[index]}`);
 }
 
 /** Checks consent, hours and expiry at the moment of sending, and records the attempt before it is made. */
@@ -66,7 +75,10 @@ export async function takeNextText(tx: Tx): Promise<Turn | undefined> {
     } else {
       const attempt = { attempts: text.attempts + 1, unansweredSince: tx.now, sentAt: tx.now };
       await changeTexts(tx, [text], { ...attempt, sendAt: null });
-      return { step: 'send', text: { ...text, ...attempt } };
+      return {
+        step: 'send',
+        text: { ...text, ...attempt, mediaUrls: await linkPictures(tx, text) },
+      };
     }
   }
   return undefined;

@@ -23,7 +23,7 @@ interface NumberParts {
   messaging: MessagingGateway;
 }
 
-function carrierUnavailable(cause: unknown): Refusal {
+export function carrierUnavailable(cause: unknown): Refusal {
   const message = 'The phone carrier is not answering. Try again in a moment.';
   return new Refusal(503, 'carrier_unavailable', message, { cause });
 }

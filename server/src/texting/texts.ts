@@ -19,6 +19,7 @@ interface TextsTable extends Owned {
   position: Generated<number>;
   phone: string;
   body: string;
+  mediaIds: Generated<string[]>;
   purpose: TextPurpose;
   priority: number;
   topic: string | null;
@@ -74,6 +75,7 @@ export interface NewText {
   id: string;
   phone: string;
   body: string;
+  mediaIds?: string[];
 }
 
 const VISIBLE = ['status', 'reason', 'sendAt', 'providerId'] as const;
@@ -102,11 +104,15 @@ export function checkSendAt(tx: Tx, sendAt?: string | null, chosenAt = tx.now): 
   return sendAt > tx.now ? sendAt : undefined;
 }
 
+/** Refuses if the business has none yet. */
+export function businessNumber({ business }: Tx): string {
+  if (business.phoneNumber) return business.phoneNumber;
+  throw new Refusal(409, 'no_number', 'Claim a business number before you text or call.');
+}
+
 /** The one door by which every text leaves. The sender takes it from here. */
 export async function queueTexts(tx: Tx, texts: NewText[], terms: TextTerms): Promise<Text[]> {
-  if (!tx.business.phoneNumber) {
-    throw new Refusal(409, 'no_number', 'Claim a business number before you send texts.');
-  }
+  businessNumber(tx);
   if (texts.some(({ body }) => body.length > MAX_TEXT_LENGTH)) {
     throw invalid('This text would be over 1,600 characters. Shorten it, or its template.');
   }
@@ -127,7 +133,7 @@ export async function queueTexts(tx: Tx, texts: NewText[], terms: TextTerms): Pr
   tx.wakeAfterCommit('texts');
   return tx.db
     .insertInto('texts')
-    .values(texts.map(({ id, phone, body }) => ({ id, phone, body, ...shared })))
+    .values(texts.map((text) => ({ ...text, ...shared })))
     .returningAll()
     .execute();
 }

@@ -21,6 +21,11 @@ export const filters: Record<InboxFilter, { label: string; empty: string; advice
     empty: 'No open leads',
     advice: 'A text from a new number shows up here.',
   },
+  waiting: {
+    label: 'Waiting',
+    empty: 'Nobody is waiting',
+    advice: 'Customers show here until someone answers them.',
+  },
   closed: {
     label: 'Closed',
     empty: 'No closed conversations',

@@ -30,6 +30,7 @@ create table texts (
   position bigint generated always as identity,
   phone text not null,
   body text not null,
+  media_ids uuid[] not null default '{}',
   purpose text not null,
   priority smallint not null,
   topic text,

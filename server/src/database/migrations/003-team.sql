@@ -9,6 +9,8 @@ create table members (
   lead_alerts boolean not null default true,
   unassigned_alerts boolean not null default true,
   hide_alert_text boolean not null,
+  ring_me boolean not null,
+  has_phone boolean not null default false,
   created_at timestamptz not null,
   primary key (business_id, id)
 );

@@ -14,6 +14,12 @@ create table conversations (
   last_message jsonb,
   last_message_at timestamptz,
   last_inbound_id uuid,
+  last_reply_id uuid,
+  waiting_since timestamptz,
+  nudges smallint not null default 0,
+  lead_at timestamptz,
+  first_answered_at timestamptz,
+  answered_at timestamptz,
   primary key (business_id, id),
   unique (business_id, contact_id),
   foreign key (business_id, contact_id) references contacts on delete cascade,
@@ -22,6 +28,8 @@ create table conversations (
 call keep_per_business('conversations');
 create index conversations_by_phone on conversations (business_id, contact_phone);
 create index conversations_by_time on conversations (business_id, status, last_message_at, id);
+create index conversations_waiting on conversations (business_id, waiting_since, id)
+  where waiting_since is not null;
 
 create table messages (
   business_id uuid,
@@ -38,6 +46,9 @@ create table messages (
   purpose text,
   topic text,
   subject_id uuid,
+  attachments jsonb[] not null default '{}',
+  call_outcome text,
+  call_duration_sec int,
   provider_id text,
   sent_by_id uuid,
   sent_by_name text,

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { defineKind, type EntityOf } from '../core/entity.ts';
+import * as field from '../core/fields.ts';
+import { toStorable } from '../core/text.ts';
+import { jobKind } from '../schedule/job.ts';
+
+export const MAX_BLOCKS = 500;
+export const MAX_BLOCK_LENGTH = 10_000;
+export const TOO_MANY_BLOCKS = `A live doc can hold at most ${MAX_BLOCKS} blocks.`;
+
+const blockId = z.string().regex(/^[\w-]{1,64}$/, 'A block’s id is up to 64 letters and digits.');
+const blockKind = z.enum(['text', 'item', 'photo']);
+const blockText = z
+  .string()
+  .overwrite(toStorable)
+  .max(MAX_BLOCK_LENGTH, 'A block can be at most 10,000 characters.');
+
+const block = z.object({
+  id: blockId,
+  kind: blockKind,
+  text: blockText.default(''),
+  checked: z.boolean().optional(),
+  checkedByName: z.string().optional(),
+  checkedAt: z.iso.datetime().optional(),
+  teamOnly: z.boolean().optional(),
+  mediaId: field.id.optional(),
+  merged: z.boolean().optional().describe('Two edits met here, and both were kept.'),
+});
+
+export type Block = z.output<typeof block>;
+
+/** It has the id of its job. */
+export const liveDocKind = defineKind(
+  'livedoc',
+  {
+    jobId: z.guid(),
+    content: z.object({ blocks: z.array(block) }),
+    linkUrl: z.string().nullable().describe('Set while the customer can see it.'),
+    lastEditIds: z.array(z.guid()).describe('Tells an app which of its edits are already in.'),
+    updatedById: z.guid().nullable(),
+    updatedAt: z.iso.datetime().nullable(),
+  },
+  { noun: 'live doc', mayBeLarge: true, parent: { kind: jobKind, field: 'jobId' } },
+);
+
+export type LiveDoc = EntityOf<typeof liveDocKind>;
+
+const newBlock = block.omit({ checkedByName: true, checkedAt: true, merged: true });
+const afterId = blockId.nullish().describe('Null is the top. Left out, or gone, it is the end.');
+
+export const docOp = z.discriminatedUnion('op', [
+  z.object({ op: z.literal('add'), block: newBlock, afterId }),
+  z.object({ op: z.literal('check'), blockId, checked: z.boolean() }),
+  z.object({
+    op: z.literal('edit'),
+    base: newBlock.describe('The block as its editor saw it.'),
+    text: blockText,
+    afterId,
+  }),
+  z.object({ op: z.literal('move'), blockId, afterId }),
+  z.object({ op: z.literal('remove'), blockId, baseText: blockText.optional() }),
+  z.object({
+    op: z.literal('mark'),
+    blockId,
+    kind: blockKind.exclude(['photo']).optional(),
+    teamOnly: z.boolean().optional(),
+    merged: z.literal(false).optional(),
+  }),
+]);
+
+export type DocOp = z.output<typeof docOp>;
+
+export type CustomerBlock = Pick<Block, 'id' | 'kind' | 'text' | 'checked' | 'mediaId'>;
+
+/** All that the customer's page, and its preview, may know. */
+export function customerBlocks({ content }: LiveDoc): CustomerBlock[] {
+  return content.blocks
+    .filter(({ teamOnly, text, mediaId }) => !teamOnly && (text.trim() || mediaId))
+    .map(({ id, kind, text, checked, mediaId }) => ({ id, kind, text, checked, mediaId }));
+}

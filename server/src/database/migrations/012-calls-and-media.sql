@@ -1,0 +1,62 @@
+-- An upload has no contact until a text or a doc uses it. An inbound file has no bytes until fetched.
+create table media (
+  business_id uuid references businesses on delete cascade,
+  id uuid default gen_random_uuid(),
+  contact_id uuid,
+  is_inbound boolean not null,
+  source_url text,
+  kind text not null,
+  name text not null,
+  content_type text not null,
+  width int,
+  height int,
+  bytes bytea,
+  thumbnail bytea,
+  created_at timestamptz not null,
+  primary key (business_id, id),
+  foreign key (business_id, contact_id) references contacts on delete cascade
+);
+-- They are compressed already.
+alter table media alter bytes set storage external, alter thumbnail set storage external;
+call keep_per_business('media');
+create index media_by_contact on media (business_id, contact_id, created_at);
+create index media_unused on media (created_at) where contact_id is null;
+
+create table member_phones (
+  business_id uuid,
+  member_id uuid,
+  phone text,
+  unproven_phone text,
+  code_hash text,
+  guesses int not null default 0,
+  codes_sent_at timestamptz[] not null,
+  primary key (business_id, member_id),
+  foreign key (business_id, member_id) references members on delete cascade
+);
+call keep_per_business('member_phones');
+
+-- A call that is under way. It has the id of its entry in the thread.
+create table calls (
+  business_id uuid,
+  id uuid,
+  provider_id text,
+  is_new_lead boolean not null default false,
+  ringing_ids uuid[] not null default '{}',
+  picked_up_ids uuid[] not null default '{}',
+  primary key (business_id, id),
+  foreign key (business_id, id) references messages on delete cascade
+);
+call keep_per_business('calls');
+
+create extension if not exists btree_gin;
+
+-- Lower case, without accents or punctuation.
+create function plain_words(body text) returns text language sql immutable parallel safe
+return regexp_replace(
+  regexp_replace(lower(normalize(body, nfkd)), '[\u0300-\u036f''\u2019]', '', 'g'),
+  '[[:punct:][:space:]]+', ' ', 'g');
+
+alter table messages add words tsvector
+  generated always as (strip(to_tsvector('simple', plain_words(left(body, 20000))))) stored;
+create index messages_by_words on messages using gin (business_id, words);
+create index messages_by_position on messages (business_id, position);

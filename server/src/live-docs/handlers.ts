@@ -1,0 +1,27 @@
+import { liveDocRoutes } from '@sbm/contract';
+import { isOneOf } from '../database/entity-table.ts';
+import { readPage } from '../database/paging.ts';
+import type { Handlers } from '../http/handler.ts';
+import { checklists, refuseSecondChecklist, serviceKey } from './checklists.ts';
+import { editLiveDoc, getLiveDoc, shareLiveDoc, unshareLiveDoc } from './docs.ts';
+
+export const liveDocHandlers: Handlers<typeof liveDocRoutes> = {
+  getLiveDoc: (tx, _actor, { jobId }) => getLiveDoc(tx, jobId),
+  editLiveDoc,
+  shareLiveDoc,
+  unshareLiveDoc,
+  listChecklists: (tx, _actor, page) =>
+    readPage(checklists.select(tx), liveDocRoutes.listChecklists, page),
+  createChecklist: (tx, _actor, checklist) =>
+    checklists
+      .insert(tx, { ...checklist, serviceKey: serviceKey(checklist.service), createdAt: tx.now })
+      .catch(refuseSecondChecklist),
+  updateChecklist: (tx, _actor, { checklistId, service, items }) =>
+    checklists
+      .update(tx, checklistId, { service, items, serviceKey: service && serviceKey(service) })
+      .catch(refuseSecondChecklist),
+  async deleteChecklist(tx, _actor, { checklistId }) {
+    const { id } = await checklists.lock(tx, checklistId);
+    await checklists.deleteWhere(tx, isOneOf('id', [id]));
+  },
+};

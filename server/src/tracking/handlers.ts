@@ -1,0 +1,44 @@
+import { onMyWayText, trackingRoutes } from '@sbm/contract';
+import type { NotNull } from 'kysely';
+import { isOneOf } from '../database/entity-table.ts';
+import { readPage } from '../database/paging.ts';
+import type { Handlers } from '../http/handler.ts';
+import { lockJobAhead, ON_MY_WAY_TOPIC, setEnRoute, textOnMyWay } from './on-my-way.ts';
+import {
+  stopSharingOf,
+  endSessions,
+  reportPoint,
+  startTracking,
+  trackingSessions,
+} from './sessions.ts';
+
+export const trackingHandlers: Handlers<typeof trackingRoutes> = {
+  listTrackingSessions: (tx, _actor, page) =>
+    readPage(
+      trackingSessions.select(tx).where('active', '=', true),
+      trackingRoutes.listTrackingSessions,
+      page,
+    ),
+  listLastPoints: async (tx) => ({
+    items: await tx.db
+      .selectFrom('trackingSessions')
+      .select(['id as sessionId', 'lastAt as at'])
+      .where('active', '=', true)
+      .where('lastAt', 'is not', null)
+      .$narrowType<{ at: NotNull }>()
+      .execute(),
+    nextCursor: null,
+  }),
+  startTracking,
+  reportPoint,
+  async stopTracking(tx, _actor, { sessionId }) {
+    await endSessions(tx, isOneOf('id', [sessionId]));
+    return trackingSessions.get(tx, sessionId);
+  },
+  async setOffWithoutMap(tx, actor, { jobId }) {
+    const job = await setEnRoute(tx, actor, await lockJobAhead(tx, jobId));
+    await stopSharingOf(tx, actor);
+    await textOnMyWay(tx, actor, job, { template: onMyWayText, topic: ON_MY_WAY_TOPIC });
+    return job;
+  },
+};
