@@ -12,6 +12,7 @@ import {
   job,
   member,
   message,
+  payment,
   savedReply,
 } from './support/samples';
 
@@ -46,6 +47,14 @@ const visits: Record<string, Visit> = {
     url: `/contacts/campaigns/${campaign.id}`,
     shows: 'Time left: about 2 minutes.',
   },
+  '(app)/payments/index': {
+    url: '/payments?view=received',
+    leadsTo: '/payments',
+    shows: 'Cash $50.00',
+  },
+  '(app)/payments/[id]': { url: `/payments/${payment.id}`, shows: `Recorded by ${member.name}` },
+  '(app)/settings/billing': { shows: 'Not connected' },
+  '(app)/settings/reviews': { shows: 'No invites go out until there is a review URL.' },
   '(app)/settings/index': { shows: member.name },
   '(app)/settings/business': { shows: 'Central Time (Chicago)' },
   '(app)/settings/team': { shows: invite.email },

@@ -21,7 +21,7 @@ export function SettingsMenu({ top, sections, bottom }: SettingsMenuProps): Reac
   function open(path: string): void {
     if (path === pathname) return;
     // Replacing the open screen lets it ask about its unsaved changes.
-    if (isDesk) router.replace(path);
+    if (isDesk && path.startsWith('/settings')) router.replace(path);
     else router.navigate(path);
   }
 

@@ -27,11 +27,14 @@ import { Composer } from './composer';
 import { ConversationActions } from './conversation-actions';
 import { filterInAddress, withFilter } from './list/filters';
 import { customerName, useAssigneeName } from './names';
-import { Thread, type ThreadHandle } from './thread/thread';
+import { Thread, type ThreadHandle, type TopicViews } from './thread/thread';
 
 interface Slots {
   /** More `ActionButton`s, which stand before the inbox's own. */
   actions?: (conversation: Conversation) => ReactNode;
+  /** Banners between the thread and the action bar. */
+  notices?: (conversation: Conversation) => ReactNode;
+  topics?: TopicViews;
   /** The customer pane at a desk, which is a sheet on a phone. */
   details: (conversation: Conversation) => ReactNode;
 }
@@ -40,6 +43,8 @@ function OpenConversation({
   conversation,
   inbox,
   actions,
+  notices,
+  topics,
   details,
 }: Slots & { conversation: Conversation; inbox: string }): ReactNode {
   const styles = useStyles();
@@ -80,9 +85,10 @@ function OpenConversation({
         <NamePrompt contactId={conversation.contactId} />
         <AboveKeyboard>
           <Column grow style={styles.thread}>
-            <Thread ref={thread} conversation={conversation} />
+            <Thread ref={thread} conversation={conversation} topics={topics} />
           </Column>
           <View>
+            {notices?.(conversation)}
             <ActionBar>
               {actions?.(conversation)}
               <ConversationActions

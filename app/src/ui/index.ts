@@ -11,6 +11,7 @@ export { Picker, PickerButton, PickerSheet, type Option } from './form/picker';
 export { SearchField } from './form/search-field';
 export { SwitchRow } from './form/switch-row';
 export { keyboards, TextField } from './form/text-field';
+export { TickBox } from './form/tick-box';
 export { useForm, useSubmit, type Form } from './form/use-form';
 export { useLeaveGuard } from './form/use-leave-guard';
 export { Icon, type Glyph } from './icon';

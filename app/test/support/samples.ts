@@ -10,6 +10,8 @@ import type {
   Job,
   Member,
   Message,
+  Payment,
+  PaymentRequest,
   RouteName,
   RouteOutput,
   SavedReply,
@@ -164,6 +166,44 @@ export const job: Job = {
   createdAt: now,
 };
 
+const billed = {
+  contactId: contact.id,
+  contactName: contact.name,
+  contactPhone: contact.phone,
+  conversationId: conversation.id,
+  jobId: job.id,
+  currency: 'USD',
+} as const;
+
+export const paymentRequest: PaymentRequest = {
+  ...entity(),
+  ...billed,
+  description: 'Labour',
+  amountCents: 7000,
+  isDeposit: false,
+  linkUrl: 'https://example.com/c/sample',
+  status: 'sent',
+  paidAt: null,
+  expiresAt: addTime(now, DAY),
+  requestedById: member.id,
+  createdAt: now,
+};
+
+export const payment: Payment = {
+  ...entity(),
+  ...billed,
+  description: 'Parts',
+  requestId: null,
+  method: 'cash',
+  amountCents: 5000,
+  refundedCents: 0,
+  refundingCents: 0,
+  isVoid: false,
+  warning: null,
+  recordedByName: member.name,
+  paidAt: now,
+};
+
 export const account: Account = {
   email: member.email,
   member,
@@ -184,6 +224,9 @@ export const entities: Record<string, Entity[]> = {
   job: [job],
   series: [],
   campaign: [campaign],
+  payment: [payment],
+  'payment-request': [paymentRequest],
+  'review-invite': [],
   'saved-reply': [savedReply],
 };
 
@@ -197,6 +240,12 @@ export const answers: Answers = {
   listServices: {
     items: [{ service: 'Drain cleaning', minutes: 90, priceCents: 18_900 }],
     nextCursor: null,
+  },
+  getPayoutStatus: { status: 'not_connected' },
+  getPaymentTotals: {
+    received: [{ currency: 'USD', method: 'cash', paidCents: 5000, refundedCents: 0 }],
+    outstanding: [{ currency: 'USD', count: 1, cents: 7000 }],
+    unbilled: { count: 0, cents: 0 },
   },
   countContacts: { count: 1, customers: 0 },
   listTags: { items: [{ tag: 'hvac', count: 1 }], nextCursor: null },

@@ -4,10 +4,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
 import { Alerts } from '@/alerts';
 import { useRefusalWording } from '@/inbox';
+import { usePaymentRefusalWording } from '@/payments/refusals';
 import { useJobRefusalWording } from '@/schedule/refusals';
 import { useConnection, useOutbox, useQuery, useSync, type Write } from '@/sync';
 import { Button, messageOf, Notice, TabShell, useAttempt, type Tab } from '@/ui';
@@ -27,7 +29,11 @@ function OfflineBanner(): ReactNode {
 }
 
 function RefusedWrite({ write }: { write: Write }): ReactNode {
-  const wordings = [useRefusalWording(write), useJobRefusalWording(write)];
+  const wordings = [
+    useRefusalWording(write),
+    useJobRefusalWording(write),
+    usePaymentRefusalWording(write),
+  ];
   const { title = 'Your change was not saved', path } = wordings.find(Boolean) ?? {};
   const sync = useSync();
   const attempt = useAttempt();
@@ -80,6 +86,7 @@ export default function SignedInLayout(): ReactNode {
     { name: 'inbox', label: 'Inbox', icon: Inbox, unread },
     { name: 'contacts', label: 'Contacts', icon: Users },
     { name: 'schedule', label: 'Schedule', icon: CalendarDays },
+    { name: 'payments/index', label: 'Payments', icon: Wallet, deskOnly: true },
     { name: 'settings', label: 'Settings', icon: Settings },
   ];
   return (

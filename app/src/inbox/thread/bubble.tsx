@@ -1,6 +1,6 @@
 import type { Message, TimeView } from '@sbm/contract';
 import { Link } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, makeStyles, radius, space, Text } from '@/ui';
 import { splitAtLinks } from './links';
@@ -12,6 +12,7 @@ interface BubbleProps {
   endsGroup: boolean;
   /** Why the server would not take this text, which is still in the outbox. */
   refusal: string | undefined;
+  Tag: ComponentType<{ message: Message }> | undefined;
   timeView: TimeView;
 }
 
@@ -19,6 +20,7 @@ export const Bubble = memo(function Bubble({
   message,
   endsGroup,
   refusal,
+  Tag,
   timeView,
 }: BubbleProps): ReactNode {
   const styles = useStyles();
@@ -67,6 +69,7 @@ export const Bubble = memo(function Bubble({
           </Text>
         )}
       </View>
+      {Tag && <Tag key={message.id} message={message} />}
       {endsGroup && <MessageStatus message={message} refusal={refusal} timeView={timeView} />}
     </Column>
   );

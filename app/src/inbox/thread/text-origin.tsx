@@ -1,9 +1,21 @@
-import { CAMPAIGN_TOPIC, JOB_TOPIC, jobPath, REMINDER_TOPIC, type Message } from '@sbm/contract';
+import {
+  CAMPAIGN_TOPIC,
+  JOB_TOPIC,
+  jobPath,
+  PAYMENT_TOPIC,
+  paymentPath,
+  REMINDER_TOPIC,
+  REQUEST_TOPIC,
+  REVIEW_TOPIC,
+  type Message,
+} from '@sbm/contract';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import Star from 'lucide-react-native/icons/star';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -25,6 +37,9 @@ const origins: Record<string, Origin> = {
   },
   [JOB_TOPIC]: { label: 'Job update', icon: CalendarDays, pathOf: jobPath },
   [REMINDER_TOPIC]: { label: 'Reminder', icon: Bell, pathOf: jobPath },
+  [REQUEST_TOPIC]: { label: 'Payment reminder', icon: Bell },
+  [PAYMENT_TOPIC]: { label: 'Payment', icon: DollarSign, pathOf: paymentPath },
+  [REVIEW_TOPIC]: { label: 'Review invite', icon: Star },
 };
 
 const ANY_OTHER: Origin = { label: 'Automatic text', icon: Zap };

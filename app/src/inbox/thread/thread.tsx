@@ -1,8 +1,16 @@
-import type { Conversation } from '@sbm/contract';
+import type { Conversation, Message } from '@sbm/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Platform, View, type NativeScrollEvent } from 'react-native';
 import { useList, useOutbox, useTimeView } from '@/sync';
 import {
@@ -42,11 +50,18 @@ export interface ThreadHandle {
   showLatest: () => void;
 }
 
+type MessageView = ComponentType<{ message: Message }>;
+
+/** By `message.topic`: `Line` replaces a system line, and `Tag` stands under a text. */
+export type TopicViews = Record<string, { Line?: MessageView; Tag?: MessageView }>;
+
 export function Thread({
   conversation,
+  topics,
   ref,
 }: {
   conversation: Conversation;
+  topics: TopicViews | undefined;
   ref: Ref<ThreadHandle>;
 }): ReactNode {
   const styles = useStyles();
@@ -67,13 +82,15 @@ export function Thread({
 
   function renderRow(row: ThreadRow): ReactNode {
     if (row.type === 'day') return <DayDivider day={row.day} />;
-    if (row.type === 'system') return <SystemLine message={row.message} />;
+    const { Line = SystemLine, Tag } = topics?.[row.message.topic ?? ''] ?? {};
+    if (row.type === 'system') return <Line key={row.id} message={row.message} />;
     const refusal = outbox.find(({ id }) => id === row.id)?.refusal?.message;
     return (
       <Bubble
         message={row.message}
         endsGroup={row.endsGroup}
         refusal={refusal}
+        Tag={Tag}
         timeView={timeView}
       />
     );

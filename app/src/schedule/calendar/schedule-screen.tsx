@@ -24,7 +24,7 @@ function toggled(ids: ReadonlySet<string> | null, id: string): Set<string> {
   return next;
 }
 
-export function ScheduleScreen(): ReactNode {
+export function ScheduleScreen({ phoneActions }: { phoneActions?: ReactNode }): ReactNode {
   const { timeZone } = useBusiness();
   const isDesk = useIsDesk();
   const crew = useCrew();
@@ -74,6 +74,7 @@ export function ScheduleScreen(): ReactNode {
           jobs={weekJobs}
           onSelect={() => setSelectedIds(selectedIds ? null : new Set())}
           onBook={bookHere}
+          phoneActions={phoneActions}
         />
         <Divider />
         <LoadFailure jobs={loaded} />

@@ -93,6 +93,8 @@ interface ToolbarProps {
   jobs: Job[];
   onSelect: () => void;
   onBook: () => void;
+  /** `IconButton`s for what a desk has in its rail. */
+  phoneActions: ReactNode;
 }
 
 export function Toolbar({
@@ -103,6 +105,7 @@ export function Toolbar({
   jobs,
   onSelect,
   onBook,
+  phoneActions,
 }: ToolbarProps): ReactNode {
   const isDesk = useIsDesk();
   const { goTo } = useCalendar();
@@ -176,6 +179,7 @@ export function Toolbar({
             {views}
             {filter}
             <Column grow />
+            {phoneActions}
             <IconButton {...select} />
           </Inline>
           {view === 'day' && <WeekDays week={week} jobs={jobs} date={date} today={today} />}

@@ -10,7 +10,10 @@ import { hairline, makeStyles, sizes, space } from '../theme';
 export function useGoBack(fallback: Href): () => void {
   const navigation = useNavigation();
   return useCallback(() => {
-    if (navigation.getState()?.index) navigation.goBack();
+    const state = navigation.getState();
+    // A screen that stands directly among the tabs returns to whichever one opened it.
+    const hasEarlier = state?.type === 'tab' ? navigation.canGoBack() : state?.index;
+    if (hasEarlier) navigation.goBack();
     else router.replace(fallback);
   }, [navigation, fallback]);
 }

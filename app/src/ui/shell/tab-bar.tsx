@@ -17,11 +17,12 @@ import {
 import { Touchable } from '../touchable';
 
 export interface Tab {
-  /** Its folder among the routes. */
+  /** Its folder among the routes, or the first screen of a folder that has no layout. */
   name: string;
   label: string;
   icon: Glyph;
   unread?: number;
+  deskOnly?: boolean;
 }
 
 const inks = {
@@ -30,6 +31,10 @@ const inks = {
 } satisfies Record<string, Record<string, ColorName>>;
 
 const MOST_SHOWN = 99;
+
+function folderOf(routeName = ''): string | undefined {
+  return routeName.split('/')[0];
+}
 
 function TabButton({
   tab: { label, icon, unread },
@@ -86,12 +91,13 @@ export function TabBar({
 }: BottomTabBarProps & { tabs: Tab[] }): ReactNode {
   const styles = useStyles();
   const isDesk = useIsDesk();
+  const current = state.routes[state.index]?.name;
 
-  function open(name: string, chosen: boolean): void {
+  function open(name: string): void {
     const target = state.routes.find((route) => route.name === name)?.key;
     // On the chosen tab, this event takes its stack back to the first screen.
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    if (!chosen) navigation.navigate(name);
+    if (name !== current) navigation.navigate(name);
   }
 
   return (
@@ -106,13 +112,13 @@ export function TabBar({
       )}
       <View role="tablist" style={isDesk ? styles.railTabs : styles.barTabs}>
         {tabs.map((tab) => {
-          const chosen = state.routes[state.index]?.name === tab.name;
+          if (tab.deskOnly && !isDesk) return null;
           return (
             <TabButton
               key={tab.name}
               tab={tab}
-              chosen={chosen}
-              onPress={() => open(tab.name, chosen)}
+              chosen={folderOf(current) === folderOf(tab.name)}
+              onPress={() => open(tab.name)}
             />
           );
         })}

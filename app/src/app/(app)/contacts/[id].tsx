@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ContactScreen } from '@/contacts/contact-screen';
 import { ContactConversation, TextContactButton } from '@/inbox/contact-conversation';
+import { PaymentsSection } from '@/payments/payments-section';
 import { BookContactButton } from '@/schedule/book-buttons';
 import { ContactJobs } from '@/schedule/contact-jobs';
 
@@ -19,6 +20,7 @@ export default function ContactRoute(): ReactNode {
       sections={(contact) => (
         <>
           <ContactJobs contactId={contact.id} />
+          <PaymentsSection contactId={contact.id} />
           <ContactConversation contact={contact} />
         </>
       )}

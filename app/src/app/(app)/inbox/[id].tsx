@@ -1,8 +1,18 @@
+import { REQUEST_TOPIC, REVIEW_TOPIC } from '@sbm/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ConversationScreen, CustomerDetails } from '@/inbox';
+import { ConversationScreen, CustomerDetails, type TopicViews } from '@/inbox';
+import { QueuedPayments, RequestPaymentAction, RequestStatus } from '@/payments/in-conversation';
+import { PaymentsSection } from '@/payments/payments-section';
+import { InviteLine } from '@/reviews/invite-line';
+import { SendInviteAction } from '@/reviews/send-invite-action';
 import { BookAction } from '@/schedule/book-buttons';
 import { ContactJobs } from '@/schedule/contact-jobs';
+
+const topics: TopicViews = {
+  [REQUEST_TOPIC]: { Tag: RequestStatus },
+  [REVIEW_TOPIC]: { Line: InviteLine },
+};
 
 export default function ConversationRoute(): ReactNode {
   const { id, filter } = useLocalSearchParams<{ id: string; filter?: string }>();
@@ -10,11 +20,20 @@ export default function ConversationRoute(): ReactNode {
     <ConversationScreen
       id={id}
       filter={filter}
-      actions={(conversation) => <BookAction conversation={conversation} />}
+      actions={(conversation) => (
+        <>
+          <BookAction conversation={conversation} />
+          <RequestPaymentAction conversation={conversation} />
+          <SendInviteAction contactId={conversation.contactId} />
+        </>
+      )}
+      notices={(conversation) => <QueuedPayments contactId={conversation.contactId} />}
+      topics={topics}
       details={(conversation) => (
         <>
           <CustomerDetails conversation={conversation} />
           <ContactJobs contactId={conversation.contactId} />
+          <PaymentsSection contactId={conversation.contactId} offersRequest={false} />
         </>
       )}
     />

@@ -3,10 +3,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
+import Landmark from 'lucide-react-native/icons/landmark';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { AccountSummary, SignOutSection } from '@/accounts';
 import { SettingsMenu, type SettingsSection } from '@/business';
@@ -27,6 +30,14 @@ const sections: SettingsSection[] = [
       { title: 'Job reminders', icon: CalendarClock, path: '/settings/reminders' },
       { title: 'Templates', icon: FileText, path: '/settings/templates' },
       { title: 'Saved replies', icon: MessageSquareText, path: '/settings/saved-replies' },
+    ],
+  },
+  {
+    title: 'Getting paid',
+    screens: [
+      { title: 'Payments', icon: Wallet, path: '/payments' },
+      { title: 'Billing', icon: Landmark, path: '/settings/billing' },
+      { title: 'Reviews', icon: Star, path: '/settings/reviews' },
     ],
   },
   {
