@@ -75,7 +75,11 @@ test('at night Send offers the next opening, a lost answer sends nothing twice, 
   await moveClock(server, morning.set({ hour: 22 }));
   const page = await open('/contacts/campaigns/new?tag=VIP', { as: team.owner });
   await composer(page).fill('Openings on Friday');
-  await button(page, 'Send to 1 person').click();
+  const send = await button(page, 'Send to 1 person').boundingBox();
+  const tapSend = () => page.touchscreen.tap(send!.x + send!.width / 2, send!.y + 1);
+  await tapSend();
+  await expect(dialog(page, 'Send to 1 person?')).toBeVisible();
+  await tapSend();
   await expect(button(dialog(page, 'Send to 1 person?'), /^Send/)).toHaveText([
     'Send Tomorrow 9:00 AM',
     'Send now anyway',
@@ -112,7 +116,10 @@ test('a chosen time is the business’s, wherever the device is', async ({ morni
   });
   await composer(page).fill('Hi {nickname}');
   await expect(words(page, '{nickname} is not a placeholder')).toBeVisible();
-  await composer(page).fill('Openings on Friday');
+  await composer(page).fill('Openings on Friday – we’d love to see you');
+  await expect(words(page, /· 2 SMS segments$/)).toBeVisible();
+  await button(page, 'Use plain punctuation').click();
+  await expect(words(page, /· 1 SMS segment$/)).toBeVisible();
   const start = morning.plus({ days: 1 }).set({ hour: 14, minute: 30 });
   await button(page, 'Later').click();
   await page.getByLabel('Start, date').fill(start.toFormat('yyyy-MM-dd'));

@@ -10,8 +10,6 @@ interface TemplateFieldProps {
   value: string;
   onChange: (text: string) => void;
   placeholders: Placeholder[];
-  /** Shown while the field is empty. */
-  example?: string;
   hint?: string;
   error?: string;
 }
@@ -21,7 +19,6 @@ export function TemplateField({
   value,
   onChange,
   placeholders,
-  example,
   ...field
 }: TemplateFieldProps): ReactNode {
   const input = useRef<TextInput>(null);
@@ -43,7 +40,6 @@ export function TemplateField({
         {...field}
         ref={input}
         multiline
-        placeholder={example}
         value={value}
         onChangeText={(text) => {
           setPlaced(undefined);

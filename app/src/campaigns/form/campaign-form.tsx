@@ -16,9 +16,6 @@ import type { KeptDraft } from './use-campaign-draft';
 import { usePreview, type CampaignInput } from './use-preview';
 import { WhenField } from './when-field';
 
-/** Lets the people be counted before there is a message. */
-const ANY_TEXT = '.';
-
 /** A placeholder that is still being typed is not a fault yet. */
 const TYPING_PAUSE = 900;
 
@@ -62,7 +59,9 @@ export function CampaignForm({
 
   const { faults, ...checked } = checkDraft(draft, placeholders, useTimeView());
   const input = { ...checked.input, ...terms };
-  const template = faults.template ? ANY_TEXT : input.template;
+  // Lets the people be counted before there is a message.
+  const anyText = placeholders.map(({ name }) => `({${name}})`).join('');
+  const template = faults.template ? anyText : input.template;
   const preview = usePreview(faults.tags ? null : { ...input, template, sendAt: null });
   const shows = { tags: tried, template: (tried || draft.template) && !isTyping, sendAt: true };
 
@@ -93,7 +92,9 @@ export function CampaignForm({
       if (code === 'audience_changed') await ask();
       if (code !== 'key_reused') throw error;
       // An earlier try went through, though its answer never came.
-      change({ id: newId() });
+      const sent = await call('getCampaign', { campaignId: id });
+      if (sent.template === input.template.trim()) clear();
+      else change({ id: newId() });
       toast('Your earlier try went through, so nothing more was sent.');
     }
     setAsked(undefined);
@@ -107,6 +108,11 @@ export function CampaignForm({
   }
 
   const count = preview.data?.count;
+  const text = {
+    template: draft.template,
+    onChange: (typed: string) => change({ template: typed }),
+  };
+  const hasText = !faults.template && preview.template !== anyText;
   return (
     <ScrollScreen
       sunken
@@ -133,13 +139,12 @@ export function CampaignForm({
       {audienceOptions}
       <TemplateField
         label="Message"
-        example="Hi {first_name}, we have openings next week. Reply to book one."
         value={draft.template}
-        onChange={(typed) => change({ template: typed })}
+        onChange={text.onChange}
         placeholders={placeholders}
         error={errorOf('template')}
       />
-      <PreviewSection preview={preview} hasAudience={!faults.tags} hasText={!faults.template} />
+      <PreviewSection preview={preview} hasAudience={!faults.tags} text={hasText ? text : null} />
       <WhenField
         value={draft.later}
         onChange={(later) => change({ later })}

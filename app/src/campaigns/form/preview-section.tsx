@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { Button, Column, LoadingState, Row, Section, Text } from '@/ui';
 import { PeopleSheet } from '../people-sheet';
+import type { EditedText } from './cost-note';
 import { RecipientPreview } from './recipient-preview';
 import type { LivePreview } from './use-preview';
 
@@ -33,12 +34,13 @@ function LeftOut({ reason, count, people }: CampaignPreview['leftOut'][number]):
 interface PreviewSectionProps {
   preview: LivePreview;
   hasAudience: boolean;
-  hasText: boolean;
+  text: EditedText | null;
 }
 
 function NoPreview({ preview: { error, retry }, hasAudience }: PreviewSectionProps): ReactNode {
   if (hasAudience && !error) return <LoadingState label="Loading the preview" />;
-  const why = error?.field ? 'Mend what is marked, and the preview comes back.' : error?.message;
+  const isMarked = error?.field === 'tags' || error?.field === 'template';
+  const why = isMarked ? 'Fix what is marked above to see the preview.' : error?.message;
   return (
     <Column padding="lg" gap="sm" align="flex-start">
       <Text color="muted">{why ?? 'Pick who gets it, and each person’s text shows here.'}</Text>
@@ -56,7 +58,7 @@ export function PreviewSection(props: PreviewSectionProps): ReactNode {
       <Section title="Preview">
         {!data && <NoPreview {...props} />}
         {!!data?.whyEmpty && <Row icon={Users} title="0 recipients" subtitle={data.whyEmpty} />}
-        {!!data?.count && <RecipientPreview preview={data} hasText={props.hasText} />}
+        {!!data?.count && <RecipientPreview preview={data} text={props.text} />}
         {data?.leftOut.map((group) => (
           <LeftOut key={group.reason} {...group} />
         ))}

@@ -7,27 +7,21 @@ import { StyleSheet } from 'react-native';
 import { TextPreview } from '@/templates';
 import { Column, Divider, IconButton, Inline, Row, space, Text } from '@/ui';
 import { PeopleSheet } from '../people-sheet';
-
-const COSTLY_NAMED = 5;
+import { CostNote, type EditedText } from './cost-note';
 
 export function formatSegments({ recipients }: CampaignPreview): string {
   const total = recipients.reduce((sum, { segments }) => sum + segments, 0);
   return formatCount(total, 'SMS segment');
 }
 
-function explainCost(characters: string[]): string {
-  const named = characters.slice(0, COSTLY_NAMED).map((one) => one.trim() || '(a special space)');
-  return `These characters cut a segment from 160 characters to 70: ${named.join(' ')}`;
-}
-
 interface RecipientPreviewProps {
   preview: CampaignPreview;
-  /** False while there is no message to show, and only the people count. */
-  hasText: boolean;
+  /** Null while there is no message to show, and only the people count. */
+  text: EditedText | null;
 }
 
 /** Each person's text, exactly as it will go, and how many get one. */
-export function RecipientPreview({ preview, hasText }: RecipientPreviewProps): ReactNode {
+export function RecipientPreview({ preview, text }: RecipientPreviewProps): ReactNode {
   const { recipients, count, costlyCharacters } = preview;
   const [shownId, setShownId] = useState<string>();
   const [showsAll, setShowsAll] = useState(false);
@@ -39,7 +33,7 @@ export function RecipientPreview({ preview, hasText }: RecipientPreviewProps): R
 
   return (
     <>
-      {hasText && shown && (
+      {text && shown && (
         <>
           <Inline style={styles.pager}>
             <Text variant="label" numberOfLines={1} style={styles.name}>
@@ -67,9 +61,7 @@ export function RecipientPreview({ preview, hasText }: RecipientPreviewProps): R
               {`${formatCount(shown.body.length, 'character')} · ${formatCount(shown.segments, 'SMS segment')}`}
             </Text>
             {shown.segments > 1 && costlyCharacters.length > 0 && (
-              <Text variant="caption" color="warning">
-                {explainCost(costlyCharacters)}
-              </Text>
+              <CostNote characters={costlyCharacters} {...text} />
             )}
           </Column>
           <Divider />
@@ -79,14 +71,14 @@ export function RecipientPreview({ preview, hasText }: RecipientPreviewProps): R
         chevron
         icon={Users}
         title={title}
-        subtitle={hasText ? `${formatSegments(preview)} in all` : undefined}
+        subtitle={text ? `${formatSegments(preview)} in all` : undefined}
         onPress={() => setShowsAll(true)}
       />
       {showsAll && (
         <PeopleSheet
           title={title}
           list={{ items: recipients }}
-          describe={({ body }) => (hasText ? shorten(body, 80) : null)}
+          describe={({ body }) => (text ? shorten(body, 80) : null)}
           onOpen={({ contactId }) => {
             setShownId(contactId);
             setShowsAll(false);

@@ -8,7 +8,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { useTimeView } from '@/sync';
 import { TextPreview } from '@/templates';
-import { Button, Column, Notice, Sheet, Text, useAction } from '@/ui';
+import { Button, Column, Notice, Sheet, sizes, Text, useAction } from '@/ui';
 import { formatPeople } from '../people';
 import { formatSegments } from './recipient-preview';
 
@@ -46,13 +46,14 @@ export function SendSheet({ preview, sendAt, onSend, onClose }: SendSheetProps):
               onPress={() => run('anyway', () => onSend(true))}
             />
           )}
+          {/* Words stand where Send was, so that a double tap answers nothing here. */}
+          <Text variant="small" color="muted" align="center" style={{ minHeight: sizes.touch }}>
+            {`${formatSegments(preview)} in all. Sending takes ${formatSendingTime(count)}, and you can stop it on the way.`}
+          </Text>
         </Column>
       }
     >
       <TextPreview body={recipients[0]?.body ?? ''} />
-      <Text variant="small" color="muted">
-        {`${formatSegments(preview)} in all. Sending takes ${formatSendingTime(count)}, and you can stop it on the way.`}
-      </Text>
       {!!opensAt && (
         <Notice
           tone="warning"

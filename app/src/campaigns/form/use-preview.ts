@@ -7,6 +7,8 @@ export type CampaignInput = RouteInput<'previewCampaign'>;
 
 export interface LivePreview {
   data: CampaignPreview | undefined;
+  /** The template that the data was written from. */
+  template: string | undefined;
   /** The data answers an earlier input, and stays so that nothing jumps while someone types. */
   isStale: boolean;
   error: Failure | undefined;
@@ -17,12 +19,13 @@ export interface LivePreview {
 export function usePreview(input: CampaignInput | null): LivePreview {
   const wanted = JSON.stringify(input);
   const asked = useDebounced(wanted);
-  const { data, error, refetch } = useQuery('previewCampaign', JSON.parse(asked) as typeof input);
-  const [last, setLast] = useState(data);
-  const shown = input && !error ? (data ?? last) : undefined;
-  if (shown !== last) setLast(shown);
+  const question = JSON.parse(asked) as typeof input;
+  const { data, error, refetch } = useQuery('previewCampaign', question);
+  const [last, setLast] = useState({ data, template: question?.template });
+  const shown = input && !error ? (data ?? last.data) : undefined;
+  if (shown !== last.data) setLast({ data: shown, template: question?.template });
   return {
-    data: shown,
+    ...last,
     isStale: wanted !== asked || !data,
     error: input ? error : undefined,
     retry: refetch,
