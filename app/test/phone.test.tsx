@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { conversationPath } from '@sbm/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
 import { api } from './support/api';
 import { launch, settle } from './support/launch';
 import { deliverPush, PUSH_TOKEN, tapPush, type Push } from './support/notifications';
@@ -96,4 +98,24 @@ test('the session token is kept in the secure store alone, and outlasts a restar
   app.unmount();
   await launch(null);
   expect(await screen.findByText(contact.name)).toBeOnTheScreen();
+});
+
+test('the phone’s time picker starts from, and gives, the time on the business’s wall', async () => {
+  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+  await launch(account, '/settings/texting-hours');
+  fireEvent.press(await screen.findByText('Monday'));
+  await press('Until: 8:00 PM');
+
+  const isIos = Platform.OS === 'ios';
+  const picker = isIos
+    ? screen.UNSAFE_getByType(DateTimePicker).props
+    : openDialog.mock.lastCall![0];
+  expect(picker.timeZoneName).toBe('UTC');
+  expect(picker.value.toISOString()).toContain('T20:00');
+  act(() => picker.onValueChange({}, new Date('2027-03-14T17:30:00Z')));
+  if (isIos) await press('Done');
+  await press('Save');
+
+  const saved = api.calls.find(({ name }) => name === 'updateSettings');
+  expect(saved).toHaveProperty('input.textingHours.0', { opens: '09:00', closes: '17:30' });
 });
