@@ -73,21 +73,6 @@ test('acceptance check 3: a reply goes from queued to sent to delivered', async 
   await expectAccessible(page);
 });
 
-test('an alert shows as a banner, which opens its conversation', async ({ team, open }) => {
-  const page = await open('/settings', { as: team.owner });
-  await expect(button(page, 'Sign out')).toBeVisible();
-
-  const { id } = await team.newLead('Water heater is leaking');
-  await button(page.getByRole('alert'), /New lead.*Water heater is leaking/).click();
-
-  await expect(page).toHaveURL(conversationPath(id));
-  await expect(thread(page)).toContainText('Water heater is leaking');
-  await expect(page.getByRole('alert')).toBeHidden();
-  await button(page, 'Back').click();
-  await expect(inboxRows(page)).toContainText('Water heater is leaking');
-  await expect(inboxRows(page).getByLabel('Unread')).toBeHidden();
-});
-
 test('a failed text gives its reason, and Retry sends it once', async ({ team, open }) => {
   const { id, contactPhone } = await team.newLead();
   const page = await open(conversationPath(id), { as: team.owner, size: 'desk' });
@@ -134,4 +119,17 @@ test('a conversation is started, assigned and closed, and reopens when the custo
   await expect(thread(page)).toContainText('Looks good');
   await page.reload();
   await expect(composer(page)).toHaveValue('Does Friday suit');
+});
+
+test('the Inbox loads older conversations as it is scrolled', async ({ team, open }) => {
+  await team.text(newPhone(), 'The very first text');
+  await Promise.all(Array.from({ length: 110 }, () => team.text(newPhone(), 'A later text')));
+  const page = await open('/', { as: team.owner, size: 'desk' });
+  await expect(button(page, 'All, 111')).toBeVisible();
+
+  await inboxRows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(page.getByText('The very first text')).toBeInViewport({ timeout: 300 });
+  }).toPass();
 });

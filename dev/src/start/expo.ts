@@ -6,7 +6,12 @@ import { stripVTControlCharacters } from 'node:util';
 
 const APP_FOLDER = new URL('../../../app/', import.meta.url);
 /** Lines that would soon push the addresses off the screen. */
-const CHATTER = /^\s*$|^\S+ Bundled |[░▓]|Download the React DevTools|Running application/;
+const CHATTER = [
+  /^\s*$|^\S+ Bundled |[░▓]/,
+  // What every page load says.
+  /Download the React DevTools|Running application|"rootTag"/,
+  /^(Development-level warnings|Performance optimizations):/,
+];
 
 export interface ExpoSettings {
   port: number;
@@ -46,7 +51,8 @@ export function startExpo({ port, hostname, apiUrl }: ExpoSettings): Expo {
   let print = (line: string): void => void earlyOutput.push(line);
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on('line', (line) => {
-      if (!CHATTER.test(stripVTControlCharacters(line))) print(line);
+      const plain = stripVTControlCharacters(line);
+      if (!CHATTER.some((pattern) => pattern.test(plain))) print(line);
     });
   }
 

@@ -72,7 +72,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess & { databaseUr
 
   open: async ({ browser, server }, use) => {
     const devices: BrowserContext[] = [];
-    const pageErrors: string[] = [];
+    const uncaught: string[] = [];
 
     await use(async (address, { as, size = 'phone', ...options } = {}) => {
       const device = await browser.newContext({
@@ -82,15 +82,16 @@ export const test = base.extend<Fixtures, { server: ServerProcess & { databaseUr
         ...options,
       });
       devices.push(device);
-      device.on('weberror', (event) =>
-        pageErrors.push(event.error().stack || event.error().message),
-      );
+      device.on('weberror', (event) => uncaught.push(event.error().stack || event.error().message));
+      device.on('response', (response) => {
+        if (response.status() === 500) uncaught.push(`500 from ${response.url()}`);
+      });
       const page = await device.newPage();
       await page.goto(address);
       return page;
     });
 
     await Promise.all(devices.map((device) => device.close()));
-    expect(pageErrors, 'errors that a page did not catch').toEqual([]);
+    expect(uncaught, 'errors that a page or the server did not catch').toEqual([]);
   },
 });

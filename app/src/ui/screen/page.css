@@ -13,6 +13,10 @@ html {
   outline-offset: -2px;
 }
 
+[aria-invalid='true']:focus-visible {
+  outline-color: var(--danger);
+}
+
 /* A second ring, so that focus also shows on a button of the accent's colour. */
 button:focus-visible {
   box-shadow: inset 0 0 0 4px var(--background);

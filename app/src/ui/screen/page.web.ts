@@ -5,11 +5,12 @@ import { useColors } from '../theme';
 import './page.css';
 
 export function usePageColors(): void {
-  const { background, accent } = useColors();
+  const { background, accent, danger } = useColors();
   useEffect(() => {
     document.documentElement.style.setProperty('--background', background);
     document.documentElement.style.setProperty('--accent', accent);
-  }, [background, accent]);
+    document.documentElement.style.setProperty('--danger', danger);
+  }, [background, accent, danger]);
 }
 
 /** Names the browser's tab while the screen is in front. Null leaves that to another screen. */

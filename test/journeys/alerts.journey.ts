@@ -1,0 +1,47 @@
+import { conversationPath } from '@sbm/contract';
+import { button, createTeam, expect, inboxRows, test, thread } from './support/index.ts';
+
+test('an alert shows as a banner, which opens its conversation', async ({ team, open }) => {
+  const page = await open('/settings', { as: team.owner });
+  await expect(button(page, 'Sign out')).toBeVisible();
+
+  const { id } = await team.newLead('Water heater is leaking');
+  await button(page.getByRole('alert'), /New lead.*Water heater is leaking/).click();
+
+  await expect(page).toHaveURL(conversationPath(id));
+  await expect(thread(page)).toContainText('Water heater is leaking');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await button(page, 'Back').click();
+  await expect(inboxRows(page)).toContainText('Water heater is leaking');
+  await expect(inboxRows(page).getByLabel('Unread')).toBeHidden();
+});
+
+test('a window that is not in front chimes and notifies once, and a clinic’s hides the text', async ({
+  server,
+  open,
+}) => {
+  const clinic = await createTeam(server, { name: 'Lakeside Clinic', industry: 'healthcare' });
+  const page = await open('/', { as: clinic.owner, size: 'desk', permissions: ['notifications'] });
+  await expect(page.getByText('No conversations yet')).toBeVisible();
+  // A headless browser is always in front, and has neither a speaker nor a notification tray.
+  const heard = await page.evaluateHandle(() => {
+    const signals: string[] = [];
+    document.hasFocus = () => false;
+    window.dispatchEvent(new Event('blur'));
+    HTMLAudioElement.prototype.play = async () => void signals.push('chime');
+    window.Notification = class extends Notification {
+      constructor(title: string, options?: NotificationOptions) {
+        super(title, options);
+        signals.push(`${title}: ${options?.body}`);
+      }
+    };
+    return signals;
+  });
+
+  await clinic.newLead('Are my results in?');
+
+  await expect(inboxRows(page)).toContainText('Are my results in?');
+  await expect
+    .poll(() => heard.jsonValue())
+    .toEqual(['chime', 'New lead: Open the app to read it.']);
+});
