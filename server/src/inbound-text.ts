@@ -9,7 +9,12 @@ import {
 import { countAnswer } from './campaigns/progress.ts';
 import type { Tx } from './database/tx.ts';
 import { alertOfLead, alertOfText } from './inbox/alerts.ts';
-import { addInboundMessage, markHandled, type InboundText } from './inbox/incoming.ts';
+import {
+  addInboundMessage,
+  markHandled,
+  textsReceivedAfter,
+  type InboundText,
+} from './inbox/incoming.ts';
 import { noteTextedConsent } from './inbox/notes.ts';
 import { confirmJob, visitingToday, warnOfCancel } from './schedule/answers.ts';
 import { lockSchedule } from './schedule/rows.ts';
@@ -17,6 +22,13 @@ import { claimSlot } from './slot-offers/claims.ts';
 import { decideConsent } from './texting/consent.ts';
 import { isOnlyQuestion, lastTextSentTo, type SentText } from './texting/sent-texts.ts';
 import { replyIfAway } from './calls/auto-replies.ts';
+
+/** A STOP can arrive after a text that they wrote later, which lets personal replies through again. */
+async function recordLaterText(tx: Tx, conversationId: string, stop: InboundText): Promise<void> {
+  const later = await textsReceivedAfter(tx, conversationId, stop.at);
+  const wrote = later.find(({ body }) => !readConsentRequest(body) && !isReaction(body));
+  if (wrote) await decideConsent(tx, stop.from, 'wroteAt', wrote.createdAt);
+}
 
 async function receiveConsentRequest(
   tx: Tx,
@@ -30,7 +42,9 @@ async function receiveConsentRequest(
     needsAnswer: false,
   });
   if (changedTo) await noteTextedConsent(tx, conversation.id, changedTo);
-  if (request === 'stop') await countAnswer(tx, await lastTextSentTo(tx, text.from), 'optedOut');
+  if (request === 'start') return;
+  await recordLaterText(tx, conversation.id, text);
+  await countAnswer(tx, await lastTextSentTo(tx, text.from), 'optedOut');
   if (asKeyword(text.body) === 'cancel') await warnOfCancel(tx, conversation);
 }
 

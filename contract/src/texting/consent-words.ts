@@ -16,45 +16,55 @@ export function asKeyword(body: string): string {
 const STOP_WORDS = ['stop', 'stopall', 'unsubscribe', 'cancel', 'end', 'quit', 'revoke', 'optout'];
 const START_WORDS = ['start', 'unstop'];
 
-const COURTESY =
-  /\b(?:please|pls|plz|thanks|thank you|thx|ty|now|just|ok|okay|no|hi|hello|i said|already|sorry)\b/g;
-// "Please cancel" is about a job, so the words with another meaning count only when alone.
-const SURE_STOP = /^(?:stop(?:all|it)?|unsubscribe(?:me)?|opt(?:me)?out|removeme)+$/;
+const PADDING =
+  /\b(?:please|pls|plz|thanks|thank you|thx|ty|now|just|ok|okay|no|hi|hello|i said|already|sorry|(?:you have the )?wrong (?:number|person)|(?:im |i am )?not interested)\b/g;
+// "Please cancel" is about a job, so that word counts only when it stands alone.
+const SURE_STOP =
+  /^(?:stop(?:all|it|sending|te?xt(?:me)?)?|unsubscribe(?:me)?|opt(?:me)?out|removeme|quit|revoke|end)+$/;
 
-const TEXTS = '(?:text messages|texts?|txts?|messages?|msgs?|sms|spam|promotions|promos|offers)';
-const TEXTING = '(?:texting|txting|messaging|contacting|spamming|bothering)';
-const WHICH = '(?:(?:all|any|these|those|the|your|this|more|anymore|further|with) )*';
-const PLAIN_REQUEST = new RegExp(
+const TEXTS = '(?:text messages|texts|txts|messages|msgs|sms|spam|ads|promotions|promos|offers)';
+const TEXTING = '(?:texting|txting|(?:text )?messaging|contacting|spamming|bothering)';
+const TEXT = '(?:call (?:me )?or )?(?:text|txt|message|contact)(?: or call)?';
+const WHICH = '(?:(?:all|any|these|those|the|your|this|more|anymore|further|with|marketing) )*';
+const MY_NUMBER = '(?:this|my) (?:phone number|number|phone|cell)';
+const ME = `(?:me|us|${MY_NUMBER})`;
+const PLAIN_REQUESTS = new RegExp(
   `\\b(?:${[
-    `(?:stop|quit) ${TEXTING}`,
+    `(?:stop|quit) (?:calling (?:me )?(?:and|or) )?${TEXTING}`,
     `(?:stop|quit) (?:sending (?:me |us )?)?${WHICH}${TEXTS}`,
-    `no more ${TEXTS}`,
-    `(?:dont|do not|never) (?:ever )?(?:text|txt|message|contact) (?:me|us|this number|my number|again|anymore)`,
+    `stop sending (?:me |us )?(?:these|this|stuff)$`,
+    `no more (?:${TEXTS}|texting)`,
+    // "You never text me" complains of too few.
+    `(?<!(?:you|u|they|guys|yall) )(?:dont|do not|never) (?:ever )?${TEXT}(?: (?:${ME}|again|anymore)|(?<=^(?:please )?do\\w* (?:not )?\\w+)$)`,
+    `not ${TEXT} ${ME} (?:again|anymore|any more)`,
     `(?:dont|do not|no longer) (?:send (?:me |us )?|(?:want|wish) (?:to (?:get|receive) )?)${WHICH}${TEXTS}`,
-    `(?:remove|delete|take) (?:me|us|my number|this number) (?:off|from)(?: of)? (?:\\w+ ){0,2}(?:lists?|${TEXTS})`,
-    `(?:remove|delete|lose) my number`,
-    `(?:unsubscribe (?:me|us|from)|opt (?:me|us) out)`,
+    `(?:dont|do not|no longer) (?:want|wish) to be (?:texted|contacted|messaged)`,
+    `(?:remove|delete|take) ${ME} (?:off|from)(?: of)? (?:(?!wait|cancel)\\w+ ){0,2}(?:lists?|${TEXTS})`,
+    `(?:remove|delete|lose) ${MY_NUMBER}`,
+    `(?:unsubscribe (?:${ME}|from)|opt (?:me|us) out(?! of (?!${WHICH}${TEXTS})))`,
     `(?:want|like|wish) to (?:unsubscribe|opt out(?! of (?!${WHICH}${TEXTS})))`,
+    `(?:revoke|withdraw) (?:my )?consent`,
     `leave me alone`,
   ].join('|')})\\b`,
+  'g',
 );
-const TAKEN_BACK = /\b(?:dont|do not|not|never|didnt|why did you|why would you) $/;
-/** "Don't text me before nine" asks for other hours, not for silence. */
-const LIMITED =
-  /^(?: me| us)? (?:before|after|until|till|during|while|when|if|at|on|so|about|today|tonight|tomorrow)\b/;
+const TAKEN_BACK = /\b(?:dont|not|never|didnt|did you|why would you|ill|i will) $/;
+/** "Don't text me before nine" asks for other hours, and "don't text me the bill" for one text less. */
+const LIMITED = new RegExp(
+  `^(?: me| us)? (?!(?:(?:at|on) )?${MY_NUMBER}|at all|(?:about )?${WHICH}${TEXTS})` +
+    '(?:before|after|until|till|during|while|when|if|at|on|so|about|today|tonight|tomorrow|the|my|him|her)\\b',
+);
 
 function asksToStop(folded: string): boolean {
-  const request = PLAIN_REQUEST.exec(folded);
-  if (!request) return false;
-  const [before, after] = [
-    folded.slice(0, request.index),
-    folded.slice(request.index + request[0].length),
-  ];
-  return !TAKEN_BACK.test(before) && !LIMITED.test(after);
+  return [...folded.matchAll(PLAIN_REQUESTS)].some(
+    ({ 0: request, index }) =>
+      !TAKEN_BACK.test(folded.slice(0, index)) &&
+      !LIMITED.test(folded.slice(index + request.length)),
+  );
 }
 
 function isSureStop(sentence: string): boolean {
-  return SURE_STOP.test(asKeyword(foldText(sentence).replace(COURTESY, '')));
+  return SURE_STOP.test(asKeyword(foldText(sentence).replace(PADDING, '')));
 }
 
 /** Whether a customer's text asks us to stop texting them, or to start again. */

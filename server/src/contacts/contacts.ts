@@ -105,7 +105,9 @@ export async function updateContact(
   actor: Actor,
   { contactId, seen, ...typed }: CheckedInput<'updateContact'>,
 ): Promise<Contact> {
-  if (typed.phone) await lockPhone(tx, typed.phone);
+  if (typed.phone || typed.optedOut !== undefined) {
+    await lockPhone(tx, typed.phone ?? (await contacts.get(tx, contactId)).phone);
+  }
   const before = await contacts.lock(tx, contactId);
   refuseIfStale(contactKind, before, { seen, changes: typed });
 
@@ -115,7 +117,9 @@ export async function updateContact(
   await tx.announce(contactsChanged, [contactId]);
   // Only now is the conversation locked, so that no text to the old number can follow.
   if (moved) await withdrawTexts(tx, isOneOf('phone', [before.phone]), 'Their number was changed.');
-  return setOptedOut(tx, actor, contact, typed.optedOut ?? contact.optedOut);
+  // Staff opted out the person, so a new number must not start the texts again.
+  const staysOut = contact.optedOut || before.consent === 'opted_out_by_staff';
+  return setOptedOut(tx, actor, contact, typed.optedOut ?? staysOut);
 }
 
 export async function markAsCustomers(tx: Tx, contactIds: string[]): Promise<void> {

@@ -145,3 +145,15 @@ export async function markHandled(tx: Tx, conversation: Conversation): Promise<v
     waitingSince: waitingSince === tx.now ? null : waitingSince,
   });
 }
+
+/** By the carrier's time, newest first. */
+export function textsReceivedAfter(tx: Tx, conversationId: string, at: string): Promise<Message[]> {
+  return messages
+    .select(tx)
+    .where('conversationId', '=', conversationId)
+    .where('direction', '=', 'in')
+    .where('channel', '=', 'sms')
+    .where('createdAt', '>', at)
+    .orderBy('createdAt', 'desc')
+    .execute();
+}
