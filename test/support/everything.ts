@@ -14,25 +14,32 @@ export function daysAhead(days: number): Period {
   return { start, end: addTime(start, HOUR) };
 }
 
-/** Gives a business one of every entity. Answers with their ids, by the name that an input uses. */
+/**
+ * Gives a business one of every entity. Answers with their ids, by the name that an input uses.
+ * `word` stands in all that must go with the contact, and `teamWord` in what outlives them.
+ */
 export async function makeOneOfEverything(
   team: Team,
   word = SECRET,
+  teamWord = word,
 ): Promise<Record<string, unknown>> {
   const { owner } = team;
-  const { member } = await team.addMember({ name: word });
-  const invite = await owner.call('createInvite', { email: newEmail(), name: word });
+  const { member } = await team.addMember({ name: teamWord });
+  const invite = await owner.call('createInvite', { email: newEmail(), name: teamWord });
   const contact = await owner.call('createContact', {
     name: word,
     phone: newPhone(),
-    tags: [word],
+    email: `${word}@example.com`,
+    address: `12 ${word} Street`,
+    notes: word,
+    tags: [teamWord],
   });
   const conversation = await team.newLead(word, contact.phone);
   const message = await owner.call('sendMessage', { conversationId: conversation.id, body: word });
-  const savedReply = await owner.call('createSavedReply', { title: word, body: word });
+  const savedReply = await owner.call('createSavedReply', { title: teamWord, body: teamWord });
   const campaign = await owner.call('createCampaign', {
-    template: `Hi {first_name}, ${word}`,
-    tags: [word],
+    template: `Hi {first_name}, ${teamWord}`,
+    tags: [teamWord],
     outsideHours: true,
   });
   const booking = { contactId: contact.id, service: word, notes: word, ...daysAhead(30) };

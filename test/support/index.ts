@@ -1,3 +1,4 @@
 export * from './anywhere.ts';
+export { makeOneOfEverything } from './everything.ts';
 export type { CarrierText, Script } from './scripted-carrier.ts';
 export { startTestServer, type TestServer } from './test-server.ts';

@@ -3,11 +3,23 @@ export function toStorable(text: string): string {
   return text.replace(/\0/g, '').replace(/\p{Surrogate}/gu, '\uFFFD');
 }
 
+/** Letters whose mark Unicode does not split off. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ø: 'o',
+  đ: 'd',
+  ł: 'l',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+};
+
 /** Lower case, without accents or punctuation: the form in which text is searched and sorted. */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
+    .replace(/[øđłıßæœ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/[\p{M}'’]/gu, '')
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();

@@ -23,6 +23,12 @@ const CUSTOMERS = {
 /** `week.idOf(customer)` is the id of their contact. */
 export type Customer = keyof typeof CUSTOMERS;
 
+const NOTES: Record<string, string> = {
+  'Maria Alvarez': 'Prefers mornings. Her daughter Ana sometimes texts for her.',
+  'Grace Okafor': 'Office manager. Needs a receipt for every visit.',
+  'Walter Jennings': 'Hard of hearing: text, don’t call.',
+} satisfies Partial<Record<Customer, string>>;
+
 export async function addCustomers(week: SampleWeek): Promise<void> {
   const trade = tradeOf(week.business.industry);
   for (const [name, [address, ...tags]] of Object.entries(CUSTOMERS)) {
@@ -33,6 +39,7 @@ export async function addCustomers(week: SampleWeek): Promise<void> {
         name,
         phone,
         address,
+        notes: NOTES[name],
         email: `${slug(name, '.')}@example.com`,
         tags: tags.map((tag) => trade.tags[tag]),
         isCustomer: true,

@@ -17,7 +17,7 @@ import { announceFile } from '../media/inbound.ts';
 import type { CarrierFile } from '../texting/gateway.ts';
 import { fetchAttachments } from './attachments.ts';
 import { addMissingConversations } from './conversations.ts';
-import { conversations } from './tables.ts';
+import { conversations, messages } from './tables.ts';
 import { planNudge } from './waiting.ts';
 
 export interface InboundText {
