@@ -10,13 +10,18 @@ export const repeatRule = z.object({
   weekdays: z
     .array(z.int().min(1).max(7))
     .max(7)
+    .overwrite((days) => [...new Set(days)].sort())
     .default([])
     .describe("From 1 for Monday. None means the first visit's."),
   monthlyBy: z
     .enum(['date', 'weekday'])
     .default('date')
     .describe('The 14th, or the second Sunday. A 31st or a fifth Sunday means the last.'),
-  until: z.iso.date('Give the last day as a date.').nullable().default(null),
+  until: z.iso
+    .date('Give the last day as a date.')
+    .regex(/^20/, 'Give a last day in this century.')
+    .nullable()
+    .default(null),
 });
 
 export type RepeatRule = z.output<typeof repeatRule>;

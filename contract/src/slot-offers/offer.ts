@@ -25,6 +25,16 @@ export function isPromotable({ status, start }: Job, now: string): boolean {
   return status === 'cancelled' && start > now;
 }
 
+/** Its status now: the task that ends it at the slot's start may run a moment late. */
+export function offerStatus({ status, start }: SlotOffer, now: string): SlotOffer['status'] {
+  return status === 'open' && start <= now ? 'passed' : status;
+}
+
+/** Somebody else has the time, as opposed to nobody. */
+export function isTaken({ status }: SlotOffer): boolean {
+  return status === 'claimed' || status === 'filled';
+}
+
 export const slotOfferRoutes = {
   getSlot: defineRoute({
     summary: 'Read the time that a cancelled or deleted job left free, or why it cannot be offered',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import {
   jobKind,
   jobStatus,
@@ -25,6 +26,7 @@ import { spreadNews } from './news.ts';
 import { findOverlaps } from './range.ts';
 import { insertJobs, lockSchedule, removeJobs, saveJob, type JobChange } from './rows.ts';
 import { changeFollowing, endSeriesAt, isVisit, startSeries } from './series.ts';
+import { allSeries } from './tables.ts';
 import { lockJob, makeException } from './visits.ts';
 
 async function check(tx: Tx, job: Period & { assigneeId?: string | null }): Promise<void> {
@@ -68,7 +70,7 @@ export async function createJob(
 ): Promise<RouteOutput<'createJob'>> {
   const booked = await bookJob(tx, booking);
   const job = repeat ? await startSeries(tx, booked, repeat) : booked;
-  await spreadNews(tx, actor, [{ job }], textCustomer);
+  await spreadNews(tx, actor, [{ job }], { textCustomer });
   return { ...job, overlappingJobIds: await findOverlaps(tx, job, true) };
 }
 
@@ -96,21 +98,35 @@ async function changeOne(
   return { before, job: await saveJob(tx, before, changes, actor.doneAt) };
 }
 
+/** Carries a job's change on to the visits after it, where that is asked for. */
 async function changeSeries(
   tx: Tx,
   { before, job }: Required<JobChange>,
-  { repeat, ...changes }: CheckedInput<'updateJob'>,
-): Promise<Job> {
-  if (!isVisit(before)) return repeat ? startSeries(tx, job, repeat) : job;
+  { following, repeat, ...changes }: CheckedInput<'updateJob'>,
+): Promise<{ job: Job; later?: JobChange[] }> {
+  if (!isVisit(before)) return { job: repeat ? await startSeries(tx, job, repeat) : job };
+  if (!following) {
+    const { rule } = await allSeries.get(tx, before.seriesId);
+    if (repeat === undefined || isDeepStrictEqual(repeat, rule)) return { job };
+  }
   if (changes.status === 'cancelled') {
+    const later: JobChange[] = [];
     for (const visit of await endSeriesAt(tx, before)) {
-      await saveJob(tx, visit, { status: 'cancelled' });
+      later.push({ before: visit, job: await saveJob(tx, visit, { status: 'cancelled' }) });
     }
-    return job;
+    return { job, later };
   }
   if (repeat !== null) return changeFollowing(tx, before, job, { ...changes, repeat });
-  await removeJobs(tx, await endSeriesAt(tx, before));
-  return job;
+  const leaving = await endSeriesAt(tx, before);
+  await removeJobs(tx, leaving);
+  return { job, later: asCancelled(leaving) };
+}
+
+/** To those who expect a job, its deletion is a cancellation. Nobody expects one that is done. */
+function asCancelled(deleted: Job[]): JobChange[] {
+  return deleted.flatMap((before) =>
+    before.status === 'completed' ? [] : { before, job: { ...before, status: 'cancelled' } },
+  );
 }
 
 export async function updateJob(
@@ -120,10 +136,9 @@ export async function updateJob(
 ): Promise<RouteOutput<'updateJob'>> {
   const { following, repeat, textCustomer, ...wanted } = input;
   const change = await changeOne(tx, actor, wanted);
-  const goesOn = following || repeat !== undefined;
-  const job = goesOn ? await changeSeries(tx, change, input) : change.job;
-  await spreadNews(tx, actor, [{ ...change, job }], textCustomer);
-  return { ...job, overlappingJobIds: await findOverlaps(tx, job, goesOn) };
+  const { job, later } = await changeSeries(tx, change, input);
+  await spreadNews(tx, actor, [{ ...change, job }], { textCustomer, later });
+  return { ...job, overlappingJobIds: await findOverlaps(tx, job, following || !!repeat) };
 }
 
 export async function updateJobs(
@@ -133,7 +148,7 @@ export async function updateJobs(
 ): Promise<RouteOutput<'updateJobs'>> {
   const changes: JobChange[] = [];
   for (const input of wanted) changes.push(await changeOne(tx, actor, input));
-  await spreadNews(tx, actor, changes, textCustomer);
+  await spreadNews(tx, actor, changes, { textCustomer });
   const overlaps = await Promise.all(changes.map(({ job }) => findOverlaps(tx, job)));
   return { overlappingJobIds: [...new Set(overlaps.flat())] };
 }
@@ -147,5 +162,5 @@ export async function deleteJob(
   const later = following && isVisit(before) ? await endSeriesAt(tx, before) : [];
   await makeException(tx, before);
   await removeJobs(tx, [before, ...later]);
-  await spreadNews(tx, actor, [{ before, job: { ...before, status: 'cancelled' } }], textCustomer);
+  await spreadNews(tx, actor, asCancelled([before]), { textCustomer, later: asCancelled(later) });
 }

@@ -49,8 +49,16 @@ function newsForAssignees({ before, job }: JobChange): NewsFor[] {
 }
 
 /** One alert each, however many of their jobs changed. */
-async function alertAssignees(tx: Tx, actor: Actor, changes: JobChange[]): Promise<void> {
+async function alertAssignees(
+  tx: Tx,
+  actor: Actor,
+  changes: JobChange[],
+  later: JobChange[],
+): Promise<void> {
   const everyones = groupBy(changes.flatMap(newsForAssignees), ({ memberId }) => memberId);
+  for (const news of later.flatMap(newsForAssignees)) {
+    if (!everyones.has(news.memberId)) everyones.set(news.memberId, [news]);
+  }
   for (const [memberId, [first, ...more]] of everyones) {
     if (!memberId || memberId === actor.id || !first) continue;
     const title = more.length > 0 ? 'Your schedule changed' : TITLES[first.news];
@@ -68,12 +76,18 @@ export async function noteAboutJob(tx: Tx, job: Job, words: string): Promise<voi
   await noteInThread(tx, job.conversationId, body, { topic: JOB_TOPIC, subjectId: job.id });
 }
 
+interface Reach {
+  textCustomer: boolean;
+  /** The visits that followed the change. They are news only to a member who has heard nothing else. */
+  later?: JobChange[];
+}
+
 /** How every change by a member ends: the thread, the customer if wanted, and the assignees hear of it. */
 export async function spreadNews(
   tx: Tx,
   actor: Actor,
   changes: JobChange[],
-  textCustomer: boolean,
+  { textCustomer, later = [] }: Reach,
 ): Promise<void> {
   const joints: Record<JobNews, string> = { booked: 'for', moved: 'to', cancelled: 'on' };
   for (const { before, job } of changes) {
@@ -83,6 +97,6 @@ export async function spreadNews(
     const about = { topic: JOB_TOPIC, subjectId: job.id };
     if (body) await textPersonally(tx, actor, job.conversationId, { body, about });
   }
-  await alertAssignees(tx, actor, changes);
+  await alertAssignees(tx, actor, changes, later);
   await tx.announce(scheduleChanged, undefined);
 }

@@ -4,6 +4,7 @@ import {
   instantAt,
   isAhead,
   JOB_TOPIC,
+  MAX_REMINDER_DAYS,
   MINUTE,
   openPeriod,
   readSetting,
@@ -12,6 +13,7 @@ import {
   reminderText,
   textingHours,
   toWallClock,
+  weekdayOf,
   writeJobText,
   type Business,
   type Job,
@@ -27,13 +29,24 @@ import { jobs } from './tables.ts';
 
 const remind = new Task('remind-of-job', z.object({ jobId: z.guid() }));
 
+/** The day that the owner chose or, if no texts go then, the nearest day before the job on which they do. */
+function reminderDate(business: Business, jobDate: string, days: number): string | undefined {
+  const hours = readSetting(business, textingHours);
+  const daysBefore = Array.from({ length: MAX_REMINDER_DAYS }, (_, index) => index + 1);
+  return daysBefore
+    .sort((a, b) => Math.abs(a - days) - Math.abs(b - days))
+    .map((before) => addDays(jobDate, -before))
+    .find((date) => hours[weekdayOf(date) - 1]);
+}
+
 /** At the job's hour, days before. An evening job's goes before texting hours end, not a day late. */
 function reminderTime(business: Business, job: Job): string | null {
   const days = readSetting(business, reminderDays);
   if (days === 0 || !job.remind || job.status !== 'scheduled') return null;
   const { timeZone } = business;
   const { date: jobDate, time } = toWallClock(job.start, timeZone);
-  const date = addDays(jobDate, -days);
+  const date = reminderDate(business, jobDate, days);
+  if (!date) return null;
   const morning = instantAt({ date, time: '00:00' }, timeZone);
   const { closes } = openPeriod(readSetting(business, textingHours), timeZone, morning);
   const [usual, latest] = [instantAt({ date, time }, timeZone), addTime(closes, -30 * MINUTE)];
@@ -41,10 +54,10 @@ function reminderTime(business: Business, job: Job): string | null {
 }
 
 /** A job that was booked or moved after its reminder's time gets none: they have only just heard. */
-function planReminders(tx: Tx, coming: Job[]): Promise<void> {
+export function planReminders(tx: Tx, coming: Job[], { evenIfLate = false } = {}): Promise<void> {
   const runs = coming.flatMap((job) => {
     const at = reminderTime(tx.business, job);
-    return at && at > tx.now ? { input: { jobId: job.id }, at } : [];
+    return at && (evenIfLate ? job.start : at) > tx.now ? { input: { jobId: job.id }, at } : [];
   });
   return remind.enqueueAll(tx, runs);
 }

@@ -1,21 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
-  addDays,
-  daysBetween,
   MINUTE,
   namedFields,
-  repeatDates,
   sharedJobFields,
   toWallClock,
   visitPeriod,
-  weekdayOf,
   type Job,
+  type Period,
   type RepeatRule,
   type Series,
 } from '@sbm/contract';
 import { invalid } from '../core/refusal.ts';
 import type { Tx } from '../database/tx.ts';
-import { removeJobs, saveJob } from './rows.ts';
+import { exceptionsWithin, redate } from './redate.ts';
+import { removeJobs, saveJob, type JobChange } from './rows.ts';
 import { allSeries, jobs } from './tables.ts';
 import { makeNearVisits, makeVisitsThrough } from './visits.ts';
 
@@ -52,59 +50,54 @@ export async function startSeries(tx: Tx, job: Job, rule: RepeatRule): Promise<J
 }
 
 /** Earlier visits get their rows first, so that the series then speaks for later ones alone. */
-async function takeFollowing(tx: Tx, visit: Visit): Promise<{ series: Series; later: Visit[] }> {
+async function takeFollowing(
+  tx: Tx,
+  visit: Visit,
+  since = visit.visitDate,
+): Promise<{ series: Series; others: Visit[]; later: Visit[] }> {
   const whole = await allSeries.lock(tx, visit.seriesId);
   const series = await makeVisitsThrough(tx, whole, visit.visitDate);
-  const later = await jobs
+  const rows = await jobs
     .select(tx)
     .where('seriesId', '=', series.id)
-    .where('visitDate', '>', visit.visitDate)
+    .where('id', '<>', visit.id)
+    .where('visitDate', '>=', since < visit.visitDate ? since : visit.visitDate)
     .orderBy('visitDate')
     .execute();
-  return { series, later: later.filter(isVisit) };
+  const others = rows.filter(isVisit);
+  return { series, others, later: others.filter(({ visitDate }) => visitDate > visit.visitDate) };
 }
 
 /** Ends the series with this visit. Answers with the later visits that have rows and have not begun. */
 export async function endSeriesAt(tx: Tx, visit: Visit): Promise<Job[]> {
   const { series, later } = await takeFollowing(tx, visit);
-  await allSeries.update(tx, series.id, { rule: { ...series.rule, until: visit.visitDate } });
+  if (!series.rule.until || visit.visitDate < series.rule.until) {
+    const rule = { ...series.rule, until: visit.visitDate };
+    await allSeries.update(tx, series.id, {
+      rule,
+      exceptions: exceptionsWithin({ ...series, rule }),
+    });
+  }
   return later.filter(({ status }) => status === 'scheduled' || status === 'cancelled');
 }
 
-type Dates = Pick<Series, 'rule' | 'anchorDate' | 'madeThrough' | 'exceptions' | 'edition'>;
+/** A visit that a new rule has no date for goes, unless something has happened to it. */
+async function dropFromSeries(tx: Tx, visit: Visit, isUnwanted: boolean): Promise<void> {
+  const hasMoney = visit.paidCents + visit.refundedCents + visit.requestedCents > 0;
+  if (isUnwanted && visit.status === 'scheduled' && !hasMoney) return removeJobs(tx, [visit]);
+  await jobs.update(tx, visit.id, { seriesId: null, visitDate: null });
+}
 
-/**
- * The series' dates once its visit of `from` is on `to`, or it has a new rule. Each date that was
- * `taken` goes to the nearest new one, so a skipped week stays skipped and a visit keeps its doc.
- */
-function redate(
+function followingPeriod(
   series: Series,
-  { from, to, newRule }: { from: string; to: string; newRule?: RepeatRule },
-  taken: string[],
-): { dates: Dates; moves: Map<string, string> } {
-  const weekdays = series.rule.weekdays.map((day) =>
-    day === weekdayOf(from) ? weekdayOf(to) : day,
-  );
-  const rule = newRule ?? { ...series.rule, weekdays };
-  const keepsRhythm = isDeepStrictEqual({ ...rule, until: null }, { ...series.rule, until: null });
-  const anchorDate = from === to && keepsRhythm ? series.anchorDate : to;
-  const shift = daysBetween(from, to);
-  const isNudge = Math.abs(shift) < (rule.unit === 'week' ? 7 : 28);
-  const madeThrough = isNudge && from < to ? from : to;
-
-  const moves = new Map([[from, to]]);
-  for (const date of new Set(taken.toSorted())) {
-    const movesAlong = isNudge && (rule.unit === 'month' || weekdayOf(date) === weekdayOf(from));
-    const wanted = addDays(date, movesAlong ? shift : 0);
-    const distance = (day: string): number => Math.abs(daysBetween(wanted, day));
-    const reach = rule.weekdays.length > 1 || series.rule.weekdays.length > 1 ? 0 : 3;
-    const [nearest] = repeatDates(rule, anchorDate, addDays(wanted, -reach), addDays(wanted, reach))
-      .filter((day) => day > madeThrough && ![...moves.values()].includes(day))
-      .sort((a, b) => distance(a) - distance(b));
-    if (nearest) moves.set(date, nearest);
-  }
-  const [exceptions, edition] = [[...moves.values()], series.edition + 1];
-  return { dates: { rule, anchorDate, madeThrough, exceptions, edition }, moves };
+  visit: Visit,
+  date: string,
+  changes: Partial<Period>,
+): Partial<Period> {
+  // A visit that was moved to another day by itself was agreed with the customer.
+  const keepsItsDay = toWallClock(visit.start, series.timeZone).date !== visit.visitDate;
+  if (!keepsItsDay && (changes.start || date !== visit.visitDate)) return visitPeriod(series, date);
+  return changes.end ? visitPeriod(series, date, visit.start) : {};
 }
 
 /** Carries the change of one visit, from `before` to `job`, on to the rest of its series. */
@@ -112,37 +105,45 @@ export async function changeFollowing(
   tx: Tx,
   before: Visit,
   job: Job,
-  changes: Partial<Job> & { repeat?: RepeatRule },
-): Promise<Job> {
-  const { series: old, later } = await takeFollowing(tx, before);
-  const details = namedFields(sharedJobFields.partial().parse(changes));
-  const timing = (changes.start ?? changes.end) !== undefined && timingOf(job, old.timeZone);
-
+  { repeat, ...changes }: Partial<Job> & { repeat?: RepeatRule },
+): Promise<{ job: Job; later: JobChange[] }> {
+  const { timeZone } = await allSeries.get(tx, before.seriesId);
+  const { date } = toWallClock(job.start, timeZone);
   const from = before.visitDate;
-  const to = changes.start ? toWallClock(job.start, old.timeZone).date : from;
-  const newRule = isDeepStrictEqual(changes.repeat, old.rule) ? undefined : changes.repeat;
-  if (newRule) refuseIfOver(newRule, to);
-  const taken = [...later.map(({ visitDate }) => visitDate), ...old.exceptions];
-  const redated =
-    to !== from || newRule
-      ? redate(
-          old,
-          { from, to, newRule },
-          taken.filter((date) => date > from),
-        )
-      : undefined;
-  const series = await allSeries.update(tx, old.id, { ...details, ...timing, ...redated?.dates });
+  const to = date === toWallClock(before.start, timeZone).date ? from : date;
+  const { series: old, others, later } = await takeFollowing(tx, before, to);
+  const hasNewRule = !!repeat && !isDeepStrictEqual(repeat, old.rule);
+  if (hasNewRule) refuseIfOver(repeat, to);
 
+  const redated = redate(
+    old,
+    { from, to, stored: others.map(({ visitDate }) => visitDate) },
+    repeat,
+  );
+  const details = namedFields(sharedJobFields.partial().parse(changes));
+  const { time, minutes } = timingOf(job, timeZone);
+  const series = await allSeries.update(tx, old.id, {
+    ...details,
+    ...(changes.start && { time, minutes }),
+    ...(changes.end && { minutes }),
+    ...(redated && { ...redated.dates, edition: old.edition + 1 }),
+  });
+
+  const changed: JobChange[] = [];
   for (const visit of later) {
-    if (visit.status !== 'scheduled' && visit.status !== 'cancelled') continue;
-    const visitDate = redated ? redated.moves.get(visit.visitDate) : visit.visitDate;
-    if (visitDate) {
-      const period = (timing || visitDate !== visit.visitDate) && visitPeriod(series, visitDate);
-      await saveJob(tx, visit, { ...details, ...period, visitDate });
-    } else {
-      await removeJobs(tx, [visit]);
+    const visitDate = redated ? redated.move(visit.visitDate) : visit.visitDate;
+    if (!visitDate) {
+      await dropFromSeries(tx, visit, hasNewRule);
+    } else if (visit.status === 'scheduled') {
+      const period = followingPeriod(series, visit, visitDate, changes);
+      changed.push({
+        before: visit,
+        job: await saveJob(tx, visit, { ...details, ...period, visitDate }),
+      });
+    } else if (visitDate !== visit.visitDate) {
+      await jobs.update(tx, visit.id, { visitDate });
     }
   }
   await makeNearVisits(tx, series);
-  return to === from ? job : jobs.update(tx, job.id, { visitDate: to });
+  return { job: redated ? await jobs.update(tx, job.id, { visitDate: to }) : job, later: changed };
 }

@@ -18,6 +18,7 @@ import { z } from 'zod';
 import { invalid, notFound } from '../core/refusal.ts';
 import type { Tx } from '../database/tx.ts';
 import { Task } from '../tasks/task.ts';
+import { planReminders } from './reminders.ts';
 import { insertJobs, lockSchedule } from './rows.ts';
 import { allSeries, jobs } from './tables.ts';
 
@@ -39,16 +40,21 @@ export async function getJob(tx: Tx, id: string): Promise<Job> {
 /** The series no longer speaks for this visit's date. */
 export async function makeException(tx: Tx, { seriesId, visitDate }: Job): Promise<void> {
   if (!seriesId) return;
-  await allSeries.update(tx, seriesId, { exceptions: sql`array_append(exceptions, ${visitDate})` });
+  await allSeries.update(tx, seriesId, {
+    exceptions: sql`array_append(array_remove(exceptions, ${visitDate}), ${visitDate})`,
+  });
 }
 
 /** Takes the schedule's turn, and gives a visit its row if it has none. */
 export async function lockJob(tx: Tx, id: string): Promise<Job> {
   await lockSchedule(tx);
-  const job = await getJob(tx, id);
-  if (job.version === 0) {
-    await makeException(tx, job);
-    await insertJobs(tx, [job]);
+  const { version, seriesId } = await getJob(tx, id);
+  if (version === 0 && seriesId) {
+    // Read again under the lock: a renamed contact or a leaving member takes no turn.
+    await allSeries.lock(tx, seriesId);
+    const visit = await getJob(tx, id);
+    await makeException(tx, visit);
+    await insertJobs(tx, [visit]);
   }
   return jobs.lock(tx, id);
 }
@@ -63,9 +69,7 @@ export async function makeVisitsThrough(tx: Tx, series: Series, date: string): P
     tx,
     dates.map((day) => visitOn(series, day)),
   );
-  const today = toWallClock(tx.now, series.timeZone).date;
-  const exceptions = series.exceptions.filter((day) => day > date || day >= today);
-  return allSeries.update(tx, series.id, { madeThrough: date, exceptions });
+  return allSeries.update(tx, series.id, { madeThrough: date });
 }
 
 /** Makes the rows of the visits that are near, and comes back for the next. */
@@ -82,6 +86,12 @@ export async function makeNearVisits(tx: Tx, locked: Series): Promise<void> {
 
 export const keepMakingVisits = makeVisitsLater.runs(async (tx, { seriesId }) => {
   await lockSchedule(tx);
-  const series = await allSeries.find(tx, seriesId);
-  if (series) await makeNearVisits(tx, await allSeries.lock(tx, seriesId));
+  const series = await allSeries.lock(tx, seriesId);
+  await makeNearVisits(tx, series);
+  // These were booked long ago, so they are owed a reminder even if this task runs late.
+  const made = jobs
+    .select(tx)
+    .where('seriesId', '=', seriesId)
+    .where('visitDate', '>', series.madeThrough);
+  await planReminders(tx, await made.execute(), { evenIfLate: true });
 });

@@ -1,6 +1,8 @@
 import {
   formatAppointment,
+  isTaken,
   JOB_TOPIC,
+  offerStatus,
   slotBookedText,
   slotTakenText,
   writeText,
@@ -18,10 +20,10 @@ import { bookJob } from '../schedule/jobs.ts';
 import { aboutJob, noteAboutJob } from '../schedule/news.ts';
 import { lockSchedule, scheduleChanged } from '../schedule/rows.ts';
 import { jobs } from '../schedule/tables.ts';
-import { endOffer, slotOffers } from './offers.ts';
+import { endOffer, offeredTo, slotOffers } from './offers.ts';
 
-export function isClaimable(tx: Tx, { status, start }: SlotOffer): boolean {
-  return status === 'open' && start > tx.now;
+export function isClaimable(tx: Tx, offer: SlotOffer): boolean {
+  return offerStatus(offer, tx.now) === 'open';
 }
 
 /** The job that this contact booked through the offer. */
@@ -71,7 +73,7 @@ async function turnIntoLead(tx: Tx, offer: SlotOffer, contactId: string): Promis
   const when = formatAppointment(offer.start, tx.business.timeZone);
   await alertOfLead(tx, await raiseAsLead(tx, id, `Wanted the slot on ${when}, which was gone`));
   const body = writeAbout(tx, offer, slotTakenText, contactName);
-  await textAutomatically(tx, id, { body, purpose: 'response' });
+  if (isTaken(offer)) await textAutomatically(tx, id, { body, purpose: 'response' });
   return true;
 }
 
@@ -86,13 +88,15 @@ export async function claimSlot(
   tx: Tx,
   offerId: string,
   contactId: string,
-): Promise<'booked' | 'too-late' | 'repeated'> {
+): Promise<'booked' | 'too-late' | 'nothing-new'> {
   await lockSchedule(tx);
+  // A YES can come from a number that has since passed to another contact.
+  if (!(await offeredTo(tx, [offerId])).has(contactId)) return 'nothing-new';
   const offer = await slotOffers.get(tx, offerId);
   if (isClaimable(tx, offer)) {
     await award(tx, offer, contactId);
     return 'booked';
   }
-  if (await jobClaimedBy(tx, offer, contactId)) return 'repeated';
-  return (await turnIntoLead(tx, offer, contactId)) ? 'too-late' : 'repeated';
+  if (await jobClaimedBy(tx, offer, contactId)) return 'nothing-new';
+  return (await turnIntoLead(tx, offer, contactId)) ? 'too-late' : 'nothing-new';
 }

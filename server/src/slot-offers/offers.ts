@@ -4,6 +4,7 @@ import { withdrawCampaign } from '../campaigns/campaigns.ts';
 import { entityTable, idsOf, isOneOf } from '../database/entity-table.ts';
 import type { EntityColumns } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
+import { jobsDuring } from '../schedule/range.ts';
 import { lockSchedule } from '../schedule/rows.ts';
 import { jobs } from '../schedule/tables.ts';
 import { Task } from '../tasks/task.ts';
@@ -31,9 +32,19 @@ export async function openOffer(
   tx: Tx,
   offer: Pick<SlotOffer, 'id' | 'jobId' | 'start' | 'end' | 'assigneeId' | 'service'>,
 ): Promise<void> {
-  const knownJobIds = idsOf(await rivalsFor(tx, offer));
+  const knownJobIds = idsOf(await jobsDuring(tx, offer));
   await slotOffers.insert(tx, { ...offer, knownJobIds, createdAt: tx.now });
   await endAtStart.enqueue(tx, { offerId: offer.id }, offer.start);
+}
+
+/** The contacts who have, or are about to get, one of these offers. */
+export async function offeredTo(tx: Tx, offerIds: string[]): Promise<Set<string | null>> {
+  const recipients = await tx.db
+    .selectFrom('recipients')
+    .select('contactId')
+    .where(isOneOf('campaignId', offerIds))
+    .execute();
+  return new Set(recipients.map(({ contactId }) => contactId));
 }
 
 export async function endOffer(

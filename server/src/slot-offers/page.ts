@@ -1,4 +1,4 @@
-import { formatFullDay, formatTime, type Period } from '@sbm/contract';
+import { formatFullDay, formatTime, isTaken, type Period } from '@sbm/contract';
 import { html } from 'hono/html';
 import type { Transact, Tx } from '../database/tx.ts';
 import { button, notice, type Html, type PageContent } from '../pages/frame.ts';
@@ -45,7 +45,7 @@ async function show(tx: Tx, { subjectId, contactId }: Link): Promise<PageContent
     .where('offerId', '=', offer.id)
     .where('contactId', '=', contactId)
     .executeTakeFirst();
-  const title = 'Sorry, this time is taken';
+  const title = isTaken(offer) ? 'Sorry, this time is taken' : 'This time is no longer open';
   if (hasAsked) return notice(title, 'We’ll be in touch to find you another one.');
   return {
     title,

@@ -20,13 +20,13 @@ import {
   type Candidate,
 } from '../campaigns/plan.ts';
 import { invalid } from '../core/refusal.ts';
-import { isOneOf } from '../database/entity-table.ts';
+import { idsOf, isOneOf } from '../database/entity-table.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
 import { createLinks, linkUrl, TOKEN_LENGTH } from '../pages/links.ts';
 import { jobsDuring } from '../schedule/range.ts';
 import { lockSchedule } from '../schedule/rows.ts';
-import { openOffer } from './offers.ts';
+import { offeredTo, openOffer, slotOffers } from './offers.ts';
 import { getOpenSlot, type Slot } from './slots.ts';
 
 export const SLOT_PAGE = 'slot';
@@ -66,9 +66,13 @@ export async function planOffer(tx: Tx, draft: CampaignDraft): Promise<OfferPlan
   const slot = await getOpenSlot(tx, jobId);
   const { contactId: cancellerId, ...place } = slot;
   const booked = draft.skipBookedThatWeek ? await bookedThatWeek(tx, slot) : new Set();
+  // With two open offers of one slot, a person's YES would answer neither.
+  const open = slotOffers.select(tx).where((eb) => eb.and({ jobId, status: 'open' }));
+  const asked = await offeredTo(tx, idsOf(await open.execute()));
 
   function whyLeftOut({ contactId, leftOut }: Candidate): string | null {
     if (contactId === cancellerId) return 'This was their slot.';
+    if (asked.has(contactId)) return 'They already have this offer.';
     return leftOut ?? (booked.has(contactId) ? 'They are already booked that week.' : null);
   }
 
