@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { JobPayments, useJobBilling } from '@/payments/job-payments';
 import { JobScreen } from '@/schedule';
+import { JobOffers, PromoteButton, useOfferToPromote } from '@/slot-offers';
 
 export default function JobRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -10,9 +11,17 @@ export default function JobRoute(): ReactNode {
     <>
       <JobScreen
         id={id}
-        sections={(job) => <JobPayments job={job} />}
-        lastStep={billing.button}
+        sections={(job) => (
+          <>
+            <JobOffers job={job} />
+            <JobPayments job={job} />
+          </>
+        )}
+        lastStep={(job) =>
+          job.status === 'cancelled' ? <PromoteButton job={job} /> : billing.button(job)
+        }
         onCompleted={billing.offer}
+        onDeleted={useOfferToPromote()}
       />
       {billing.sheet}
     </>

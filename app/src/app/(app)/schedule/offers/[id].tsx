@@ -1,0 +1,1 @@
+export { CampaignDetail as default } from '@/screens/campaign-detail';
