@@ -14,6 +14,7 @@ import {
   message,
   payment,
   savedReply,
+  slotOffer,
 } from './support/samples';
 
 interface Visit {
@@ -38,6 +39,8 @@ const visits: Record<string, Visit> = {
   '(app)/inbox/[id]': { url: `/inbox/${conversation.id}`, shows: message.body },
   '(app)/schedule/index': { shows: job.service },
   '(app)/schedule/jobs/[id]': { url: `/schedule/jobs/${job.id}`, shows: job.notes },
+  '(app)/schedule/promote/[id]': { url: `/schedule/promote/${job.id}`, shows: 'Book it as' },
+  '(app)/schedule/offers/[id]': { url: `/schedule/offers/${slotOffer.id}`, shows: 'On offer' },
   '(app)/contacts/index': { shows: contact.name },
   '(app)/contacts/import': { shows: 'Choose a file' },
   '(app)/contacts/[id]': { url: `/contacts/${contact.id}`, shows: '12 Pecan Street' },

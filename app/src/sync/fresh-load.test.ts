@@ -139,6 +139,20 @@ const writes = {
 const happenings = {
   'a new lead': (world) => () => world.team.newLead(),
   'a further text': (world) => () => world.team.text(world.lead.contactPhone, 'Are you close?'),
+  'a claimed slot': async (world) => {
+    const { owner, team } = world;
+    const slot = (world.slot = await job(world));
+    const { phone } = await owner.call('createContact', { phone: newPhone() });
+    await owner.call('updateJob', { ...slot, status: 'cancelled' });
+    await owner.call('createCampaign', {
+      ...CAMPAIGN,
+      ...slot,
+      kind: 'slot_promo',
+      outsideHours: true,
+    });
+    await expect.poll(() => server.carrier.textsTo(phone)).toHaveLength(1);
+    return () => team.text(phone, 'Yes');
+  },
   'an opt-out': (world) => () => world.team.text(world.lead.contactPhone, 'STOP'),
 };
 
@@ -156,7 +170,7 @@ const lists = {
   listChecklists: () => [{}],
   listSeries: () => [{}],
   listContactJobs: ({ thread, lead }) => (thread ? [{ contactId: lead.contactId }] : []),
-  listSlotOffers: () => [],
+  listSlotOffers: ({ slot }) => (slot ? [slot] : []),
   listCampaigns: () => [{}],
   listContacts: () => [{}, { q: 'maria' }],
   listConversations: () => inboxFilter.options.map((filter) => ({ filter })),

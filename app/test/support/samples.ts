@@ -15,6 +15,7 @@ import type {
   RouteName,
   RouteOutput,
   SavedReply,
+  SlotOffer,
 } from '@sbm/contract';
 import { addTime, DAY, HOUR, untouchedJob } from '@sbm/contract';
 import { randomUUID } from 'node:crypto';
@@ -121,7 +122,7 @@ export const conversation: Conversation = {
 export const campaign: Campaign = {
   ...entity(),
   businessId: business.id,
-  kind: 'bulk',
+  kind: 'slot_promo',
   template: 'Hi {first_name}, spring tune-ups are here.',
   audience: 'Past customers',
   status: 'sending',
@@ -204,6 +205,19 @@ export const payment: Payment = {
   paidAt: now,
 };
 
+export const slotOffer: SlotOffer = {
+  id: campaign.id,
+  version: 1,
+  jobId: job.id,
+  start: addTime(now, 24 * HOUR),
+  end: addTime(now, 25 * HOUR),
+  assigneeId: member.id,
+  service: 'Tune-up',
+  status: 'open',
+  bookedJobId: null,
+  createdAt: now,
+};
+
 export const account: Account = {
   email: member.email,
   member,
@@ -227,6 +241,7 @@ export const entities: Record<string, Entity[]> = {
   payment: [payment],
   'payment-request': [paymentRequest],
   'review-invite': [],
+  'slot-offer': [slotOffer],
   'saved-reply': [savedReply],
 };
 
@@ -249,6 +264,16 @@ export const answers: Answers = {
   },
   countContacts: { count: 1, customers: 0 },
   listTags: { items: [{ tag: 'hvac', count: 1 }], nextCursor: null },
+  getSlot: { ...slotOffer, contactId: contact.id },
+  previewCampaign: {
+    count: 0,
+    recipients: [],
+    leftOut: [],
+    whyEmpty: 'You have no past customers yet.',
+    costlyCharacters: [],
+    opensAt: null,
+    pausesAt: null,
+  },
   getCampaign: { ...campaign, recipientIds: [contact.id] },
   countConversations: { all: 1, unassigned: 1, mine: 0, leads: 1, unread: 0 },
 };

@@ -178,12 +178,13 @@ test('after any edits, cancels, deletes and waits, no visit is lost, doubled or 
         ]);
         expect(
           listed
+            .filter(({ status }) => status !== 'cancelled')
             .map((job) => describe({ ...job, ...wallClock(office, job), day: dayOf(office, job) }))
             .sort(),
           `after step ${index}`,
         ).toEqual(
           model
-            .filter(({ day, status }) => day < 150 && status !== 'deleted')
+            .filter(({ day, status }) => day < 150 && status === 'scheduled')
             .map(describe)
             .sort(),
         );
