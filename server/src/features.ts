@@ -42,6 +42,7 @@ import { paymentHandlers } from './payments/handlers.ts';
 import { payPage } from './payments/page.ts';
 import { followUpOnCheckouts } from './payments/reconcile.ts';
 import { expireRequest, remindOfPayment } from './payments/requests.ts';
+import { sweepPayments } from './payments/sweep.ts';
 import { paymentRequests, payments } from './payments/tables.ts';
 import { sendDueInvite } from './reviews/automation.ts';
 import { reviewHandlers } from './reviews/handlers.ts';
@@ -112,6 +113,7 @@ export function taskHandlers(parts: FeatureParts): TaskHandler[] {
     sendReminder,
     endPassedOffer,
     followUpOnCheckouts(parts.payments),
+    sweepPayments(parts.payments),
     expireRequest,
     remindOfPayment,
     sendDueInvite,

@@ -5,8 +5,13 @@ import { currency } from '../core/money.ts';
 export const LINK_DAYS = 7;
 export const REQUEST_TOPIC = 'payment-request';
 
+export const SMALLEST_PAYMENT = 100;
+
 const BAD_AMOUNT = 'An amount must be from $1.00 to $10,000.00.';
-export const paymentAmount = z.int(BAD_AMOUNT).min(100, BAD_AMOUNT).max(1_000_000, BAD_AMOUNT);
+export const paymentAmount = z
+  .int(BAD_AMOUNT)
+  .min(SMALLEST_PAYMENT, BAD_AMOUNT)
+  .max(1_000_000, BAD_AMOUNT);
 
 /** Whom and what money is for. Deleting the contact empties all of it. */
 export const billedTo = {

@@ -74,7 +74,8 @@ async function finish(
 ): Promise<Charge> {
   const { pool, clock, receive } = parts;
   await pool.query(
-    `update dev.charges set status = $2, paid_at = $3 where id = $1 and status = 'open' and expires_at > $3`,
+    `update dev.charges set status = $2, paid_at = case when $2 = 'paid' then $3::timestamptz end
+     where id = $1 and status = 'open' and expires_at > $3`,
     [id, status, clock.now()],
   );
   const charge = await readCharge(pool, clock, id);
@@ -96,7 +97,9 @@ async function addPayPage(http: FastifyInstance, parts: CheckoutParts): Promise<
         <p>${charge.description}</p>
       </div>
       <form method="post"><button>Pay</button></form>
-      <form method="post"><button name="decline" value="yes">Decline the card</button></form>`;
+      <form method="post">
+        <button class="quiet" name="decline" value="yes">Decline the card</button>
+      </form>`;
     return reply
       .type('text/html; charset=utf-8')
       .header('content-security-policy', contentPolicy())

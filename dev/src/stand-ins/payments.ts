@@ -66,7 +66,17 @@ export function standInPayments(pool: pg.Pool, clock: Clock): PaymentGateway {
         'insert into dev.refunds (id, key, charge_id, amount_cents) values ($1, $2, $3, $4) on conflict do nothing',
         [randomUUID(), key, id, amountCents],
       );
+      await pool.query('update dev.charges set changed_at = $2 where id = $1', [id, clock.now()]);
       await callBackLater(pool, CALLBACK_PATH, { reference: charge.reference }, SECOND);
+    },
+
+    async listChanged(since) {
+      await reach();
+      const { rows } = await pool.query<{ reference: string }>(
+        'select reference from dev.charges where changed_at >= $1',
+        [since],
+      );
+      return rows.map(({ reference }) => reference);
     },
 
     addCallbackRoutes: (http, receive) => addCheckoutRoutes(http, { pool, clock, receive }),

@@ -75,6 +75,11 @@ button {
   font-weight: 600;
   cursor: pointer;
 }
+button.quiet {
+  border: 1px solid var(--line);
+  background: none;
+  color: var(--text);
+}
 button:active {
   opacity: 0.8;
 }

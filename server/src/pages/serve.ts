@@ -3,13 +3,14 @@ import fastifyFormbody from '@fastify/formbody';
 import fastifyStatic from '@fastify/static';
 import { field, type FileAnswer } from '@sbm/contract';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { html } from 'hono/html';
 import type { Clock } from '../core/clock.ts';
 import { notFound } from '../core/refusal.ts';
 import type { Db } from '../database/tables.ts';
 import type { Transact, Tx } from '../database/tx.ts';
 import { refusalFor } from '../http/errors.ts';
 import { sendFile } from '../http/files.ts';
-import { contentPolicy, drawPage, notice, type PageContent } from './frame.ts';
+import { button, contentPolicy, drawPage, notice, type PageContent } from './frame.ts';
 import type { Link } from './links.ts';
 
 /** What a customer opens from a text, at `/c/<name>/<token>`. */
@@ -83,8 +84,17 @@ function servePage(http: FastifyInstance, page: CustomerPage, parts: PageParts):
   });
   http.setErrorHandler(async (error: FastifyError, request, reply) => {
     const { status, message } = refusalFor(error, request);
-    const content = status === 404 ? DEAD_LINK : notice(message, 'Go back, and try again shortly.');
-    return sendHtml(reply.status(status), await drawPage(content));
+    if (status === 404) return sendHtml(reply.status(status), await drawPage(DEAD_LINK));
+    const { title, body } = notice(message, 'Please try again in a few minutes.');
+    const content = {
+      title,
+      body: html`${body}${request.method === 'POST' && button('Try again')}`,
+    };
+    // The fault may be the database's own, and then the business cannot be named.
+    const drawn = await read(request as LinkRequest, (tx) => drawPage(content, tx.business)).catch(
+      () => drawPage(content),
+    );
+    return sendHtml(reply.status(status), drawn);
   });
 
   http.get('/:token', async (request: LinkRequest, reply) => {

@@ -38,11 +38,15 @@ export interface ProviderPayment {
   isDisputed: boolean;
 }
 
-/** A callback only says which payment to read again, so its order and its repeats are no matter. */
-export type ReceivePaymentNews = (reference: string) => Promise<void>;
+/**
+ * A callback only says which payment to read again, so its order and its repeats are no matter.
+ * One that comes `from` another account than the payment's is ignored.
+ */
+export type ReceivePaymentNews = (reference: string, from?: AccountOptions) => Promise<void>;
 
-/** Every call must end, one way or the other, within about 20 seconds. */
+/** Every request to the provider must end, one way or the other, within about 20 seconds. */
 export interface PaymentGateway {
+  /** An account that was closed, or taken away from us, is `not_connected` again. */
   accountStatus(options: AccountOptions): Promise<PayoutStatus>;
   createAccount(owner: {
     key: string;
@@ -62,5 +66,7 @@ export interface PaymentGateway {
   /** Does nothing to one that is no longer open. */
   closePaymentLink(id: string, options: AccountOptions): Promise<void>;
   refund(id: string, amountCents: number, options: KeyedOptions): Promise<void>;
+  /** The references of all payments whose refunds or disputes changed since then. More do no harm. */
+  listChanged(since: Date, options: AccountOptions): Promise<string[]>;
   addCallbackRoutes(http: FastifyInstance, receive: ReceivePaymentNews): void;
 }

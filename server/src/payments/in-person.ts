@@ -1,7 +1,7 @@
 import {
   businessCurrency,
+  isOutstanding,
   OUTSTANDING,
-  owedCents,
   paymentKind,
   readSetting,
   type CheckedInput,
@@ -12,35 +12,35 @@ import { current, invalid, Refusal } from '../core/refusal.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
 import { jobs } from '../schedule/tables.ts';
-import { addPayment, enter, paymentReceived, paymentUndone, warnOwners } from './ledger.ts';
-import { billTo, closeRequest } from './requests.ts';
+import { alertOfPayment, warnOwners } from './alerts.ts';
+import { closeOtherLinks, payRequestInPerson, restoreDebt } from './debts.ts';
+import { addPayment, enter, paymentReceived, paymentUndone } from './ledger.ts';
+import { billTo } from './requests.ts';
 import { lockBooks, paymentRequests, payments } from './tables.ts';
 
-/** The request that the money was named for or, failing that, one of theirs for just this amount. */
+/**
+ * The request that the money was named for or, failing that, one of theirs for just this amount
+ * that was open when the money changed hands.
+ */
 async function findRequest(
   tx: Tx,
   { requestId, contactId, jobId, amountCents }: CheckedInput<'recordPayment'>,
-  open: PaymentRequest[],
+  doneAt: string,
 ): Promise<PaymentRequest | undefined> {
-  if (!requestId) {
-    const alike = open.filter((request) => request.amountCents === amountCents);
-    const onJob = alike.find((request) => request.jobId === (jobId ?? null));
-    return onJob ?? alike.find((request) => !jobId || !request.jobId);
+  if (requestId) {
+    const request = await paymentRequests.get(tx, requestId);
+    if (request.contactId === contactId) return request;
+    throw invalid('This request is for someone else.', 'requestId');
   }
-  const request = await paymentRequests.get(tx, requestId);
-  if (request.contactId === contactId) return request;
-  throw invalid('This request is for someone else.', 'requestId');
-}
-
-/** Any link of the job that would now collect too much is closed. What is left stays as its balance. */
-async function closeOtherLinks(tx: Tx, payment: Payment, others: PaymentRequest[]): Promise<void> {
-  if (!payment.jobId) return;
-  const job = await jobs.get(tx, payment.jobId);
-  const owed = owedCents(job);
-  if (owed === null ? payment.requestId : job.requestedCents <= owed) return;
-  for (const { id, jobId } of others) {
-    if (jobId === job.id) await closeRequest(tx, id, 'cancelled');
-  }
+  const alike = await paymentRequests
+    .select(tx)
+    .where((eb) => eb.and({ contactId, amountCents }))
+    .where((eb) => eb('status', 'in', OUTSTANDING).or('paidAt', '>', doneAt))
+    .orderBy('paidAt', (order) => order.asc().nullsFirst())
+    .orderBy('createdAt')
+    .execute();
+  const onJob = alike.find((request) => request.jobId === (jobId ?? null));
+  return onJob ?? alike.find((request) => !jobId || !request.jobId);
 }
 
 /** As when the link was paid while this entry waited on a phone. */
@@ -54,15 +54,9 @@ export async function recordPayment(
   actor: Actor,
   input: CheckedInput<'recordPayment'>,
 ): Promise<Payment> {
-  const { id, contactId, method, amountCents } = input;
+  const { id, method, amountCents } = input;
   const billed = await billTo(tx, input);
-  const open = await paymentRequests
-    .select(tx)
-    .where('contactId', '=', contactId)
-    .where('status', 'in', OUTSTANDING)
-    .orderBy('createdAt')
-    .execute();
-  const request = await findRequest(tx, input, open);
+  const request = await findRequest(tx, input, actor.doneAt);
   const payment = await addPayment(tx, {
     ...{ id, ...billed, method, amountCents, requestId: request?.id },
     jobId: billed.jobId ?? request?.jobId,
@@ -72,12 +66,11 @@ export async function recordPayment(
     paidAt: actor.doneAt,
   });
 
-  const others = open.filter((other) => other.id !== request?.id);
-  if (request && others.length < open.length) {
-    if (amountCents < request.amountCents) await closeRequest(tx, request.id, 'cancelled');
-    else await closeRequest(tx, request.id, 'paid', payment.paidAt);
+  if (request && isOutstanding(request)) {
+    await payRequestInPerson(tx, request, payment);
+    if (request.requestedById !== actor.id) await alertOfPayment(tx, request, payment);
   }
-  await closeOtherLinks(tx, payment, others);
+  await closeOtherLinks(tx, payment);
   if (request?.status === 'paid' || (await mayBePaidTwice(tx, payment))) {
     await warnOwners(tx, payment.id, 'This was already paid, so they may have paid twice.');
   }
@@ -97,12 +90,6 @@ export async function voidPayment(
     const message = 'Only an entry that was recorded by hand, and not refunded, can be voided.';
     throw new Refusal(409, 'not_voidable', message, current(paymentKind, before));
   }
-  // The debt that it settled stands again. Its link stays closed until someone resends it.
-  await paymentRequests.updateWhere(
-    tx,
-    (eb) => eb('id', '=', before.requestId).and('paidAt', '=', before.paidAt),
-    { status: 'expired', paidAt: null, expiresAt: tx.now },
-  );
   const payment = await enter(tx, before, {
     kind: 'void',
     sourceId: paymentId,
@@ -110,6 +97,7 @@ export async function voidPayment(
     byName: actor.name,
     at: tx.now,
   });
+  await restoreDebt(tx, payment);
   await tx.announce(paymentUndone, payment);
   return payment;
 }

@@ -2,13 +2,11 @@ import {
   formatMoney,
   OUTSTANDING,
   PAYMENT_TOPIC,
-  paymentPath,
   type Payment,
   type PaymentMethod,
   type PaymentRequest,
 } from '@sbm/contract';
 import { sql, type Insertable } from 'kysely';
-import { raiseAlert } from '../alerts/raise.ts';
 import { markAsCustomers } from '../contacts/contacts.ts';
 import type { Tables } from '../database/tables.ts';
 import { Signal, type Tx } from '../database/tx.ts';
@@ -19,6 +17,8 @@ import { payments, type LedgerEntry } from './tables.ts';
 export interface PaymentReceived {
   payment: Payment;
   request?: PaymentRequest;
+  /** It cleared days after the customer sent it. */
+  isDelayed?: boolean;
 }
 
 export const paymentReceived = new Signal<PaymentReceived>();
@@ -49,7 +49,7 @@ export async function recountPayment(tx: Tx, id: string): Promise<Payment> {
   return payment;
 }
 
-const HOW: Record<PaymentMethod, string> = {
+export const PAID_HOW: Record<PaymentMethod, string> = {
   card: ' online',
   cash: ' in cash',
   cheque: ' by cheque',
@@ -63,7 +63,7 @@ function describe({
 }: Pick<LedgerEntry, 'kind' | 'amountCents' | 'method'>): string {
   const amount = formatMoney(Math.abs(amountCents));
   return {
-    payment: `Paid ${amount}${HOW[method]}`,
+    payment: `Paid ${amount}${PAID_HOW[method]}`,
     void: `The entry of ${amount} was voided`,
     refund: `Refunded ${amount}`,
     refund_returned: `The refund of ${amount} came back`,
@@ -88,24 +88,4 @@ export async function addPayment(tx: Tx, values: Insertable<Tables['payments']>)
   const { id: sourceId, contactId, amountCents, recordedByName: byName, paidAt: at } = payment;
   if (contactId) await markAsCustomers(tx, [contactId]);
   return enter(tx, payment, { kind: 'payment', sourceId, amountCents, byName, at });
-}
-
-export async function warnOwners(
-  tx: Tx,
-  paymentId: string,
-  warning: string,
-  alsoIds?: string[],
-): Promise<void> {
-  const { amountCents, conversationId } = await payments.update(tx, paymentId, { warning });
-  await raiseAlert(
-    tx,
-    { wanting: 'ownerAlerts', memberIds: alsoIds },
-    {
-      title: `Check a payment of ${formatMoney(amountCents)}`,
-      discreetTitle: 'Check a payment',
-      body: warning,
-      path: paymentPath(paymentId),
-      conversationId,
-    },
-  );
 }

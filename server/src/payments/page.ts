@@ -1,4 +1,4 @@
-import { formatAppointment, formatMoney, isPayable, type PaymentRequest } from '@sbm/contract';
+import { formatMoney, isPayable, localTime, type PaymentRequest } from '@sbm/contract';
 import { html } from 'hono/html';
 import type { Transact, Tx } from '../database/tx.ts';
 import { button, notice, type Html, type PageContent } from '../pages/frame.ts';
@@ -7,6 +7,7 @@ import type { CustomerPage } from '../pages/serve.ts';
 import { openCheckout } from './checkout.ts';
 import { liveCheckout } from './follow-ups.ts';
 import type { PaymentGateway } from './gateway.ts';
+import { PAID_HOW } from './ledger.ts';
 import { PAY_PAGE } from './requests.ts';
 import { paymentRequests, payments } from './tables.ts';
 
@@ -23,15 +24,18 @@ async function receipt(tx: Tx, request: PaymentRequest, paidAt: string): Promise
   const { id: requestId, contactId } = request;
   const payment = await payments
     .select(tx)
-    .where((eb) => eb.and({ contactId, requestId, paidAt }))
+    .where((eb) => eb.and({ contactId, requestId, paidAt, isVoid: false }))
     .executeTakeFirst();
   const refunded = payment?.refundedCents ?? 0;
+  const amountCents = payment?.amountCents ?? request.amountCents;
+  const when = localTime(paidAt, tx.business.timeZone).toFormat("LLLL d, yyyy 'at' h:mm a");
   return {
     title: 'Receipt',
-    body: html`<h1 class="success">Paid. Thank you!</h1>
-      ${bill(request)} ${refunded > 0 && html`<p>${formatMoney(refunded)} has been refunded.</p>`}
+    body: html`${refunded < amountCents ? html`<h1 class="success">Paid. Thank you!</h1>` : html`<h1>Refunded</h1>`}
+      ${bill({ ...request, amountCents })}
+      ${refunded > 0 && html`<p>${formatMoney(refunded)} has been refunded.</p>`}
       <p class="muted">
-        Paid on ${formatAppointment(paidAt, tx.business.timeZone)}. Keep this link as your receipt.
+        ${`Paid${PAID_HOW[payment?.method ?? 'other']} on ${when}.`} Keep this link as your receipt.
       </p>`,
   };
 }
@@ -54,10 +58,13 @@ async function show(tx: Tx, { subjectId }: Link): Promise<PageContent> {
   return {
     title: 'Payment request',
     // Someone who comes back from paying can be here before the provider's word is.
-    head: checkout && html`<script src="/c/assets/pay/await-payment.js" defer></script>`,
+    head:
+      checkout?.status === 'open'
+        ? html`<script src="/c/assets/pay/await-payment.js" defer></script>`
+        : undefined,
     body: html`<h1>Payment request</h1>
       ${bill(request)}
-      ${hasFailed && html`<p class="danger">Your payment failed, and you were not charged. Please try again.</p>`}
+      ${hasFailed && html`<p class="danger" role="alert">Your payment failed, and you were not charged. Please try again.</p>`}
       ${button(`Pay ${formatMoney(request.amountCents)}`)}`,
   };
 }
@@ -67,7 +74,9 @@ export function payPage(gateway: PaymentGateway, transact: Transact): CustomerPa
     name: PAY_PAGE,
     assets: [new URL('assets/', import.meta.url)],
     show,
-    data: async (tx, link) => ({ status: (await paymentRequests.get(tx, link.subjectId)).status }),
+    data: async (tx, link) => ({
+      isAtProvider: (await liveCheckout(tx, link.subjectId))?.status === 'open',
+    }),
     press: ({ businessId, subjectId }) =>
       openCheckout(gateway, (work) => transact({ businessId }, work), subjectId),
   };

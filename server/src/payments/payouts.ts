@@ -33,17 +33,24 @@ export async function ensureAccount(
     business: tx.business,
     ...(await readAccount(tx)),
   }));
-  if (account) return account;
+  const status = account && (await gateway.accountStatus({ account }).catch(unavailable));
+  if (account && status !== 'not_connected') return account;
 
   const currency = readSetting(business, businessCurrency);
+  const key = account ? `${business.id}-after-${account}` : business.id;
   const created = await gateway
-    .createAccount({ key: business.id, businessName: business.name, email, currency })
+    .createAccount({ key, businessName: business.name, email, currency })
     .catch(unavailable);
   return inBusiness(async (tx) => {
     await tx.db
       .insertInto('payoutAccounts')
       .values({ account: created })
-      .onConflict((conflict) => conflict.doNothing())
+      .onConflict((conflict) =>
+        conflict
+          .column('businessId')
+          .doUpdateSet({ account: created })
+          .where('payoutAccounts.account', '=', account),
+      )
       .execute();
     return (await readAccount(tx)).account ?? created;
   });

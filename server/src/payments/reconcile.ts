@@ -1,13 +1,18 @@
-import { addTime, HOUR, isPayable, MINUTE } from '@sbm/contract';
+import { addTime, DAY, HOUR, isPayable, MINUTE } from '@sbm/contract';
 import { z } from 'zod';
+import { unlessDeleted } from '../core/refusal.ts';
 import type { InBusiness, Transact, Tx } from '../database/tx.ts';
 import type { TaskHandler } from '../tasks/task.ts';
 import { followUp } from './follow-ups.ts';
-import { PaymentRefusal, type PaymentGateway, type ReceivePaymentNews } from './gateway.ts';
-import { failRefund, refundsOf } from './refunds.ts';
+import {
+  PaymentRefusal,
+  type PaymentGateway,
+  type ProviderPayment,
+  type ReceivePaymentNews,
+} from './gateway.ts';
+import { failRefund, isUnsent, refundsOf } from './refunds.ts';
 import { getCheckout, settle } from './settle.ts';
-import { LIVE_CHECKOUT, type Checkout, type Refund } from './tables.ts';
-import { unlessDeleted } from '../core/refusal.ts';
+import { LIVE_CHECKOUT, lockBooks, type Checkout, type Refund } from './tables.ts';
 
 export const CHECKOUT_LIFE = HOUR;
 /** Nobody was given the address of a checkout whose creation never answered, so it cannot be paid. */
@@ -21,6 +26,8 @@ interface OpenWork {
 
 /** While anything is open, the next look is booked before this one is taken, whatever comes of it. */
 async function findOpenWork(tx: Tx, checkoutId: string): Promise<OpenWork> {
+  // Else the later look booked here could replace one that a refund has just booked for now.
+  await lockBooks(tx);
   await tx.db
     .updateTable('checkouts')
     .set({ status: 'expired' })
@@ -29,11 +36,13 @@ async function findOpenWork(tx: Tx, checkoutId: string): Promise<OpenWork> {
     .execute();
   const { checkout, request } = await getCheckout(tx, checkoutId);
   const pending = (await refundsOf(tx, checkoutId)).filter(({ status }) => status === 'pending');
-  const unsentRefunds = pending.filter(({ providerId }) => !providerId);
+  const unsentRefunds = pending.filter(isUnsent);
 
   if (pending.length > 0 || LIVE_CHECKOUT.includes(checkout.status)) {
-    const takesDays = checkout.status === 'processing' || unsentRefunds.length < pending.length;
-    await followUp.enqueue(tx, { checkoutId }, addTime(tx.now, takesDays ? HOUR : MINUTE));
+    const isBeingPaid =
+      ['creating', 'open'].includes(checkout.status) && tx.now < addTime(checkout.createdAt, DAY);
+    const wait = isBeingPaid || unsentRefunds.length > 0 ? MINUTE : HOUR;
+    await followUp.enqueue(tx, { checkoutId }, addTime(tx.now, wait));
   }
   const isWanted =
     request && isPayable(request, tx.now) && tx.now < addTime(checkout.createdAt, CHECKOUT_LIFE);
@@ -50,8 +59,14 @@ export async function reconcile(
   const { providerId, account } = work.checkout;
   if (!providerId) return;
 
+  const takeOver = async (): Promise<ProviderPayment> => {
+    const reported = await gateway.readPayment(providerId, { account });
+    await inBusiness((tx) => settle(tx, checkoutId, reported));
+    return reported;
+  };
+
   if (work.mustClose) await gateway.closePaymentLink(providerId, { account });
-  let reported = await gateway.readPayment(providerId, { account });
+  const reported = await takeOver();
   for (const refund of work.unsentRefunds) {
     // A provider forgets its keys after a day, so an earlier try is looked for first.
     if (reported.refunds.some(({ key }) => key === refund.id)) continue;
@@ -61,9 +76,8 @@ export async function reconcile(
       if (!(error instanceof PaymentRefusal)) throw error;
       await inBusiness((tx) => failRefund(tx, refund, error.message));
     }
-    reported = await gateway.readPayment(providerId, { account });
+    await takeOver();
   }
-  await inBusiness((tx) => settle(tx, checkoutId, reported));
 }
 
 export function followUpOnCheckouts(gateway: PaymentGateway): TaskHandler {
@@ -77,16 +91,24 @@ export function writeReference({ businessId, id }: Checkout): string {
 }
 
 /** The business's account can have payments that are not ours. Those have no such reference. */
+export function readReference(
+  reference: string,
+): { businessId: string; checkoutId: string } | undefined {
+  const ids = z.tuple([z.guid(), z.guid()]).safeParse(reference.split('.')).data;
+  return ids && { businessId: ids[0], checkoutId: ids[1] };
+}
+
 export function receivePaymentNews(
   gateway: PaymentGateway,
   transact: Transact,
 ): ReceivePaymentNews {
-  return async (reference) => {
-    const ids = z.tuple([z.guid(), z.guid()]).safeParse(reference.split('.')).data;
+  const receive: ReceivePaymentNews = async (reference, from) => {
+    const ids = readReference(reference);
     if (!ids) return;
-    const [businessId, checkoutId] = ids;
-    await reconcile(gateway, (work) => transact({ businessId }, work), checkoutId).catch(
-      unlessDeleted,
-    );
+    const inBusiness: InBusiness = (work) => transact({ businessId: ids.businessId }, work);
+    const { checkout } = await inBusiness((tx) => getCheckout(tx, ids.checkoutId));
+    if (!from || from.account === checkout.account)
+      await reconcile(gateway, inBusiness, checkout.id);
   };
+  return (reference, from) => receive(reference, from).catch(unlessDeleted);
 }

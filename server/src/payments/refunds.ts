@@ -2,9 +2,10 @@ import { formatMoney, refundableCents, type CheckedInput, type Payment } from '@
 import { invalid } from '../core/refusal.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
+import { warnOwners } from './alerts.ts';
 import { followUp } from './follow-ups.ts';
 import type { ProviderRefund } from './gateway.ts';
-import { enter, paymentUndone, recountPayment, warnOwners } from './ledger.ts';
+import { enter, paymentUndone, recountPayment } from './ledger.ts';
 import { lockBooks, payments, type Refund } from './tables.ts';
 
 /** A refund's status only moves forward. Even one that succeeded can come back from the bank. */
@@ -12,6 +13,11 @@ const PROGRESS: Refund['status'][] = ['pending', 'succeeded', 'failed'];
 
 export function refundsOf(tx: Tx, paymentId: string): Promise<Refund[]> {
   return tx.db.selectFrom('refunds').selectAll().where('paymentId', '=', paymentId).execute();
+}
+
+/** The provider has not confirmed it yet. */
+export function isUnsent({ status, providerId }: Refund): boolean {
+  return status === 'pending' && !providerId;
 }
 
 async function addRefund(
@@ -74,7 +80,7 @@ export async function refundPayment(
 export async function failRefund(tx: Tx, { id, paymentId }: Refund, why: string): Promise<void> {
   await lockBooks(tx);
   const refund = (await refundsOf(tx, paymentId)).find((stored) => stored.id === id);
-  if (refund && !refund.providerId) await advance(tx, refund, 'failed', why);
+  if (refund && isUnsent(refund)) await advance(tx, refund, 'failed', why);
 }
 
 /** Takes over what the provider says, also of refunds that were made in its own dashboard. */
@@ -83,10 +89,11 @@ export async function recordProviderRefunds(
   paymentId: string,
   reported: ProviderRefund[],
 ): Promise<void> {
-  const known = await refundsOf(tx, paymentId);
   for (const { id: providerId, key, amountCents, status } of reported) {
+    const known = await refundsOf(tx, paymentId);
     const refund =
-      known.find((ours) => ours.id === key || ours.providerId === providerId) ??
+      known.find((ours) => ours.providerId === providerId) ??
+      known.find((ours) => ours.id === key && isUnsent(ours)) ??
       (await addRefund(tx, { paymentId, amountCents, byName: null }));
     await tx.db.updateTable('refunds').set({ providerId }).where('id', '=', refund.id).execute();
     await advance(tx, refund, status);

@@ -19,8 +19,10 @@ import {
   type PaymentRequest,
   type Template,
 } from '@sbm/contract';
+import type { Insertable } from 'kysely';
 import { z } from 'zod';
 import { current, invalid, notFound, Refusal } from '../core/refusal.ts';
+import type { Tables } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
 import { conversationWith } from '../inbox/conversations.ts';
@@ -31,7 +33,7 @@ import { lockJob } from '../schedule/visits.ts';
 import { Task } from '../tasks/task.ts';
 import type { About } from '../texting/texts.ts';
 import { isAbout, withdrawTexts } from '../texting/waiting-texts.ts';
-import { followUpOnRequest } from './follow-ups.ts';
+import { followUpOnRequest, isClearing } from './follow-ups.ts';
 import { recountJob } from './ledger.ts';
 import { lockBooks, paymentRequests } from './tables.ts';
 
@@ -90,24 +92,33 @@ async function sendLink(tx: Tx, actor: Actor, request: PaymentRequest): Promise<
   await bookDeadlines(tx, request);
 }
 
+export async function addRequest(
+  tx: Tx,
+  { id = randomUUID(), ...values }: Omit<Insertable<Tables['paymentRequests']>, 'linkUrl'>,
+): Promise<PaymentRequest> {
+  const linkUrl = await createLink(tx, {
+    page: PAY_PAGE,
+    subjectId: id,
+    contactId: values.contactId,
+  });
+  const request = await paymentRequests.insert(tx, { id, linkUrl, ...values });
+  await recountJob(tx, request.jobId);
+  return request;
+}
+
 export async function requestPayment(
   tx: Tx,
   actor: Actor,
-  { id = randomUUID(), amountCents, isDeposit, ...input }: CheckedInput<'requestPayment'>,
+  { id, amountCents, isDeposit, ...input }: CheckedInput<'requestPayment'>,
 ): Promise<PaymentRequest> {
-  const request = await paymentRequests.insert(tx, {
-    id,
-    ...(await billTo(tx, input)),
-    amountCents,
+  const request = await addRequest(tx, {
+    ...{ id, amountCents, isDeposit, ...(await billTo(tx, input)) },
     currency: readSetting(tx.business, businessCurrency),
-    isDeposit,
-    linkUrl: await createLink(tx, { page: PAY_PAGE, subjectId: id, contactId: input.contactId }),
     expiresAt: addTime(tx.now, LINK_DAYS * DAY),
     requestedById: actor.id,
     createdAt: actor.doneAt,
   });
   await sendLink(tx, actor, request);
-  await recountJob(tx, request.jobId);
   return request;
 }
 
@@ -125,6 +136,13 @@ export async function resendPaymentRequest(
   { requestId }: CheckedInput<'resendPaymentRequest'>,
 ): Promise<PaymentRequest> {
   await lockOutstanding(tx, requestId);
+  if (await isClearing(tx, requestId)) {
+    throw new Refusal(
+      409,
+      'payment_clearing',
+      'They have paid, and the money is on its way. It can take a few days.',
+    );
+  }
   await withdrawTexts(tx, isAbout([requestId], REQUEST_TOPIC), 'The link was sent again.');
   const expiresAt = addTime(tx.now, LINK_DAYS * DAY);
   const request = await paymentRequests.update(tx, requestId, { status: 'sent', expiresAt });
@@ -164,22 +182,19 @@ export async function cancelPaymentRequest(
 export const expireRequest = expire.runs(async (tx, { requestId }) => {
   await lockBooks(tx);
   const request = await paymentRequests.lock(tx, requestId);
-  if (isOutstanding(request) && request.expiresAt <= tx.now) {
-    await closeRequest(tx, requestId, 'expired');
-  }
+  if (!isOutstanding(request) || request.expiresAt > tx.now) return;
+  if (!(await isClearing(tx, requestId))) await closeRequest(tx, requestId, 'expired');
 });
 
 export async function remindIfUnpaid(tx: Tx, { requestId }: { requestId: string }): Promise<void> {
   await lockBooks(tx);
   const request = await paymentRequests.lock(tx, requestId);
   if (!isPayable(request, tx.now) || !readSetting(tx.business, paymentReminders)) return;
-  const clearing = tx.db
-    .selectFrom('checkouts')
-    .where((eb) => eb.and({ requestId, status: 'processing' }));
+  if (await isClearing(tx, requestId)) return;
   const isDue = await tx.db
     .updateTable('paymentRequests')
     .set({ isReminded: true })
-    .where((eb) => eb.and({ id: requestId, isReminded: false }).and(eb.not(eb.exists(clearing))))
+    .where((eb) => eb.and({ id: requestId, isReminded: false }))
     .returning('id')
     .executeTakeFirst();
   if (!isDue || !request.conversationId) return;

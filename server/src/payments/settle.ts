@@ -1,20 +1,23 @@
 import {
   billedToNobody,
-  conversationPath,
   formatMoney,
   isOutstanding,
-  nameOrNumber,
-  paymentPath,
+  isPayable,
+  REQUEST_TOPIC,
   type PaymentRequest,
 } from '@sbm/contract';
-import { raiseAlert } from '../alerts/raise.ts';
+import { notFound } from '../core/refusal.ts';
 import type { Tx } from '../database/tx.ts';
+import { noteInThread } from '../inbox/notes.ts';
+import { isAbout, withdrawTexts } from '../texting/waiting-texts.ts';
+import { alertOfFailure, alertOfPayment, warnOwners } from './alerts.ts';
+import { closeOtherLinks } from './debts.ts';
+import { startSweeping } from './follow-ups.ts';
 import type { ProviderPayment } from './gateway.ts';
-import { addPayment, paymentReceived, warnOwners } from './ledger.ts';
+import { addPayment, paymentReceived } from './ledger.ts';
 import { recordProviderRefunds, startRefund } from './refunds.ts';
 import { closeRequest } from './requests.ts';
 import { billedToOf, lockBooks, paymentRequests, type Checkout } from './tables.ts';
-import { notFound } from '../core/refusal.ts';
 
 /** A checkout's status only moves forward, and money outranks everything. */
 const PROGRESS: Checkout['status'][] = [
@@ -25,17 +28,6 @@ const PROGRESS: Checkout['status'][] = [
   'failed',
   'paid',
 ];
-
-function alertRequester(
-  tx: Tx,
-  request: PaymentRequest,
-  news: { discreetTitle: string; path: string },
-): Promise<void> {
-  const { requestedById, contactName, contactPhone, amountCents, conversationId } = request;
-  const title = `${news.discreetTitle}: ${formatMoney(amountCents)}`;
-  const body = `${nameOrNumber(contactName, contactPhone)} · ${request.description}`;
-  return raiseAlert(tx, { memberIds: [requestedById] }, { ...news, title, body, conversationId });
-}
 
 async function wasPaidOnline(tx: Tx, { id, requestId }: Checkout): Promise<boolean> {
   const earlier = await tx.db
@@ -59,6 +51,7 @@ async function receiveMoney(
     ...billedToOf(request ?? billedToNobody),
     ...{ id, requestId, amountCents, currency, paidAt, method: 'card' },
   });
+  await startSweeping(tx);
   if (!request?.contactId) {
     return warnOwners(tx, id, 'This was paid by a contact who has since been deleted.');
   }
@@ -74,8 +67,40 @@ async function receiveMoney(
     const warning = `This arrived after its request was ${how}. Refund it if it is not owed.`;
     return warnOwners(tx, id, warning, [request.requestedById]);
   }
-  await alertRequester(tx, request, { discreetTitle: 'Payment received', path: paymentPath(id) });
-  await tx.announce(paymentReceived, { payment, request });
+  await closeOtherLinks(
+    tx,
+    payment,
+    (other) => other.isDeposit || other.amountCents === amountCents,
+  );
+  await alertOfPayment(tx, request, payment);
+  await tx.announce(paymentReceived, {
+    payment,
+    request,
+    isDelayed: checkout.status === 'processing',
+  });
+}
+
+async function awaitMoney(
+  tx: Tx,
+  { id, conversationId, amountCents }: PaymentRequest,
+): Promise<void> {
+  await withdrawTexts(tx, isAbout([id], REQUEST_TOPIC), 'Their payment is on its way.');
+  const line = `A payment of ${formatMoney(amountCents)} is on its way. It can take a few days`;
+  if (conversationId) await noteInThread(tx, conversationId, line);
+}
+
+async function failRequest(tx: Tx, request: PaymentRequest): Promise<void> {
+  if (!isOutstanding(request)) return;
+  await paymentRequests.update(tx, request.id, {
+    status: isPayable(request, tx.now) ? 'failed' : 'expired',
+  });
+  await alertOfFailure(tx, request);
+}
+
+/** Money that took days to clear counts from when it did, so that no past period's books change. */
+function timeOfPayment(tx: Tx, checkout: Checkout, reported: ProviderPayment): string {
+  const paidAt = checkout.status !== 'processing' && reported.paidAt?.toISOString();
+  return paidAt && paidAt < tx.now ? paidAt : tx.now;
 }
 
 export async function getCheckout(
@@ -100,14 +125,10 @@ export async function settle(tx: Tx, id: string, reported: ProviderPayment): Pro
 
   if (PROGRESS.indexOf(status) > PROGRESS.indexOf(checkout.status)) {
     await row.set({ status }).execute();
-    const paidAt = reported.paidAt?.toISOString() ?? tx.now;
     if (status === 'paid')
-      await receiveMoney(tx, checkout, request, paidAt < tx.now ? paidAt : tx.now);
-    if (status === 'failed' && request?.status === 'sent' && request.conversationId) {
-      await paymentRequests.update(tx, request.id, { status });
-      const path = conversationPath(request.conversationId);
-      await alertRequester(tx, request, { discreetTitle: 'Payment failed', path });
-    }
+      await receiveMoney(tx, checkout, request, timeOfPayment(tx, checkout, reported));
+    if (request && status === 'processing') await awaitMoney(tx, request);
+    if (request && status === 'failed') await failRequest(tx, request);
   }
   if (status !== 'paid') return;
 

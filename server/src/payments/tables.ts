@@ -16,7 +16,12 @@ import type { ProviderPayment, ProviderRefund } from './gateway.ts';
 declare module '../database/tables.ts' {
   interface Tables {
     payoutAccounts: Owned & { account: string };
-    paymentRequests: EntityColumns<PaymentRequest, 'status'> & { isReminded: Generated<boolean> };
+    paymentSweeps: Owned & { sweptAt: string };
+    paymentRequests: EntityColumns<PaymentRequest, 'status'> & {
+      isReminded: Generated<boolean>;
+      /** The payment, recorded by hand, that closed it. */
+      closingEntryId: string | null;
+    };
     checkouts: Owned & {
       id: Generated<string>;
       requestId: string | null;

@@ -4,12 +4,14 @@ import {
   firstTextingTime,
   MINUTE,
   readSetting,
+  refundableCents,
   REVIEW_TOPIC,
   reviewAutomation,
   whyNotTextable,
   type Business,
   type Job,
   type Payment,
+  type ReviewInvite,
 } from '@sbm/contract';
 import { z } from 'zod';
 import { idsOf, isOneOf, type Where } from '../database/entity-table.ts';
@@ -18,7 +20,7 @@ import { noteInThread } from '../inbox/notes.ts';
 import { textAutomatically } from '../inbox/outgoing.ts';
 import { conversations } from '../inbox/tables.ts';
 import type { PaymentReceived } from '../payments/ledger.ts';
-import { lockBooks } from '../payments/tables.ts';
+import { lockBooks, payments } from '../payments/tables.ts';
 import { became, type JobChange } from '../schedule/rows.ts';
 import { jobs } from '../schedule/tables.ts';
 import { Task } from '../tasks/task.ts';
@@ -37,6 +39,8 @@ import {
 /** Someone who has just paid by the link is awake, and has us in mind. */
 const ANY_HOUR_WITHIN_MINUTES = 120;
 const HAD_ONE = `They had one in the last ${DAYS_BETWEEN_INVITES} days.`;
+const ANOTHER_WAITS = 'Another invite is already waiting.';
+const JOB_IS_OFF = 'The job did not go ahead.';
 
 const sendLater = new Task('send-review-invite', z.object({ inviteId: z.guid() }));
 
@@ -91,26 +95,31 @@ async function whySkip(tx: Tx, contactId: string): Promise<string | null> {
     .select(tx)
     .where((eb) => eb.and({ contactId, status: 'pending', waitsForJobId: null }))
     .executeTakeFirst();
-  return another ? 'Another invite is already waiting.' : null;
+  return another ? ANOTHER_WAITS : null;
+}
+
+function whyNotHold(job: Job | undefined): string | null {
+  if (!job) return 'This was a deposit.';
+  return job.status === 'cancelled' ? JOB_IS_OFF : null;
 }
 
 export async function inviteAfterPayment(
   tx: Tx,
-  { payment, request }: PaymentReceived,
+  { payment, request, isDelayed }: PaymentReceived,
 ): Promise<void> {
   const { contactId, conversationId, jobId, method, paidAt } = payment;
   if (whyOff(tx.business) || !contactId || !conversationId) return;
 
   const job = jobId ? await jobs.get(tx, jobId) : undefined;
   const isEarly = request?.isDeposit && job?.status !== 'completed';
-  const reason = isEarly && !job ? 'This was a deposit.' : await whySkip(tx, contactId);
+  const reason = (isEarly ? whyNotHold(job) : null) ?? (await whySkip(tx, contactId));
   const delay = tx.business.reviewDelayMinutes;
   const invite = await reviewInvites.insert(tx, {
     ...{ contactId, conversationId, reason, status: reason ? 'skipped' : 'pending' },
     trigger: 'payment',
     paymentId: payment.id,
     waitsForJobId: isEarly ? jobId : null,
-    anyHour: !isEarly && method === 'card' && delay <= ANY_HOUR_WITHIN_MINUTES,
+    anyHour: !isEarly && !isDelayed && method === 'card' && delay <= ANY_HOUR_WITHIN_MINUTES,
     scheduledAt: addTime(paidAt, delay * MINUTE),
     createdAt: tx.now,
   });
@@ -121,7 +130,7 @@ export async function inviteAfterPayment(
 
 export async function skipHeldInvites(tx: Tx, ended: Job[]): Promise<void> {
   if (ended.length === 0) return;
-  await skipWaiting(tx, isOneOf('waitsForJobId', idsOf(ended)), 'The job did not go ahead.');
+  await skipWaiting(tx, isOneOf('waitsForJobId', idsOf(ended)), JOB_IS_OFF);
 }
 
 export async function releaseHeldInvites(tx: Tx, changes: JobChange[]): Promise<void> {
@@ -136,9 +145,25 @@ export async function releaseHeldInvites(tx: Tx, changes: JobChange[]): Promise<
   await sendOrPlan(tx, isOneOf('id', idsOf(released)));
 }
 
-export function skipInviteOf(tx: Tx, { id, isVoid }: Payment): Promise<void> {
+/** An invite that gave way to one that will now never go takes its place, if its own payment stands. */
+async function reviveInviteAfter(tx: Tx, { contactId, createdAt }: ReviewInvite): Promise<void> {
+  const gaveWay = await reviewInvites
+    .select(tx)
+    .where((eb) => eb.and({ contactId, reason: ANOTHER_WAITS, waitsForJobId: null }))
+    .where('createdAt', '>=', createdAt)
+    .orderBy('createdAt')
+    .execute();
+  for (const { id, paymentId } of gaveWay) {
+    if (!paymentId || refundableCents(await payments.get(tx, paymentId)) <= 0) continue;
+    await changeInvites(tx, isOneOf('id', [id]), { status: 'pending', reason: null });
+    return sendOrPlan(tx, isOneOf('id', [id]));
+  }
+}
+
+export async function skipInviteOf(tx: Tx, { id, isVoid }: Payment): Promise<void> {
   const reason = isVoid ? 'The payment was voided.' : 'The payment was refunded.';
-  return skipWaiting(tx, isOneOf('paymentId', [id]), reason);
+  const [skipped] = await skipWaiting(tx, isOneOf('paymentId', [id]), reason);
+  if (skipped) await reviveInviteAfter(tx, skipped);
 }
 
 export async function followReviewSettings(tx: Tx, before: Business): Promise<void> {

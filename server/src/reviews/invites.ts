@@ -71,12 +71,12 @@ export function sent(tx: Tx): Partial<ReviewInvite> {
   return { status: 'sent', sentAt: tx.now, sendAt: null, reason: null };
 }
 
-export async function skipWaiting(
+export function skipWaiting(
   tx: Tx,
   where: Where<'reviewInvites'>,
   reason: string,
-): Promise<void> {
-  await changeInvites(tx, (eb) => eb('status', '=', 'pending').and(where(eb)), {
+): Promise<ReviewInvite[]> {
+  return changeInvites(tx, (eb) => eb('status', '=', 'pending').and(where(eb)), {
     status: 'skipped',
     sendAt: null,
     reason,

@@ -4,6 +4,12 @@ create table payout_accounts (
 );
 call keep_per_business('payout_accounts');
 
+create table payment_sweeps (
+  business_id uuid primary key references businesses on delete cascade,
+  swept_at timestamptz not null
+);
+call keep_per_business('payment_sweeps');
+
 create table payment_requests (
   business_id uuid references businesses on delete cascade,
   id uuid,
@@ -22,6 +28,7 @@ create table payment_requests (
   paid_at timestamptz,
   expires_at timestamptz not null,
   is_reminded boolean not null default false,
+  closing_entry_id uuid,
   requested_by_id uuid not null,
   created_at timestamptz not null,
   primary key (business_id, id),
@@ -105,7 +112,7 @@ create index refunds_by_payment on refunds (business_id, payment_id);
 
 -- Every movement of money, once: `source_id` is the payment or the refund. Money out is negative.
 create table ledger (
-  business_id uuid,
+  business_id uuid references businesses on delete cascade,
   kind text,
   source_id uuid,
   position bigint generated always as identity,
@@ -116,13 +123,14 @@ create table ledger (
   by_name text,
   at timestamptz not null,
   primary key (business_id, source_id, kind),
-  foreign key (business_id, payment_id) references payments on delete cascade
+  foreign key (business_id, payment_id) references payments deferrable initially deferred
 );
 alter table ledger alter business_id set default current_business_id(), enable row level security;
 -- With no policy for an update or a deletion, an action can only append.
 create policy read_own on ledger for select using (business_id = current_business_id());
 create policy append_own on ledger for insert with check (business_id = current_business_id());
-create index ledger_by_time on ledger (business_id, at, position);
+create index ledger_by_time on ledger (business_id, at, position)
+  include (kind, amount_cents, currency, method);
 create index ledger_by_payment on ledger (business_id, payment_id);
 
 alter table jobs add is_unbilled boolean generated always as (

@@ -1,4 +1,4 @@
 setInterval(async () => {
-  const answer = await fetch(`${location.pathname}/data`);
-  if ((await answer.json()).status === 'paid') location.reload();
+  const answer = await fetch(`${location.pathname}/data`).catch(() => null);
+  if (answer?.ok && !(await answer.json()).isAtProvider) location.reload();
 }, 2000);

@@ -1,0 +1,133 @@
+import { SECOND } from '@sbm/contract';
+import {
+  PaymentRefusal,
+  type PaymentGateway,
+  type ProviderPayment,
+  type ProviderRefund,
+} from '@sbm/server';
+import Stripe from 'stripe';
+import { onBehalfOf } from './client.ts';
+
+type Payments = Pick<
+  PaymentGateway,
+  'createPaymentLink' | 'readPayment' | 'closePaymentLink' | 'refund'
+>;
+
+type ExpandedSession = Omit<Stripe.Checkout.Session, 'payment_intent'> & {
+  payment_intent: (Stripe.PaymentIntent & { latest_charge: Stripe.Charge | null }) | null;
+};
+
+const { StripeCardError, StripeInvalidRequestError } = Stripe.errors;
+
+const REFUND_ENDINGS: Record<string, ProviderRefund['status']> = {
+  succeeded: 'succeeded',
+  failed: 'failed',
+  canceled: 'failed',
+};
+
+const REFUND_REFUSALS: Record<string, string> = {
+  charge_already_refunded: 'It has been refunded already.',
+  charge_disputed: 'A payment that is disputed cannot be refunded.',
+  balance_insufficient: 'Your Stripe balance is too low.',
+};
+
+/** A declined card leaves its session open, since the customer tries again on Stripe's page. */
+function statusOf(session: ExpandedSession): ProviderPayment['status'] {
+  if (session.payment_status === 'paid') return 'paid';
+  if (session.status === 'expired') return 'expired';
+  if (session.status !== 'complete') return 'open';
+  const intent = session.payment_intent?.status;
+  return intent === 'requires_payment_method' || intent === 'canceled' ? 'failed' : 'processing';
+}
+
+function readRefund({ id, metadata, amount, status }: Stripe.Refund): ProviderRefund {
+  return {
+    id,
+    key: metadata?.refund_key,
+    amountCents: amount,
+    status: REFUND_ENDINGS[status ?? ''] ?? 'pending',
+  };
+}
+
+function explainRefusal(error: unknown): never {
+  if (!(error instanceof StripeInvalidRequestError || error instanceof StripeCardError))
+    throw error;
+  throw new PaymentRefusal(REFUND_REFUSALS[error.code ?? ''] ?? `Stripe says: ${error.message}`, {
+    cause: error,
+  });
+}
+
+export function stripePayments({ checkout: { sessions }, refunds }: Stripe): Payments {
+  async function readSession(id: string, as: Stripe.RequestOptions): Promise<ExpandedSession> {
+    return (await sessions.retrieve(
+      id,
+      { expand: ['payment_intent.latest_charge'] },
+      as,
+    )) as ExpandedSession;
+  }
+
+  return {
+    async createPaymentLink(amountCents, currency, description, options) {
+      const { key, reference, returnUrl, expiresAt } = options;
+      const price = {
+        unit_amount: amountCents,
+        currency: currency.toLowerCase(),
+        product_data: { name: description },
+      };
+      const { id, url } = await sessions.create(
+        {
+          mode: 'payment',
+          line_items: [{ quantity: 1, price_data: price }],
+          // The customer pays just what the text named, in its currency.
+          adaptive_pricing: { enabled: false },
+          payment_intent_data: { description },
+          client_reference_id: reference,
+          success_url: returnUrl,
+          cancel_url: returnUrl,
+          expires_at: Math.floor(expiresAt.getTime() / SECOND),
+        },
+        { ...onBehalfOf(options), idempotencyKey: key },
+      );
+      if (!url) throw new Error('Stripe made a Checkout Session with no address');
+      return { id, url };
+    },
+
+    async readPayment(id, options) {
+      const session = await readSession(id, onBehalfOf(options));
+      const status = statusOf(session);
+      const intent = session.payment_intent;
+      if (status !== 'paid' || !intent?.latest_charge)
+        return { status, refunds: [], isDisputed: false };
+
+      const made: ProviderRefund[] = [];
+      for await (const refund of refunds.list(
+        { payment_intent: intent.id, limit: 100 },
+        onBehalfOf(options),
+      )) {
+        made.unshift(readRefund(refund));
+      }
+      const { created, disputed } = intent.latest_charge;
+      return { status, paidAt: new Date(created * SECOND), refunds: made, isDisputed: disputed };
+    },
+
+    async closePaymentLink(id, options) {
+      const as = onBehalfOf(options);
+      await sessions.expire(id, {}, as).catch(async (error: unknown) => {
+        const isRefused = error instanceof StripeInvalidRequestError;
+        if (!isRefused || (await readSession(id, as)).status === 'open') throw error;
+      });
+    },
+
+    async refund(id, amount, options) {
+      const as = onBehalfOf(options);
+      const { payment_intent: intent } = await readSession(id, as);
+      if (!intent) throw new PaymentRefusal('It was never paid.');
+      await refunds
+        .create(
+          { payment_intent: intent.id, amount, metadata: { refund_key: options.key } },
+          { ...as, idempotencyKey: options.key },
+        )
+        .catch(explainRefusal);
+    },
+  };
+}
