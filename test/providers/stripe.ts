@@ -4,8 +4,8 @@ import fastifyFormbody from '@fastify/formbody';
 import type { StripeSettings } from '@sbm/prod/stripe/client.ts';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import Stripe from 'stripe';
-import { addAccountRoutes, addPaymentRoutes } from './stripe/api.ts';
-import { newId, StripeBooks, StripeFault, type Event } from './stripe/books.ts';
+import { addAccountRoutes, addPaymentRoutes, page } from './stripe/api.ts';
+import { newId, StripeBooks, StripeFault, type Endpoint, type Event } from './stripe/books.ts';
 import { addHostedPages } from './stripe/pages.ts';
 
 const KEY_SECONDS = 24 * 3600;
@@ -38,6 +38,13 @@ export class LocalStripe {
   });
   /** The product's `/callbacks/stripe`. */
   webhookUrl = '';
+  /** How the endpoint at that address is set up. */
+  endpoint: Omit<Endpoint, 'url'> = {
+    id: newId('we'),
+    application: newId('ca'),
+    enabled_events: ['*'],
+    status: 'enabled',
+  };
   losesWebhooks = false;
   /** With `loses-answer`, a write takes effect and its connection breaks. */
   fault: 'ok' | 'down' | 'rate-limit' | 'loses-answer' = 'ok';
@@ -53,6 +60,9 @@ export class LocalStripe {
       this.guard(api);
       addAccountRoutes(api, this.books);
       addPaymentRoutes(api, this.books);
+      api.get('/v1/webhook_endpoints', (request) =>
+        page(request, this.webhookUrl ? [{ ...this.endpoint, url: this.webhookUrl }] : []),
+      );
       done();
     });
     this.settings.apiUrl = await this.http.listen({ host: '127.0.0.1', port: 0 });

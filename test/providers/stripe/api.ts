@@ -42,7 +42,7 @@ function lists(request: FastifyRequest, name: string, value: string): boolean {
   return Object.values(nested(request, name)).includes(value);
 }
 
-function page<Item extends { id: string }>(
+export function page<Item extends { id: string }>(
   request: FastifyRequest,
   oldestFirst: Item[],
 ): Stripe.ApiList<Item> {
@@ -68,6 +68,11 @@ export function addAccountRoutes(api: FastifyInstance, books: StripeBooks): void
     books.accounts.set(id, { id, details, state: 'onboarding' });
     return { id, object: 'v2.core.account', livemode: false };
   });
+  api.get('/v2/core/accounts', () => ({
+    data: [...books.accounts.keys()].map((id) => ({ id, object: 'v2.core.account' })),
+    next_page_url: null,
+    previous_page_url: null,
+  }));
   api.get('/v2/core/accounts/:id', (request) => {
     const { id, state } = find(required(request, 'id'));
     const status = state === 'active' ? 'active' : 'restricted';

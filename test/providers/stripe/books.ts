@@ -45,6 +45,11 @@ export interface Account {
   state: 'onboarding' | 'active' | 'closed';
 }
 
+export type Endpoint = Pick<
+  Stripe.WebhookEndpoint,
+  'id' | 'application' | 'enabled_events' | 'status' | 'url'
+>;
+
 export class StripeFault extends Error {
   constructor(
     readonly status: number,
