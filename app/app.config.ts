@@ -34,6 +34,14 @@ const config: ExpoConfig = {
       { image: './assets/splash.png', imageWidth: 160, backgroundColor: GRAPHITE },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: SAFETY_ORANGE }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Take photos to text to a customer or add to a job.',
+        photosPermission: 'Choose photos to text to a customer or add to a job.',
+        microphonePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-audio',

@@ -15,12 +15,28 @@ export interface UploadOptions {
 
 export interface DeviceFiles {
   /** Posts it as the part `file` of a multipart form. Any status resolves. */
-  post(
+  post: (
     file: LocalFile,
     request: UploadOptions & { url: string; headers: Record<string, string> },
-  ): Promise<{ status: number; body: string }>;
+  ) => Promise<{ status: number; body: string }>;
   /** Holds an answer's body as a temporary file. */
   keep(response: Response, name: string): Promise<LocalFile>;
   /** Hands it to the user: the share sheet on a phone, a download in a browser. */
   save(file: LocalFile): Promise<void>;
+}
+
+export interface LocalPicture {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+/** Holds the pictures that a member chose, also while the app is closed. */
+export interface PictureShelf {
+  put(id: string, uri: string): Promise<void>;
+  /** Where it is now, which may differ each time the app starts. */
+  find(id: string): Promise<string | undefined>;
+  remove(id: string): Promise<void>;
+  /** Erases the copies of the server's pictures that were made to show them. */
+  forgetShown(): Promise<void>;
 }

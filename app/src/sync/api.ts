@@ -11,6 +11,7 @@ import {
   type RouteRequest,
 } from '@sbm/contract';
 import ky from 'ky';
+import type { LocalFile, UploadOptions } from '../device/file-types';
 import { withDeadline } from './pacing';
 import type { SyncParts } from './parts';
 
@@ -49,6 +50,10 @@ export class SyncError extends Error {
   }
 }
 
+export function notSaved(): never {
+  throw new SyncError(NOT_SAVED);
+}
+
 export function failureOf(error: unknown): Failure {
   return error instanceof SyncError ? error.failure : NO_ANSWER;
 }
@@ -66,6 +71,21 @@ export interface OutgoingRequest extends RouteRequest {
 
 /** Carries a request to the server, and brings back the answer's status and parsed body. */
 export type Transport = (request: OutgoingRequest) => Promise<{ status: number; body: unknown }>;
+
+export function asUpload(
+  post: SyncParts['postFile'],
+  file: LocalFile,
+  options: UploadOptions,
+): Transport {
+  return async (request) => {
+    const { status, body } = await post(file, { ...request, ...options });
+    return { status, body: JSON.parse(body) as unknown };
+  };
+}
+
+export function authorization(token: string | undefined): Record<string, string> {
+  return token ? { authorization: `Bearer ${token}` } : {};
+}
 
 export type Send = <Name extends RouteName>(
   name: Name,
@@ -94,7 +114,7 @@ export function createSender(parts: Pick<SyncParts, 'apiUrl' | 'fetch'>, token?:
         ...request,
         url: parts.apiUrl + request.url,
         headers: {
-          ...(token && { authorization: `Bearer ${token}` }),
+          ...authorization(token),
           ...(key && { [IDEMPOTENCY_KEY_HEADER]: key }),
           ...(doneAt && { [DONE_AT_HEADER]: doneAt }),
         },

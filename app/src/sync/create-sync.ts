@@ -1,6 +1,7 @@
-import { RELOAD_EVENT } from '@sbm/contract';
-import { createSender, SIGNED_OUT, SyncError, type Send } from './api';
+import { RELOAD_EVENT, toRequest, type RouteInput, type RouteName } from '@sbm/contract';
+import { authorization, createSender, SIGNED_OUT, SyncError, type Send } from './api';
 import { createCall, type Call } from './call';
+import type { KeptPictures } from './kept-pictures';
 import { createLoader, type Loader } from './loader';
 import type { Membership } from './membership';
 import type { Outbox } from './outbox';
@@ -22,6 +23,12 @@ export interface Sync
   retryWrite: Outbox['retry'];
   discardWrite: Outbox['discard'];
   setDraft: (key: string, text: string) => void;
+  keepPicture: KeptPictures['keep'];
+  /** For a component that fetches a file by itself, such as a picture. */
+  addressOf: <Name extends RouteName>(
+    name: Name,
+    input: RouteInput<Name>,
+  ) => { uri: string; headers: Record<string, string> };
   /** Hears each event once, after the store has it. */
   onEvent: (listener: (event: Frame) => void) => Unsubscribe;
   memberId: () => string | undefined;
@@ -53,8 +60,8 @@ export function createSync(parts: SyncParts): Sync {
   // Whoever has no business has no events either, and so has to ask what is new.
   const askForAccount = persistently(sessions.refreshAccount, life.signal);
 
-  function outbox(): Outbox {
-    const open = membership()?.outbox;
+  function asMember(): Membership {
+    const open = membership();
     if (!open) throw new SyncError(SIGNED_OUT);
     return open;
   }
@@ -90,7 +97,7 @@ export function createSync(parts: SyncParts): Sync {
     async call(name, input, options) {
       const session = sessions.current();
       if (!session) return callAsStranger(name, input, options);
-      if (routeOf(name).method === 'GET') return session.call(name, input);
+      if (routeOf(name).method === 'GET') return session.call(name, input, options);
       const settle = session.membership?.feed.settle ?? askForAccount;
       const answer = await session.call(name, input, options).catch((error: unknown) => {
         // The write may have happened all the same.
@@ -100,10 +107,15 @@ export function createSync(parts: SyncParts): Sync {
       await settle();
       return answer;
     },
-    enqueue: async (name, input) => outbox().enqueue(name, input),
-    retryWrite: async (id) => outbox().retry(id),
-    discardWrite: async (id) => outbox().discard(id),
+    enqueue: async (name, input) => asMember().outbox.enqueue(name, input),
+    retryWrite: async (id) => asMember().outbox.retry(id),
+    discardWrite: async (id) => asMember().outbox.discard(id),
     setDraft: (key, text) => membership()?.drafts.set(key, text),
+    keepPicture: async (picture) => asMember().pictures.keep(picture),
+    addressOf: (name, input) => ({
+      uri: parts.apiUrl + toRequest(routeOf(name), input).url,
+      headers: authorization(sessions.current()?.token),
+    }),
     onEvent(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

@@ -1,10 +1,10 @@
 import { ignore } from './pacing';
-import type { KeyValueStorage, Unsubscribe } from './parts';
+import type { KeyValueStorage, SyncParts, Unsubscribe } from './parts';
 
 const MEMBERS = 'members/';
 
 /** Raise one when its values change shape. Raising the outbox's calls for a migration. */
-const FORMATS = { account: 1, cache: 1, outbox: 1, drafts: 1 };
+const FORMATS = { account: 1, cache: 1, outbox: 1, drafts: 1, pictures: 1 };
 
 /** One member's stored values of one sort. */
 export interface Folder<Value> {
@@ -65,10 +65,15 @@ export function openFolder<Value>(
 }
 
 /** Erases what members have left on this device, but for one member's. */
-export async function eraseMembers(storage: KeyValueStorage, exceptId?: string): Promise<void> {
+export async function eraseMembers(
+  { storage, pictureShelf }: SyncParts,
+  exceptId?: string,
+): Promise<void> {
   const isKept = (key: string): boolean => !!exceptId && key.startsWith(memberPrefix(exceptId));
-  const keys = await storage.keys();
-  await storage.remove(keys.filter((key) => key.startsWith(MEMBERS) && !isKept(key)));
+  const keys = (await storage.keys()).filter((key) => key.startsWith(MEMBERS) && !isKept(key));
+  await storage.remove(keys);
+  const pictureIds = keys.flatMap((key) => key.split('/pictures/')[1] ?? []);
+  await Promise.all(pictureIds.map((id) => pictureShelf.remove(id)));
 }
 
 export function parseJson<Value>(text: string | null | undefined): Value | undefined {

@@ -12,6 +12,7 @@ import { cacheReplaced, emptyCache, type Cache, type Row } from './cache';
 import { createDrafts, type Drafts } from './drafts';
 import { createFeed, type Feed } from './feed';
 import { openFolder } from './folder';
+import { createKeptPictures, type KeptPictures } from './kept-pictures';
 import type { Loader } from './loader';
 import { createOutbox, type Outbox } from './outbox';
 import { ignore } from './pacing';
@@ -42,6 +43,7 @@ export interface Membership {
   feed: Feed;
   outbox: Outbox;
   drafts: Drafts;
+  pictures: KeptPictures;
   /** Stores the cache now. It never fails: the app works without a stored cache. */
   save: () => Promise<void>;
 }
@@ -98,6 +100,7 @@ export async function openMembership(
 
   const feed = createFeed(context, reload);
   const drafts = createDrafts(context);
+  const pictures = createKeptPictures(context);
   const outbox = createOutbox(context, {
     makeRoom: () => folder.clear(),
     async settle(write) {
@@ -106,7 +109,7 @@ export async function openMembership(
       if (write && 'id' in write.input) await save();
     },
   });
-  await Promise.allSettled([outbox.refresh(), drafts.load()]);
+  await Promise.allSettled([outbox.refresh(), drafts.load(), pictures.load()]);
 
   const stopSaving = observe(
     store,
@@ -118,5 +121,5 @@ export async function openMembership(
     clearTimeout(saveTimer);
   });
 
-  return { feed, outbox, drafts, save };
+  return { feed, outbox, drafts, pictures, save };
 }

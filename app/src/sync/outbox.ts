@@ -1,13 +1,20 @@
 // Storage is the outbox; the store only mirrors it. Each write has a key of its own, so tabs never
 // overwrite each other, and it stays there until the server has answered for it.
-import { routes, type Entity, type RouteInput, type RouteName } from '@sbm/contract';
-import { failureOf, isRefusal, NOT_SAVED, SyncError } from './api';
+import {
+  pathParameters,
+  routes,
+  type Entity,
+  type RouteInput,
+  type RouteName,
+} from '@sbm/contract';
+import { failureOf, isRefusal, notSaved, SyncError } from './api';
 import { sendAndStore } from './call';
 import { openFolder } from './folder';
 import type { MemberContext } from './membership';
 import { createTurns, ignore, persistently } from './pacing';
 import { routeOf } from './reads';
 import { clientChanged, serverNow, type Write } from './store';
+import { createUploader } from './uploads';
 
 export interface Outbox {
   /** Saves the write and answers with its id, which is also the id of what it creates. */
@@ -25,13 +32,26 @@ interface OutboxOptions {
   makeRoom(): Promise<void>;
 }
 
-/** The oldest write that neither was refused nor needs what a held write would create. */
+function namedIn(input: object, ids: string[]): string[] {
+  const text = JSON.stringify(input);
+  return ids.filter((id) => text.includes(`"${id}"`));
+}
+
+/** The ids in its address, such as its conversation's. */
+function subjectsOf({ route, input }: Write): string[] {
+  return pathParameters(routeOf(route)).map((name) => String(input[name as keyof object]));
+}
+
+/**
+ * The oldest write that is ready, and does not need what a held write would create. One that waits
+ * for its pictures keeps its place in its own conversation or job, and lets all others pass.
+ */
 export function nextToSend(writes: Write[]): Write | undefined {
   const held: string[] = [];
   for (const write of writes) {
-    const input = JSON.stringify(write.input);
-    if (!write.refusal && !held.some((id) => input.includes(`"${id}"`))) return write;
-    held.push(write.id);
+    const isUploading = !write.refusal && !!write.uploads?.length;
+    if (!write.refusal && !isUploading && namedIn(write.input, held).length === 0) return write;
+    held.push(write.id, ...(isUploading ? subjectsOf(write) : []));
   }
   return undefined;
 }
@@ -116,7 +136,16 @@ export function createOutbox(context: MemberContext, options: OutboxOptions): Ou
     }
   }
 
-  const drain = persistently(() => parts.locks.hold(`outbox ${memberId}`, deliverAll), signal);
+  const deliverReady = persistently(
+    () => parts.locks.hold(`outbox ${memberId}`, deliverAll),
+    signal,
+  );
+  const upload = createUploader(context, { refresh, update, deliver: deliverReady });
+
+  function drain(): Promise<void> {
+    void upload();
+    return deliverReady();
+  }
 
   const unsubscribe = folder.onChange(() => {
     void refresh().then(() => Promise.all([options.settle(), drain()]), ignore);
@@ -131,10 +160,12 @@ export function createOutbox(context: MemberContext, options: OutboxOptions): Ou
       const input = checkInput(route, given, newId);
       const id = typeof input.id === 'string' ? input.id : newId;
       const doneAt = new Date(serverNow(store)).toISOString();
+      const uploads = namedIn(input, Object.keys(store.getState().client.pictures));
       await inTurn(async () => {
         const writes = await read();
         if (writes.some((write) => write.id === id)) return;
-        const write = { id, route, input, doneAt, order: (writes.at(-1)?.order ?? 0) + 1 } as Write;
+        const order = (writes.at(-1)?.order ?? 0) + 1;
+        const write = { id, route, input, doneAt, order, uploads } as Write;
         await save(write);
         show([...writes, write]);
       }).catch(notSaved);
@@ -144,8 +175,4 @@ export function createOutbox(context: MemberContext, options: OutboxOptions): Ou
     retry: (id) => update(id, withoutRefusal).then(() => void drain()),
     discard: (id) => update(id, () => undefined).then(() => void drain()),
   };
-}
-
-function notSaved(): never {
-  throw new SyncError(NOT_SAVED);
 }

@@ -1,3 +1,5 @@
+import type { DeviceFiles, PictureShelf } from '../device/file-types';
+
 export type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
@@ -23,7 +25,9 @@ export interface SyncParts {
   storage: KeyValueStorage;
   secrets: Secrets;
   newId: () => string;
+  pictureShelf: PictureShelf;
   fetch: typeof fetch;
+  postFile: DeviceFiles['post'];
   WebSocket: new (url: string) => WebSocket;
   /** Runs the work while no other tab holds that name. */
   locks: { hold(name: string, work: () => Promise<void>): Promise<void> };

@@ -40,16 +40,20 @@ export async function saveSession(
   saved: SavedAccount,
 ): Promise<void> {
   const memberId = saved.account.member?.id;
-  await eraseMembers(parts.storage, memberId).catch(ignore);
+  await eraseMembers(parts, memberId).catch(ignore);
   await saveAccount(parts, saved).catch(ignore);
   await parts.secrets.set(SESSION_KEY, JSON.stringify({ token, memberId }));
 }
 
 /** Erases the business's data, and leaves what the member wrote. */
-export async function eraseCache({ storage }: SyncParts, memberId?: string): Promise<void> {
+export async function eraseCache(
+  { storage, pictureShelf }: SyncParts,
+  memberId?: string,
+): Promise<void> {
   await Promise.allSettled([
     openFolder(storage, memberId, 'cache').clear(),
     openFolder(storage, memberId, 'account').clear(),
+    pictureShelf.forgetShown(),
   ]);
 }
 

@@ -1,6 +1,6 @@
 // Who is signed in. Changes take turns, and each ends all that ran for the person before.
 import type { Account, RouteInput } from '@sbm/contract';
-import { createSender, failureOf, NOT_SAVED, SIGNED_OUT, SyncError, type Send } from './api';
+import { createSender, failureOf, notSaved, SIGNED_OUT, SyncError, type Send } from './api';
 import { cacheReplaced, emptyCache, rowsAnswered } from './cache';
 import { createCall, sendAndStore, type Call } from './call';
 import { eraseMembers } from './folder';
@@ -138,7 +138,7 @@ export function createSessions(
     if (!current) return;
     const { token, life } = current;
     life.abort();
-    await eraseMembers(parts.storage).catch(ignore);
+    await eraseMembers(parts).catch(ignore);
     await revoker.add(token).catch(ignore);
     await parts.secrets.remove(saved.SESSION_KEY).catch(ignore);
     await end();
@@ -154,9 +154,7 @@ export function createSessions(
       const { token } = await createSender(parts)('signIn', credentials);
       const account = await fetchAccount(createSender(parts, token));
       await inTurn(async () => {
-        await saved.saveSession(parts, token, account).catch(() => {
-          throw new SyncError(NOT_SAVED);
-        });
+        await saved.saveSession(parts, token, account).catch(notSaved);
         await begin(token, account);
       });
     },

@@ -6,6 +6,7 @@ import {
   type Store,
 } from '@reduxjs/toolkit';
 import { SECOND, type Account, type CheckedInput, type RouteName } from '@sbm/contract';
+import type { LocalPicture } from '../device/file-types';
 import type { Failure, Send } from './api';
 import { cacheReplaced, cacheSlice } from './cache';
 import { queries } from './queries';
@@ -19,6 +20,8 @@ export type Write = {
     input: CheckedInput<Name>;
     doneAt: string;
     order: number;
+    /** The pictures that it names, and that the server does not have yet. */
+    uploads?: string[];
     /** Set while it waits for the member to retry or discard it. */
     refusal?: Failure;
   };
@@ -38,6 +41,9 @@ interface Client {
   clockOffset: number;
   writes: Write[];
   drafts: Record<string, string>;
+  /** Those that the member chose on this device. */
+  pictures: Record<string, LocalPicture>;
+  uploading?: { id: string; fraction: number };
   outcomes: Record<string, Outcome>;
 }
 
@@ -47,6 +53,7 @@ const initialClient: Client = {
   clockOffset: 0,
   writes: [],
   drafts: {},
+  pictures: {},
   outcomes: {},
 };
 
@@ -64,6 +71,10 @@ const clientSlice = createSlice({
     draftChanged(client, { payload }: PayloadAction<{ key: string; text: string }>) {
       client.drafts[payload.key] = payload.text;
     },
+    pictureChanged(client, { payload }: PayloadAction<{ id: string; picture?: LocalPicture }>) {
+      if (payload.picture) client.pictures[payload.id] = payload.picture;
+      else delete client.pictures[payload.id];
+    },
     outcomeChanged(client, { payload }: PayloadAction<{ key: string; outcome?: Outcome }>) {
       if (payload.outcome) client.outcomes[payload.key] = payload.outcome;
       else delete client.outcomes[payload.key];
@@ -73,7 +84,8 @@ const clientSlice = createSlice({
     builder.addCase(cacheReplaced, (client) => ({ ...client, outcomes: {} })),
 });
 
-export const { clientReset, clientChanged, draftChanged, outcomeChanged } = clientSlice.actions;
+export const { clientReset, clientChanged, draftChanged, pictureChanged, outcomeChanged } =
+  clientSlice.actions;
 
 const reducer = combineSlices(cacheSlice, clientSlice, queries);
 

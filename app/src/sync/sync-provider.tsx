@@ -1,6 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { apiUrl, locks, network, newId, onFrontChange, secrets, storage } from '@/device';
+import { files } from '@/device/files';
+import { pictureShelf } from '@/device/picture-shelf';
 import { createSync } from './create-sync';
 import { SyncContext } from './use-sync';
 
@@ -16,7 +18,9 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
       newId,
       locks,
       network,
+      pictureShelf,
       WebSocket,
+      postFile: files.post,
       fetch: (input, init) => fetch(input, init),
     });
     void client.start();

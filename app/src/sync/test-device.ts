@@ -20,6 +20,8 @@ export interface TestApp extends Sync {
 
 export class TestDevice {
   readonly stored = new Map<string, string>();
+  /** The addresses of the pictures that it keeps, by id. Tests give `data:` addresses. */
+  readonly pictures = new Map<string, string>();
   readonly sockets: WebSocket[] = [];
   /** Each request that left the device, as `POST /api/…`. */
   readonly requests: string[] = [];
@@ -31,7 +33,7 @@ export class TestDevice {
   private line: 'up' | 'no-sockets' | 'down' = 'up';
   private readonly apps: Sync[] = [];
   private readonly listeners = new Map<(key: string) => void, KeyValueStorage>();
-  private readonly inTurn = createTurns();
+  private readonly locks = new Map<string, ReturnType<typeof createTurns>>();
 
   constructor(private readonly platform: Platform) {}
 
@@ -72,6 +74,11 @@ export class TestDevice {
       if (this.line === 'up') this.sockets.push(socket);
       else void Promise.resolve().then(() => socket.close());
     };
+    const carry = (request: Request): Promise<Response> => {
+      if (this.line === 'down') return Promise.reject(new TypeError('Network request failed'));
+      this.requests.push(`${request.method} ${new URL(request.url).pathname}`);
+      return this.relay(request, () => fetch(request));
+    };
     return {
       ...this.platform,
       storage,
@@ -80,13 +87,27 @@ export class TestDevice {
         set: (key, value) => storage.set([[key, value]]),
         remove: (key) => storage.remove([key]),
       },
-      locks: { hold: (_name, work) => (this.hasLocks ? this.inTurn(work) : work()) },
+      locks: {
+        hold: (name, work) => {
+          const inTurn = this.locks.get(name) ?? createTurns();
+          this.locks.set(name, inTurn);
+          return this.hasLocks ? inTurn(work) : work();
+        },
+      },
+      pictureShelf: {
+        put: (id, uri) => soon(() => void this.pictures.set(id, uri)),
+        find: (id) => soon(() => this.pictures.get(id)),
+        remove: (id) => soon(() => void this.pictures.delete(id)),
+        forgetShown: () => Promise.resolve(),
+      },
       network: { onChange: () => () => undefined },
-      fetch: (input) => {
-        if (this.line === 'down') return Promise.reject(new TypeError('Network request failed'));
-        const request = input as Request;
-        this.requests.push(`${request.method} ${new URL(request.url).pathname}`);
-        return this.relay(request, () => fetch(request));
+      fetch: (input) => carry(input as Request),
+      async postFile({ uri, name }, { url, headers, signal, onProgress }) {
+        const body = new FormData();
+        body.append('file', await (await fetch(uri)).blob(), name);
+        onProgress?.(0.5);
+        const response = await carry(new Request(url, { method: 'POST', headers, body, signal }));
+        return { status: response.status, body: await response.text() };
       },
       WebSocket: class extends this.platform.WebSocket {
         constructor(url: string) {

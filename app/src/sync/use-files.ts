@@ -11,7 +11,7 @@ import { useMemo } from 'react';
 import { newId } from '@/device';
 import type { LocalFile, UploadOptions } from '@/device/file-types';
 import { files } from '@/device/files';
-import { SyncError, type Transport } from './api';
+import { asUpload, SyncError, type Transport } from './api';
 import type { Call } from './call';
 import { routeOf } from './reads';
 import { useSync } from './use-sync';
@@ -56,11 +56,7 @@ function createFiles(call: Call): Files {
         const message = fileTooLarge(maxBytes);
         throw new SyncError({ status: 413, code: 'too_large', field: 'file', message });
       }
-      const transport: Transport = async (request) => {
-        const { status, body } = await files.post(file, { ...request, ...options });
-        return { status, body: JSON.parse(body) as unknown };
-      };
-      return call(name, input, { key, transport });
+      return call(name, input, { key, transport: asUpload(files.post, file, options) });
     },
   };
 }

@@ -5,6 +5,11 @@ import { formatCount } from '../core/text.ts';
 
 export const MAX_PICTURES = 10;
 export const MAX_FILE_BYTES = 20 * 2 ** 20;
+/** The longest side of a picture that we send, in pixels. */
+export const PICTURE_SIDE = 1600;
+
+export const TOO_MANY_PICTURES = `You can add at most ${MAX_PICTURES} pictures at a time.`;
+export const NOT_A_PICTURE = 'That is not a picture we can use. Choose a JPEG, PNG, GIF or WebP.';
 
 export const attachment = z.object({
   id: z.guid(),
@@ -29,9 +34,7 @@ export function describeAttachments(attachments: Attachment[]): string {
     : '';
 }
 
-export const pictureIds = z
-  .array(field.id)
-  .max(MAX_PICTURES, `Send at most ${MAX_PICTURES} pictures at a time.`);
+export const pictureIds = z.array(field.id).max(MAX_PICTURES, TOO_MANY_PICTURES);
 
 export const mediaRoutes = {
   uploadPicture: defineUpload({

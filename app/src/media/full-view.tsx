@@ -1,0 +1,116 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Download from 'lucide-react-native/icons/download';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFiles } from '@/sync/use-files';
+import { IconButton, Inline, makeStyles, sizes, space, Text, useAction, useColors } from '@/ui';
+import { useFocusReturn } from '@/ui/screen/page';
+import { Picture } from './picture';
+import { useUploadProgress } from './use-picture';
+
+function WholePicture({ id }: { id: string }): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const [isLoaded, setIsLoaded] = useState(false);
+  const failure = (
+    <View style={[StyleSheet.absoluteFill, styles.stage]}>
+      <Text color="onRail" align="center">
+        This picture could not be loaded. Check your signal and open it again.
+      </Text>
+    </View>
+  );
+  return (
+    <View style={styles.stage}>
+      {!isLoaded && <ActivityIndicator aria-label="Loading" color={colors.onRail} />}
+      <Picture whole id={id} fallback={failure} onLoad={() => setIsLoaded(true)} />
+    </View>
+  );
+}
+
+interface FullViewProps {
+  ids: string[];
+  firstId: string;
+  onClose: () => void;
+}
+
+export function FullView({ ids, firstId, onClose }: FullViewProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const files = useFiles();
+  const saving = useAction();
+  const [id, setId] = useState(firstId);
+  const isUploaded = useUploadProgress(id) === undefined;
+  const place = ids.indexOf(id);
+  const turn = (step: number): void => setId(ids.at((place + step) % ids.length) ?? id);
+  useFocusReturn();
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label="Picture"
+      onRequestClose={onClose}
+    >
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.ground, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
+        <Inline justify="space-between" style={styles.bar}>
+          <IconButton label="Close" icon={X} variant="onGraphite" onPress={onClose} />
+          {isUploaded && (
+            <IconButton
+              label="Save picture"
+              icon={Download}
+              variant="onGraphite"
+              busy={!!saving.running}
+              onPress={() => saving.run('save', () => files.save('getMedia', { mediaId: id }))}
+            />
+          )}
+        </Inline>
+        {!!saving.failure && (
+          <Text role="alert" color="onGraphite" align="center">
+            {saving.failure}
+          </Text>
+        )}
+        <WholePicture key={id} id={id} />
+        <Inline justify="center" gap="xl" style={styles.bar}>
+          {ids.length > 1 && (
+            <>
+              <IconButton
+                label="Previous picture"
+                icon={ChevronLeft}
+                variant="onGraphite"
+                onPress={() => turn(-1)}
+              />
+              <Text variant="label" color="onRail" aria-live="polite">
+                {place + 1} of {ids.length}
+              </Text>
+              <IconButton
+                label="Next picture"
+                icon={ChevronRight}
+                variant="onGraphite"
+                onPress={() => turn(1)}
+              />
+            </>
+          )}
+        </Inline>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  ground: { flex: 1, backgroundColor: colors.rail },
+  bar: { minHeight: sizes.header, paddingHorizontal: space.sm },
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xl,
+    backgroundColor: colors.rail,
+  },
+}));
