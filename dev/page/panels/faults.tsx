@@ -11,6 +11,7 @@ const CARRIER: Choices = {
   slow: ['Slow', 'Texts hang until they time out or you switch back.'],
   'loses-answer': ['Loses its answer', 'Texts go out unconfirmed, and must not go twice.'],
   rejects: ['Rejects', 'Texts fail at once, as they would to a landline.'],
+  unregistered: ['Number not registered', 'Texts are blocked, and the owner is told what to do.'],
 };
 
 function FaultSwitch({ gateway, choices }: { gateway: string; choices: Choices }): ReactNode {

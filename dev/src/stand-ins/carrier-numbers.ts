@@ -1,4 +1,5 @@
 import { normalizePhone } from '@sbm/contract';
+import { CarrierRefusal } from '@sbm/server';
 import type pg from 'pg';
 
 const SOLD_OUT_AREA = '212';
@@ -22,4 +23,13 @@ export async function buyNumber(pool: pg.Pool, number: string): Promise<'claimed
   if (!sampleNumbers(number.slice(2, 5)).includes(number)) return 'taken';
   await pool.query('insert into dev.numbers values ($1) on conflict do nothing', [number]);
   return 'claimed';
+}
+
+export async function requireNumber(pool: pg.Pool, number: string): Promise<void> {
+  const { rowCount } = await pool.query('select from dev.numbers where number = $1', [number]);
+  if (!rowCount) throw new CarrierRefusal(`The account does not have ${number}.`, 'permanent');
+}
+
+export async function giveNumberBack(pool: pg.Pool, number: string): Promise<void> {
+  await pool.query('delete from dev.numbers where number = $1', [number]);
 }

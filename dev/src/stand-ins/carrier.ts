@@ -1,12 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { normalizePhone, SECOND } from '@sbm/contract';
-import { CarrierRefusal, type Clock, type MessagingGateway, type ReceiveReport } from '@sbm/server';
+import {
+  CarrierRefusal,
+  UNREGISTERED,
+  type Clock,
+  type MessagingGateway,
+  type ReceiveReport,
+} from '@sbm/server';
 import type { FastifyInstance } from 'fastify';
 import type pg from 'pg';
 import { z } from 'zod';
 import { callBackLater } from './callbacks.ts';
-import { buyNumber, freeNumbers } from './carrier-numbers.ts';
+import { buyNumber, freeNumbers, giveNumberBack, requireNumber } from './carrier-numbers.ts';
+import { forgetRecord, keepRecord, recordsSince } from './carrier-records.ts';
 import { addDevRoutes, checked } from './dev-routes.ts';
 import { readFaults, type Faults } from './faults.ts';
 
@@ -17,6 +24,9 @@ const reportShape = z.object({
   body: z.string().default(''),
   status: z.enum(['received', 'queued', 'sent', 'delivered', 'failed']).optional(),
   reason: z.string().optional(),
+  cause: z.enum(['opted-out', 'unregistered']).optional(),
+  /** The carrier has it, and its callback is lost. */
+  missed: z.boolean().optional(),
   reference: z.string().optional(),
   at: z.coerce.date().optional(),
 });
@@ -42,7 +52,12 @@ export async function keepAcceptedText(pool: pg.Pool, text: AcceptedText): Promi
   );
 }
 
-function addTextRoutes(dev: FastifyInstance, pool: pg.Pool, receive: ReceiveReport): void {
+function addTextRoutes(
+  dev: FastifyInstance,
+  pool: pg.Pool,
+  clock: Clock,
+  receive: ReceiveReport,
+): void {
   async function referenceOf(id: string): Promise<string | undefined> {
     const { rows } = await pool.query<{ reference: string }>(
       'select reference from dev.texts where id = $1',
@@ -52,10 +67,10 @@ function addTextRoutes(dev: FastifyInstance, pool: pg.Pool, receive: ReceiveRepo
   }
 
   dev.post('/texts', async (request) => {
-    const report = checked(reportShape, request.body);
+    const { missed, ...report } = checked(reportShape, request.body);
     if (report.status && report.status !== 'received')
       report.reference ??= await referenceOf(report.id);
-    await receive(report);
+    await Promise.all([keepRecord(pool, report, clock.now()), missed || receive(report)]);
     return {};
   });
 
@@ -80,14 +95,24 @@ export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
   return {
     searchNumbers: (areaCode) => reach().then(() => freeNumbers(pool, areaCode)),
     claimNumber: (number) => reach().then(() => buyNumber(pool, number)),
+    attachNumber: (number) => reach().then(() => requireNumber(pool, number)),
+    releaseNumber: (number) => reach().then(() => giveNumberBack(pool, number)),
+    listReports: (number, since) => reach().then(() => recordsSince(pool, number, since)),
+    forgetMessage: (id) => reach().then(() => forgetRecord(pool, id)),
 
     async sendMessage(to, from, body, { reference, signal }) {
       let fault = await reach();
       while (fault === 'slow') fault = await sleep(SECOND, undefined, { signal }).then(reach);
+      signal.throwIfAborted();
       if (fault === 'rejects')
         throw new CarrierRefusal('This number cannot receive texts.', 'permanent');
 
       const id = newCarrierId();
+      if (fault === 'unregistered') {
+        const blocked = { id, from, to, reference, status: 'failed', ...UNREGISTERED };
+        await callBackLater(pool, '/dev/texts', blocked, SECOND);
+        return { id };
+      }
       await keepAcceptedText(pool, { id, from, to, body, at: clock.now(), reference });
       await callBackLater(pool, '/dev/texts', { id, from, to, reference, status: 'sent' }, SECOND);
       await callBackLater(
@@ -130,6 +155,6 @@ export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
     },
 
     addCallbackRoutes: (http, receive) =>
-      addDevRoutes(http, (dev) => addTextRoutes(dev, pool, receive)),
+      addDevRoutes(http, (dev) => addTextRoutes(dev, pool, clock, receive)),
   };
 }

@@ -5,7 +5,7 @@ import { checked } from './dev-routes.ts';
 import { readSwitch, setSwitch } from './switches.ts';
 
 const faults = z.object({
-  carrier: z.enum(['ok', 'down', 'slow', 'loses-answer', 'rejects']),
+  carrier: z.enum(['ok', 'down', 'slow', 'loses-answer', 'rejects', 'unregistered']),
   payments: z.enum(['ok', 'down']),
 });
 

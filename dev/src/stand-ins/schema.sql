@@ -16,6 +16,14 @@ create table if not exists dev.texts (
 );
 create index if not exists texts_by_sender on dev.texts ("from", "to");
 
+create unlogged table if not exists dev.carrier_records (
+  position bigint generated always as identity,
+  id text primary key,
+  number text not null,
+  report text not null,
+  at timestamptz not null
+);
+
 create table if not exists dev.callbacks (
   id bigint generated always as identity primary key,
   path text not null,
