@@ -20,6 +20,7 @@ import { addClockRoutes, createMovableClock, type MovableClock } from './stand-i
 import { addDevRoutes } from './stand-ins/dev-routes.ts';
 import { addFaultRoutes } from './stand-ins/faults.ts';
 import { addMailRoutes, startMailbox } from './stand-ins/mailbox.ts';
+import { serveStandInTiles } from './stand-ins/map-tiles.ts';
 import { addPushRoutes, standInPush } from './stand-ins/push.ts';
 import { standInPayments } from './stand-ins/payments.ts';
 
@@ -51,6 +52,7 @@ export async function startDevServer(
     appUrl,
     allowedOrigins,
     webAppFolder: builtAppFolder(),
+    mapTiles: settings.mapTiles,
     clock,
     logger,
     mailer: smtpMailer(mailbox.smtpUrl, 'no-reply@example.com'),
@@ -72,6 +74,7 @@ export async function startDevServer(
     addMailRoutes(dev, pool);
     addPushRoutes(dev, pool);
   });
+  serveStandInTiles(server.http);
   serveDevPage(server, pool, options, settings);
   await server.http.listen({ host, port });
   const url = `http://127.0.0.1:${(server.http.server.address() as AddressInfo).port}`;

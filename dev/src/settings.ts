@@ -1,4 +1,6 @@
 import { userInfo } from 'node:os';
+import type { MapTiles } from '@sbm/server';
+import { standInTiles } from './stand-ins/map-tiles.ts';
 import { StartProblem } from './start/problem.ts';
 
 export interface DevSettings {
@@ -10,6 +12,7 @@ export interface DevSettings {
   /** Where people open the app: Metro under `npm run dev`, or else the server itself. */
   appUrl: string;
   allowedOrigins: (string | RegExp)[];
+  mapTiles: MapTiles;
   logLevel: string;
 }
 
@@ -43,6 +46,17 @@ function readPublicUrl(env: NodeJS.ProcessEnv, port: number): string {
   throw new StartProblem('PUBLIC_URL is not a web address. Write it like http://localhost:3000.');
 }
 
+function readMapTiles(env: NodeJS.ProcessEnv): MapTiles {
+  const url = env.MAP_TILE_URL?.trim();
+  if (!url) return standInTiles;
+  if (/^https?:\/\//.test(url) && ['{z}', '{x}', '{y}'].every((part) => url.includes(part))) {
+    return { url, credit: env.MAP_TILE_CREDIT?.trim() || '© OpenStreetMap contributors' };
+  }
+  throw new StartProblem(
+    'MAP_TILE_URL is not a tile address. Write it like https://tiles.example.com/{z}/{x}/{y}.png.',
+  );
+}
+
 export function readSettings(env: NodeJS.ProcessEnv): DevSettings {
   const port = readPort(env, 'PORT', 3000);
   const publicUrl = readPublicUrl(env, port);
@@ -53,6 +67,7 @@ export function readSettings(env: NodeJS.ProcessEnv): DevSettings {
     publicUrl,
     appUrl: publicUrl,
     allowedOrigins: [/^http:\/\/(localhost|127\.0\.0\.1):\d+$/],
+    mapTiles: readMapTiles(env),
     logLevel: env.LOG_LEVEL || 'warn',
   };
 }

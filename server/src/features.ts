@@ -57,6 +57,7 @@ import { liveDocHandlers } from './live-docs/handlers.ts';
 import { carrierMediaPage, mediaHandlers, pruneUploads } from './media/media.ts';
 import { overviewHandlers } from './reports/overview.ts';
 import { trackingHandlers } from './tracking/handlers.ts';
+import { trackingPage, type MapTiles } from './tracking/page.ts';
 import { endExpiredSession, trackingSessions } from './tracking/sessions.ts';
 
 export interface FeatureParts {
@@ -70,6 +71,7 @@ export interface FeatureParts {
   payments: PaymentGateway;
   push: PushGateway;
   appUrl: string;
+  mapTiles: MapTiles;
 }
 
 export function routeHandlers(parts: FeatureParts): Handlers<Routes> {
@@ -121,7 +123,12 @@ export function taskHandlers(parts: FeatureParts): TaskHandler[] {
 }
 
 export function customerPages(parts: FeatureParts): CustomerPage[] {
-  return [carrierMediaPage, slotPage(parts.transact), payPage(parts.payments, parts.transact)];
+  return [
+    carrierMediaPage,
+    slotPage(parts.transact),
+    trackingPage(parts.mapTiles),
+    payPage(parts.payments, parts.transact),
+  ];
 }
 
 const entityTables = [

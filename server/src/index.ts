@@ -10,3 +10,4 @@ export * from './texting/gateway.ts';
 export type { Pace } from './texting/pace.ts';
 export * from './payments/gateway.ts';
 export type * from './texting/call-gateway.ts';
+export type { MapTiles } from './tracking/page.ts';

@@ -27,6 +27,7 @@ import { startTaskRunner } from './tasks/runner.ts';
 import type { MessagingGateway } from './texting/gateway.ts';
 import { carrierPace, type Pace } from './texting/pace.ts';
 import { startSender } from './texting/sender.ts';
+import type { MapTiles } from './tracking/page.ts';
 import { wiring } from './wiring.ts';
 import { servePages } from './pages/serve.ts';
 import type { PaymentGateway } from './payments/gateway.ts';
@@ -44,6 +45,8 @@ export interface ServerOptions {
   webAppFolder?: string;
   /** Other origins whose pages may call the API. */
   allowedOrigins?: (string | RegExp)[];
+  /** For the map on the customer's tracking page. */
+  mapTiles: MapTiles;
   clock: Clock;
   logger: Logger;
   mailer: Mailer;

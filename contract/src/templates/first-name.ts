@@ -1,4 +1,3 @@
-const NO_NAME = 'there';
 const TITLE = /^(mr|mrs|ms|miss|mx|dr|prof|rev)\.?$/i;
 const NOT_A_PERSON = /@|^\d|\s(inc|llc|llp|ltd|corp|company|hoa)\b/i;
 const NOT_A_NAME = /^(the|and|unknown|customer|tenant|\p{L}\.?)$/iu;
@@ -19,11 +18,11 @@ function capitalize(word: string): string {
 }
 
 /** What to call someone after "Hi". */
-export function firstName(name: string): string {
+export function firstName(name: string, otherwise = 'there'): string {
   const plain = name.replace(ASIDE, ' ').trim();
-  if (NOT_A_PERSON.test(plain)) return NO_NAME;
+  if (NOT_A_PERSON.test(plain)) return otherwise;
   const [first = '', second, third] = plain.replace(LAST_NAME_FIRST, '').match(WORD) ?? [];
   if (TITLE.test(first) && second && !third) return `${capitalize(first)} ${capitalize(second)}`;
   const word = TITLE.test(first) ? second : first;
-  return word && !NOT_A_NAME.test(word) && !TITLE.test(word) ? capitalize(word) : NO_NAME;
+  return word && !NOT_A_NAME.test(word) && !TITLE.test(word) ? capitalize(word) : otherwise;
 }

@@ -2,16 +2,24 @@ import { z } from 'zod';
 import { defineKind, type EntityOf } from '../core/entity.ts';
 import * as field from '../core/fields.ts';
 import { defineList, pageOf } from '../core/list.ts';
-import { patch } from '../core/offline.ts';
+import { patch, seen } from '../core/offline.ts';
 import { answersWith, answersWithMore, defineRoute, nothing } from '../core/route.ts';
-import { SECOND } from '../core/time.ts';
+import { addTime, HOUR, SECOND } from '../core/time.ts';
 import { jobKind } from '../schedule/job.ts';
+import { firstName } from '../templates/first-name.ts';
 import { linkPlaceholder } from '../templates/placeholders.ts';
 import { defineTemplate } from '../templates/template.ts';
 
 export const TRACKING_HOURS = 3;
+/** An “On my way” text that cannot leave within this long is dropped. */
+export const ON_MY_WAY_MINUTES = 15;
 /** A phone reports after this long, or this far, whichever comes first. */
 export const REPORT_EVERY = { milliseconds: 30 * SECOND, metres: 100 };
+
+/** When a session that starts at this time ends, at the latest. */
+export function trackingEnd(start: string): string {
+  return addTime(start, TRACKING_HOURS * HOUR);
+}
 
 /** Its position is never logged: each new point is a passing socket frame. */
 export const trackingKind = defineKind(
@@ -39,6 +47,11 @@ const point = z.object({
 });
 
 export type TrackingPoint = z.output<typeof point>;
+
+/** What a member is called in “… is on the way”. */
+export function travellerName(member: { name: string } | undefined): string {
+  return firstName(member?.name ?? '', 'Someone');
+}
 
 const memberName = { name: 'member_name', label: 'Your first name', example: 'Luis' };
 
@@ -120,7 +133,7 @@ export const trackingRoutes = {
     method: 'POST',
     path: '/api/jobs/:jobId/on-my-way',
     access: 'member',
-    input: z.object({ jobId: field.id }),
+    input: z.object({ jobId: field.id, seen: seen(jobKind) }),
     ...answersWith(jobKind),
     apply: ({ jobId }) => [
       patch(jobKind, jobId, ({ status }) =>

@@ -1,3 +1,4 @@
+import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import fastifyMultipart from '@fastify/multipart';
 import fastifyWebsocket from '@fastify/websocket';
@@ -34,6 +35,7 @@ export async function createHttp(
     exposedHeaders: ['content-disposition'],
     maxAge: 7200,
   });
+  await http.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await http.register(fastifyMultipart);
   await http.register(fastifyWebsocket, {
     options: { maxPayload: MAX_FRAME_BYTES },

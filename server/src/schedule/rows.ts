@@ -13,7 +13,12 @@ export interface JobChange {
   job: Job;
 }
 
-export const jobsChanged = new Signal<JobChange[]>();
+export interface SavedJobChange extends JobChange {
+  /** Earlier than now for a change that waited offline. */
+  doneAt: string;
+}
+
+export const jobsChanged = new Signal<SavedJobChange[]>();
 /** Announced while their rows still exist. */
 export const jobsLeaving = new Signal<Job[]>();
 /** Announced once an action has made all its changes to jobs and series. */
@@ -35,7 +40,7 @@ export async function insertJobs(tx: Tx, unsaved: Omit<Job, 'version'>[]): Promi
     tx,
     unsaved.map((job) => ({ ...job, version: 1 })),
   );
-  const changes = added.map((job) => ({ job }));
+  const changes = added.map((job) => ({ job, doneAt: tx.now }));
   if (changes.length > 0) await tx.announce(jobsChanged, changes);
   return added;
 }
@@ -49,7 +54,7 @@ export async function saveJob(
   const { answer, startedAt, completedAt } = changedJob(before, changes, doneAt);
   const job = await jobs.update(tx, before.id, { ...changes, answer, startedAt, completedAt });
   if (job.status === 'completed') await markAsCustomers(tx, [job.contactId]);
-  await tx.announce(jobsChanged, [{ before, job }]);
+  await tx.announce(jobsChanged, [{ before, job, doneAt }]);
   return job;
 }
 

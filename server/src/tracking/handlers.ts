@@ -1,11 +1,12 @@
-import { onMyWayText, trackingRoutes } from '@sbm/contract';
+import { jobKind, onMyWayText, trackingRoutes } from '@sbm/contract';
 import type { NotNull } from 'kysely';
+import { refuseIfStale } from '../core/stale.ts';
 import { isOneOf } from '../database/entity-table.ts';
 import { readPage } from '../database/paging.ts';
 import type { Handlers } from '../http/handler.ts';
 import { lockJobAhead, ON_MY_WAY_TOPIC, setEnRoute, textOnMyWay } from './on-my-way.ts';
 import {
-  stopSharingOf,
+  endEarlierTrip,
   endSessions,
   reportPoint,
   startTracking,
@@ -35,9 +36,13 @@ export const trackingHandlers: Handlers<typeof trackingRoutes> = {
     await endSessions(tx, isOneOf('id', [sessionId]));
     return trackingSessions.get(tx, sessionId);
   },
-  async setOffWithoutMap(tx, actor, { jobId }) {
-    const job = await setEnRoute(tx, actor, await lockJobAhead(tx, jobId));
-    await stopSharingOf(tx, actor);
+  async setOffWithoutMap(tx, actor, { jobId, seen }) {
+    const before = await lockJobAhead(tx, jobId);
+    // A phone falls back on this when it hears no answer to a start, which may have texted already.
+    if (before.status === 'en_route') return before;
+    refuseIfStale(jobKind, before, { seen, changes: { status: 'en_route' } });
+    const job = await setEnRoute(tx, actor, before);
+    await endEarlierTrip(tx, actor.id, job, actor.doneAt);
     await textOnMyWay(tx, actor, job, { template: onMyWayText, topic: ON_MY_WAY_TOPIC });
     return job;
   },

@@ -1,10 +1,11 @@
 import {
   addTime,
-  firstName,
   isAhead,
   jobKind,
   jobStatusLabels,
   MINUTE,
+  ON_MY_WAY_MINUTES,
+  travellerName,
   writeText,
   type Job,
   type Template,
@@ -23,8 +24,6 @@ import type { TextsChange } from '../texting/texts.ts';
 
 export const ON_MY_WAY_TOPIC = 'on-my-way';
 export const TRACKING_TOPIC = 'tracking';
-
-const TRUE_FOR = 15 * MINUTE;
 
 export async function lockJobAhead(tx: Tx, jobId: string): Promise<Job> {
   const job = await lockJob(tx, jobId);
@@ -45,11 +44,11 @@ export async function textOnMyWay(
 ): Promise<void> {
   await textPersonally(tx, actor, job.conversationId, {
     body: writeText(tx.business, template, job.contactName, {
-      member_name: firstName(actor.name),
+      member_name: travellerName(actor),
       link,
     }),
     about: { topic, subjectId: job.id },
-    expiresAt: addTime(actor.doneAt, TRUE_FOR),
+    expiresAt: addTime(actor.doneAt, ON_MY_WAY_MINUTES * MINUTE),
   });
 }
 

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import {
-  addTime,
-  HOUR,
   isAhead,
   POINT_FRAME,
-  TRACKING_HOURS,
+  trackingEnd,
   trackingKind,
   trackingText,
   type CheckedInput,
@@ -22,7 +20,7 @@ import type { Actor } from '../http/handler.ts';
 import { refuseUnlessTextable } from '../inbox/outgoing.ts';
 import { conversations } from '../inbox/tables.ts';
 import { createLink } from '../pages/links.ts';
-import type { JobChange } from '../schedule/rows.ts';
+import type { SavedJobChange } from '../schedule/rows.ts';
 import { Task } from '../tasks/task.ts';
 import { isAbout, withdrawTexts } from '../texting/waiting-texts.ts';
 import {
@@ -38,6 +36,8 @@ interface LastPoint {
   lastLng: number | null;
   lastAt: string | null;
 }
+
+export type LiveSession = TrackingSession & LastPoint;
 
 declare module '../database/tables.ts' {
   interface Tables {
@@ -87,7 +87,7 @@ export async function startTracking(
   const session = await trackingSessions.insert(tx, {
     ...{ id, jobId, memberId: actor.id },
     url: await createLink(tx, { page: TRACKING_PAGE, subjectId: id, contactId: job.contactId }),
-    expiresAt: addTime(tx.now, TRACKING_HOURS * HOUR),
+    expiresAt: trackingEnd(tx.now),
   });
   await endInTime.enqueue(tx, { sessionId: id }, session.expiresAt);
   await textOnMyWay(tx, actor, job, {
@@ -98,10 +98,7 @@ export async function startTracking(
   return session;
 }
 
-export function findLiveSession(
-  tx: Tx,
-  id: string,
-): Promise<(TrackingSession & LastPoint) | undefined> {
+export function findLiveSession(tx: Tx, id: string): Promise<LiveSession | undefined> {
   return trackingSessions
     .select(tx)
     .select(['lastLat', 'lastLng', 'lastAt'])
@@ -137,15 +134,29 @@ export async function endTripsTo(tx: Tx, over: Job[]): Promise<void> {
   await withdrawTexts(tx, isAbout(idsOf(over), ON_MY_WAY_TOPIC), 'Nobody is on the way any more.');
 }
 
+/** A write that waited offline leaves alone a trip that began after it was made. */
+export function endEarlierTrip(
+  tx: Tx,
+  memberId: string | null,
+  next: Job,
+  doneAt: string,
+): Promise<void> {
+  return endSessions(tx, (eb) =>
+    eb('memberId', '=', memberId)
+      .and('jobId', '<>', next.id)
+      .and('expiresAt', '<=', trackingEnd(doneAt)),
+  );
+}
+
 /** A trip also ends when its member sets off for another job, or starts one: no customer may watch that. */
-export async function endFinishedTrips(tx: Tx, changes: JobChange[]): Promise<void> {
-  for (const { before, job } of changes) {
+export async function endFinishedTrips(tx: Tx, changes: SavedJobChange[]): Promise<void> {
+  for (const { before, job, doneAt } of changes) {
     if (!before) continue;
     const hasMovedOn = job.status !== before.status;
     const isOver = !isAhead(job) || (hasMovedOn && job.status === 'scheduled');
     if (isOver || job.assigneeId !== before.assigneeId) await endTripsTo(tx, [job]);
     if (hasMovedOn && (job.status === 'en_route' || job.status === 'in_progress')) {
-      await endSessions(tx, (eb) => eb('memberId', '=', job.assigneeId).and('jobId', '<>', job.id));
+      await endEarlierTrip(tx, job.assigneeId, job, doneAt);
     }
   }
 }
