@@ -9,6 +9,7 @@ export * from './business/industries.ts';
 export * from './business/routes.ts';
 export * from './business/settings.ts';
 export * from './calls/calls.ts';
+export * from './calls/length.ts';
 export * from './campaigns/campaign.ts';
 export * from './campaigns/progress.ts';
 export * from './campaigns/routes.ts';

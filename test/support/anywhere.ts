@@ -1,5 +1,6 @@
 // The helpers that need no Vitest, for journeys and the benchmark.
 export * from './audience.ts';
+export * from './calling.ts';
 export * from './client.ts';
 export * from './databases.ts';
 export * from './processes.ts';

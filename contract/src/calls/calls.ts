@@ -6,6 +6,12 @@ import { messageKind } from '../inbox/message.ts';
 import { memberKind } from '../team/member.ts';
 import { defineTemplate } from '../templates/template.ts';
 
+export const MISSED_CALL_TOPIC = 'missed-call';
+export const AWAY_TOPIC = 'away';
+
+/** Stands in place of the phone number of all who hide theirs. */
+export const WITHHELD = 'Withheld number';
+
 export const textsMissedCalls = defineSetting({
   name: 'textsMissedCalls',
   shape: z.boolean(),
@@ -17,7 +23,7 @@ export const missedCallText = defineTemplate({
   title: 'Missed call',
   when: 'Goes by itself after a call that nobody answered, at most once a day per person.',
   initial:
-    'Sorry we missed your call! This is {business_name}. Text us here, and we will get right back to you.',
+    'Sorry we missed your call! This is {business_name}. Text us here, and we will reply as soon as we can.',
 });
 
 export const sendsAwayReplies = defineSetting({

@@ -2,11 +2,18 @@ import { z } from 'zod';
 import { defineKind, type EntityOf } from '../core/entity.ts';
 import { consent } from '../texting/consent.ts';
 
+export const callOutcome = z
+  .enum(['ringing', 'answered', 'missed', 'voicemail', 'placed', 'no_answer', 'not_placed'])
+  .describe("`placed` is a member's call whose end we have not heard of.");
+
+export type CallOutcome = z.output<typeof callOutcome>;
+
 const lastMessage = z.object({
   id: z.guid(),
   direction: z.enum(['in', 'out']),
   preview: z.string(),
   failed: z.boolean(),
+  callOutcome: callOutcome.optional(),
 });
 
 export type LastMessage = z.output<typeof lastMessage>;

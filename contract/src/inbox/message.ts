@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { formatCallLength } from '../calls/length.ts';
 import { defineKind, type EntityOf } from '../core/entity.ts';
 import { shorten } from '../core/text.ts';
 import { textPurposes, textStatus } from '../texting/text.ts';
-import { conversationKind, type LastMessage } from './conversation.ts';
+import { callOutcome, conversationKind, type LastMessage } from './conversation.ts';
 import type { WriteContext } from '../core/offline.ts';
 import { attachment, describeAttachments } from '../media/media.ts';
 
@@ -21,10 +22,7 @@ export const messageKind = defineKind(
     topic: z.string().nullable().describe('What it is about, such as `campaign`.'),
     subjectId: z.guid().nullable().describe('The id of what it is about.'),
     attachments: z.array(attachment),
-    callOutcome: z
-      .enum(['ringing', 'answered', 'missed', 'voicemail', 'placed', 'no_answer', 'not_placed'])
-      .nullable()
-      .describe("`placed` is a member's call whose end we have not heard of."),
+    callOutcome: callOutcome.nullable(),
     callDurationSec: z.int().nullable(),
     providerId: z.string().nullable(),
     sentById: z.guid().nullable(),
@@ -79,10 +77,18 @@ export function unsentMessage(
 }
 
 export function asLastMessage(
-  message: Pick<Message, 'id' | 'direction' | 'body' | 'attachments'>,
+  message: Pick<Message, 'id' | 'direction' | 'body' | 'attachments'> & Partial<Message>,
 ): LastMessage {
-  const { id, direction, body, attachments } = message;
-  const parts = [describeAttachments(attachments), shorten(body, 140)].filter(Boolean);
-  const preview = parts.join(' · ') || 'Empty text';
-  return { id, direction: direction === 'out' ? 'out' : 'in', preview, failed: false };
+  const { id, direction, body, attachments, callOutcome, callDurationSec } = message;
+  const parts = callOutcome
+    ? [body, callDurationSec && formatCallLength(callDurationSec)]
+    : [describeAttachments(attachments), shorten(body, 140)];
+  const preview = parts.filter(Boolean).join(' · ') || 'Empty text';
+  return {
+    id,
+    direction: direction === 'out' ? 'out' : 'in',
+    preview,
+    failed: false,
+    ...(callOutcome && { callOutcome }),
+  };
 }

@@ -16,6 +16,15 @@ export interface ListedMember {
   hasPhone: boolean;
 }
 
+export interface MemberPhone {
+  id: string;
+  name: string;
+  ringMe: boolean;
+  phone: string | null;
+  /** The last text to a number that they have given and not yet proven. */
+  codeText: string | null;
+}
+
 export interface ListedCustomer {
   name: string;
   phone: string;

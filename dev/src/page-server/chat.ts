@@ -18,7 +18,7 @@ export function addChatRoutes(dev: FastifyInstance, pool: pg.Pool): void {
        where "to" = $2 and "from" = (select phone_number from businesses where id = $1)
        union all
        select id::text, body, created_at, true, position from messages
-       where business_id = $1 and direction = 'in' and conversation_id in (
+       where business_id = $1 and direction = 'in' and channel = 'sms' and conversation_id in (
          select id from conversations where business_id = $1 and contact_phone = $2)
        order by at desc, position desc limit $3`,
       [businessId, phone, SHOWN_TEXTS],

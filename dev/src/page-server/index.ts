@@ -6,9 +6,11 @@ import type { DevSettings } from '../settings.ts';
 import { addDevRoutes } from '../stand-ins/dev-routes.ts';
 import { addBusinessRoutes } from './businesses.ts';
 import { addChatRoutes } from './chat.ts';
+import { addMemberPhoneRoutes } from './member-phones.ts';
 import { addPageRoutes } from './page.ts';
 import { addPretendPhoneRoutes } from './pretend-phones.ts';
 import { addSignpost } from './signpost.ts';
+import { addWholeCallRoute } from './whole-call.ts';
 
 /** The `/dev` page, and the routes that it needs besides those of the stand-ins. */
 export function serveDevPage(
@@ -31,6 +33,8 @@ export function serveDevPage(
     });
     addChatRoutes(dev, pool);
     addPretendPhoneRoutes(dev, ownerDb, clock);
+    addMemberPhoneRoutes(dev, { server, pool, clock });
+    addWholeCallRoute(dev, { server, pool, clock });
     addSampleRoutes(dev, { server, pool, clock, login });
   });
   if (!webAppFolder) addSignpost(server.http, metroUrl);

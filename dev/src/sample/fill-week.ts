@@ -2,6 +2,7 @@ import { RELOAD_EVENT } from '@sbm/contract';
 import { Refusal } from '@sbm/server';
 import type pg from 'pg';
 import { readSwitch, setSwitch } from '../stand-ins/switches.ts';
+import { addCalls } from './calls.ts';
 import { addCampaign, addSavedReplies } from './campaigns.ts';
 import { addColleagues } from './colleagues.ts';
 import { addCustomers } from './customers.ts';
@@ -19,6 +20,7 @@ const PARTS: Record<string, SamplePart> = {
   addThreads,
   addJobs,
   addPayments,
+  addCalls,
 };
 
 export async function missingParts(pool: pg.Pool, businessId: string): Promise<SamplePart[]> {

@@ -11,6 +11,9 @@ import {
 import type { FastifyInstance } from 'fastify';
 import type pg from 'pg';
 import { z } from 'zod';
+import { callFromBusiness } from './calls/live-call.ts';
+import { readRecording } from './calls/recording.ts';
+import { addCallRoutes, keepCall } from './calls/routes.ts';
 import { callBackLater } from './callbacks.ts';
 import { buyNumber, freeNumbers, giveNumberBack, requireNumber } from './carrier-numbers.ts';
 import { forgetRecord, keepRecord, recordsSince } from './carrier-records.ts';
@@ -138,6 +141,8 @@ export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
 
     async fetchMedia(url) {
       await reach();
+      const recording = readRecording(url);
+      if (recording) return recording;
       const { rows } = await pool.query<{ bytes: Buffer }>(
         'select bytes from dev.files where url = $1',
         [url],
@@ -148,13 +153,13 @@ export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
 
     async bridgeCall(memberPhone, _customerPhone, from, { reference }) {
       await reach();
-      await pool.query(
-        'insert into dev.calls (id, "from", "to", reference) values ($1, $2, $3, $4)',
-        [newCarrierId(), from, memberPhone, reference],
-      );
+      await keepCall(pool, callFromBusiness(newCarrierId(), from, memberPhone, reference));
     },
 
-    addCallbackRoutes: (http, receive) =>
-      addDevRoutes(http, (dev) => addTextRoutes(dev, pool, clock, receive)),
+    addCallbackRoutes: (http, receive, receiveCall) =>
+      addDevRoutes(http, (dev) => {
+        addTextRoutes(dev, pool, clock, receive);
+        addCallRoutes(dev, { pool, clock, receiveCall });
+      }),
   };
 }

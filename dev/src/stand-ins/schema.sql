@@ -82,9 +82,8 @@ create table if not exists dev.refunds (
 
 create table if not exists dev.files (url text primary key, bytes bytea not null);
 
-create table if not exists dev.calls (
+create table if not exists dev.live_calls (
+  position bigint generated always as identity,
   id text primary key,
-  "from" text not null,
-  "to" text not null,
-  reference text
+  call jsonb not null
 );

@@ -1,9 +1,11 @@
 import {
   addTime,
+  AWAY_TOPIC,
   awayText,
   DAY,
   formatAppointment,
   MINUTE,
+  MISSED_CALL_TOPIC,
   missedCallText,
   nextOpening,
   readSetting,
@@ -45,7 +47,7 @@ async function replyOnceADay(
 export async function textBackMissedCall(tx: Tx, conversation: Conversation): Promise<void> {
   if (!readSetting(tx.business, textsMissedCalls)) return;
   const body = writeText(tx.business, missedCallText, conversation.contactName);
-  await replyOnceADay(tx, conversation, 'missed-call', body);
+  await replyOnceADay(tx, conversation, MISSED_CALL_TOPIC, body);
 }
 
 /** A text that reaches us late, as after an outage, gets none: its sender may be asleep. */
@@ -60,5 +62,5 @@ export async function replyIfAway(
   const body = writeText(tx.business, awayText, conversation.contactName, {
     opening_time: formatAppointment(opensAt, tx.business.timeZone),
   });
-  await replyOnceADay(tx, conversation, 'away', body);
+  await replyOnceADay(tx, conversation, AWAY_TOPIC, body);
 }

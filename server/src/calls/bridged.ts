@@ -1,4 +1,11 @@
-import { asLastMessage, isTextable, SECOND, type CheckedInput, type Message } from '@sbm/contract';
+import {
+  addTime,
+  asLastMessage,
+  isTextable,
+  SECOND,
+  type CheckedInput,
+  type Message,
+} from '@sbm/contract';
 import { Refusal } from '../core/refusal.ts';
 import type { Transact, Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
@@ -8,10 +15,20 @@ import type { CallStep } from '../texting/call-gateway.ts';
 import { CarrierRefusal, type MessagingGateway } from '../texting/gateway.ts';
 import { carrierUnavailable } from '../texting/numbers.ts';
 import { businessNumber } from '../texting/texts.ts';
-import { callReference, changeEntry, HANG_UP, lockCall, openCall, type Call } from './entries.ts';
+import {
+  callReference,
+  changeEntry,
+  endTalk,
+  HANG_UP,
+  lockCall,
+  openCall,
+  type Call,
+} from './entries.ts';
 import { readMemberPhone } from './member-phones.ts';
 
 const CARRIER_PATIENCE = 10 * SECOND;
+/** A second tap on Call within this, while the first still rings, is the same call. */
+const SAME_CALL_WITHIN = 20 * SECOND;
 
 export interface CallParts {
   transact: Transact;
@@ -45,6 +62,15 @@ export async function startCall(
       'Add your own phone number first. A call rings it, then joins the customer.',
     );
   }
+  if (memberPhone === contactPhone)
+    throw new Refusal(409, 'not_callable', 'This is your own number, so it cannot be called.');
+
+  const stillRinging = await messages
+    .select(tx)
+    .where((eb) => eb.and({ conversationId, sentById: actor.id, callOutcome: 'ringing' }))
+    .where('createdAt', '>', addTime(tx.now, -SAME_CALL_WITHIN))
+    .executeTakeFirst();
+  if (stillRinging) return stillRinging;
 
   const from = businessNumber(tx);
   const entry = await messages.insert(tx, {
@@ -90,6 +116,7 @@ export async function joinCustomer(tx: Tx, call: Call): Promise<CallStep[]> {
     await conversations.update(tx, conversation.id, {
       ...answeredAt(tx.now),
       status: 'open',
+      assigneeId: conversation.assigneeId ?? entry.sentById,
       lastMessage: asLastMessage(placed),
       lastMessageAt: tx.now,
     });
@@ -105,9 +132,9 @@ export async function endBridgedCall(
   call: Call,
   { wasAnswered, seconds }: { wasAnswered: boolean; seconds: number },
 ): Promise<CallStep[]> {
-  const changes: Partial<Message> = wasAnswered
-    ? { callOutcome: 'answered', callDurationSec: seconds }
-    : { callOutcome: 'no_answer', body: `${call.entry.sentByName} called, no answer` };
-  await changeEntry(tx, call, changes);
+  const body = `${call.entry.sentByName} called, no answer`;
+  await (wasAnswered
+    ? endTalk(tx, call, seconds)
+    : changeEntry(tx, call, { callOutcome: 'no_answer', body }));
   return [HANG_UP];
 }

@@ -1,4 +1,11 @@
-import { addTime, HOUR, MINUTE, type Conversation, type Message } from '@sbm/contract';
+import {
+  addTime,
+  asLastMessage,
+  HOUR,
+  MINUTE,
+  type Conversation,
+  type Message,
+} from '@sbm/contract';
 import { sql, type Generated, type Selectable } from 'kysely';
 import { z } from 'zod';
 import { notFound } from '../core/refusal.ts';
@@ -14,8 +21,6 @@ declare module '../database/tables.ts' {
       id: string;
       providerId: string | null;
       isNewLead: Generated<boolean>;
-      /** The members whose phones are rung now. */
-      ringingIds: Generated<string[]>;
       /** Those whose phone picked up, which may have been their own voicemail. */
       pickedUpIds: Generated<string[]>;
     };
@@ -39,35 +44,45 @@ export async function openCall(
   await closeCall.enqueue(tx, { callId: call.id }, addTime(tx.now, LONGEST_RING));
 }
 
+/** The lock of its conversation guards a call. */
 export async function lockCall(tx: Tx, column: 'id' | 'providerId', value: string): Promise<Call> {
-  const call = await tx.db
-    .selectFrom('calls')
-    .selectAll()
-    .where(column, '=', value)
-    .forUpdate()
+  const found = tx.db.selectFrom('calls').where(`calls.${column}`, '=', value);
+  const { conversationId } = await found
+    .innerJoin('messages', 'messages.id', 'calls.id')
+    .select('conversationId')
     .executeTakeFirstOrThrow(() => notFound('call'));
-  const entry = await messages.get(tx, call.id);
-  return { ...call, entry, conversation: await conversations.lock(tx, entry.conversationId) };
+  const conversation = await conversations.lock(tx, conversationId);
+  const call = await found.selectAll().executeTakeFirstOrThrow(() => notFound('call'));
+  return { ...call, conversation, entry: await messages.get(tx, call.id) };
 }
 
 /** Changes the call's entry in the thread, and its row in the Inbox if it is still the latest. */
 export async function changeEntry(tx: Tx, call: Call, changes: Partial<Message>): Promise<void> {
-  const { body: preview } = await messages.update(tx, call.id, changes);
+  const lastMessage = asLastMessage(await messages.update(tx, call.id, changes));
   await conversations.updateWhere(
     tx,
     (eb) => eb('id', '=', call.conversation.id).and(sql`last_message ->> 'id'`, '=', call.id),
-    { lastMessage: sql`last_message || ${{ preview }}` },
+    { lastMessage },
   );
 }
 
-export function callReference(tx: Tx, callId: string, memberId?: string): string {
-  return [tx.business.id, callId, memberId].filter(Boolean).join('.');
+/** An exchange is live from a call's end, however long ago the call began. */
+export async function endTalk(tx: Tx, call: Call, seconds: number): Promise<void> {
+  await changeEntry(tx, call, { callOutcome: 'answered', callDurationSec: seconds });
+  await conversations.update(tx, call.conversation.id, { answeredAt: tx.now });
 }
+
+/** `part` is the member whose phone it is or, of a round of ringing, how many had picked up before. */
+export function callReference(tx: Tx, callId: string, part: string | number = ''): string {
+  return [tx.business.id, callId, String(part)].filter(Boolean).join('.');
+}
+
+const referenceShape = z.tuple([z.guid(), z.guid(), z.string().optional()]);
 
 export function readCallReference(
   reference: string,
-): [businessId: string, callId: string, memberId?: string] {
-  const ids = z.tuple([z.guid(), z.guid(), z.guid().optional()]).safeParse(reference.split('.'));
-  if (!ids.success) throw notFound('call');
-  return ids.data;
+): [businessId: string, callId: string, part?: string] {
+  const { data } = referenceShape.safeParse(reference.split('.'));
+  if (!data) throw notFound('call');
+  return data;
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Tx } from '../database/tx.ts';
 import { alertOfLead, alertOfText } from '../inbox/alerts.ts';
 import { fetchAttachments } from '../inbox/attachments.ts';
-import { addInboundMessage } from '../inbox/incoming.ts';
+import { addInboundMessage, type Arrival } from '../inbox/incoming.ts';
 import { conversations } from '../inbox/tables.ts';
 import { answeredAt, startWait } from '../inbox/waiting.ts';
 import { announceFile } from '../media/inbound.ts';
@@ -12,19 +12,27 @@ import type { CallStep } from '../texting/call-gateway.ts';
 import type { CarrierFile } from '../texting/gateway.ts';
 import { businessNumber } from '../texting/texts.ts';
 import { textBackMissedCall } from './auto-replies.ts';
-import { callReference, changeEntry, HANG_UP, lockCall, openCall, type Call } from './entries.ts';
+import {
+  callReference,
+  changeEntry,
+  endTalk,
+  HANG_UP,
+  lockCall,
+  openCall,
+  type Call,
+} from './entries.ts';
 import { phonesToRing } from './member-phones.ts';
 
 const VOICEMAIL_SECONDS = 180;
 
-async function logIncomingCall(tx: Tx, providerId: string, from: string): Promise<void> {
-  const { conversation, message, isNewLead } = await addInboundMessage(
+export async function logIncomingCall(tx: Tx, providerId: string, from: string): Promise<Arrival> {
+  const arrival = await addInboundMessage(
     tx,
     { providerId, from, body: 'Incoming call', at: tx.now, callOutcome: 'ringing' },
     { mayBeLead: isTextable(from), needsAnswer: false },
   );
-  await openCall(tx, { id: message.id, providerId, isNewLead });
-  if (isNewLead) await alertOfLead(tx, conversation);
+  await openCall(tx, { id: arrival.message.id, providerId, isNewLead: arrival.isNewLead });
+  return arrival;
 }
 
 export async function markMissed(tx: Tx, call: Call): Promise<void> {
@@ -60,21 +68,18 @@ async function ringMembers(tx: Tx, call: Call): Promise<CallStep[]> {
   );
   if (ringing.length === 0) return takeMessage(tx, call);
 
-  const ringingIds = ringing.map(({ memberId }) => memberId);
-  await tx.db.updateTable('calls').set({ ringingIds }).where('id', '=', call.id).execute();
   const phones = ringing.map(({ memberId, phone }) => ({
     phone,
     reference: callReference(tx, call.id, memberId),
   }));
+  const reference = callReference(tx, call.id, call.pickedUpIds.length);
   // Were it the caller's number, ringing back from the phone's own list would show the member's.
-  return [
-    { step: 'dial', callerId: businessNumber(tx), phones, reference: callReference(tx, call.id) },
-  ];
+  return [{ step: 'dial', callerId: businessNumber(tx), phones, reference }];
 }
 
 /** Only a key press is an answer, so a member's own voicemail never reaches the customer. */
 export async function screenPickUp(tx: Tx, call: Call, memberId: string): Promise<CallStep[]> {
-  const pickedUpIds = [...call.pickedUpIds, memberId];
+  const pickedUpIds = [...new Set(call.pickedUpIds).add(memberId)];
   await tx.db.updateTable('calls').set({ pickedUpIds }).where('id', '=', call.id).execute();
   const caller = call.conversation.contactName || 'A customer';
   const words = `${caller} is calling ${tx.business.name}. Press 1 to answer.`;
@@ -97,13 +102,18 @@ export async function answerCall(tx: Tx, call: Call, memberId: string): Promise<
   return [];
 }
 
-export async function endRinging(tx: Tx, call: Call, seconds: number): Promise<CallStep[]> {
+export async function endRinging(
+  tx: Tx,
+  call: Call,
+  seconds: number,
+  pickUpsBefore: number,
+): Promise<CallStep[]> {
   if (call.entry.callOutcome === 'answered') {
-    await changeEntry(tx, call, { callDurationSec: seconds });
+    await endTalk(tx, call, seconds);
     return [HANG_UP];
   }
   // One phone's voicemail, by picking up, has stopped the others from ringing.
-  const wasCutShort = call.ringingIds.some((id) => call.pickedUpIds.includes(id));
+  const wasCutShort = call.pickedUpIds.length > pickUpsBefore;
   return wasCutShort && call.entry.callOutcome === 'ringing'
     ? ringMembers(tx, call)
     : takeMessage(tx, call);
@@ -131,7 +141,10 @@ export async function keepVoicemail(
 }
 
 export async function receiveCall(tx: Tx, providerId: string, from: string): Promise<CallStep[]> {
-  if (!tx.isRepeat) await logIncomingCall(tx, providerId, from);
+  if (!tx.isRepeat) {
+    const { conversation, isNewLead } = await logIncomingCall(tx, providerId, from);
+    if (isNewLead) await alertOfLead(tx, conversation);
+  }
   const call = await lockCall(tx, 'providerId', providerId);
   if (call.entry.callOutcome === 'ringing') return ringMembers(tx, call);
   return call.entry.callOutcome === 'missed' ? takeMessage(tx, call) : [HANG_UP];

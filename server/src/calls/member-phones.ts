@@ -135,9 +135,13 @@ export async function setMemberPhone(
   phone: string | null,
 ): Promise<Member> {
   await tx.db
-    .updateTable('memberPhones')
-    .set({ phone, unprovenPhone: null, codeHash: null })
-    .where('memberId', '=', member.id)
+    .insertInto('memberPhones')
+    .values({ memberId: member.id, phone, codesSentAt: [] })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['businessId', 'memberId'])
+        .doUpdateSet({ phone, unprovenPhone: null, codeHash: null }),
+    )
     .execute();
   await forgetPhoneCodes(tx, member);
   return members.update(tx, member.id, { hasPhone: phone !== null });

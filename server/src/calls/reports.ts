@@ -1,4 +1,4 @@
-import { addTime, isTextable, toStorable } from '@sbm/contract';
+import { addTime, isTextable, toStorable, WITHHELD } from '@sbm/contract';
 import { unlessDeleted } from '../core/refusal.ts';
 import type { Transact, Tx } from '../database/tx.ts';
 import { readAddress } from '../texting/addresses.ts';
@@ -26,7 +26,7 @@ const WITHHELD_NUMBERS = ['+266696687', '+7378742833', '+86282452253', '+2562533
 
 function readCaller(given: string): string {
   const from = readAddress(given);
-  return isTextable(from) && !WITHHELD_NUMBERS.includes(from) ? from : 'Withheld number';
+  return isTextable(from) && !WITHHELD_NUMBERS.includes(from) ? from : WITHHELD;
 }
 
 async function endUnanswered(tx: Tx, call: Call): Promise<CallStep[]> {
@@ -34,20 +34,15 @@ async function endUnanswered(tx: Tx, call: Call): Promise<CallStep[]> {
   return [];
 }
 
-async function advance(
-  tx: Tx,
-  call: Call,
-  report: CallReport,
-  memberId?: string,
-): Promise<CallStep[]> {
+async function advance(tx: Tx, call: Call, report: CallReport, part?: string): Promise<CallStep[]> {
   switch (report.event) {
     case 'picked-up':
-      return memberId ? screenPickUp(tx, call, memberId) : askBeforeJoining(tx, call);
+      return part ? screenPickUp(tx, call, part) : askBeforeJoining(tx, call);
     case 'key-pressed':
-      return memberId ? answerCall(tx, call, memberId) : joinCustomer(tx, call);
+      return part ? answerCall(tx, call, part) : joinCustomer(tx, call);
     case 'dial-ended':
       return call.entry.direction === 'in'
-        ? endRinging(tx, call, report.seconds)
+        ? endRinging(tx, call, report.seconds, Number(part))
         : endBridgedCall(tx, call, report);
     case 'recorded':
       await keepVoicemail(tx, call, report);
@@ -59,9 +54,9 @@ async function advance(
 
 async function route(transact: Transact, report: CallReport): Promise<CallStep[]> {
   if ('reference' in report) {
-    const [businessId, callId, memberId] = readCallReference(report.reference);
+    const [businessId, callId, part] = readCallReference(report.reference);
     return transact({ businessId }, async (tx) =>
-      advance(tx, await lockCall(tx, 'id', callId), report, memberId),
+      advance(tx, await lockCall(tx, 'id', callId), report, part),
     );
   }
   const [id, businessNumber] = [toStorable(report.id), readAddress(report.to)];

@@ -41,7 +41,6 @@ create table calls (
   id uuid,
   provider_id text,
   is_new_lead boolean not null default false,
-  ringing_ids uuid[] not null default '{}',
   picked_up_ids uuid[] not null default '{}',
   primary key (business_id, id),
   foreign key (business_id, id) references messages on delete cascade
