@@ -87,7 +87,7 @@ export function routeHandlers(parts: FeatureParts): Handlers<Routes> {
     ...contactHandlers,
     ...importHandlers(transact),
     ...mediaHandlers,
-    ...inboxHandlers(ownerDb),
+    ...inboxHandlers,
     ...callHandlers(parts),
     ...scheduleHandlers,
     ...campaignHandlers,

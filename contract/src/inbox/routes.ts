@@ -15,6 +15,8 @@ import {
 import { asLastMessage, messageKind, unsentMessage } from './message.ts';
 import { pictureIds, unsentPicture } from '../media/media.ts';
 
+const position = z.coerce.number<number>().int().positive();
+
 export const inboxRoutes = {
   listConversations: defineList({
     summary: 'List conversations, newest first, or search them by name or number',
@@ -69,7 +71,7 @@ export const inboxRoutes = {
     ...answersWith(conversationKind),
   }),
   updateConversation: defineRoute({
-    summary: 'Assign, close or reopen a conversation, or change its Lead badge',
+    summary: 'Assign, close, reopen or mark unread, change the Lead badge, or end a wait',
     method: 'PATCH',
     path: '/api/conversations/:conversationId',
     access: 'member',
@@ -101,12 +103,19 @@ export const inboxRoutes = {
     ],
   }),
   listMessages: defineList({
-    summary: 'List a thread, newest first',
+    summary: 'List a thread, newest first, or one side of a message in it',
     path: '/api/conversations/:conversationId/messages',
     kind: messageKind,
-    filter: { conversationId: field.id },
-    order: { field: 'position', direction: 'desc' },
-    matches: (message, { conversationId }) => message.conversationId === conversationId,
+    filter: {
+      conversationId: field.id,
+      upTo: position.optional().describe('Starts at this position.'),
+      after: position.optional().describe('Lists what follows this position, oldest first.'),
+    },
+    order: ({ after }) => ({ field: 'position', direction: after ? 'asc' : 'desc' }),
+    matches: (message, { conversationId, after = 0, upTo = Infinity }) =>
+      message.conversationId === conversationId &&
+      message.position > after &&
+      message.position <= upTo,
   }),
   sendMessage: defineRoute({
     summary: 'Text the customer',
@@ -137,9 +146,11 @@ export const inboxRoutes = {
         patch(conversationKind, conversationId, ({ assigneeId }) => ({
           status: 'open' as const,
           assigneeId: assigneeId ?? write.member.id,
-          waitingSince: null,
-          lastMessage: asLastMessage(message),
-          lastMessageAt: write.doneAt,
+          ...(!sendAt && {
+            waitingSince: null,
+            lastMessage: asLastMessage(message),
+            lastMessageAt: write.doneAt,
+          }),
         })),
       ];
     },

@@ -17,6 +17,9 @@ export const waitingAlertMinutes = defineSetting({
   initial: 15,
 });
 
+/** The code of the refusal that holds a reply. */
+export const COLLEAGUE_REPLIED = 'colleague_replied';
+
 export const PRESENCE_FRAME = 'conversation.presence';
 
 const aConversation = z.object({ conversationId: field.id });
@@ -26,6 +29,8 @@ export type Presence = z.output<typeof presence> & { memberId: string };
 
 const aMessage = { input: z.object({ messageId: field.id }), ...answersWith(messageKind) };
 const hit = answersWithMore(messageKind, { contactName: z.string(), contactPhone: z.string() });
+
+export type MessageHit = z.output<typeof hit.output>;
 
 export const teamworkRoutes = {
   showPresence: defineRoute({
@@ -65,7 +70,7 @@ export const teamworkRoutes = {
     ...aMessage,
   }),
   cancelMessage: defineRoute({
-    summary: 'Withdraw a text that has not gone yet',
+    summary: "Withdraw a member's text that waits for a later time",
     method: 'POST',
     path: '/api/messages/:messageId/cancel',
     access: 'member',

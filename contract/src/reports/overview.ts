@@ -4,9 +4,12 @@ import { defineRoute } from '../core/route.ts';
 const week = z.object({
   monday: z.iso.date(),
   leads: z.int(),
-  leadsBooked: z.int().describe("Of that week's leads, those who have had a job booked since."),
+  leadsBooked: z
+    .int()
+    .describe("Of that week's leads, those with a job booked since, and not cancelled."),
+  leadsUnanswered: z.int().describe("Of that week's leads, those whom no person has answered."),
   firstReplySeconds: z.int().nullable().describe("The median, over that week's answered leads."),
-  slotsRefilled: z.int(),
+  slotsRefilled: z.int().describe('Jobs that customers booked through an offer, and kept.'),
   collectedCents: z.int().describe("In the business's currency, less refunds."),
   reviewInvites: z.int(),
 });

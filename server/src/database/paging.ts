@@ -25,7 +25,7 @@ interface Paging {
   limit?: number;
 }
 
-function badCursor(): Refusal {
+export function badCursor(): Refusal {
   return invalid('This cursor does not belong to this list.', 'cursor');
 }
 

@@ -11,7 +11,7 @@ import { dropAlertsAbout } from '../alerts/pushes.ts';
 import { ensureContact } from '../contacts/contacts.ts';
 import { copyFromContacts } from '../contacts/copies.ts';
 import { contacts } from '../contacts/table.ts';
-import { notFound } from '../core/refusal.ts';
+import { notFound, Refusal } from '../core/refusal.ts';
 import { refuseIfStale } from '../core/stale.ts';
 import { isOneOf } from '../database/entity-table.ts';
 import type { Tx } from '../database/tx.ts';
@@ -87,6 +87,8 @@ export async function updateConversation(
 ): Promise<Conversation> {
   if (wanted.assigneeId) await members.get(tx, wanted.assigneeId);
   const before = await conversations.lock(tx, conversationId);
+  if (wanted.unreadCount && !before.lastInboundId)
+    throw new Refusal(409, 'nothing_to_read', 'They have not written or called yet.');
   const changes = withConsequences(wanted);
   refuseIfStale(conversationKind, before, { seen, changes });
 

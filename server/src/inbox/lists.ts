@@ -59,9 +59,8 @@ export async function listMessages(
   input: CheckedInput<'listMessages'>,
 ): Promise<Page<Message>> {
   const { id } = await conversations.get(tx, input.conversationId);
-  return readPage(
-    messages.select(tx).where('conversationId', '=', id),
-    inboxRoutes.listMessages,
-    input,
-  );
+  let query = messages.select(tx).where('conversationId', '=', id);
+  if (input.upTo) query = query.where('position', '<=', input.upTo);
+  if (input.after) query = query.where('position', '>', input.after);
+  return readPage(query, inboxRoutes.listMessages, input);
 }

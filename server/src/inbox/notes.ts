@@ -42,6 +42,7 @@ export async function raiseAsLead(
   const note = await noteInThread(tx, conversationId, words);
   return startWait(tx, conversationId, {
     isLead: true,
+    leadAt: sql`coalesce(lead_at, ${tx.now})`,
     lastMessage: asLastMessage(note),
     lastMessageAt: sql`greatest(last_message_at, ${tx.now})`,
   });

@@ -91,15 +91,32 @@ export async function textPersonally(
     { ...terms, purpose: 'personal' },
     { ...actor, doneAt },
   );
+  if (!message) throw new Error('A queued text is missing from its thread');
   await conversations.update(tx, conversationId, {
     status: 'open',
-    ...answeredAt(doneAt),
     assigneeId: conversation.assigneeId ?? (takesConversation ? actor.id : null),
-    lastReplyId: id,
-    lastMessage: asLastMessage({ id, direction: 'out', body, attachments }),
-    lastMessageAt: doneAt,
+    ...(message.sendAt
+      ? { lastMessageAt: previous }
+      : { ...asLatestReply(message), ...answeredAt(doneAt) }),
   });
-  return message as Message;
+  return message;
+}
+
+function asLatestReply(message: Message): Partial<Conversation> {
+  const { id, createdAt } = message;
+  return { lastReplyId: id, lastMessage: asLastMessage(message), lastMessageAt: createdAt };
+}
+
+/** A text for later is a reply once it goes, and answers nothing that came after it was written. */
+async function countAsReply(tx: Tx, id: string): Promise<void> {
+  const written = await messages.find(tx, id);
+  if (!written) return;
+  const { lastInboundId } = await conversations.lock(tx, written.conversationId);
+  const asked = lastInboundId && (await messages.get(tx, lastInboundId));
+  await conversations.update(tx, written.conversationId, {
+    ...asLatestReply({ ...written, createdAt: tx.now }),
+    ...((!asked || asked.position < written.position) && answeredAt(tx.now)),
+  });
 }
 
 /** For an action whose whole point is its text. */
@@ -113,6 +130,9 @@ export async function showTextsInThreads(tx: Tx, { texts, changes }: TextsChange
   const ids = texts.map(({ id }) => id);
   // A text that was held joins the thread where the customer gets it, not where it was written.
   const isReleased = sendAt === null && !status;
+  for (const { id, purpose, sendAt: wasHeldUntil } of isReleased ? texts : []) {
+    if (purpose === 'personal' && wasHeldUntil) await countAsReply(tx, id);
+  }
   const shown = await messages.updateWhere(tx, isOneOf('id', ids), {
     status,
     reason,

@@ -1,5 +1,6 @@
 import {
   addTime,
+  COLLEAGUE_REPLIED,
   conversationKind,
   SECOND,
   type CheckedInput,
@@ -30,7 +31,7 @@ async function holdIfColleagueReplied(
   const { sentById, sentByName } = await messages.get(tx, lastReplyId);
   if (sentById === actor.id || addTime(actor.doneAt, HELD_WITHIN) < tx.now) return;
   const message = `${sentByName} just replied, so your text is held.`;
-  throw new Refusal(409, 'colleague_replied', message, current(conversationKind, conversation));
+  throw new Refusal(409, COLLEAGUE_REPLIED, message, current(conversationKind, conversation));
 }
 
 export async function sendMessage(
@@ -61,10 +62,15 @@ export async function retryMessage(
   return messages.get(tx, messageId);
 }
 
-async function lockUnsent(tx: Tx, messageId: string): Promise<Text> {
-  const text = await lockText(tx, (await messages.get(tx, messageId)).id);
-  if (text?.status === 'queued' && !text.unansweredSince) return text;
-  throw new Refusal(409, 'not_waiting', 'This text is no longer waiting.');
+async function lockScheduled(tx: Tx, messageId: string): Promise<Text> {
+  const { conversationId, purpose } = await messages.get(tx, messageId);
+  if (purpose !== 'personal')
+    throw new Refusal(409, 'not_personal', 'This works only on a text that a member wrote.');
+  await conversations.lock(tx, conversationId);
+  const text = await lockText(tx, messageId);
+  if (text?.status === 'queued' && text.sendAt) return text;
+  const why = text?.status === 'skipped' ? 'was cancelled' : 'has already gone';
+  throw new Refusal(409, 'not_waiting', `This text ${why}.`);
 }
 
 export async function sendMessageNow(
@@ -72,10 +78,7 @@ export async function sendMessageNow(
   _actor: Actor,
   { messageId }: AMessage,
 ): Promise<Message> {
-  const text = await lockUnsent(tx, messageId);
-  if (text.purpose !== 'personal') {
-    throw new Refusal(409, 'not_personal', 'Only a text that a member wrote can be sent early.');
-  }
+  const text = await lockScheduled(tx, messageId);
   await changeTexts(tx, [text], { notBefore: null, sendAt: null, dueAt: tx.now });
   tx.wakeAfterCommit('texts');
   return messages.get(tx, messageId);
@@ -86,7 +89,7 @@ export async function cancelMessage(
   actor: Actor,
   { messageId }: AMessage,
 ): Promise<Message> {
-  await lockUnsent(tx, messageId);
+  await lockScheduled(tx, messageId);
   await withdrawTexts(tx, isOneOf('id', [messageId]), `${actor.name} cancelled it.`);
   return messages.get(tx, messageId);
 }

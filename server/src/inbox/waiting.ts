@@ -65,6 +65,7 @@ export async function startWait(tx: Tx, id: string, changes: Changes = {}): Prom
 /** A wait that is already overdue under the new hours is in plain sight, and floods nobody. */
 export async function replanNudges(tx: Tx, before: Business): Promise<void> {
   const rules = (business: Business): unknown => [
+    business.timeZone,
     readSetting(business, businessHours),
     readSetting(business, waitingAlertMinutes),
   ];

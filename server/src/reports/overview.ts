@@ -23,8 +23,9 @@ export const overviewHandlers: Handlers<typeof reportRoutes> = {
 
     const { rows } = await sql<OverviewWeek>`
       select monday, leads.*,
-        (select count(*) from slot_offers
-         where status = 'claimed' and created_at >= begins and created_at < ends) as slots_refilled,
+        (select count(*) from slot_offers join jobs on jobs.id = booked_job_id
+         where slot_offers.status = 'claimed' and jobs.status <> 'cancelled'
+           and jobs.created_at >= begins and jobs.created_at < ends) as slots_refilled,
         (select coalesce(sum(amount_cents), 0) from ledger
          where at >= begins and at < ends and currency = ${readSetting(tx.business, businessCurrency)}) as collected_cents,
         (select count(*) from review_invites where sent_at >= begins and sent_at < ends) as review_invites
@@ -32,7 +33,9 @@ export const overviewHandlers: Handlers<typeof reportRoutes> = {
       lateral (
         select count(*) as leads,
           count(*) filter (where exists (
-            select from jobs where contact_id = conversations.contact_id and created_at >= lead_at)) as leads_booked,
+            select from jobs where contact_id = conversations.contact_id
+              and created_at >= lead_at and status <> 'cancelled')) as leads_booked,
+          count(*) filter (where first_answered_at is null) as leads_unanswered,
           (percentile_cont(0.5) within group (order by extract(epoch from first_answered_at - lead_at))
             filter (where first_answered_at >= lead_at))::int as first_reply_seconds
         from conversations where lead_at >= begins and lead_at < ends and consent <> 'blocked') leads

@@ -59,3 +59,28 @@ alter table messages add words tsvector
   generated always as (strip(to_tsvector('simple', plain_words(left(body, 20000))))) stored;
 create index messages_by_words on messages using gin (business_id, words);
 create index messages_by_position on messages (business_id, position);
+
+-- The positions of the current business's newest messages that hold every word, or a longer one.
+-- It runs as its owner, because row security keeps PostgreSQL from using the word index.
+create function find_messages(query text, below bigint, most int) returns bigint[]
+language plpgsql stable security definer set search_path = public, pg_temp set jit = off as $$
+declare
+  ours uuid := current_business_id();
+  wanted tsquery := (
+    select string_agg(quote_literal(word) || ':*', ' & ')
+    from unnest(tsvector_to_array(to_tsvector('simple', plain_words(query)))) word);
+  hits bigint[];
+begin
+  if wanted is null then return '{}'; end if;
+  -- A common word fills a page from the newest messages. The index serves a rare one.
+  hits := array(
+    select position from (
+      select position, words from messages where business_id = ours and position < below
+      order by position desc limit 10000) newest
+    where words @@ wanted order by position desc limit most);
+  if cardinality(hits) = most then return hits; end if;
+  return array(
+    with indexed as materialized (
+      select position from messages where business_id = ours and words @@ (select wanted))
+    select position from indexed where position < below order by position desc limit most);
+end $$;
