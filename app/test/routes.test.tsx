@@ -63,6 +63,8 @@ const visits: Record<string, Visit> = {
   '(app)/settings/team': { shows: invite.email },
   '(app)/settings/texting-hours': { shows: '12:00 PM – 8:00 PM' },
   '(app)/settings/reminders': { shows: 'The day before' },
+  '(app)/settings/waiting': { shows: 'After 30 minutes' },
+  '(app)/overview': { shows: '$1,250.00' },
   '(app)/settings/templates/index': { shows: 'Opt-out line' },
   '(app)/settings/templates/[name]': {
     url: '/settings/templates/optOutLine',

@@ -1,11 +1,12 @@
 import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useMe } from '@/sync';
 import { Column, Header, Row, Screen, Section, space, useIsDesk, type Glyph } from '@/ui';
 
 export interface SettingsSection {
   title: string;
-  screens: { title: string; icon: Glyph; path: string }[];
+  screens: { title: string; icon: Glyph; path: string; ownersOnly?: boolean }[];
 }
 
 interface SettingsMenuProps {
@@ -16,6 +17,7 @@ interface SettingsMenuProps {
 
 export function SettingsMenu({ top, sections, bottom }: SettingsMenuProps): ReactNode {
   const isDesk = useIsDesk();
+  const isOwner = useMe().role === 'owner';
   const pathname = usePathname();
 
   function open(path: string): void {
@@ -30,15 +32,18 @@ export function SettingsMenu({ top, sections, bottom }: SettingsMenuProps): Reac
       {top}
       {sections.map(({ title, screens }) => (
         <Section key={title} title={title}>
-          {screens.map(({ path, ...screen }) => (
-            <Row
-              key={path}
-              {...screen}
-              chevron={!isDesk}
-              selected={isDesk && pathname.startsWith(path)}
-              onPress={() => open(path)}
-            />
-          ))}
+          {screens.map(
+            ({ path, ownersOnly, ...screen }) =>
+              (isOwner || !ownersOnly) && (
+                <Row
+                  key={path}
+                  {...screen}
+                  chevron={!isDesk}
+                  selected={isDesk && pathname.startsWith(path)}
+                  onPress={() => open(path)}
+                />
+              ),
+          )}
         </Section>
       ))}
       {bottom}

@@ -11,20 +11,12 @@ import { useRef, useState, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
 import { useDraft, useSync } from '@/sync';
 import { SavedReplyButton } from '@/templates/saved-reply-button';
-import {
-  Column,
-  IconButton,
-  Inline,
-  makeStyles,
-  messageOf,
-  Notice,
-  radius,
-  sizes,
-  space,
-  Text,
-  typeScale,
-  useColors,
-} from '@/ui';
+import { Column, IconButton, Inline, messageOf, Notice, Text, useColors } from '@/ui';
+import { useComposerStyles } from './composer-styles';
+import { ComposerModes, type ComposerMode } from './teamwork/composer-modes';
+import { SendLaterButton } from './teamwork/send-later';
+import { useSeenReply } from './teamwork/use-seen-reply';
+import { WaitControls } from './teamwork/waiting';
 import { useComposerInput } from './use-composer-input';
 
 const COUNTED_FROM = MAX_TEXT_LENGTH - 200;
@@ -42,13 +34,15 @@ function LengthCounter({ length }: { length: number }): ReactNode {
 
 export function Composer({
   conversation,
+  onMode,
   onSent,
 }: {
   conversation: Conversation;
+  onMode: (mode: ComposerMode) => void;
   onSent: () => void;
 }): ReactNode {
   const { id, contactName, contactPhone, consent } = conversation;
-  const styles = useStyles();
+  const styles = useComposerStyles();
   const colors = useColors();
   const sync = useSync();
   const [text, setText] = useDraft(id);
@@ -57,8 +51,9 @@ export function Composer({
   const blocked = whyNotTextable(contactPhone, consent, 'personal');
   const { length } = text.trim();
   const canSend = !blocked && length > 0;
+  const seen = useSeenReply(conversation, canSend);
 
-  async function send(): Promise<void> {
+  async function send(sendAt?: string): Promise<void> {
     if (!canSend) return;
     const problem = textBody.safeParse(text).error?.issues[0]?.message;
     setRefusal(problem);
@@ -67,7 +62,7 @@ export function Composer({
     setText('');
     input.current?.focus();
     try {
-      await sync.enqueue('sendMessage', { conversationId: id, body: text });
+      await sync.enqueue('sendMessage', { conversationId: id, body: text, sendAt, seen });
       onSent();
     } catch (error) {
       setText(text);
@@ -82,6 +77,13 @@ export function Composer({
       {!!blocked && <Notice tone="warning" icon={Ban} message={blocked} />}
       {!blocked && consent !== 'allowed' && <Notice message={consentWording[consent].meaning} />}
       {!!refusal && <Notice tone="danger" message={refusal} />}
+      <ComposerModes mode="text" onChange={onMode}>
+        {canSend ? (
+          <SendLaterButton onChoose={send} />
+        ) : (
+          <WaitControls conversation={conversation} />
+        )}
+      </ComposerModes>
       {(!blocked || !!text) && (
         <Inline gap="sm" align="flex-end">
           <SavedReplyButton
@@ -117,19 +119,3 @@ export function Composer({
     </Column>
   );
 }
-
-const useStyles = makeStyles((colors) => ({
-  composer: { paddingHorizontal: space.md, paddingBottom: space.md },
-  input: {
-    ...typeScale.body,
-    flex: 1,
-    minHeight: sizes.touch,
-    maxHeight: 154,
-    paddingHorizontal: space.md,
-    paddingVertical: 10,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.control,
-    color: colors.text,
-  },
-}));

@@ -1,5 +1,5 @@
-import { formatPhone, type Conversation } from '@sbm/contract';
-import { useIsFocused } from 'expo-router';
+import { formatPhone, messagePosition, type Conversation } from '@sbm/contract';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -27,6 +27,10 @@ import { Composer } from './composer';
 import { ConversationActions } from './conversation-actions';
 import { filterInAddress, withFilter } from './list/filters';
 import { customerName, useAssigneeName } from './names';
+import type { ComposerMode } from './teamwork/composer-modes';
+import { ConversationMenu } from './teamwork/conversation-menu';
+import { NoteComposer } from './teamwork/note-composer';
+import { PresenceLine } from './teamwork/presence-line';
 import { Thread, type ThreadHandle, type TopicViews } from './thread/thread';
 
 interface Slots {
@@ -52,10 +56,11 @@ function OpenConversation({
   const leave = useGoBack(inbox);
   const assignee = useAssigneeName(conversation, 'you');
   const thread = useRef<ThreadHandle>(null);
+  const showLatest = (): void => thread.current?.showLatest();
+  const hitAt = messagePosition.safeParse(useLocalSearchParams().at).data;
+  const [mode, setMode] = useState<ComposerMode>('text');
   const [showsDetails, setShowsDetails] = useState(false);
   // A link in the sheet leads to another screen, which the sheet must not cover.
-  if (!useIsFocused() && showsDetails) setShowsDetails(false);
-  // A link in the sheet leads to another screen, which the sheet would cover.
   if (!useIsFocused() && showsDetails) setShowsDetails(false);
   const { contactName, contactPhone, assigneeId, status } = conversation;
   const facts = [
@@ -79,13 +84,21 @@ function OpenConversation({
                 onPress={() => setShowsDetails(true)}
               />
             )}
+            <ConversationMenu conversation={conversation} leave={leave} />
           </Inline>
         }
       >
         <NamePrompt contactId={conversation.contactId} />
         <AboveKeyboard>
           <Column grow style={styles.thread}>
-            <Thread ref={thread} conversation={conversation} topics={topics} />
+            <Thread
+              key={hitAt}
+              ref={thread}
+              conversation={conversation}
+              hitAt={hitAt}
+              topics={topics}
+            />
+            <PresenceLine conversationId={conversation.id} />
           </Column>
           <View>
             {notices?.(conversation)}
@@ -96,7 +109,15 @@ function OpenConversation({
                 onClosed={isDesk ? undefined : leave}
               />
             </ActionBar>
-            <Composer conversation={conversation} onSent={() => thread.current?.showLatest()} />
+            {mode === 'note' ? (
+              <NoteComposer
+                conversationId={conversation.id}
+                onMode={setMode}
+                onAdded={showLatest}
+              />
+            ) : (
+              <Composer conversation={conversation} onMode={setMode} onSent={showLatest} />
+            )}
           </View>
         </AboveKeyboard>
       </Screen>

@@ -26,8 +26,12 @@ export function useRefusalWording(write: Write): RefusalWording | undefined {
   const name = conversation ? customerName(conversation) : 'a customer';
 
   if (write.route === 'updateConversation') {
+    if (write.input.waitingSince === null && write.refusal?.code === 'stale')
+      return { title: `There is a newer text from ${name}` };
     return { title: `The conversation with ${name} was not ${undone(write.input)}` };
   }
+  if (write.route === 'addNote')
+    return { title: `Your note “${shorten(write.input.body, 60)}” was not saved` };
   if (write.route === 'retryMessage') return { title: 'Your text was not sent again' };
   if (write.route !== 'sendMessage') return undefined;
   return write.refusal?.status === 404

@@ -262,6 +262,20 @@ export const answers: Answers = {
     outstanding: [{ currency: 'USD', count: 1, cents: 7000 }],
     unbilled: { count: 0, cents: 0 },
   },
+  getOverview: {
+    weeks: [
+      {
+        monday: '2027-01-04',
+        leads: 5,
+        leadsBooked: 3,
+        leadsUnanswered: 1,
+        firstReplySeconds: 240,
+        slotsRefilled: 1,
+        collectedCents: 125_000,
+        reviewInvites: 2,
+      },
+    ],
+  },
   countContacts: { count: 1, customers: 0 },
   listTags: { items: [{ tag: 'hvac', count: 1 }], nextCursor: null },
   getSlot: { ...slotOffer, contactId: contact.id },

@@ -64,3 +64,11 @@ export function formatAppointment(instant: string, timeZone: string): string {
 export function formatFullDay(instant: string, timeZone: string): string {
   return localTime(instant, timeZone).toFormat('cccc, LLLL d');
 }
+
+/** `12 min`, `75 min`, `14 h`, `3 days` */
+export function formatSpan(milliseconds: number): string {
+  const minutes = Math.floor(milliseconds / MINUTE);
+  const hours = Math.floor(minutes / 60);
+  if (hours < 2) return `${minutes < 1 ? '<1' : minutes} min`;
+  return hours < 48 ? `${hours} h` : `${Math.floor(hours / 24)} days`;
+}

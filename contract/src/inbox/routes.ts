@@ -15,7 +15,7 @@ import {
 import { asLastMessage, messageKind, unsentMessage } from './message.ts';
 import { pictureIds, unsentPicture } from '../media/media.ts';
 
-const position = z.coerce.number<number>().int().positive();
+export const messagePosition = z.coerce.number<number>().int().positive();
 
 export const inboxRoutes = {
   listConversations: defineList({
@@ -108,8 +108,8 @@ export const inboxRoutes = {
     kind: messageKind,
     filter: {
       conversationId: field.id,
-      upTo: position.optional().describe('Starts at this position.'),
-      after: position.optional().describe('Lists what follows this position, oldest first.'),
+      upTo: messagePosition.optional().describe('Starts at this position.'),
+      after: messagePosition.optional().describe('Lists what follows this position, oldest first.'),
     },
     order: ({ after }) => ({ field: 'position', direction: after ? 'asc' : 'desc' }),
     matches: (message, { conversationId, after = 0, upTo = Infinity }) =>

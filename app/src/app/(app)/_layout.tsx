@@ -1,6 +1,7 @@
 import { formatCount } from '@sbm/contract';
 import { router, usePathname } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
@@ -11,7 +12,7 @@ import { Alerts } from '@/alerts';
 import { useRefusalWording } from '@/inbox';
 import { usePaymentRefusalWording } from '@/payments/refusals';
 import { useJobRefusalWording } from '@/schedule/refusals';
-import { useConnection, useOutbox, useQuery, useSync, type Write } from '@/sync';
+import { useConnection, useMe, useOutbox, useQuery, useSync, type Write } from '@/sync';
 import { Button, messageOf, Notice, TabShell, useAttempt, type Tab } from '@/ui';
 
 function OfflineBanner(): ReactNode {
@@ -82,11 +83,15 @@ function Banners(): ReactNode {
 
 export default function SignedInLayout(): ReactNode {
   const unread = useQuery('countConversations', {}).data?.unread;
+  const isOwner = useMe().role === 'owner';
   const tabs: Tab[] = [
     { name: 'inbox', label: 'Inbox', icon: Inbox, unread },
     { name: 'contacts', label: 'Contacts', icon: Users },
     { name: 'schedule', label: 'Schedule', icon: CalendarDays },
     { name: 'payments/index', label: 'Payments', icon: Wallet, deskOnly: true },
+    ...(isOwner
+      ? [{ name: 'overview', label: 'Overview', icon: ChartColumn, deskOnly: true }]
+      : []),
     { name: 'settings', label: 'Settings', icon: Settings },
   ];
   return (

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useDraft } from '@/sync';
 import { Avatar, Badge, Column, Icon, Inline, makeStyles, space, Text } from '@/ui';
 import { customerName, useAssigneeName } from '../names';
+import { WaitBadge } from '../teamwork/waiting';
 
 const DOT = 8;
 
@@ -61,14 +62,18 @@ export const ConversationRow = memo(function ConversationRow({
               {customerName(conversation)}
             </Text>
             {status === 'closed' ? (
-              <Badge label="Closed" />
+              <Badge label={conversation.consent === 'blocked' ? 'Blocked' : 'Closed'} />
             ) : (
               isLead && <Badge label="Lead" tone="accent" />
             )}
           </Inline>
-          <Text variant="caption" color={unread ? 'text' : 'muted'}>
-            {lastMessageAt && formatRecent(lastMessageAt, timeView)}
-          </Text>
+          {conversation.waitingSince ? (
+            <WaitBadge since={conversation.waitingSince} now={timeView.now} />
+          ) : (
+            <Text variant="caption" color={unread ? 'text' : 'muted'}>
+              {lastMessageAt && formatRecent(lastMessageAt, timeView)}
+            </Text>
+          )}
         </Inline>
         <Inline gap="sm">
           {lastMessage?.failed && <Badge label="Failed" tone="danger" icon={CircleAlert} />}

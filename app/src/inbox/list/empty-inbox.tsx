@@ -32,8 +32,8 @@ export function EmptyInbox({
     return (
       <EmptyState
         icon={Search}
-        title="No conversation matches"
-        message="Try a part of the name or number."
+        title="Nothing matches"
+        message="Try a part of the name or number, or a word from a text."
       />
     );
   }

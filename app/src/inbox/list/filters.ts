@@ -33,8 +33,10 @@ export const filters: Record<InboxFilter, { label: string; empty: string; advice
   },
 };
 
-export function withFilter(path: string, filter: InboxFilter): string {
-  return filter === 'all' ? path : `${path}?filter=${filter}`;
+/** `at` is the position of a message at which to open a thread. */
+export function withFilter(path: string, filter: InboxFilter, at?: string): string {
+  const query = [filter !== 'all' && `filter=${filter}`, at && `at=${at}`].filter(Boolean);
+  return query.length > 0 ? `${path}?${query.join('&')}` : path;
 }
 
 export function filterInAddress(parameter: unknown): InboxFilter {

@@ -19,6 +19,8 @@ import {
   space,
   useIsDesk,
 } from '@/ui';
+import { HitRow } from '../search/hit-row';
+import { isHit, useInboxItems, type InboxItem } from '../search/use-inbox-items';
 import { BusinessNumberButton } from './business-number';
 import { ConversationRow } from './conversation-row';
 import { EmptyInbox } from './empty-inbox';
@@ -46,23 +48,32 @@ interface InboxScreenProps {
   filter?: string;
   /** The conversation that stands beside the list at a desk. */
   openId?: string;
+  /** The position of the search hit at which it stands. */
+  openAt?: string;
 }
 
-export function InboxScreen({ filter: asked, openId }: InboxScreenProps): ReactNode {
+export function InboxScreen({ filter: asked, openId, openAt }: InboxScreenProps): ReactNode {
   const isDesk = useIsDesk();
   const timeView = useTimeView();
   const [search, setSearch] = useState('');
   const [writing, setWriting] = useState(false);
   const filter = filterInAddress(asked);
   const q = search.trim();
-  const conversations = useList('listConversations', q ? { q } : { filter });
+  const listed = useInboxItems(filter, q);
+  const hits = listed.items.filter(isHit);
+  const openHit = hits.find(({ position }) => String(position) === openAt);
   // Rows find their assignee's name in the store.
   useList('listMembers', {});
 
-  function open(id: string): void {
-    const address = withFilter(conversationPath(id), filter);
+  function open(id: string, at?: string): void {
+    const address = withFilter(conversationPath(id), filter, at);
     if (!openId) router.navigate(address);
-    else if (id !== openId) router.replace(address);
+    else if (id !== openId || at !== openAt) router.replace(address);
+  }
+
+  function headingOf(item: InboxItem): string | undefined {
+    if (item === hits[0]) return 'In texts and notes';
+    return q && item === listed.items[0] ? 'By name or number' : undefined;
   }
 
   const newText = { label: 'New text', icon: SquarePen, onPress: () => setWriting(true) };
@@ -79,19 +90,26 @@ export function InboxScreen({ filter: asked, openId }: InboxScreenProps): ReactN
       }
     >
       <Column gap="sm" style={{ paddingHorizontal: space.lg, paddingBottom: space.sm }}>
-        <SearchField label="Search by name or number" value={search} onChangeText={setSearch} />
+        <SearchField label="Search people and texts" value={search} onChangeText={setSearch} />
         {!q && <Filters filter={filter} />}
       </Column>
       <Divider />
       <List
         key={`${filter} ${q}`}
         label="Conversations"
-        list={conversations}
-        selectedId={openId}
-        onOpen={({ id }) => open(id)}
-        renderItem={(conversation) => (
-          <ConversationRow conversation={conversation} timeView={timeView} />
-        )}
+        list={listed}
+        selectedId={openHit?.id ?? openId}
+        headingOf={headingOf}
+        onOpen={(item) =>
+          isHit(item) ? open(item.conversationId, String(item.position)) : open(item.id)
+        }
+        renderItem={(item) =>
+          isHit(item) ? (
+            <HitRow hit={item} query={q} timeView={timeView} />
+          ) : (
+            <ConversationRow conversation={item} timeView={timeView} />
+          )
+        }
         empty={<EmptyInbox filter={filter} searched={!!q} />}
         endRoom={isDesk ? 0 : FLOATING_BUTTON_ROOM}
       />

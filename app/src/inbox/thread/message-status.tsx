@@ -1,4 +1,5 @@
 import {
+  COLLEAGUE_REPLIED,
   formatDayAndTime,
   formatTime,
   type Message,
@@ -9,15 +10,21 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMe } from '@/sync';
+import { useMe, useOutbox } from '@/sync';
 import { Column, Icon, Inline, Text, type ColorName, type Glyph } from '@/ui';
+import { isScheduled, ScheduledActions } from '../teamwork/scheduled-actions';
 import { RefusedTextActions, RetryButton } from './unsent-actions';
 
-const looks: Record<TextStatus | 'refused', { label: string; icon: Glyph; color: ColorName }> = {
+type Stage = TextStatus | 'refused' | 'held' | 'scheduled';
+
+const looks: Record<Stage, { label: string; icon: Glyph; color: ColorName }> = {
   queued: { label: 'Queued', icon: Clock, color: 'warning' },
+  scheduled: { label: 'Scheduled', icon: Clock, color: 'warning' },
+  held: { label: 'Held', icon: CirclePause, color: 'warning' },
   sent: { label: 'Sent', icon: Check, color: 'muted' },
   delivered: { label: 'Delivered', icon: CheckCheck, color: 'muted' },
   failed: { label: 'Failed', icon: CircleAlert, color: 'danger' },
@@ -41,6 +48,8 @@ interface MessageStatusProps {
 /** Who sent a text and when, how far it got, and what can be done if it is stuck. */
 export function MessageStatus({ message, refusal, timeView }: MessageStatusProps): ReactNode {
   const me = useMe();
+  const isHeld =
+    useOutbox().find(({ id }) => id === message.id)?.refusal?.code === COLLEAGUE_REPLIED;
   const time = formatTime(message.createdAt, timeView.timeZone);
   if (message.status === 'received') {
     return (
@@ -51,7 +60,9 @@ export function MessageStatus({ message, refusal, timeView }: MessageStatusProps
   }
 
   const sender = message.sentById === me.id ? 'You' : (message.sentByName ?? 'Automatic');
-  const { label, icon, color } = looks[refusal ? 'refused' : message.status];
+  const stopped = isHeld ? 'held' : 'refused';
+  const progress = isScheduled(message) ? 'scheduled' : message.status;
+  const { label, icon, color } = looks[refusal ? stopped : progress];
   const why = refusal ?? explanation(message, timeView);
   return (
     <Column gap="xs" align="flex-end" style={styles.status}>
@@ -74,7 +85,8 @@ export function MessageStatus({ message, refusal, timeView }: MessageStatusProps
           {why}
         </Text>
       )}
-      {!!refusal && <RefusedTextActions message={message} />}
+      {!!refusal && <RefusedTextActions message={message} isHeld={isHeld} />}
+      {isScheduled(message) && <ScheduledActions message={message} />}
       {message.status === 'failed' && <RetryButton message={message} />}
     </Column>
   );

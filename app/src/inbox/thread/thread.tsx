@@ -1,5 +1,6 @@
 import type { Conversation, Message } from '@sbm/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import {
@@ -12,7 +13,7 @@ import {
   type Ref,
 } from 'react';
 import { Platform, View, type NativeScrollEvent } from 'react-native';
-import { useList, useOutbox, useTimeView } from '@/sync';
+import { useOutbox, useTimeView } from '@/sync';
 import {
   Button,
   Column,
@@ -28,10 +29,13 @@ import {
   space,
   Text,
 } from '@/ui';
+import { NoteCard } from '../teamwork/note-card';
+import { PRESENCE_ROOM } from '../teamwork/presence-line';
 import { Bubble } from './bubble';
 import { SystemLine } from './system-line';
 import { threadRows, type ThreadRow } from './thread-rows';
 import { useMarkRead } from './use-mark-read';
+import { useMessages } from './use-messages';
 
 /** How near its end, in screens, a thread follows new texts. */
 const NEAR_END = 0.2;
@@ -57,38 +61,45 @@ export type TopicViews = Record<string, { Line?: MessageView; Tag?: MessageView 
 
 export function Thread({
   conversation,
+  hitAt,
   topics,
   ref,
 }: {
   conversation: Conversation;
+  /** The position of the message at which a search opened the thread. */
+  hitAt: number | undefined;
   topics: TopicViews | undefined;
   ref: Ref<ThreadHandle>;
 }): ReactNode {
   const styles = useStyles();
   const timeView = useTimeView();
   const outbox = useOutbox();
-  const messages = useList('listMessages', { conversationId: conversation.id });
+  const { messages, newer } = useMessages(conversation.id, hitAt);
   const { items, hasMore } = messages;
   const rows = useMemo(() => threadRows(items, hasMore, timeView), [items, hasMore, timeView]);
   const list = useRef<FlashListRef<ThreadRow>>(null);
-  const [atEnd, setAtEnd] = useState(true);
+  const [isScrolledToEnd, setAtEnd] = useState<boolean>();
+  const atEnd = (isScrolledToEnd ?? newer.items.length === 0) && !newer.hasMore;
+  const hit = rows.find((row) => row.type !== 'day' && row.message.position === hitAt);
 
   useMarkRead(conversation, atEnd && items.some(({ id }) => id === conversation.lastInboundId));
 
   function showLatest(): void {
-    list.current?.scrollToEnd({ animated: false });
+    if (hitAt) router.setParams({ at: undefined });
+    else list.current?.scrollToEnd({ animated: false });
   }
   useImperativeHandle(ref, () => ({ showLatest }));
 
   function renderRow(row: ThreadRow): ReactNode {
     if (row.type === 'day') return <DayDivider day={row.day} />;
+    if (row.message.channel === 'note') return <NoteCard message={row.message} />;
     const { Line = SystemLine, Tag } = topics?.[row.message.topic ?? ''] ?? {};
     if (row.type === 'system') return <Line key={row.id} message={row.message} />;
     const refusal = outbox.find(({ id }) => id === row.id)?.refusal?.message;
     return (
       <Bubble
         message={row.message}
-        endsGroup={row.endsGroup}
+        endsGroup={row.endsGroup || row === hit}
         refusal={refusal}
         Tag={Tag}
         timeView={timeView}
@@ -116,8 +127,16 @@ export function Thread({
         data={rows}
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
-        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-        maintainVisibleContentPosition={FOLLOW_END}
+        renderItem={({ item }) => (
+          <View aria-current={item === hit} style={[styles.row, item === hit && styles.hit]}>
+            {renderRow(item)}
+          </View>
+        )}
+        maintainVisibleContentPosition={hit ? undefined : FOLLOW_END}
+        initialScrollIndex={hit && Math.max(0, rows.indexOf(hit) - 1)}
+        onEndReached={() => loadNextPage(newer)}
+        ListFooterComponent={<NextPage list={newer} />}
+        ListFooterComponentStyle={styles.end}
         onStartReached={() => loadNextPage(messages)}
         onStartReachedThreshold={1}
         onScroll={({ nativeEvent }) => setAtEnd(isNearEnd(nativeEvent))}
@@ -159,6 +178,8 @@ function DayDivider({ day }: { day: string }): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   row: { width: '100%', maxWidth: 800, alignSelf: 'center', paddingHorizontal: space.lg },
+  hit: { paddingTop: space.sm, backgroundColor: colors.accentSoft },
+  end: { minHeight: PRESENCE_ROOM },
   latest: {
     position: 'absolute',
     bottom: space.md,

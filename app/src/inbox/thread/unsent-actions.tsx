@@ -19,7 +19,13 @@ export function RetryButton({ message }: { message: Message }): ReactNode {
 }
 
 /** For a text that the server refused, so that only this device has it. */
-export function RefusedTextActions({ message }: { message: Message }): ReactNode {
+export function RefusedTextActions({
+  message,
+  isHeld,
+}: {
+  message: Message;
+  isHeld: boolean;
+}): ReactNode {
   const sync = useSync();
   const attempt = useAttempt();
   const confirm = useConfirm();
@@ -44,7 +50,11 @@ export function RefusedTextActions({ message }: { message: Message }): ReactNode
     <Inline wrap gap="xs" justify="flex-end">
       <Button compact variant="quiet" label="Discard" onPress={discard} />
       <Button compact variant="quiet" label="Edit" onPress={edit} />
-      <Button {...retry} onPress={() => attempt(sync.retryWrite(message.id))} />
+      <Button
+        {...retry}
+        {...(isHeld && { label: 'Send anyway', icon: undefined })}
+        onPress={() => attempt(sync.retryWrite(message.id))}
+      />
     </Inline>
   );
 }

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useId, useRef, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { hairline, makeStyles } from '../theme';
+import { Text } from '../text';
+import { hairline, makeStyles, space } from '../theme';
 import { Touchable } from '../touchable';
 import { useListKeys } from './list-keys';
 import { loadNextPage, NextPage, NoItems, type Paged } from './paging';
@@ -19,6 +20,8 @@ interface ListProps<Item> {
   isChecked?: (item: Item) => boolean;
   /** A row's name for screen readers, where its words alone leave something out. */
   describeItem?: (item: Item) => string;
+  /** Stands above the first row of a group. */
+  headingOf?: (item: Item) => string | undefined;
   selectedId?: string;
   empty: ReactNode;
   /** Space after the last row, as for a floating button. */
@@ -41,6 +44,7 @@ export function List<Item extends { id: string }>({
   onHold,
   isChecked,
   describeItem,
+  headingOf,
   selectedId,
   empty,
   endRoom,
@@ -71,20 +75,27 @@ export function List<Item extends { id: string }>({
       data={list.items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => (
-        <Touchable
-          id={listId + item.id}
-          aria-label={describeItem?.(item)}
-          aria-current={item.id === selectedId}
-          role={isChecked ? 'checkbox' : 'button'}
-          aria-checked={isChecked?.(item)}
-          onPress={() => void onOpen(item)}
-          onLongPress={onHold && (() => onHold(item))}
-          style={[styles.row, item.id === selectedId && styles.selected]}
-          {...rowProps}
-        >
-          {renderItem(item)}
-          {item.id === activeId && <View style={styles.focusRing} />}
-        </Touchable>
+        <>
+          {!!headingOf?.(item) && (
+            <Text variant="label" color="muted" style={styles.heading}>
+              {headingOf(item)}
+            </Text>
+          )}
+          <Touchable
+            id={listId + item.id}
+            aria-label={describeItem?.(item)}
+            aria-current={item.id === selectedId}
+            role={isChecked ? 'checkbox' : 'button'}
+            aria-checked={isChecked?.(item)}
+            onPress={() => void onOpen(item)}
+            onLongPress={onHold && (() => onHold(item))}
+            style={[styles.row, item.id === selectedId && styles.selected]}
+            {...rowProps}
+          >
+            {renderItem(item)}
+            {item.id === activeId && <View style={styles.focusRing} />}
+          </Touchable>
+        </>
       )}
       // Holding the position would hide a row that arrives on top.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -100,6 +111,11 @@ export function List<Item extends { id: string }>({
 
 const useStyles = makeStyles((colors) => ({
   row: { borderBottomWidth: hairline, borderColor: colors.line },
+  heading: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    backgroundColor: colors.sunken,
+  },
   selected: { backgroundColor: colors.selected },
   focusRing: {
     position: 'absolute',

@@ -8,9 +8,9 @@ import { Split } from '@/ui';
 export const unstable_settings = { anchor: Platform.select({ native: 'index' }) };
 
 function InboxBeside(): ReactNode {
-  const { filter, id } = useGlobalSearchParams<{ filter?: string; id?: string }>();
+  const { filter, id, at } = useGlobalSearchParams<{ filter?: string; id?: string; at?: string }>();
   const isOpen = useSegments().at(-1) === '[id]';
-  return <InboxScreen filter={filter} openId={isOpen ? id : undefined} />;
+  return <InboxScreen filter={filter} openId={isOpen ? id : undefined} openAt={at} />;
 }
 
 export default function InboxLayout(): ReactNode {

@@ -1,8 +1,10 @@
 import { Redirect } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Star from 'lucide-react-native/icons/star';
@@ -19,6 +21,7 @@ const sections: SettingsSection[] = [
   {
     title: 'Business',
     screens: [
+      { title: 'Overview', icon: ChartColumn, path: '/overview', ownersOnly: true },
       { title: 'Business profile', icon: Store, path: '/settings/business' },
       { title: 'Team', icon: Users, path: '/settings/team' },
     ],
@@ -28,6 +31,7 @@ const sections: SettingsSection[] = [
     screens: [
       { title: 'Texting hours', icon: Clock, path: '/settings/texting-hours' },
       { title: 'Job reminders', icon: CalendarClock, path: '/settings/reminders' },
+      { title: 'Waiting customers', icon: Hourglass, path: '/settings/waiting' },
       { title: 'Templates', icon: FileText, path: '/settings/templates' },
       { title: 'Saved replies', icon: MessageSquareText, path: '/settings/saved-replies' },
     ],
