@@ -39,6 +39,8 @@ const visits: Record<string, Visit> = {
   '(app)/inbox/[id]': { url: `/inbox/${conversation.id}`, shows: message.body },
   '(app)/schedule/index': { shows: job.service },
   '(app)/schedule/jobs/[id]': { url: `/schedule/jobs/${job.id}`, shows: job.notes },
+  '(app)/schedule/docs/[id]': { url: `/schedule/docs/${job.id}`, shows: 'Team only' },
+  '(app)/settings/checklists': { shows: '1 item: Shut off the water' },
   '(app)/schedule/promote/[id]': { url: `/schedule/promote/${job.id}`, shows: 'Book it as' },
   '(app)/schedule/offers/[id]': { url: `/schedule/offers/${slotOffer.id}`, shows: 'On offer' },
   '(app)/contacts/index': { shows: contact.name },

@@ -37,6 +37,7 @@ export * from './inbox/message.ts';
 export * from './inbox/routes.ts';
 export * from './inbox/teamwork.ts';
 export * from './kinds.ts';
+export * from './live-docs/checklist.ts';
 export * from './live-docs/doc.ts';
 export * from './live-docs/merge-text.ts';
 export * from './live-docs/ops.ts';

@@ -13,7 +13,7 @@ import { paymentKind } from './payments/payment.ts';
 import { paymentRequestKind } from './payments/request.ts';
 import { reviewInviteKind } from './reviews/invite.ts';
 import { liveDocKind } from './live-docs/doc.ts';
-import { checklistKind } from './live-docs/routes.ts';
+import { checklistKind } from './live-docs/checklist.ts';
 import { trackingKind } from './tracking/tracking.ts';
 
 export const kinds: Kind[] = [

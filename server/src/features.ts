@@ -54,6 +54,7 @@ import { nudgeAboutWait } from './inbox/waiting.ts';
 import { checklists } from './live-docs/checklists.ts';
 import { liveDocs } from './live-docs/docs.ts';
 import { liveDocHandlers } from './live-docs/handlers.ts';
+import { docPage } from './live-docs/page.ts';
 import { carrierMediaPage, mediaHandlers, pruneUploads } from './media/media.ts';
 import { overviewHandlers } from './reports/overview.ts';
 import { trackingHandlers } from './tracking/handlers.ts';
@@ -126,6 +127,7 @@ export function customerPages(parts: FeatureParts): CustomerPage[] {
   return [
     carrierMediaPage,
     slotPage(parts.transact),
+    docPage,
     trackingPage(parts.mapTiles),
     payPage(parts.payments, parts.transact),
   ];

@@ -50,7 +50,7 @@ import {
 import { followInviteTexts } from './reviews/invites.ts';
 import { forgetPhoneCodes } from './calls/member-phones.ts';
 import { replanNudges } from './inbox/waiting.ts';
-import { copyChecklists } from './live-docs/docs.ts';
+import { copyChecklists, withdrawDocLinks } from './live-docs/docs.ts';
 import { tellOfDroppedTexts } from './tracking/on-my-way.ts';
 import { endFinishedTrips, stopSharingOf, endTripsTo } from './tracking/sessions.ts';
 
@@ -95,7 +95,14 @@ export const wiring: Wire[] = [
     anonymizePayments,
   ),
   jobsChanged.causes(keepJobTextsTrue, releaseHeldInvites, endFinishedTrips, copyChecklists),
-  jobsLeaving.causes(withdrawJobTexts, keepFreedSlots, detachPayments, skipHeldInvites, endTripsTo),
+  jobsLeaving.causes(
+    withdrawJobTexts,
+    keepFreedSlots,
+    detachPayments,
+    skipHeldInvites,
+    endTripsTo,
+    withdrawDocLinks,
+  ),
   scheduleChanged.causes(endFilledOffers),
   campaignStopped.causes(stopOffer),
   paymentReceived.causes(inviteAfterPayment),

@@ -1,5 +1,6 @@
 // The server's data as this device knows it. Every row, and every list up to its boundary, is at
-// least as new as the event `seq`, so following the log from there keeps all of it current.
+// least as new as the event `seq`, so following the log from there keeps all of it current. The
+// exception is a row too large for its events, which is `outdated` until it is read anew.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   compareKeys,
@@ -31,6 +32,8 @@ export interface Cache {
   tables: Record<string, Table>;
   /** The last version of what was deleted, by `rowKey`. */
   tombstones: Record<string, number>;
+  /** The version that an event announced without its content, by `rowKey`. */
+  outdated: Record<string, number>;
   lists: Record<string, LoadedList>;
   /** The keys of the reads last shown, newest first: what is worth keeping for offline use. */
   recent: string[];
@@ -48,10 +51,10 @@ export interface Loaded {
 }
 
 export function emptyCache(seq = 0): Cache {
-  return { seq, tables: {}, tombstones: {}, lists: {}, recent: [] };
+  return { seq, tables: {}, tombstones: {}, outdated: {}, lists: {}, recent: [] };
 }
 
-export function rowKey(kind: Kind, id: string): string {
+export function rowKey(kind: Pick<Kind, 'name'>, id: string): string {
   return `${kind.name}/${id}`;
 }
 
@@ -67,8 +70,14 @@ function knownVersion(cache: Cache, kind: Kind, id: string): number {
 function put(cache: Cache, kind: Kind | undefined, entity: Entity): void {
   if (!kind || entity.version <= knownVersion(cache, kind, entity.id)) return;
   if (kind.parent && rowKey(kind.parent.kind, parentId(kind, entity)) in cache.tombstones) return;
-  delete cache.tombstones[rowKey(kind, entity.id)];
+  const key = rowKey(kind, entity.id);
+  delete cache.tombstones[key];
+  if (entity.version >= (cache.outdated[key] ?? Infinity)) delete cache.outdated[key];
   (cache.tables[kind.name] ??= {})[entity.id] = entityOnly(kind, entity);
+}
+
+function outdate(cache: Cache, kind: Kind, { id, version }: Entity): void {
+  if (version > knownVersion(cache, kind, id)) cache.outdated[rowKey(kind, id)] = version;
 }
 
 function remove(cache: Cache, kind: Kind, { id, version }: Entity): void {
@@ -127,9 +136,10 @@ export const cacheSlice = createSlice({
         if (seq !== cache.seq + 1) continue;
         cache.seq = seq;
         const kind = kindOfEvent(type);
-        if (type === kind?.events.deleted) remove(cache, kind, data as Entity);
-        else if (kind?.fields.every((name) => name in (data as Entity)))
-          put(cache, kind, data as Entity);
+        const entity = data as Entity;
+        if (type === kind?.events.deleted) remove(cache, kind, entity);
+        else if (kind?.fields.every((name) => name in entity)) put(cache, kind, entity);
+        else if (kind?.mayBeLarge) outdate(cache, kind, entity);
       }
     },
     readsShown(cache, { payload: keys }: PayloadAction<string[]>) {

@@ -1,4 +1,10 @@
-import { RELOAD_EVENT, toRequest, type RouteInput, type RouteName } from '@sbm/contract';
+import {
+  kindOfEvent,
+  RELOAD_EVENT,
+  toRequest,
+  type RouteInput,
+  type RouteName,
+} from '@sbm/contract';
 import { authorization, createSender, SIGNED_OUT, SyncError, type Send } from './api';
 import { createCall, type Call } from './call';
 import type { KeptPictures } from './kept-pictures';
@@ -69,6 +75,7 @@ export function createSync(parts: SyncParts): Sync {
   function emit(event: Frame): void {
     if (event.type === RELOAD_EVENT) resumeWork();
     else refetch.after(event);
+    if (kindOfEvent(event.type)?.mayBeLarge) loader.loadOutdated();
     for (const listener of listeners) listener(event);
   }
 

@@ -5,7 +5,7 @@ import { pageAnswered, readsShown, type Loaded } from './cache';
 import type { Unsubscribe } from './parts';
 import { isList, isSearch, listOf, type Read } from './reads';
 import { outcomeChanged, type Outcome, type SyncStore } from './store';
-import { createListSelector, selectEntity, selectIsGone } from './views';
+import { createListSelector, selectEntity, selectIsGone, selectIsOutdated } from './views';
 
 const LARGEST_PAGE = 200;
 
@@ -14,6 +14,7 @@ export interface Loader {
   /** Loads the entity, or the list's next page. A failure goes to the store. */
   load: (read: Read) => Promise<void>;
   loadMissing: () => void;
+  loadOutdated: () => void;
   /** Fetches anew all that is watched, without touching the store. */
   fetchWatched: () => Promise<Loaded[]>;
 }
@@ -60,6 +61,8 @@ export function createLoader(store: SyncStore, send: Send): Loader {
           underWay.delete(attempt);
           if (epoch !== store.getState().cache.epoch) return;
           store.dispatch(outcomeChanged({ key: read.key, outcome }));
+          // It may have changed again while this answer was on its way.
+          if (!outcome?.failure && selectIsOutdated(store.getState(), read)) void load(read);
         });
     underWay.set(attempt, loading);
     store.dispatch(outcomeChanged({ key: read.key }));
@@ -69,8 +72,10 @@ export function createLoader(store: SyncStore, send: Send): Loader {
   function isMissing(read: Read): boolean {
     const state = store.getState();
     if (!state.client.account?.member) return false;
-    if (!isList(read)) return !selectEntity(state, read) && !selectIsGone(state, read);
-    return !state.cache.lists[read.key] || !!state.client.outcomes[read.key]?.failure;
+    if (isList(read))
+      return !state.cache.lists[read.key] || !!state.client.outcomes[read.key]?.failure;
+    if (selectIsGone(state, read)) return false;
+    return !selectEntity(state, read) || selectIsOutdated(state, read);
   }
 
   async function fetchAnew(read: Read): Promise<Loaded[]> {
@@ -96,6 +101,9 @@ export function createLoader(store: SyncStore, send: Send): Loader {
     },
     loadMissing() {
       for (const read of watched().filter(isMissing)) void load(read);
+    },
+    loadOutdated() {
+      for (const read of watched()) if (selectIsOutdated(store.getState(), read)) void load(read);
     },
     fetchWatched: async () => (await Promise.all(watched().map(fetchAnew))).flat(),
   };

@@ -1,7 +1,7 @@
 // The cache is stored as one snapshot in small pieces, all with the same stamp. Pieces of two
 // snapshots, as a crash or a second tab can leave them, are never put together.
 import { kinds, routes } from '@sbm/contract';
-import { emptyCache, type Cache, type Row } from './cache';
+import { emptyCache, rowKey, type Cache, type Row } from './cache';
 import { chooseWhatToKeep } from './eviction';
 import type { Folder } from './folder';
 import { readOfKey } from './reads';
@@ -15,7 +15,7 @@ export interface Piece {
   stamp: string;
   rows: Row[];
   /** Only the first piece has it. */
-  head?: Pick<Cache, 'seq' | 'lists' | 'recent'> & { schema: string; pieces: number };
+  head?: Pick<Cache, 'seq' | 'lists' | 'recent' | 'outdated'> & { schema: string; pieces: number };
 }
 
 export async function saveCache(
@@ -36,7 +36,11 @@ export async function saveCache(
   }
 
   const { seq, recent } = cache;
-  const head = { seq, lists, recent, schema: SCHEMA, pieces: groups.length };
+  const keys = new Set(rows.map(({ kind, entity }) => rowKey({ name: kind }, entity.id)));
+  const outdated = Object.fromEntries(
+    Object.entries(cache.outdated).filter(([key]) => keys.has(key)),
+  );
+  const head = { seq, lists, recent, outdated, schema: SCHEMA, pieces: groups.length };
   const entries = [{ stamp, rows: [], head }, ...groups.map((rows) => ({ stamp, rows }))].map(
     (piece, at): [string, Piece] => [String(at), piece],
   );
@@ -47,10 +51,11 @@ export async function saveCache(
 export async function readCache(folder: Folder<Piece>): Promise<Cache | undefined> {
   const first = await folder.get('0');
   if (first?.head?.schema !== SCHEMA) return undefined;
-  const { seq, lists, recent, pieces } = first.head;
+  const { seq, lists, recent, outdated, pieces } = first.head;
   const cache = {
     ...emptyCache(seq),
     lists,
+    outdated,
     recent: recent.filter((key) => readOfKey(key).name in routes),
   };
   const rest = Array.from({ length: pieces }, (_, at) => folder.get(String(at + 1)));

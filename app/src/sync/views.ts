@@ -83,6 +83,11 @@ export function selectEntity(state: State, read: Read): Entity | undefined {
   return kind && selectStored(state, kind, idOfRead(state, read));
 }
 
+export function selectIsOutdated(state: State, read: Read): boolean {
+  const { kind } = routeOf(read.name);
+  return !!kind && rowKey(kind, idOfRead(state, read)) in state.cache.outdated;
+}
+
 export function selectIsGone(state: State, read: Read): boolean {
   const { kind } = routeOf(read.name);
   const status = state.client.outcomes[read.key]?.failure?.status;

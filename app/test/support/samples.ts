@@ -3,6 +3,7 @@ import type {
   Account,
   Business,
   Campaign,
+  Checklist,
   Contact,
   Conversation,
   Entity,
@@ -17,7 +18,7 @@ import type {
   SavedReply,
   SlotOffer,
 } from '@sbm/contract';
-import { addTime, DAY, HOUR, untouchedJob } from '@sbm/contract';
+import { addTime, DAY, HOUR, untouchedJob, unwrittenDoc } from '@sbm/contract';
 import { randomUUID } from 'node:crypto';
 
 const now = new Date().toISOString();
@@ -227,6 +228,19 @@ export const account: Account = {
   serverTime: now,
 };
 
+export const liveDoc = unwrittenDoc(job.id, 2, [
+  { id: 'water', kind: 'item', text: 'Shut off the water', checked: false },
+  { id: 'gate', kind: 'text', text: 'Gate code 4471', teamOnly: true },
+]);
+
+const checklist: Checklist = {
+  id: job.id,
+  version: 1,
+  service: job.service,
+  items: ['Shut off the water'],
+  createdAt: now,
+};
+
 /** By the name of their kind. */
 export const entities: Record<string, Entity[]> = {
   business: [business],
@@ -237,6 +251,8 @@ export const entities: Record<string, Entity[]> = {
   message: [message],
   job: [job],
   series: [],
+  livedoc: [liveDoc],
+  checklist: [checklist],
   campaign: [campaign],
   payment: [payment],
   'payment-request': [paymentRequest],

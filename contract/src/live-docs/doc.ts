@@ -7,13 +7,12 @@ import { jobKind } from '../schedule/job.ts';
 export const MAX_BLOCKS = 500;
 export const MAX_BLOCK_LENGTH = 10_000;
 export const TOO_MANY_BLOCKS = `A live doc can hold at most ${MAX_BLOCKS} blocks.`;
+export const BLOCK_TOO_LONG = 'A block can be at most 10,000 characters.';
+export const NOTHING_SHARED_YET = 'There is nothing to show yet.';
 
 const blockId = z.string().regex(/^[\w-]{1,64}$/, 'A block’s id is up to 64 letters and digits.');
 const blockKind = z.enum(['text', 'item', 'photo']);
-const blockText = z
-  .string()
-  .overwrite(toStorable)
-  .max(MAX_BLOCK_LENGTH, 'A block can be at most 10,000 characters.');
+const blockText = z.string().overwrite(toStorable).max(MAX_BLOCK_LENGTH, BLOCK_TOO_LONG);
 
 const block = z.object({
   id: blockId,
@@ -45,12 +44,32 @@ export const liveDocKind = defineKind(
 
 export type LiveDoc = EntityOf<typeof liveDocKind>;
 
-const newBlock = block.omit({ checkedByName: true, checkedAt: true, merged: true });
-const afterId = blockId.nullish().describe('Null is the top. Left out, or gone, it is the end.');
+export function liveDocPath(jobId: string): string {
+  return `/schedule/docs/${jobId}`;
+}
+
+/** A doc that nobody has edited or shared. */
+export function unwrittenDoc(jobId: string, version: number, blocks: Block[] = []): LiveDoc {
+  const untouched = { linkUrl: null, lastEditIds: [], updatedById: null, updatedAt: null };
+  return { id: jobId, version, jobId, content: { blocks }, ...untouched };
+}
+
+const newBlock = block
+  .omit({ checkedByName: true, checkedAt: true, merged: true })
+  .refine(
+    ({ kind, mediaId }) => (kind === 'photo') === !!mediaId,
+    'A photo needs a picture, and no other block can have one.',
+  );
+const afterId = blockId.nullish().describe('Null is the top. Left out, it is the end.');
 
 export const docOp = z.discriminatedUnion('op', [
   z.object({ op: z.literal('add'), block: newBlock, afterId }),
-  z.object({ op: z.literal('check'), blockId, checked: z.boolean() }),
+  z.object({
+    op: z.literal('check'),
+    blockId,
+    checked: z.boolean(),
+    tickOf: z.string().optional().describe('Whose tick is taken off. Anyone else’s stays.'),
+  }),
   z.object({
     op: z.literal('edit'),
     base: newBlock.describe('The block as its editor saw it.'),
@@ -73,8 +92,15 @@ export type DocOp = z.output<typeof docOp>;
 export type CustomerBlock = Pick<Block, 'id' | 'kind' | 'text' | 'checked' | 'mediaId'>;
 
 /** All that the customer's page, and its preview, may know. */
-export function customerBlocks({ content }: LiveDoc): CustomerBlock[] {
-  return content.blocks
+export function customerBlocks(blocks: Block[]): CustomerBlock[] {
+  return blocks
     .filter(({ teamOnly, text, mediaId }) => !teamOnly && (text.trim() || mediaId))
     .map(({ id, kind, text, checked, mediaId }) => ({ id, kind, text, checked, mediaId }));
+}
+
+/** `2 of 5 done`, if there are items. */
+export function describeProgress(blocks: CustomerBlock[]): string | undefined {
+  const items = blocks.filter(({ kind, text }) => kind === 'item' && text.trim());
+  const done = items.filter(({ checked }) => checked);
+  return items.length > 0 ? `${done.length} of ${items.length} done` : undefined;
 }

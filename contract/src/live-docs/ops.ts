@@ -33,8 +33,13 @@ function tick(checked: boolean, { member, doneAt }: DocEdit): Partial<Block> {
 
 function editText(blocks: Block[], { base, text, afterId }: Op<'edit'>, spareId: string): Block[] {
   const block = blocks.find(({ id }) => id === base.id);
+  if (!block && !text.trim()) return blocks;
   // Whoever deleted it may have done so to keep it from the customer.
-  if (!block) return insert(blocks, { ...base, text, merged: true, teamOnly: true }, afterId);
+  if (!block) {
+    const { id, kind, checked, mediaId } = base;
+    const back = { id, kind, checked, mediaId, text, merged: true, teamOnly: true };
+    return insert(blocks, namedFields(back), afterId);
+  }
 
   const merge = mergeText(base.text, block.text, text);
   if (merge.text.length <= MAX_BLOCK_LENGTH) {
@@ -55,12 +60,16 @@ function applyOp(blocks: Block[], op: DocOp, edit: DocEdit, index: number): Bloc
   if (!block) return blocks;
   const others = blocks.filter((other) => other !== block);
   switch (op.op) {
-    case 'check':
-      return op.checked === block.checked
-        ? blocks
-        : change(blocks, block.id, tick(op.checked, edit));
-    case 'move':
-      return op.afterId === block.id ? blocks : insert(others, block, op.afterId);
+    case 'check': {
+      const isUnseenTick =
+        !op.checked && (op.tickOf ?? block.checkedByName) !== block.checkedByName;
+      const isSettled = op.checked === block.checked || isUnseenTick;
+      return isSettled ? blocks : change(blocks, block.id, tick(op.checked, edit));
+    }
+    case 'move': {
+      const hasPlace = !op.afterId || others.some(({ id }) => id === op.afterId);
+      return hasPlace ? insert(others, block, op.afterId) : blocks;
+    }
     case 'remove': {
       const hasNewWords = (op.baseText ?? block.text) !== block.text && block.text.trim();
       return hasNewWords ? change(blocks, block.id, { merged: true }) : others;

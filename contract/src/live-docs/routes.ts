@@ -1,12 +1,11 @@
 import { z } from 'zod';
-import { defineKind, type EntityOf } from '../core/entity.ts';
 import * as field from '../core/fields.ts';
 import { defineList } from '../core/list.ts';
 import { patch } from '../core/offline.ts';
 import { answersWith, defineRoute, nothing } from '../core/route.ts';
-import { serviceName } from '../schedule/job.ts';
 import { linkPlaceholder } from '../templates/placeholders.ts';
 import { defineTemplate } from '../templates/template.ts';
+import { checklistDetails, checklistKind } from './checklist.ts';
 import { docOp, liveDocKind, MAX_BLOCKS, TOO_MANY_BLOCKS } from './doc.ts';
 import { applyEdit } from './ops.ts';
 
@@ -17,23 +16,6 @@ export const docLinkText = defineTemplate({
   initial: 'Hi {first_name}, you can follow your visit from {business_name} here: {link}',
   placeholders: [linkPlaceholder],
   needs: ['link'],
-});
-
-/** What the live doc of each new job of a service starts with. */
-export const checklistKind = defineKind('checklist', {
-  service: z.string(),
-  items: z.array(z.string()),
-  createdAt: z.iso.datetime(),
-});
-
-export type Checklist = EntityOf<typeof checklistKind>;
-
-export const checklistDetails = z.object({
-  service: serviceName,
-  items: z
-    .array(field.requiredText('An item', 500, 'An item cannot be empty.'))
-    .min(1, 'Add at least one item.')
-    .max(100, 'A checklist can have at most 100 items.'),
 });
 
 const aDoc = { input: z.object({ jobId: field.id }), ...answersWith(liveDocKind) };

@@ -4,15 +4,17 @@ import {
   docLinkText,
   liveDocKind,
   MAX_BLOCKS,
+  serviceKey,
+  startingBlocks,
   TOO_MANY_BLOCKS,
+  unwrittenDoc,
   writeText,
-  type Block,
   type CheckedInput,
   type Job,
   type LiveDoc,
 } from '@sbm/contract';
 import { invalid } from '../core/refusal.ts';
-import { entityTable } from '../database/entity-table.ts';
+import { entityTable, idsOf, isOneOf } from '../database/entity-table.ts';
 import type { EntityColumns } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
@@ -23,7 +25,7 @@ import { createLink } from '../pages/links.ts';
 import type { JobChange } from '../schedule/rows.ts';
 import { getJob, lockJob } from '../schedule/visits.ts';
 import { isAbout, withdrawTexts } from '../texting/waiting-texts.ts';
-import { startingBlocks } from './checklists.ts';
+import { checklistsFor } from './checklists.ts';
 
 declare module '../database/tables.ts' {
   interface Tables {
@@ -36,41 +38,41 @@ export const liveDocs = entityTable('liveDocs', liveDocKind);
 export const DOC_PAGE = 'doc';
 const DOC_TOPIC = 'live-doc';
 
-/** A job's doc is version 1, and has no row, until there is something in it. */
-function unwrittenDoc(jobId: string, blocks: Block[] = []): LiveDoc {
-  const untouched = { linkUrl: null, lastEditIds: [], updatedById: null, updatedAt: null };
-  return { id: jobId, version: 1, jobId, content: { blocks }, ...untouched };
-}
-
-export async function copyChecklists(tx: Tx, changes: JobChange[]): Promise<void> {
-  const added = changes.flatMap(({ before, job }) => (before ? [] : job));
-  if (added.length === 0) return;
-  const blocksFor = await startingBlocks(
-    tx,
-    added.map(({ service }) => service),
-  );
-  const docs = added.map(({ id, service }) => ({
-    ...unwrittenDoc(id, blocksFor(service)),
-    version: 2,
-  }));
-  await liveDocs.insertAll(
-    tx,
-    docs.filter(({ content }) => content.blocks.length > 0),
-  );
-}
-
-export async function getLiveDoc(tx: Tx, jobId: string): Promise<LiveDoc> {
-  const stored = await liveDocs.find(tx, jobId);
-  if (stored) return stored;
-  const { version, service } = await getJob(tx, jobId);
-  // A visit with no row yet shows the checklist that it will get.
-  return unwrittenDoc(jobId, version === 0 ? (await startingBlocks(tx, [service]))(service) : []);
-}
+/** A job's doc has this version, and no row, until there is something in it. */
+const EMPTY = 1;
 
 async function lockDoc(tx: Tx, jobId: string): Promise<{ job: Job; doc: LiveDoc }> {
   const job = await lockJob(tx, jobId);
   const doc = await liveDocs.find(tx, jobId);
-  return { job, doc: doc ?? (await liveDocs.insert(tx, unwrittenDoc(jobId))) };
+  return { job, doc: doc ?? (await liveDocs.insert(tx, unwrittenDoc(jobId, EMPTY))) };
+}
+
+/** Gives a job its service's checklist when it is new, or changes service with its doc unedited. */
+export async function copyChecklists(tx: Tx, changes: JobChange[]): Promise<void> {
+  const due = changes.flatMap(({ before, job }) =>
+    before && serviceKey(before.service) === serviceKey(job.service) ? [] : job,
+  );
+  if (due.length === 0) return;
+  const templates = await checklistsFor(tx, due);
+  const stored = await liveDocs
+    .select(tx)
+    .where(isOneOf('id', idsOf(due)))
+    .execute();
+  const fresh: LiveDoc[] = [];
+  for (const { id, service } of due) {
+    const blocks = startingBlocks(templates, service);
+    const doc = stored.find((candidate) => candidate.id === id);
+    if (doc && !doc.updatedAt) await liveDocs.update(tx, id, { content: { blocks } });
+    if (!doc && blocks.length > 0) fresh.push(unwrittenDoc(id, EMPTY + 1, blocks));
+  }
+  await liveDocs.insertAll(tx, fresh);
+}
+
+export async function getLiveDoc(tx: Tx, jobId: string): Promise<LiveDoc> {
+  const job = await getJob(tx, jobId);
+  if (job.version > 0) return (await liveDocs.find(tx, jobId)) ?? unwrittenDoc(jobId, EMPTY);
+  // A visit with no row yet shows the checklist that it will get.
+  return unwrittenDoc(jobId, 0, startingBlocks(await checklistsFor(tx, [job]), job.service));
 }
 
 export async function editLiveDoc(
@@ -106,13 +108,20 @@ export async function shareLiveDoc(tx: Tx, actor: Actor, { jobId }: AJob): Promi
   return liveDocs.update(tx, jobId, { linkUrl });
 }
 
-export async function unshareLiveDoc(tx: Tx, _actor: Actor, { jobId }: AJob): Promise<LiveDoc> {
-  const { job } = await lockDoc(tx, jobId);
-  const link = { page: DOC_PAGE, subjectId: jobId, contactId: job.contactId };
+/** Ends the links to these jobs' docs, and takes back the texts that still wait to bring them. */
+export async function withdrawDocLinks(tx: Tx, jobs: Job[]): Promise<void> {
+  const contactIds = jobs.map(({ contactId }) => contactId);
   await tx.db
     .deleteFrom('links')
-    .where((eb) => eb.and(link))
+    .where('page', '=', DOC_PAGE)
+    .where(isOneOf('contactId', contactIds))
+    .where(isOneOf('subjectId', idsOf(jobs)))
     .execute();
-  await withdrawTexts(tx, isAbout([jobId], DOC_TOPIC), 'The link was withdrawn.');
+  await withdrawTexts(tx, isAbout(idsOf(jobs), DOC_TOPIC), 'The link was withdrawn.');
+}
+
+export async function unshareLiveDoc(tx: Tx, _actor: Actor, { jobId }: AJob): Promise<LiveDoc> {
+  const { job } = await lockDoc(tx, jobId);
+  await withdrawDocLinks(tx, [job]);
   return liveDocs.update(tx, jobId, { linkUrl: null });
 }

@@ -1,8 +1,8 @@
-import { liveDocRoutes } from '@sbm/contract';
+import { liveDocRoutes, serviceKey } from '@sbm/contract';
 import { isOneOf } from '../database/entity-table.ts';
 import { readPage } from '../database/paging.ts';
 import type { Handlers } from '../http/handler.ts';
-import { checklists, refuseSecondChecklist, serviceKey } from './checklists.ts';
+import { checklists, refuseSecondChecklist } from './checklists.ts';
 import { editLiveDoc, getLiveDoc, shareLiveDoc, unshareLiveDoc } from './docs.ts';
 
 export const liveDocHandlers: Handlers<typeof liveDocRoutes> = {

@@ -10,6 +10,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
 import { Alerts } from '@/alerts';
 import { useRefusalWording } from '@/inbox';
+import { RefusedEdits } from '@/live-docs/refused-edits';
 import { usePaymentRefusalWording } from '@/payments/refusals';
 import { useJobRefusalWording } from '@/schedule/refusals';
 import { useConnection, useMe, useOutbox, useQuery, useSync, type Write } from '@/sync';
@@ -70,10 +71,11 @@ function RefusedWrite({ write }: { write: Write }): ReactNode {
 }
 
 function Banners(): ReactNode {
-  const refused = useOutbox().filter(({ refusal }) => refusal);
+  const refused = useOutbox().filter(({ route, refusal }) => refusal && route !== 'editLiveDoc');
   return (
     <>
       <OfflineBanner />
+      <RefusedEdits />
       {refused.map((write) => (
         <RefusedWrite key={write.id} write={write} />
       ))}

@@ -9,7 +9,12 @@ import { radius, sizes, space } from '../theme';
 import { Touchable } from '../touchable';
 import type { SwitchRowProps } from './switch-row';
 
-export function TickBox({ label, hint, value, onChange, disabled }: SwitchRowProps): ReactNode {
+interface TickBoxProps extends SwitchRowProps {
+  /** The box alone, where its words stand beside it. Screen readers still get the label. */
+  bare?: boolean;
+}
+
+export function TickBox({ label, hint, value, onChange, disabled, bare }: TickBoxProps): ReactNode {
   // In browsers, Space presses only what has the role of a button.
   function onKeyDown(event: KeyboardEvent): void {
     if (event.key !== ' ' || disabled) return;
@@ -20,6 +25,7 @@ export function TickBox({ label, hint, value, onChange, disabled }: SwitchRowPro
   return (
     <Touchable
       role="checkbox"
+      aria-label={bare ? label : undefined}
       aria-checked={value}
       disabled={disabled}
       onPress={() => void onChange(!value)}
@@ -27,14 +33,16 @@ export function TickBox({ label, hint, value, onChange, disabled }: SwitchRowPro
       {...Platform.select({ web: { onKeyDown } })}
     >
       <Icon icon={value ? SquareCheck : Square} color={value ? 'accent' : 'outline'} size={24} />
-      <Column grow>
-        <Text color={disabled ? 'muted' : 'text'}>{label}</Text>
-        {!!hint && (
-          <Text variant="small" color="muted">
-            {hint}
-          </Text>
-        )}
-      </Column>
+      {!bare && (
+        <Column grow>
+          <Text color={disabled ? 'muted' : 'text'}>{label}</Text>
+          {!!hint && (
+            <Text variant="small" color="muted">
+              {hint}
+            </Text>
+          )}
+        </Column>
+      )}
     </Touchable>
   );
 }
@@ -42,6 +50,8 @@ export function TickBox({ label, hint, value, onChange, disabled }: SwitchRowPro
 const styles = StyleSheet.create({
   box: {
     minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -6,6 +6,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Landmark from 'lucide-react-native/icons/landmark';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
@@ -24,6 +25,7 @@ const sections: SettingsSection[] = [
       { title: 'Overview', icon: ChartColumn, path: '/overview', ownersOnly: true },
       { title: 'Business profile', icon: Store, path: '/settings/business' },
       { title: 'Team', icon: Users, path: '/settings/team' },
+      { title: 'Checklists', icon: ListChecks, path: '/settings/checklists' },
     ],
   },
   {

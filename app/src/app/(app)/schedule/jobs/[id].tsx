@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { JobDoc } from '@/live-docs/job-doc';
 import { JobPayments, useJobBilling } from '@/payments/job-payments';
 import { JobScreen } from '@/schedule';
 import { JobOffers, PromoteButton, useOfferToPromote } from '@/slot-offers';
@@ -14,6 +15,7 @@ export default function JobRoute(): ReactNode {
         sections={(job) => (
           <>
             <JobOffers job={job} />
+            <JobDoc job={job} />
             <JobPayments job={job} />
           </>
         )}
