@@ -62,6 +62,8 @@ const visits: Record<string, Visit> = {
   '(app)/settings/reviews': { shows: 'No invites go out until there is a review URL.' },
   '(app)/settings/index': { shows: member.name },
   '(app)/settings/business': { shows: 'Central Time (Chicago)' },
+  '(app)/settings/business-hours': { shows: 'Always open' },
+  '(app)/settings/calls': { shows: '(512) 555-0177' },
   '(app)/settings/team': { shows: invite.email },
   '(app)/settings/texting-hours': { shows: '12:00 PM – 8:00 PM' },
   '(app)/settings/reminders': { shows: 'The day before' },

@@ -2,4 +2,5 @@
 @import './styles/controls.css';
 @import './styles/layout.css';
 @import './styles/panels.css';
+@import './styles/calls.css';
 @import './styles/phone.css';

@@ -1,6 +1,7 @@
 import type { TimeView } from '@sbm/contract';
 import type { ReactNode } from 'react';
 import type { BusinessDetails, Overview } from '../src/page-server/answers.ts';
+import { MemberPhones } from './calls/member-phones.tsx';
 import { useLive, useRemembered } from './data.ts';
 import { Masthead } from './masthead.tsx';
 import { ClockPanel } from './panels/clock.tsx';
@@ -49,6 +50,9 @@ export function Workbench(): ReactNode {
             )}
           </div>
           <div className="column">
+            {business?.phoneNumber && (
+              <MemberPhones businessId={business.id} number={business.phoneNumber} now={time.now} />
+            )}
             <Mailbox time={time} />
             <Pushes businessId={business?.id} members={details?.members ?? []} time={time} />
           </div>

@@ -47,7 +47,7 @@ export function ContactConversation({ contact }: { contact: Contact }): ReactNod
   const latest = items.filter(({ direction, body }) => direction !== 'system' && body);
 
   function byline({ direction, sentByName, status, createdAt }: Message): string {
-    const author = direction === 'in' ? contact.name || 'They wrote' : (sentByName ?? 'Automatic');
+    const author = direction === 'in' ? contact.name || 'From them' : (sentByName ?? 'Automatic');
     const unsent = (status === 'failed' || status === 'skipped') && 'Not sent';
     return [author, formatRecent(createdAt, timeView), unsent].filter(Boolean).join(' · ');
   }

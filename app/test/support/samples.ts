@@ -272,6 +272,7 @@ export const answers: Answers = {
     items: [{ service: 'Drain cleaning', minutes: 90, priceCents: 18_900 }],
     nextCursor: null,
   },
+  getMyPhone: { phone: '+15125550177' },
   getPayoutStatus: { status: 'not_connected' },
   getPaymentTotals: {
     received: [{ currency: 'USD', method: 'cash', paidCents: 5000, refundedCents: 0 }],

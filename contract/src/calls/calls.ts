@@ -9,6 +9,9 @@ import { defineTemplate } from '../templates/template.ts';
 export const MISSED_CALL_TOPIC = 'missed-call';
 export const AWAY_TOPIC = 'away';
 
+/** The most phones that a carrier rings at once. */
+export const MAX_RINGING = 10;
+
 /** Stands in place of the phone number of all who hide theirs. */
 export const WITHHELD = 'Withheld number';
 

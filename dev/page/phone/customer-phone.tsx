@@ -2,6 +2,7 @@ import { formatPhone, normalizePhone, type TimeView } from '@sbm/contract';
 import { Smartphone } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { BusinessDetails, ListedBusiness } from '../../src/page-server/answers.ts';
+import { CustomerCall } from '../calls/customer-call.tsx';
 import { useRemembered } from '../data.ts';
 import { Panel } from '../parts/panel.tsx';
 import { Chat } from './chat.tsx';
@@ -35,6 +36,7 @@ export function CustomerPhone({ business, number, details, time }: Props): React
           <strong>{business.name}</strong>
           <span className="hint">{formatPhone(number)}</span>
         </p>
+        <CustomerCall from={phone} to={number} businessName={business.name} now={time.now} />
         <Chat key={phone} businessId={business.id} phone={phone} time={time} />
         <Composer from={phone} to={number} openers={details?.openers ?? []} />
       </div>

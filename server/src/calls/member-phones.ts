@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   addTime,
   DAY,
+  MAX_RINGING,
   MINUTE,
   whyNotTextable,
   type CheckedInput,
@@ -37,8 +38,6 @@ const CODE_TOPIC = 'phone-code';
 const CODE_LIFE = 10 * MINUTE;
 const CODES_PER_DAY = 5;
 const MAX_GUESSES = 5;
-/** The most that a carrier rings at once. */
-const MAX_RINGING = 10;
 
 export async function readMemberPhone(tx: Tx, memberId: string): Promise<string | null> {
   const mine = tx.db.selectFrom('memberPhones').select('phone').where('memberId', '=', memberId);

@@ -5,7 +5,8 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDraft } from '@/sync';
-import { Avatar, Badge, Column, Icon, Inline, makeStyles, space, Text } from '@/ui';
+import { Avatar, Badge, Column, Icon, Inline, makeStyles, space, Text, tones } from '@/ui';
+import { callMark } from '../call-mark';
 import { customerName, useAssigneeName } from '../names';
 import { WaitBadge } from '../teamwork/waiting';
 
@@ -18,10 +19,12 @@ function Preview({ conversation }: { conversation: Conversation }): ReactNode {
   const unread = unreadCount > 0;
   // What the customer wrote matters more than an older draft.
   const showsDraft = !!draft && !unread;
+  const call = lastMessage?.callOutcome && callMark(lastMessage.direction, lastMessage.callOutcome);
   return (
     <Inline grow gap="xs">
       {showsDraft && <Badge label="Draft" tone="warning" />}
-      {!showsDraft && lastMessage?.direction === 'out' && !lastMessage.failed && (
+      {!showsDraft && call && <Icon icon={call.icon} color={tones[call.tone].ink} size={14} />}
+      {!showsDraft && !call && lastMessage?.direction === 'out' && !lastMessage.failed && (
         <View role="img" aria-label="Our text:">
           <Icon icon={Reply} size={14} />
         </View>

@@ -44,6 +44,8 @@ function Filters({ filter }: { filter: InboxFilter }): ReactNode {
 }
 
 interface InboxScreenProps {
+  /** A banner above the list. */
+  notice?: ReactNode;
   /** As the address gives it. */
   filter?: string;
   /** The conversation that stands beside the list at a desk. */
@@ -52,7 +54,12 @@ interface InboxScreenProps {
   openAt?: string;
 }
 
-export function InboxScreen({ filter: asked, openId, openAt }: InboxScreenProps): ReactNode {
+export function InboxScreen({
+  notice,
+  filter: asked,
+  openId,
+  openAt,
+}: InboxScreenProps): ReactNode {
   const isDesk = useIsDesk();
   const timeView = useTimeView();
   const [search, setSearch] = useState('');
@@ -94,6 +101,7 @@ export function InboxScreen({ filter: asked, openId, openAt }: InboxScreenProps)
         {!q && <Filters filter={filter} />}
       </Column>
       <Divider />
+      {notice}
       <List
         key={`${filter} ${q}`}
         label="Conversations"

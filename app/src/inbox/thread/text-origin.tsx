@@ -1,7 +1,9 @@
 import {
+  AWAY_TOPIC,
   CAMPAIGN_TOPIC,
   JOB_TOPIC,
   jobPath,
+  MISSED_CALL_TOPIC,
   PAYMENT_TOPIC,
   paymentPath,
   REMINDER_TOPIC,
@@ -35,6 +37,8 @@ const origins: Record<string, Origin> = {
     icon: Megaphone,
     pathOf: (id) => `/contacts/campaigns/${id}`,
   },
+  [MISSED_CALL_TOPIC]: { label: 'Missed-call text', icon: Zap },
+  [AWAY_TOPIC]: { label: 'Away reply', icon: Zap },
   [JOB_TOPIC]: { label: 'Job update', icon: CalendarDays, pathOf: jobPath },
   [REMINDER_TOPIC]: { label: 'Reminder', icon: Bell, pathOf: jobPath },
   [REQUEST_TOPIC]: { label: 'Payment reminder', icon: Bell },

@@ -13,6 +13,7 @@ function sharesGroup(message: Message, next: Message | undefined): boolean {
     ['received', 'delivered'].includes(message.status) &&
     next.status === message.status &&
     next.direction === message.direction &&
+    next.channel === message.channel &&
     next.purpose === message.purpose &&
     next.sentByName === message.sentByName &&
     Date.parse(next.createdAt) - Date.parse(message.createdAt) < GROUP_GAP
@@ -30,7 +31,8 @@ export function threadRows(
   return messages.flatMap((message, index): ThreadRow[] => {
     const day = days[index] ?? '';
     const endsGroup = day !== days[index + 1] || !sharesGroup(message, messages[index + 1]);
-    const row = { type: message.direction, id: message.id, message, endsGroup };
+    const type = message.channel === 'call' ? 'system' : message.direction;
+    const row = { type, id: message.id, message, endsGroup };
     const startsDay = index === 0 ? !hasOlder : day !== days[index - 1];
     return startsDay ? [{ type: 'day', id: `day ${message.id}`, day }, row] : [row];
   });

@@ -56,7 +56,7 @@ export interface ThreadHandle {
 
 type MessageView = ComponentType<{ message: Message }>;
 
-/** By `message.topic`: `Line` replaces a system line, and `Tag` stands under a text. */
+/** By topic, or else by channel: `Line` draws what is no text, and `Tag` stands under a text. */
 export type TopicViews = Record<string, { Line?: MessageView; Tag?: MessageView }>;
 
 export function Thread({
@@ -93,7 +93,7 @@ export function Thread({
   function renderRow(row: ThreadRow): ReactNode {
     if (row.type === 'day') return <DayDivider day={row.day} />;
     if (row.message.channel === 'note') return <NoteCard message={row.message} />;
-    const { Line = SystemLine, Tag } = topics?.[row.message.topic ?? ''] ?? {};
+    const { Line = SystemLine, Tag } = topics?.[row.message.topic ?? row.message.channel] ?? {};
     if (row.type === 'system') return <Line key={row.id} message={row.message} />;
     const refusal = outbox.find(({ id }) => id === row.id)?.refusal?.message;
     return (

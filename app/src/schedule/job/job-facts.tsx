@@ -15,6 +15,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Repeat from 'lucide-react-native/icons/repeat';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
+import { CallRow } from '@/calls/call-buttons';
 import { openMaps } from '@/device';
 import { useEntity, useList, useTimeView } from '@/sync';
 import { Badge, Column, Icon, Inline, Row, Section, Text, useAttempt } from '@/ui';
@@ -57,6 +58,7 @@ export function JobFacts({ job }: { job: Job }): ReactNode {
             onPress={() => attempt(openMaps(address))}
           />
         )}
+        <CallRow customer={job} />
         <Row
           chevron
           icon={MessageSquare}

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { CallButton } from '@/calls/call-buttons';
 import { ContactScreen } from '@/contacts/contact-screen';
 import { ContactConversation, TextContactButton } from '@/inbox/contact-conversation';
 import { PaymentsSection } from '@/payments/payments-section';
@@ -14,6 +15,7 @@ export default function ContactRoute(): ReactNode {
       actions={(contact) => (
         <>
           <TextContactButton contact={contact} />
+          <CallButton customer={{ contactId: contact.id, contactPhone: contact.phone }} />
           <BookContactButton contact={contact} />
         </>
       )}

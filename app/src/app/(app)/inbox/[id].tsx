@@ -1,6 +1,8 @@
 import { REQUEST_TOPIC, REVIEW_TOPIC } from '@sbm/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { CallAction } from '@/calls/call-buttons';
+import { CallEntry } from '@/calls/call-entry';
 import { ConversationScreen, CustomerDetails, type TopicViews } from '@/inbox';
 import { QueuedPayments, RequestPaymentAction, RequestStatus } from '@/payments/in-conversation';
 import { PaymentsSection } from '@/payments/payments-section';
@@ -10,6 +12,7 @@ import { BookAction } from '@/schedule/book-buttons';
 import { ContactJobs } from '@/schedule/contact-jobs';
 
 const topics: TopicViews = {
+  call: { Line: CallEntry },
   [REQUEST_TOPIC]: { Tag: RequestStatus },
   [REVIEW_TOPIC]: { Line: InviteLine },
 };
@@ -22,6 +25,7 @@ export default function ConversationRoute(): ReactNode {
       filter={filter}
       actions={(conversation) => (
         <>
+          <CallAction customer={conversation} />
           <BookAction conversation={conversation} />
           <RequestPaymentAction conversation={conversation} />
           <SendInviteAction contactId={conversation.contactId} />

@@ -1,6 +1,7 @@
 import { useGlobalSearchParams, useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { NobodyRings } from '@/calls/nobody-rings';
 import { InboxScreen } from '@/inbox';
 import { Split } from '@/ui';
 
@@ -10,7 +11,14 @@ export const unstable_settings = { anchor: Platform.select({ native: 'index' }) 
 function InboxBeside(): ReactNode {
   const { filter, id, at } = useGlobalSearchParams<{ filter?: string; id?: string; at?: string }>();
   const isOpen = useSegments().at(-1) === '[id]';
-  return <InboxScreen filter={filter} openId={isOpen ? id : undefined} openAt={at} />;
+  return (
+    <InboxScreen
+      notice={<NobodyRings />}
+      filter={filter}
+      openId={isOpen ? id : undefined}
+      openAt={at}
+    />
+  );
 }
 
 export default function InboxLayout(): ReactNode {

@@ -3,11 +3,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import FileText from 'lucide-react-native/icons/file-text';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Landmark from 'lucide-react-native/icons/landmark';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Phone from 'lucide-react-native/icons/phone';
 import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import User from 'lucide-react-native/icons/user';
@@ -24,6 +26,8 @@ const sections: SettingsSection[] = [
     screens: [
       { title: 'Overview', icon: ChartColumn, path: '/overview', ownersOnly: true },
       { title: 'Business profile', icon: Store, path: '/settings/business' },
+      { title: 'Business hours', icon: DoorOpen, path: '/settings/business-hours' },
+      { title: 'Calls', icon: Phone, path: '/settings/calls' },
       { title: 'Team', icon: Users, path: '/settings/team' },
       { title: 'Checklists', icon: ListChecks, path: '/settings/checklists' },
     ],

@@ -1,0 +1,1 @@
+export { BusinessHoursScreen as default } from '@/calls/business-hours-screen';
