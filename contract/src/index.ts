@@ -27,6 +27,7 @@ export * from './core/list.ts';
 export * from './core/money.ts';
 export * from './core/offline.ts';
 export * from './core/phone.ts';
+export * from './core/private-text.ts';
 export * from './core/refusal.ts';
 export * from './core/route.ts';
 export * from './core/text.ts';

@@ -60,6 +60,7 @@ export async function startDevServer(
     payments: standInPayments(pool, clock),
     push: standInPush(pool, clock),
     createLogin: mailedCodeLogin,
+    mayCreateBusiness: () => true,
   });
   const server = await createServer(options);
 

@@ -6,6 +6,7 @@ import { pruneCodes } from './accounts/mailed-codes.ts';
 import { alertHandlers } from './alerts/devices.ts';
 import type { PushGateway } from './alerts/gateway.ts';
 import { deliverPushes } from './alerts/pushes.ts';
+import { checkReceipts } from './alerts/receipts.ts';
 import { businesses, businessHandlers } from './business/businesses.ts';
 import { campaignHandlers } from './campaign-routes.ts';
 import { campaigns } from './campaigns/tables.ts';
@@ -13,6 +14,7 @@ import { contactHandlers } from './contacts/handlers.ts';
 import { importHandlers } from './contacts/import/import-contacts.ts';
 import { contacts } from './contacts/table.ts';
 import type { Clock } from './core/clock.ts';
+import type { Logger } from './core/logger.ts';
 import type { Mailer } from './core/mailer.ts';
 import type { Db } from './database/tables.ts';
 import type { Transact, Tx } from './database/tx.ts';
@@ -66,6 +68,7 @@ export interface FeatureParts {
   ownerDb: Db;
   wakeups: Wakeups;
   clock: Clock;
+  logger: Logger;
   login: Login;
   mailer: Mailer;
   messaging: MessagingGateway;
@@ -73,17 +76,18 @@ export interface FeatureParts {
   push: PushGateway;
   appUrl: string;
   mapTiles: MapTiles;
+  mayCreateBusiness: (email: string) => boolean;
 }
 
 export function routeHandlers(parts: FeatureParts): Handlers<Routes> {
-  const { transact, ownerDb, wakeups, clock, login, mailer, messaging, appUrl } = parts;
+  const { transact, ownerDb, mailer, messaging, appUrl } = parts;
   return {
     ...eventHandlers,
     ...businessHandlers,
     ...textingHandlers({ transact, messaging }),
     ...teamHandlers(inviteMailer(mailer, appUrl)),
-    ...accountHandlers({ ownerDb, transact, clock, login, wakeups }),
-    ...alertHandlers(ownerDb),
+    ...accountHandlers(parts),
+    ...alertHandlers(ownerDb, parts.push),
     ...savedReplyHandlers,
     ...contactHandlers,
     ...importHandlers(transact),
@@ -108,6 +112,7 @@ export function taskHandlers(parts: FeatureParts): TaskHandler[] {
     pruneCodes(ownerDb, clock),
     pruneUploads(ownerDb, clock),
     deliverPushes(push),
+    checkReceipts(push, parts.logger),
     fetchInboundMedia(parts.messaging),
     nudgeAboutWait,
     closeForgottenCall,

@@ -1,13 +1,15 @@
 export type { Credentials, Identity, Login, LoginParts } from './accounts/login.ts';
 export { mailedCodeLogin } from './accounts/mailed-codes.ts';
-export type { Push, PushGateway } from './alerts/gateway.ts';
+export type { Push, PushGateway, PushOutcome } from './alerts/gateway.ts';
 export type { Clock } from './core/clock.ts';
-export { createLogger, type Logger } from './core/logger.ts';
-export { smtpMailer, type Mail, type Mailer } from './core/mailer.ts';
+export { createLogger, type LoggedError, type Logger } from './core/logger.ts';
+export { smtpMailer, verifySmtp, type Mail, type Mailer } from './core/mailer.ts';
 export { invalid, notFound, Refusal } from './core/refusal.ts';
+export { openDatabase, type Database } from './open-database.ts';
 export { createServer, type Server, type ServerOptions } from './server.ts';
 export * from './texting/gateway.ts';
 export type { Pace } from './texting/pace.ts';
 export * from './payments/gateway.ts';
 export type * from './texting/call-gateway.ts';
 export type { MapTiles } from './tracking/page.ts';
+export type { Vitals } from './vitals.ts';

@@ -9,33 +9,30 @@ import type { Clock } from './core/clock.ts';
 import type { Logger } from './core/logger.ts';
 import type { Mailer } from './core/mailer.ts';
 import { Refusal } from './core/refusal.ts';
-import { createActionPool, createDb } from './database/connection.ts';
-import { prepareDatabase } from './database/migrate.ts';
 import type { Db } from './database/tables.ts';
-import { createTransact } from './database/transact.ts';
 import type { Transact } from './database/tx.ts';
-import { startWakeups } from './database/wakeups.ts';
 import { startFeeds } from './events/feeds.ts';
 import { startSocketWatch } from './events/socket-watch.ts';
 import { serveSocket } from './events/socket.ts';
 import { customerPages, getEntity, routeHandlers, taskHandlers } from './features.ts';
 import { serveApi } from './http/api.ts';
 import type { Authenticate } from './http/handler.ts';
-import { createHttp } from './http/http.ts';
+import { createHttp, type HttpSettings } from './http/http.ts';
 import { serveWebApp } from './http/web-app.ts';
+import { openDatabase } from './open-database.ts';
 import { startTaskRunner } from './tasks/runner.ts';
 import type { MessagingGateway } from './texting/gateway.ts';
 import { carrierPace, type Pace } from './texting/pace.ts';
 import { startSender } from './texting/sender.ts';
 import type { MapTiles } from './tracking/page.ts';
-import { wiring } from './wiring.ts';
+import { readVitals, type Vitals } from './vitals.ts';
 import { servePages } from './pages/serve.ts';
 import type { PaymentGateway } from './payments/gateway.ts';
 import { receivePaymentNews } from './payments/reconcile.ts';
 import { receiveCallReport } from './calls/reports.ts';
 
 /** What an entry point hands in. */
-export interface ServerOptions {
+export interface ServerOptions extends HttpSettings {
   databaseUrl: string;
   /** Where customers and providers reach this server. */
   publicUrl: string;
@@ -43,8 +40,6 @@ export interface ServerOptions {
   appUrl: string;
   /** The folder of the exported browser app, to serve at `/`. */
   webAppFolder?: string;
-  /** Other origins whose pages may call the API. */
-  allowedOrigins?: (string | RegExp)[];
   /** For the map on the customer's tracking page. */
   mapTiles: MapTiles;
   clock: Clock;
@@ -55,6 +50,8 @@ export interface ServerOptions {
   payments: PaymentGateway;
   push: PushGateway;
   createLogin: (parts: LoginParts) => Login;
+  /** A business costs the operator a number and its texts. */
+  mayCreateBusiness: (email: string) => boolean;
 }
 
 export interface Server {
@@ -64,6 +61,7 @@ export interface Server {
   transactAt(clock: Clock): Transact;
   /** Makes the sender look again at what is due. */
   wakeSender(): void;
+  readVitals(): Promise<Vitals>;
 }
 
 function serveHealth(http: FastifyInstance, ownerDb: Db): void {
@@ -78,16 +76,8 @@ function serveHealth(http: FastifyInstance, ownerDb: Db): void {
 /** Migrates the database and starts the background work. */
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { databaseUrl, clock, logger, mailer, messaging, payments, pace = carrierPace } = options;
-  const pool = createActionPool(databaseUrl, logger);
-  const ownerDb = createDb(pool);
-  const role = await prepareDatabase(ownerDb, databaseUrl).catch(async (error: unknown) => {
-    await pool.end();
-    throw error;
-  });
-
-  const wakeups = startWakeups(databaseUrl, logger);
-  const transactAt = (time: Clock): Transact =>
-    createTransact({ pool, role, wakeups, wiring, publicUrl: options.publicUrl, clock: time });
+  const database = await openDatabase(options);
+  const { ownerDb, wakeups, transactAt } = database;
   const transact = transactAt(clock);
   const login = options.createLogin({ ownerDb, mailer, clock });
   const parts = { ...options, transact, ownerDb, wakeups, login };
@@ -97,7 +87,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const feeds = startFeeds({ transact, ownerDb, wakeups, logger });
   const watch = startSocketWatch((ids) => liveSessions(ownerDb, ids), wakeups, logger);
 
-  const http = await createHttp(logger, options.allowedOrigins ?? []);
+  const http = await createHttp(logger, options);
   const authenticate: Authenticate = (token) => findSession(ownerDb, token);
   serveHealth(http, ownerDb);
   serveApi(http, { handlers: routeHandlers(parts), authenticate, transact, getEntity, clock });
@@ -114,8 +104,12 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
   http.addHook('onClose', async () => {
     await Promise.all([sender, tasks, feeds, watch].map((running) => running.stop()));
-    await wakeups.stop();
-    await pool.end();
+    await database.close();
   });
-  return { http, transactAt, wakeSender: () => sender.wake() };
+  return {
+    http,
+    transactAt,
+    wakeSender: () => sender.wake(),
+    readVitals: () => readVitals(ownerDb, clock.now()),
+  };
 }

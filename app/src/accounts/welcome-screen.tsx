@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useSession } from '@/sync';
 import { CreateBusiness } from './create-business';
+import { InviteNeeded } from './invite-needed';
 import { JoinBusiness } from './join-business';
 
 export function WelcomeScreen(): ReactNode {
-  const { invites } = useSession();
-  return invites.length > 0 ? <JoinBusiness invites={invites} /> : <CreateBusiness />;
+  const { invites, mayCreateBusiness } = useSession();
+  if (invites.length > 0) return <JoinBusiness invites={invites} />;
+  return mayCreateBusiness ? <CreateBusiness /> : <InviteNeeded />;
 }

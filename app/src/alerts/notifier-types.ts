@@ -20,12 +20,14 @@ export interface Notifier {
   asksAtStart: boolean;
   /** Whether its notifications leave the sound to the app. */
   isSilent: boolean;
+  /** A tab in the background keeps its connection, and a phone's app does not. */
+  listensWhileAway: boolean;
   howToUnblock: string;
   openSettings?: () => Promise<void>;
   getPermission: () => Promise<Permission>;
   askPermission: () => Promise<Permission>;
   /** Null where this device gets no pushes. */
-  getPushToken: () => Promise<string | null>;
+  getPushToken: (readWebPushKey: () => Promise<{ key: string | null }>) => Promise<string | null>;
   show: (alert: ShownAlert, memberId: string) => Promise<void>;
   listen: (listeners: NotifierListeners) => () => void;
   dismissAll: () => Promise<void>;

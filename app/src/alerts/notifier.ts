@@ -62,6 +62,7 @@ function listen({ memberId, onPush, onTap }: NotifierListeners): () => void {
 export const notifier: Notifier = {
   asksAtStart: true,
   isSilent: false,
+  listensWhileAway: false,
   howToUnblock: 'Allow notifications for this app in your phone’s settings.',
   openSettings: () => Linking.openSettings(),
   listen,

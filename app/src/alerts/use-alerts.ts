@@ -18,7 +18,7 @@ interface Since {
 export function useAlerts(showBanner: (alert: ShownAlert) => void): void {
   const sync = useSync();
   const me = useMe();
-  const hasPushes = usePushes();
+  const reliesOnPushes = usePushes() && !notifier.listensWhileAway;
   const [admit] = useState(createAlertGate);
 
   async function announce(alert: ShownAlert, wording: AlertWording): Promise<void> {
@@ -39,8 +39,8 @@ export function useAlerts(showBanner: (alert: ShownAlert) => void): void {
 
   const onEvent = useEffectEvent((event: { type: string; data: unknown }, since: Since) => {
     // While the app is away, the push does the telling.
-    if (hasPushes && !isInFront()) return;
-    const listeningFor = Date.now() - (hasPushes ? since.inFront : since.started);
+    if (reliesOnPushes && !isInFront()) return;
+    const listeningFor = Date.now() - (reliesOnPushes ? since.inFront : since.started);
     const alert = freshAlert(event, { memberId: me.id, now: sync.now(), listeningFor });
     if (alert) void announce(alert, lockScreenWording(alert, me));
   });

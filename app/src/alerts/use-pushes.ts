@@ -20,7 +20,7 @@ export function usePushes(): boolean {
   useEffect(() => {
     if (isRegistered || permission !== 'granted' || connection !== 'online' || !isInFront) return;
     async function register(): Promise<void> {
-      const pushToken = await notifier.getPushToken();
+      const pushToken = await notifier.getPushToken(() => call('getWebPushKey', {}));
       if (!pushToken) return;
       await call('registerDevice', { pushToken });
       setIsRegistered(true);

@@ -6,7 +6,7 @@ import {
   type ErrorBoundaryProps,
 } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useAppUpdates } from '@/device';
+import { useAppUpdates, useCrashReport } from '@/device';
 import { SyncProvider, useSession } from '@/sync';
 import { AskedPath, CrashScreen, ScreenStack, UiProvider, useHeadingFont } from '@/ui';
 
@@ -50,7 +50,8 @@ function Routes(): ReactNode {
   );
 }
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
+  useCrashReport(error);
   return <CrashScreen onRetry={retry} />;
 }
 

@@ -1,5 +1,6 @@
 export { newId } from './new-id';
 export { apiUrl } from './api-url';
+export { useBusinessInReports, useCrashReport } from './crash-reports';
 export { isInFront, onFrontChange } from './front';
 export { openMaps } from './maps';
 export { network } from './network';

@@ -25,13 +25,19 @@ export interface SessionView {
   stage: Stage;
   email: string | null;
   invites: WaitingInvite[];
+  mayCreateBusiness: boolean;
 }
 
 export function useSession(): SessionView {
   const stage = useSelect(selectStage);
   const account = useSelect((state) => state.client.account);
   return useMemo(
-    () => ({ stage, email: account?.email ?? null, invites: account?.invites ?? [] }),
+    () => ({
+      stage,
+      email: account?.email ?? null,
+      invites: account?.invites ?? [],
+      mayCreateBusiness: account?.mayCreateBusiness ?? true,
+    }),
     [stage, account],
   );
 }

@@ -26,7 +26,7 @@ export { ProgressBar } from './progress-bar';
 export { Row, Section } from './row';
 export { Header, useGoBack } from './screen/header';
 export { AboveKeyboard, KeyboardScrollView } from './screen/keyboard';
-export { usePageTitle } from './screen/page';
+export { usePageTitle, useUnreadInTitle } from './screen/page';
 export { Screen, ScrollScreen } from './screen/screen';
 export { ScreenStack, Split } from './screen/split';
 export { AskedPath } from './shell/asked-path';

@@ -224,6 +224,7 @@ export const account: Account = {
   member,
   business,
   invites: [],
+  mayCreateBusiness: true,
   seq: 0,
   serverTime: now,
 };

@@ -35,6 +35,7 @@ async function identify(parts: AccountParts, credentials: Credentials): Promise<
 
 async function readAccount(parts: AccountParts, { email, member }: Session): Promise<Account> {
   const serverTime = parts.clock.now().toISOString();
+  const mayCreateBusiness = parts.mayCreateBusiness(email);
   if (!member) {
     const invites = (await invitesFor(parts, email)).map(
       ({ id, businessName, invitedByName, name, role }) => ({
@@ -45,11 +46,12 @@ async function readAccount(parts: AccountParts, { email, member }: Session): Pro
         role,
       }),
     );
-    return { email, serverTime, invites, seq: 0, member: null, business: null };
+    return { email, serverTime, mayCreateBusiness, invites, seq: 0, member: null, business: null };
   }
   return parts.transact({ businessId: member.businessId }, async (tx) => ({
     email,
     serverTime,
+    mayCreateBusiness,
     invites: [],
     // Read first, so that the entities are at least as new as it.
     seq: await latestSeq(tx),

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Business, CheckedInput, Member, WaitingInvite } from '@sbm/contract';
+import {
+  MAY_NOT_CREATE_BUSINESS,
+  type Business,
+  type CheckedInput,
+  type Member,
+  type WaitingInvite,
+} from '@sbm/contract';
 import { businesses } from '../business/businesses.ts';
 import type { Clock } from '../core/clock.ts';
 import { notFound, Refusal } from '../core/refusal.ts';
@@ -15,6 +21,7 @@ export interface OnboardingParts {
   ownerDb: Db;
   transact: Transact;
   clock: Clock;
+  mayCreateBusiness: (email: string) => boolean;
 }
 
 export type FoundInvite = WaitingInvite & { businessId: string; codeHash: string };
@@ -71,11 +78,12 @@ export function join(
 }
 
 export async function createBusiness(
-  { ownerDb, clock }: OnboardingParts,
+  { ownerDb, clock, mayCreateBusiness }: OnboardingParts,
   { userId, email }: Session,
   { id: givenId, ownerName, ...profile }: CheckedInput<'createBusiness'>,
   key?: string,
 ): Promise<Business> {
+  if (!mayCreateBusiness(email)) throw new Refusal(403, 'invite_needed', MAY_NOT_CREATE_BUSINESS);
   // There is no business yet to keep the key, so the key decides the id, and a repeat finds it.
   const id = givenId ?? (key ? sha256(key).slice(0, 32) : randomUUID());
   try {

@@ -3,12 +3,28 @@ import { createTeam, signIn, startTestServer } from '@sbm/test';
 import { expect, test } from 'vitest';
 
 const sent = [];
+
+function outcomeFor(token) {
+  if (token.startsWith('dead')) return { status: 'dead' };
+  const isFirstTry = sent.filter(({ to }) => to === token).length === 1;
+  if (token.startsWith('flaky') && isFirstTry)
+    return { status: 'failed', error: new Error('Down') };
+  return { status: 'accepted', ticket: `ticket of ${token}` };
+}
+
 const server = await startTestServer({
   push: {
     async send(pushes) {
       sent.push(...pushes);
-      return { deadTokens: pushes.map(({ to }) => to).filter((token) => token.startsWith('dead')) };
+      return new Map(pushes.map(({ to }) => [to, outcomeFor(to)]));
     },
+    readReceipts: async (tickets) =>
+      new Map(
+        tickets.map((ticket) => [
+          ticket,
+          { status: ticket.includes('gone') ? 'dead' : 'accepted' },
+        ]),
+      ),
   },
 });
 
@@ -98,4 +114,17 @@ test('a dead token is dropped', async () => {
   await addPhone(team.owner, 'dead-phone');
   expect(await phonesRungBy(() => team.newLead())).toEqual(['dead-phone']);
   expect(await phonesRungBy(() => team.newLead())).toEqual([]);
+});
+
+test('a failed push is tried again for its device alone, and a receipt drops a dead token', async () => {
+  const team = await createTeam(server);
+  for (const token of ['flaky', 'gone', 'well']) await addPhone(team.owner, token);
+  expect(await phonesRungBy(() => team.newLead())).toEqual(['flaky', 'flaky', 'gone', 'well']);
+
+  await server.sql(`select graphile_worker.reschedule_jobs(array_agg(id), run_at := now())
+    from graphile_worker.jobs where task_identifier = 'read-push-receipts'`);
+  await expect.poll(() => server.sql('select from push_tickets')).toEqual([]);
+  expect(
+    await server.sql(`select push_token from devices where push_token in ('gone', 'well')`),
+  ).toEqual([{ push_token: 'well' }]);
 });

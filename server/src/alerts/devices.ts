@@ -1,6 +1,8 @@
 import type { alertRoutes } from '@sbm/contract';
 import type { Db, Owned } from '../database/tables.ts';
+import type { Tx } from '../database/tx.ts';
 import type { Handlers, MemberSession } from '../http/handler.ts';
+import type { PushGateway } from './gateway.ts';
 
 declare module '../database/tables.ts' {
   interface Tables {
@@ -22,8 +24,14 @@ export async function registerDevice(
     .execute();
 }
 
-export function alertHandlers(ownerDb: Db): Handlers<typeof alertRoutes> {
+export async function dropDevices(tx: Tx, pushTokens: string[]): Promise<void> {
+  if (pushTokens.length === 0) return;
+  await tx.db.deleteFrom('devices').where('pushToken', 'in', pushTokens).execute();
+}
+
+export function alertHandlers(ownerDb: Db, push: PushGateway): Handlers<typeof alertRoutes> {
   return {
+    getWebPushKey: { outsideTransaction: () => Promise.resolve({ key: push.webPushKey }) },
     registerDevice: {
       outsideTransaction: (session, input) => registerDevice(ownerDb, session, input),
     },

@@ -8,7 +8,18 @@ export interface Push {
   data: PushData;
 }
 
+export type PushOutcome =
+  /** With a ticket, a receipt tells later what became of it. */
+  | { status: 'accepted'; ticket?: string }
+  /** The token reaches no device any more. */
+  | { status: 'dead' }
+  | { status: 'failed'; error: unknown };
+
 export interface PushGateway {
-  /** Answers with the tokens that reach no device any more. If it throws, all are tried again. */
-  send(pushes: Push[]): Promise<{ deadTokens: string[] }>;
+  /** What a browser subscribes with. Without one, browsers get no pushes. */
+  webPushKey: string | null;
+  /** Answers for every push, by its token. One that fails does not stop the others. */
+  send(pushes: Push[]): Promise<Map<string, PushOutcome>>;
+  /** Answers by ticket, for those that have a receipt. */
+  readReceipts(tickets: string[]): Promise<Map<string, PushOutcome>>;
 }

@@ -11,14 +11,23 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
-export function smtpMailer(url: string, from: string): Mailer {
+function connect(url: string): ReturnType<typeof createTransport> {
   const patience = 10 * SECOND;
-  const transport = createTransport({
+  return createTransport({
     url,
     connectionTimeout: patience,
     greetingTimeout: patience,
     socketTimeout: patience,
   });
+}
+
+/** Connects and signs in, and sends nothing. */
+export async function verifySmtp(url: string): Promise<void> {
+  await connect(url).verify();
+}
+
+export function smtpMailer(url: string, from: string): Mailer {
+  const transport = connect(url);
   return {
     async send(mail) {
       await transport.sendMail({ from, ...mail });

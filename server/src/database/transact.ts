@@ -2,6 +2,7 @@ import { RELOAD_EVENT, type Business } from '@sbm/contract';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Clock } from '../core/clock.ts';
+import { noteBusiness } from '../core/logger.ts';
 import { notFound } from '../core/refusal.ts';
 import { dbOn } from './connection.ts';
 import { isDeadlock } from './errors.ts';
@@ -107,7 +108,7 @@ export function createTransact(parts: TransactParts): Transact {
       steps: [],
     };
     const client = await pool.connect();
-    let tx: Tx;
+    let tx: Tx | undefined;
     let result: Result;
     try {
       tx = await begin(client, scope, effects);
@@ -119,6 +120,7 @@ export function createTransact(parts: TransactParts): Transact {
         () => client.release(),
         (broken: Error) => client.release(broken),
       );
+      noteBusiness(error, tx?.business.id);
       throw error;
     }
 

@@ -8,6 +8,7 @@ import {
 } from '@sbm/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Clock } from '../core/clock.ts';
+import { noteBusiness } from '../core/logger.ts';
 import type { Transact } from '../database/tx.ts';
 import { readUpload, sendFile } from './files.ts';
 import type {
@@ -17,6 +18,7 @@ import type {
   MemberSession,
   PreparedAction,
   Procedure,
+  Session,
 } from './handler.ts';
 import { runOnce, type GetEntity } from './once.ts';
 import { admit, readDoneAt, readInput, readWriteKey } from './request.ts';
@@ -33,10 +35,14 @@ function refuseWith(error: Error): Action {
   return () => Promise.reject(error);
 }
 
-async function answer(parts: ApiParts, name: RouteName, request: FastifyRequest): Promise<object> {
+async function answer(
+  parts: ApiParts,
+  name: RouteName,
+  request: FastifyRequest,
+  session?: Session,
+): Promise<object> {
   const route: Route = routes[name];
   const handler = parts.handlers[name] as Action | PreparedAction | Procedure;
-  const session = await admit(request, route, parts.authenticate);
   const input = readInput(request, route);
   const key = route.keyless ? undefined : readWriteKey(request, input, session);
   const file = route.upload && (await readUpload(request, route.upload.maxBytes));
@@ -65,7 +71,11 @@ export function serveApi(http: FastifyInstance, parts: ApiParts): void {
       exposeHeadRoute: false,
       async handler(request, reply) {
         void reply.header('cache-control', 'no-store');
-        const answered = await answer(parts, name, request);
+        const session = await admit(request, routes[name], parts.authenticate);
+        const answered = await answer(parts, name, request, session).catch((error: unknown) => {
+          noteBusiness(error, session?.member?.businessId);
+          throw error;
+        });
         const isFile = (routes[name] as Route).output === fileAnswer;
         return isFile ? sendFile(reply, answered as FileAnswer) : answered;
       },

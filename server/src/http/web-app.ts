@@ -1,4 +1,3 @@
-import { sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '../core/refusal.ts';
@@ -8,9 +7,10 @@ export async function serveWebApp(http: FastifyInstance, root: string | undefine
   if (root) {
     await http.register(fastifyStatic, {
       root,
+      preCompressed: true,
       cacheControl: false,
       setHeaders(reply, file) {
-        const hasHashInName = file.includes(`${sep}_expo${sep}`);
+        const hasHashInName = /[.-][0-9a-f]{32}\b[^/\\]*$/.test(file);
         void reply.header(
           'cache-control',
           hasHashInName ? 'max-age=31536000, immutable' : 'no-cache',

@@ -4,8 +4,7 @@ import { expect, test } from 'vitest';
 let attempts = 0;
 const server = await startTestServer({
   push: {
-    send: () =>
-      ++attempts === 1 ? Promise.reject(new Error('Down')) : Promise.resolve({ deadTokens: [] }),
+    send: () => (++attempts === 1 ? Promise.reject(new Error('Down')) : Promise.resolve(new Map())),
   },
 });
 const tasksLeft = (name) =>

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { SECOND } from '@sbm/contract';
+import { maskPrivate, SECOND } from '@sbm/contract';
 import { Logger as WorkerLogger, parseCronItems, run, type WorkerEvents } from 'graphile-worker';
 import type pg from 'pg';
 import type { Logger } from '../core/logger.ts';
@@ -46,7 +46,9 @@ export async function startTaskRunner(
     events,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
-    logger: new WorkerLogger(() => (level, message) => logger.debug({ level }, message)),
+    logger: new WorkerLogger(
+      () => (level, message) => logger.debug({ level }, maskPrivate(message)),
+    ),
     taskList: Object.fromEntries(
       handlers.map((task) => [task.name, (payload) => task.run(payload, transact)]),
     ),

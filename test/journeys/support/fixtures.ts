@@ -83,6 +83,9 @@ export const test = base.extend<Fixtures, { server: ServerProcess & { databaseUr
       });
       devices.push(device);
       device.on('weberror', (event) => uncaught.push(event.error().stack || event.error().message));
+      device.on('console', (line) => {
+        if (line.text().includes('Content Security Policy')) uncaught.push(line.text());
+      });
       device.on('response', (response) => {
         if (response.status() === 500) uncaught.push(`500 from ${response.url()}`);
       });

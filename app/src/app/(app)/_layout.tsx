@@ -9,12 +9,13 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
 import { Alerts } from '@/alerts';
+import { useBusinessInReports } from '@/device';
 import { useRefusalWording } from '@/inbox';
 import { RefusedEdits } from '@/live-docs/refused-edits';
 import { usePaymentRefusalWording } from '@/payments/refusals';
 import { useJobRefusalWording } from '@/schedule/refusals';
-import { useConnection, useMe, useOutbox, useQuery, useSync, type Write } from '@/sync';
-import { Button, messageOf, Notice, TabShell, useAttempt, type Tab } from '@/ui';
+import { useBusiness, useConnection, useMe, useOutbox, useQuery, useSync, type Write } from '@/sync';
+import { Button, messageOf, Notice, TabShell, useAttempt, useUnreadInTitle, type Tab } from '@/ui';
 
 function OfflineBanner(): ReactNode {
   const waiting = useOutbox().filter(({ route, refusal }) => route === 'sendMessage' && !refusal);
@@ -86,6 +87,8 @@ function Banners(): ReactNode {
 export default function SignedInLayout(): ReactNode {
   const unread = useQuery('countConversations', {}).data?.unread;
   const isOwner = useMe().role === 'owner';
+  useUnreadInTitle(unread ?? 0);
+  useBusinessInReports(useBusiness().id);
   const tabs: Tab[] = [
     { name: 'inbox', label: 'Inbox', icon: Inbox, unread },
     { name: 'contacts', label: 'Contacts', icon: Users },

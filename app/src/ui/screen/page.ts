@@ -10,6 +10,8 @@ export function usePageColors(): void {
 
 export const usePageTitle: (title: string | null) => void = () => {};
 
+export const useUnreadInTitle: (unread: number) => void = () => {};
+
 export const useUnloadWarning: (warn: boolean) => void = () => {};
 
 export const useFocusReturn: () => void = () => {};

@@ -13,15 +13,28 @@ export function usePageColors(): void {
   }, [background, accent, danger]);
 }
 
+const titleParts = { screen: '', unread: 0 };
+
+function retitle(changes: Partial<typeof titleParts>): void {
+  const { screen, unread } = Object.assign(titleParts, changes);
+  const name = screen ? `${screen} · ${PRODUCT_NAME}` : PRODUCT_NAME;
+  document.title = unread > 0 ? `(${unread}) ${name}` : name;
+}
+
+export function useUnreadInTitle(unread: number): void {
+  useEffect(() => {
+    retitle({ unread });
+    return () => retitle({ unread: 0 });
+  }, [unread]);
+}
+
 /** Names the browser's tab while the screen is in front. Null leaves that to another screen. */
 export function usePageTitle(title: string | null): void {
   const isFocused = useIsFocused();
   useEffect(() => {
     if (!isFocused || !title) return;
-    document.title = `${title} · ${PRODUCT_NAME}`;
-    return () => {
-      document.title = PRODUCT_NAME;
-    };
+    retitle({ screen: title });
+    return () => retitle({ screen: '' });
   }, [isFocused, title]);
 }
 

@@ -54,6 +54,7 @@ create table texts (
 call keep_per_business('texts');
 create index texts_due on texts (business_id, due_at) where status = 'queued';
 create index texts_in_order on texts (business_id, priority, position) where status = 'queued';
+create index texts_failed on texts (due_at) where status = 'failed';
 create index texts_by_phone on texts (business_id, phone, sent_at);
 create index texts_by_subject on texts (business_id, subject_id) where subject_id is not null;
 create index texts_by_provider_id on texts (business_id, provider_id) where provider_id is not null;
