@@ -1,9 +1,16 @@
 // Exports the browser app to dist/, with a service worker that keeps it for offline use.
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { parseEnv } from 'node:util';
 import { generateSW } from 'workbox-build';
+
+// The server's own settings name it too, so that its content policy lets the reports out.
+const { EXPO_PUBLIC_SENTRY_DSN } = existsSync('../.env')
+  ? parseEnv(readFileSync('../.env', 'utf8'))
+  : {};
+if (EXPO_PUBLIC_SENTRY_DSN) process.env.EXPO_PUBLIC_SENTRY_DSN ??= EXPO_PUBLIC_SENTRY_DSN;
 
 // The server that serves this build is its API, whatever a phone build is pointed at.
 const env = { ...process.env, EXPO_PUBLIC_API_URL: '' };

@@ -14,7 +14,15 @@ import { useRefusalWording } from '@/inbox';
 import { RefusedEdits } from '@/live-docs/refused-edits';
 import { usePaymentRefusalWording } from '@/payments/refusals';
 import { useJobRefusalWording } from '@/schedule/refusals';
-import { useBusiness, useConnection, useMe, useOutbox, useQuery, useSync, type Write } from '@/sync';
+import {
+  useBusiness,
+  useConnection,
+  useMe,
+  useOutbox,
+  useQuery,
+  useSync,
+  type Write,
+} from '@/sync';
 import { Button, messageOf, Notice, TabShell, useAttempt, useUnreadInTitle, type Tab } from '@/ui';
 
 function OfflineBanner(): ReactNode {

@@ -1,0 +1,41 @@
+// Bundles the server and the operator's commands to dist/, so that a start compiles nothing.
+import { readFile, rm } from 'node:fs/promises';
+import { relative, sep } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { build } from 'esbuild';
+
+const folder = fileURLToPath(new URL('..', import.meta.url));
+const outdir = `${folder}dist`;
+
+/** Modules find their migrations, styles and assets beside their source, and go on doing so. */
+const keepSourceUrls = {
+  name: 'keep-source-urls',
+  setup({ onLoad }) {
+    onLoad({ filter: /\.ts$/ }, async ({ path }) => {
+      const source = JSON.stringify(relative(outdir, path).replaceAll(sep, '/'));
+      const url = `new URL(${source}, import.meta.url).href`;
+      const contents = (await readFile(path, 'utf8')).replaceAll('import.meta.url', url);
+      return { contents, loader: 'ts' };
+    });
+  },
+};
+
+await rm(outdir, { recursive: true, force: true });
+await build({
+  absWorkingDir: folder,
+  entryPoints: ['src/main.ts', 'src/operator.ts'],
+  outdir,
+  bundle: true,
+  splitting: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  // These hold native code, read files of their own, or load their parts on demand.
+  external: ['sharp', 'expo-server-sdk', 'undici', 'twilio', 'graphile-worker'],
+  // For the bundled CommonJS packages.
+  banner: {
+    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+  },
+  plugins: [keepSourceUrls],
+  logLevel: 'warning',
+});
