@@ -4,3 +4,4 @@
 @import './styles/panels.css';
 @import './styles/calls.css';
 @import './styles/phone.css';
+@import './styles/files.css';

@@ -7,6 +7,7 @@ export interface CarrierText {
   to: string;
   body: string;
   reference: string;
+  mediaUrls?: string[];
   /** Real time, in milliseconds. */
   at: number;
 }
@@ -33,8 +34,9 @@ export class ScriptedCarrier {
   over(gateway: MessagingGateway): MessagingGateway {
     return {
       ...gateway,
-      sendMessage: async (to, from, body, { reference }) => {
-        const text = { id: `SM${randomUUID()}`, from, to, body, reference, at: Date.now() };
+      sendMessage: async (to, from, body, { reference, mediaUrls }) => {
+        const id = `SM${randomUUID()}`;
+        const text = { id, from, to, body, reference, mediaUrls, at: Date.now() };
         const script: Script = this.scripts.get(to) ?? ((_text, accept) => accept());
         this.attempts.push(text);
         await script(text, () => this.accepted.push(text));

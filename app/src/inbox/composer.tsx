@@ -1,7 +1,7 @@
 import {
+  caption,
   consentWording,
   MAX_TEXT_LENGTH,
-  textBody,
   whyNotTextable,
   type Conversation,
 } from '@sbm/contract';
@@ -9,10 +9,12 @@ import Ban from 'lucide-react-native/icons/ban';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef, useState, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
+import { AddPictureButton } from '@/media';
 import { useDraft, useSync } from '@/sync';
 import { SavedReplyButton } from '@/templates/saved-reply-button';
 import { Column, IconButton, Inline, messageOf, Notice, Text, useColors } from '@/ui';
 import { useComposerStyles } from './composer-styles';
+import { PictureTray, useDraftPictures } from './draft-pictures';
 import { ComposerModes, type ComposerMode } from './teamwork/composer-modes';
 import { SendLaterButton } from './teamwork/send-later';
 import { useSeenReply } from './teamwork/use-seen-reply';
@@ -50,22 +52,33 @@ export function Composer({
   const input = useRef<TextInput>(null);
   const blocked = whyNotTextable(contactPhone, consent, 'personal');
   const { length } = text.trim();
-  const canSend = !blocked && length > 0;
-  const seen = useSeenReply(conversation, canSend);
+  const pictures = useDraftPictures(id);
+  const hasDraft = length > 0 || pictures.ids.length > 0;
+  const canSend = !blocked && hasDraft && !pictures.isBusy;
+  const seen = useSeenReply(conversation, !blocked && hasDraft);
 
   async function send(sendAt?: string): Promise<void> {
     if (!canSend) return;
-    const problem = textBody.safeParse(text).error?.issues[0]?.message;
+    const pictureIds = pictures.ids;
+    const problem = caption.safeParse(text).error?.issues[0]?.message;
     setRefusal(problem);
     if (problem) return;
     // Cleared first, so that a second tap finds nothing to send.
     setText('');
+    pictures.remove(pictureIds);
     input.current?.focus();
     try {
-      await sync.enqueue('sendMessage', { conversationId: id, body: text, sendAt, seen });
+      await sync.enqueue('sendMessage', {
+        conversationId: id,
+        body: text,
+        pictureIds,
+        sendAt,
+        seen,
+      });
       onSent();
     } catch (error) {
       setText(text);
+      pictures.add(pictureIds);
       setRefusal(messageOf(error));
     }
   }
@@ -84,14 +97,18 @@ export function Composer({
           <WaitControls conversation={conversation} />
         )}
       </ComposerModes>
-      {(!blocked || !!text) && (
+      <PictureTray pictures={pictures} />
+      {(!blocked || hasDraft) && (
         <Inline gap="sm" align="flex-end">
-          <SavedReplyButton
-            contactName={contactName}
-            text={text}
-            onChange={setText}
-            input={input}
-          />
+          <Inline>
+            <AddPictureButton input={pictures} />
+            <SavedReplyButton
+              contactName={contactName}
+              text={text}
+              onChange={setText}
+              input={input}
+            />
+          </Inline>
           <TextInput
             ref={input}
             multiline

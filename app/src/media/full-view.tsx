@@ -1,17 +1,34 @@
+import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFiles } from '@/sync/use-files';
-import { IconButton, Inline, makeStyles, sizes, space, Text, useAction, useColors } from '@/ui';
+import {
+  Column,
+  IconButton,
+  Inline,
+  makeStyles,
+  sizes,
+  space,
+  Text,
+  useAction,
+  useColors,
+} from '@/ui';
 import { useFocusReturn } from '@/ui/screen/page';
 import { Picture } from './picture';
 import { useUploadProgress } from './use-picture';
+import { Zoom } from './zoom';
 
-function WholePicture({ id }: { id: string }): ReactNode {
+/** Enough to read a model number. */
+const ZOOMED = 3;
+
+function WholePicture({ id, isZoomed }: { id: string; isZoomed: boolean }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const [isLoaded, setIsLoaded] = useState(false);
@@ -25,7 +42,9 @@ function WholePicture({ id }: { id: string }): ReactNode {
   return (
     <View style={styles.stage}>
       {!isLoaded && <ActivityIndicator aria-label="Loading" color={colors.onRail} />}
-      <Picture whole id={id} fallback={failure} onLoad={() => setIsLoaded(true)} />
+      <Zoom scale={isZoomed ? ZOOMED : 1}>
+        <Picture whole id={id} fallback={failure} onLoad={() => setIsLoaded(true)} />
+      </Zoom>
     </View>
   );
 }
@@ -42,6 +61,8 @@ export function FullView({ ids, firstId, onClose }: FullViewProps): ReactNode {
   const files = useFiles();
   const saving = useAction();
   const [id, setId] = useState(firstId);
+  const [zoomedId, setZoomedId] = useState<string>();
+  const isZoomed = zoomedId === id;
   const isUploaded = useUploadProgress(id) === undefined;
   const place = ids.indexOf(id);
   const turn = (step: number): void => setId(ids.at((place + step) % ids.length) ?? id);
@@ -55,12 +76,20 @@ export function FullView({ ids, firstId, onClose }: FullViewProps): ReactNode {
       aria-label="Picture"
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       <View
         onAccessibilityEscape={onClose}
         style={[styles.ground, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
-        <Inline justify="space-between" style={styles.bar}>
+        <Inline gap="xs" style={styles.bar}>
           <IconButton label="Close" icon={X} variant="onGraphite" onPress={onClose} />
+          <Column grow />
+          <IconButton
+            label={isZoomed ? 'Zoom out' : 'Zoom in'}
+            icon={isZoomed ? ZoomOut : ZoomIn}
+            variant="onGraphite"
+            onPress={() => setZoomedId(isZoomed ? undefined : id)}
+          />
           {isUploaded && (
             <IconButton
               label="Save picture"
@@ -76,7 +105,7 @@ export function FullView({ ids, firstId, onClose }: FullViewProps): ReactNode {
             {saving.failure}
           </Text>
         )}
-        <WholePicture key={id} id={id} />
+        <WholePicture key={id} id={id} isZoomed={isZoomed} />
         <Inline justify="center" gap="xl" style={styles.bar}>
           {ids.length > 1 && (
             <>

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR, MINUTE } from '@sbm/contract';
-import { createTeam, newEmail, startTestServer } from '@sbm/test';
-import { beforeEach, expect, test } from 'vitest';
+import { once } from 'node:events';
+import { DAY, HOUR, MINUTE, NOT_A_PICTURE } from '@sbm/contract';
+import { createTeam, newEmail, PIXEL, startTestServer } from '@sbm/test';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { TestDevice } from './test-device';
 
@@ -178,4 +179,86 @@ test('a call repeated after a lost answer runs once, and after an answer runs an
   await expect(app.call('revokeInvite', { inviteId })).rejects.toMatchObject({
     failure: { status: 404 },
   });
+});
+
+const keep = (bytes = PIXEL) =>
+  app.keepPicture({ uri: `data:;base64,${bytes.toString('base64')}`, width: 1, height: 1 });
+const replyWith = (...pictureIds) =>
+  app.enqueue('sendMessage', { ...thread, body: 'Look', pictureIds });
+const pictureCounts = () =>
+  server.carrier.textsTo(lead.contactPhone).map(({ mediaUrls }) => mediaUrls.length);
+
+/** Uploads hang until they are released or called off. */
+function stallUploads() {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const uploads = [];
+  device.relay = async (request, forward) => {
+    if (request.url.includes('/api/media')) {
+      uploads.push(request);
+      await Promise.race([released, once(request.signal, 'abort')]);
+    }
+    return forward();
+  };
+  return { uploads, release };
+}
+
+test('pictures sent offline survive closing the app and a lost answer, and go once', async () => {
+  device.setLine('down');
+  await replyWith(await keep(), await keep());
+  device.close();
+
+  app = await device.open();
+  expect(Object.keys(app.store.getState().client.pictures)).toHaveLength(2);
+  spoilWrites(loseAnswer);
+  device.setLine('up');
+  await expect.poll(app.writes).toEqual([]);
+  await expect.poll(pictureCounts).toEqual([2]);
+});
+
+test("a slow picture keeps its place in its conversation, and holds up no other's text", async () => {
+  const other = await team.newLead();
+  const { release } = stallUploads();
+  const id = await keep();
+  await replyWith(id);
+  await reply('That is the valve');
+  await app.enqueue('sendMessage', { conversationId: other.id, body: 'On my way' });
+
+  await expect.poll(() => server.carrier.textsTo(other.contactPhone)).toHaveLength(1);
+  await expect.poll(() => app.store.getState().client.uploading).toEqual({ id, fraction: 0.5 });
+  expect(received()).toEqual([]);
+  release();
+  await expect.poll(received).toEqual(['Look', 'That is the valve']);
+});
+
+test('a refused picture stops its own text and says why, and the next text goes', async () => {
+  await replyWith(await keep(Buffer.from('Some notes')));
+  await reply('Next');
+  await expect.poll(app.writes).toMatchObject([{ refusal: { message: NOT_A_PICTURE } }]);
+  await expect.poll(received).toEqual(['Next']);
+});
+
+test('discarding a text calls off its upload', async () => {
+  const { uploads } = stallUploads();
+  const id = await replyWith(await keep());
+  await reply('Never mind');
+  await expect.poll(() => uploads).toHaveLength(1);
+  await app.discardWrite(id);
+  expect(uploads[0].signal.aborted).toBe(true);
+  await expect.poll(received).toEqual(['Never mind']);
+});
+
+test('a picture stays on the device while a draft or a write needs it, and goes at sign-out', async () => {
+  device.setLine('down');
+  const yesterday = vi.spyOn(Date, 'now').mockReturnValue(Date.now() - DAY);
+  const [drafted, queued] = [await keep(), await keep(), await keep()];
+  yesterday.mockRestore();
+  app.setDraft('pictures', drafted);
+  await replyWith(queued);
+  device.close();
+
+  app = await device.open();
+  expect([...device.pictures.keys()]).toEqual([drafted, queued]);
+  await app.signOut();
+  expect(device.pictures.size).toBe(0);
 });

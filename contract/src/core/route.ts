@@ -19,6 +19,8 @@ export interface Route<Input extends z.ZodObject = z.ZodObject, Output = unknown
   outdatedBy?: Kind[];
   /** For a POST that is harmless to repeat, such as a preview: no key or answer is recorded. */
   keyless?: true;
+  /** The answer never changes, so the device that asked may keep it. */
+  immutable?: true;
   /** The body is a multipart `file`, and so the input is the query. */
   upload?: { maxBytes: number };
   /** Makes the write one for the outbox. Applying it over its own result must change nothing. */
@@ -58,7 +60,7 @@ export const nothing = z.object({});
 
 export interface FileAnswer {
   contentType: string;
-  /** Makes it a download. Only pictures and sound that we have checked go without. */
+  /** Makes it a download. */
   fileName?: string;
   body: Uint8Array | AsyncIterable<Uint8Array | string>;
 }

@@ -41,6 +41,7 @@ export const mediaRoutes = {
     summary: 'Store a picture for a text or a live doc: shrunk, and without its location data',
     path: '/api/media',
     access: 'member',
+    keyless: true,
     upload: { maxBytes: MAX_FILE_BYTES },
     input: z.object({ id: field.id.optional() }),
     output: attachment,
@@ -52,5 +53,6 @@ export const mediaRoutes = {
     access: 'member',
     input: z.object({ mediaId: field.id, thumbnail: field.flag.default(false) }),
     output: fileAnswer,
+    immutable: true,
   }),
 };

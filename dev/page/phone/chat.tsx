@@ -3,6 +3,7 @@ import { Fragment, useEffect, useRef, type ReactNode } from 'react';
 import type { ChatText } from '../../src/page-server/answers.ts';
 import { useLive } from '../data.ts';
 import { LinkedText } from '../parts/linked-text.tsx';
+import { TextFiles } from './files.tsx';
 
 interface Props {
   businessId: string;
@@ -29,14 +30,17 @@ export function Chat({ businessId, phone, time }: Props): ReactNode {
         </p>
       )}
       <div className="texts">
-        {texts?.map(({ id, body, at, isMine }, index) => (
+        {texts?.map(({ id, body, at, isMine, files }, index) => (
           <Fragment key={id}>
             {days[index] !== days[index - 1] && <p className="day">{days[index]}</p>}
             <div className={isMine ? 'text mine' : 'text'}>
               <span className="spoken">{isMine ? 'You:' : 'The business:'}</span>
-              <p className="bubble" dir="auto">
-                {body ? <LinkedText>{body}</LinkedText> : <i>Empty text</i>}
-              </p>
+              <TextFiles files={files} />
+              {(!!body || files.length === 0) && (
+                <p className="bubble" dir="auto">
+                  {body ? <LinkedText>{body}</LinkedText> : <i>Empty text</i>}
+                </p>
+              )}
               <time dateTime={at}>{formatTime(at, time.timeZone)}</time>
             </div>
           </Fragment>

@@ -2,6 +2,7 @@ import { ArrowUp } from 'lucide-react';
 import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { usePost } from '../data.ts';
 import { Problem } from '../parts/panel.tsx';
+import { AttachButton, ChosenFiles, type ChosenFile } from './files.tsx';
 
 interface Props {
   from: string | null;
@@ -12,9 +13,11 @@ interface Props {
 export function Composer({ from, to, openers }: Props): ReactNode {
   const { send, problem } = usePost('/texts');
   const [draft, setDraft] = useState('');
+  const [files, setFiles] = useState<ChosenFile[]>([]);
   const field = useRef<HTMLTextAreaElement>(null);
   const body = draft.trim();
-  const canSend = !!from && !!body;
+  const canSend = !!from && (!!body || files.length > 0);
+  const attach = (added: ChosenFile[]): void => setFiles((chosen) => [...chosen, ...added]);
 
   function write(text: string): void {
     setDraft(text);
@@ -24,8 +27,11 @@ export function Composer({ from, to, openers }: Props): ReactNode {
   async function sendDraft(): Promise<void> {
     if (!canSend) return;
     write('');
-    const went = await send({ id: `SM${crypto.randomUUID()}`, from, to, body });
-    if (!went) setDraft((typedSince) => `${body} ${typedSince}`.trim());
+    setFiles([]);
+    const went = await send({ id: `SM${crypto.randomUUID()}`, from, to, body, files });
+    if (went) return;
+    attach(files);
+    setDraft((typedSince) => `${body} ${typedSince}`.trim());
   }
 
   function sendOnEnter(event: KeyboardEvent): void {
@@ -44,7 +50,9 @@ export function Composer({ from, to, openers }: Props): ReactNode {
         ))}
       </div>
       <Problem>{problem}</Problem>
+      <ChosenFiles files={files} onChange={setFiles} />
       <div className="draft">
+        <AttachButton onAdd={attach} />
         <textarea
           ref={field}
           rows={1}

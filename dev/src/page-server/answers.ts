@@ -44,4 +44,5 @@ export interface ChatText {
   body: string;
   at: string;
   isMine: boolean;
+  files: { url: string; contentType: string }[];
 }

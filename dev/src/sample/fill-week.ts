@@ -8,6 +8,7 @@ import { addColleagues } from './colleagues.ts';
 import { addCustomers } from './customers.ts';
 import { addJobs } from './jobs.ts';
 import { addPayments } from './payments.ts';
+import { addPhotos } from './photos.ts';
 import { addThreads } from './threads.ts';
 import { SampleWeek, type SamplePart, type SampleTools } from './week.ts';
 
@@ -18,6 +19,7 @@ const PARTS: Record<string, SamplePart> = {
   addSavedReplies,
   addCampaign,
   addThreads,
+  addPhotos,
   addJobs,
   addPayments,
   addCalls,

@@ -18,7 +18,7 @@ import type { SampleWeek } from './week.ts';
 const MINUTES_BETWEEN_TEXTS = [3, 6, 2, 9, 4];
 const LANDLINE = 'This number is a landline, and cannot receive texts.';
 
-async function readThread(tx: Tx, actor: Actor, phone: string): Promise<Conversation> {
+export async function readThread(tx: Tx, actor: Actor, phone: string): Promise<Conversation> {
   const conversation = await openConversation(tx, actor, { phone });
   const { id: conversationId, lastInboundId: messageId } = conversation;
   return messageId ? markRead(tx, actor, { conversationId, messageId }) : conversation;

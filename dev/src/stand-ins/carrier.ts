@@ -15,6 +15,7 @@ import { callFromBusiness } from './calls/live-call.ts';
 import { readRecording } from './calls/recording.ts';
 import { addCallRoutes, keepCall } from './calls/routes.ts';
 import { callBackLater } from './callbacks.ts';
+import * as held from './carrier-files.ts';
 import { buyNumber, freeNumbers, giveNumberBack, requireNumber } from './carrier-numbers.ts';
 import { forgetRecord, keepRecord, recordsSince } from './carrier-records.ts';
 import { addDevRoutes, checked } from './dev-routes.ts';
@@ -32,6 +33,7 @@ const reportShape = z.object({
   missed: z.boolean().optional(),
   reference: z.string().optional(),
   at: z.coerce.date().optional(),
+  files: held.attachedFiles.optional(),
 });
 
 interface AcceptedText {
@@ -69,8 +71,11 @@ function addTextRoutes(
     return rows[0]?.reference;
   }
 
-  dev.post('/texts', async (request) => {
-    const { missed, ...report } = checked(reportShape, request.body);
+  held.addFileRoutes(dev, pool);
+
+  dev.post('/texts', { bodyLimit: held.TEXT_BODY_LIMIT }, async (request) => {
+    const { missed, files, ...text } = checked(reportShape, request.body);
+    const report = { ...text, files: files && (await held.holdFiles(pool, text.id, files)) };
     if (report.status && report.status !== 'received')
       report.reference ??= await referenceOf(report.id);
     await Promise.all([keepRecord(pool, report, clock.now()), missed || receive(report)]);
@@ -80,7 +85,8 @@ function addTextRoutes(
   dev.get('/texts', async (request) => {
     const { from } = checked(z.object({ from: z.string().optional() }), request.query);
     const { rows } = await pool.query(
-      'select id, "from", "to", body, at from dev.texts where $1::text is null or "from" = $1 order by at, position',
+      `select id, "from", "to", body, at, ${held.filesOfText('texts.id')} as files from dev.texts
+       where $1::text is null or "from" = $1 order by at, position`,
       [from && (normalizePhone(from) ?? from)],
     );
     return { items: rows, nextCursor: null };
@@ -88,6 +94,8 @@ function addTextRoutes(
 }
 
 export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
+  let served: FastifyInstance | undefined;
+
   async function reach(): Promise<Faults['carrier']> {
     const { carrier } = await readFaults(pool);
     if (carrier === 'down')
@@ -103,7 +111,7 @@ export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
     listReports: (number, since) => reach().then(() => recordsSince(pool, number, since)),
     forgetMessage: (id) => reach().then(() => forgetRecord(pool, id)),
 
-    async sendMessage(to, from, body, { reference, signal }) {
+    async sendMessage(to, from, body, { reference, signal, mediaUrls = [] }) {
       let fault = await reach();
       while (fault === 'slow') fault = await sleep(SECOND, undefined, { signal }).then(reach);
       signal.throwIfAborted();
@@ -116,6 +124,7 @@ export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
         await callBackLater(pool, '/dev/texts', blocked, SECOND);
         return { id };
       }
+      if (served) await held.holdFiles(pool, id, await held.fetchLinkedFiles(served, mediaUrls));
       await keepAcceptedText(pool, { id, from, to, body, at: clock.now(), reference });
       await callBackLater(pool, '/dev/texts', { id, from, to, reference, status: 'sent' }, SECOND);
       await callBackLater(
@@ -143,12 +152,7 @@ export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
       await reach();
       const recording = readRecording(url);
       if (recording) return recording;
-      const { rows } = await pool.query<{ bytes: Buffer }>(
-        'select bytes from dev.files where url = $1',
-        [url],
-      );
-      if (!rows[0]) throw new Error('The carrier has no such file');
-      return rows[0].bytes;
+      return held.fetchHeldFile(pool, url);
     },
 
     async bridgeCall(memberPhone, _customerPhone, from, { reference }) {
@@ -158,6 +162,7 @@ export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
 
     addCallbackRoutes: (http, receive, receiveCall) =>
       addDevRoutes(http, (dev) => {
+        served = dev;
         addTextRoutes(dev, pool, clock, receive);
         addCallRoutes(dev, { pool, clock, receiveCall });
       }),

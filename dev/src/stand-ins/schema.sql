@@ -80,7 +80,14 @@ create table if not exists dev.refunds (
   status text not null default 'succeeded'
 );
 
-create table if not exists dev.files (url text primary key, bytes bytea not null);
+create table if not exists dev.text_files (
+  position bigint generated always as identity,
+  url text primary key,
+  text_id text not null,
+  content_type text not null,
+  bytes bytea not null
+);
+create index if not exists files_by_text on dev.text_files (text_id);
 
 create table if not exists dev.live_calls (
   position bigint generated always as identity,

@@ -31,6 +31,11 @@ export interface ApiParts {
   clock: Clock;
 }
 
+const KEPT_FOR_ONE_SESSION = {
+  'cache-control': 'private, max-age=604800, immutable',
+  vary: 'authorization, origin',
+};
+
 function refuseWith(error: Error): Action {
   return () => Promise.reject(error);
 }
@@ -76,8 +81,9 @@ export function serveApi(http: FastifyInstance, parts: ApiParts): void {
           noteBusiness(error, session?.member?.businessId);
           throw error;
         });
-        const isFile = (routes[name] as Route).output === fileAnswer;
-        return isFile ? sendFile(reply, answered as FileAnswer) : answered;
+        const { output, immutable }: Route = routes[name];
+        if (immutable) void reply.headers(KEPT_FOR_ONE_SESSION);
+        return output === fileAnswer ? sendFile(reply, answered as FileAnswer) : answered;
       },
     });
   }

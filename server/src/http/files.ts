@@ -19,12 +19,13 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
   try {
     const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } });
     if (!part) throw noFile;
-    return { name: toStorable(part.filename ?? ''), bytes: await part.toBuffer() };
+    const bytes = await part.toBuffer();
+    // `toBuffer` can miss a cut in the file's last chunk.
+    if (!part.file.truncated) return { name: toStorable(part.filename ?? ''), bytes };
   } catch (error) {
-    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
-      ? tooLarge
-      : noFile;
+    if (!(error instanceof request.server.multipartErrors.RequestFileTooLargeError)) throw noFile;
   }
+  throw tooLarge;
 }
 
 export function sendFile(reply: FastifyReply, file: FileAnswer): FastifyReply {

@@ -1,6 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Attachment } from '@sbm/contract';
 import { z } from 'zod';
-import type { Tx } from '../database/tx.ts';
+import type { InBusiness, Tx } from '../database/tx.ts';
 import { admitFiles, fetchFile, type AnnouncedFile } from '../media/inbound.ts';
 import { Task, type TaskHandler } from '../tasks/task.ts';
 import type { MessagingGateway } from '../texting/gateway.ts';
@@ -17,6 +18,7 @@ async function changeAttachment(
   const changed = attachments.map((file) =>
     file.id === changes.id ? { ...file, ...changes } : file,
   );
+  if (isDeepStrictEqual(changed, attachments)) return;
   await messages.update(tx, messageId, { attachments: changed });
 }
 
@@ -36,12 +38,18 @@ export async function fetchAttachments(
   }
 }
 
-export function fetchInboundMedia(messaging: MessagingGateway): TaskHandler {
-  return fetchLater.handledBy(async ({ messageId, mediaId: id }, inBusiness) => {
-    const fetched = await fetchFile(messaging, inBusiness, id).catch(async (error: unknown) => {
-      await inBusiness((tx) => changeAttachment(tx, messageId, { id, state: 'failed' }));
-      throw error;
-    });
-    await inBusiness((tx) => changeAttachment(tx, messageId, fetched));
+export async function fetchAttachment(
+  messaging: Pick<MessagingGateway, 'fetchMedia'>,
+  inBusiness: InBusiness,
+  { messageId, mediaId: id }: { messageId: string; mediaId: string },
+): Promise<void> {
+  const fetched = await fetchFile(messaging, inBusiness, id).catch(async (error: unknown) => {
+    await inBusiness((tx) => changeAttachment(tx, messageId, { id, state: 'failed' }));
+    throw error;
   });
+  await inBusiness((tx) => changeAttachment(tx, messageId, fetched));
+}
+
+export function fetchInboundMedia(messaging: MessagingGateway): TaskHandler {
+  return fetchLater.handledBy((input, inBusiness) => fetchAttachment(messaging, inBusiness, input));
 }

@@ -1,16 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { addTime, DAY, MINUTE, type Attachment } from '@sbm/contract';
+import { addTime, DAY, SECOND, type Attachment } from '@sbm/contract';
+import { sql } from 'kysely';
 import { extension } from 'mime-types';
 import { notFound } from '../core/refusal.ts';
 import type { InBusiness, Tx } from '../database/tx.ts';
 import type { CarrierFile, MessagingGateway } from '../texting/gateway.ts';
 import { AS_ATTACHMENT } from './media.ts';
-import { keepAsPicture } from './pictures.ts';
+import { keepAsPicture, SHOWN_EVERYWHERE } from './pictures.ts';
 
-const FILES_PER_SENDER_PER_DAY = 200;
+const DAILY_QUOTA = { files: 200, bytes: 500 * 2 ** 20 };
+const FETCH_TIMEOUT = 30 * SECOND;
 const PLAYABLE = ['audio/mpeg', 'audio/wav', 'audio/x-wav', 'audio/mp4'];
 
 export type AnnouncedFile = CarrierFile & { attachment: Attachment };
+
+/** A text's files come without names. */
+export function nameOfFile(contentType: string): string {
+  if (contentType.endsWith('vcard')) return 'contact.vcf';
+  const sort = /^(image|video|audio)\//.exec(contentType)?.[1] ?? 'file';
+  return `${sort}.${extension(contentType) || 'bin'}`;
+}
 
 /** What a file is said to be, until its bytes tell. */
 export function announceFile({ url, contentType: given }: CarrierFile): AnnouncedFile {
@@ -19,8 +28,8 @@ export function announceFile({ url, contentType: given }: CarrierFile): Announce
   const other = PLAYABLE.includes(contentType) ? 'sound' : 'file';
   const attachment: Attachment = {
     id: randomUUID(),
-    kind: contentType.startsWith('image/') ? 'picture' : other,
-    name: `attachment.${extension(contentType) || 'bin'}`,
+    kind: SHOWN_EVERYWHERE.includes(contentType.replace('image/', '')) ? 'picture' : other,
+    name: nameOfFile(contentType),
     width: null,
     height: null,
     state: 'fetching',
@@ -36,12 +45,13 @@ export async function admitFiles(
 ): Promise<string[]> {
   const today = await tx.db
     .selectFrom('media')
-    .select('id')
+    .select(sql<number>`coalesce(length(bytes), 0)`.as('size'))
     .where((eb) => eb.and({ contactId, isInbound: true }))
     .where('createdAt', '>', addTime(tx.now, -DAY))
     .execute();
+  const isFull = today.reduce((sum, { size }) => sum + size, 0) >= DAILY_QUOTA.bytes;
   const rows = files
-    .slice(0, Math.max(FILES_PER_SENDER_PER_DAY - today.length, 0))
+    .slice(0, isFull ? 0 : Math.max(DAILY_QUOTA.files - today.length, 0))
     .map(({ url: sourceUrl, contentType, attachment: { id, kind, name } }) => ({
       ...{ id, kind, name, contentType, sourceUrl, contactId },
       isInbound: true,
@@ -53,7 +63,7 @@ export async function admitFiles(
 
 /** Takes our own copy of a file from the carrier. */
 export async function fetchFile(
-  messaging: MessagingGateway,
+  messaging: Pick<MessagingGateway, 'fetchMedia'>,
   inBusiness: InBusiness,
   id: string,
 ): Promise<Attachment> {
@@ -66,7 +76,7 @@ export async function fetchFile(
   );
   if (sourceUrl === null) return known;
 
-  const bytes = await messaging.fetchMedia(sourceUrl, AbortSignal.timeout(MINUTE));
+  const bytes = await messaging.fetchMedia(sourceUrl, AbortSignal.timeout(FETCH_TIMEOUT));
   const file = (await keepAsPicture(bytes)) ?? {
     bytes,
     kind: known.kind === 'sound' ? known.kind : ('file' as const),

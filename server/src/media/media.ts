@@ -1,4 +1,11 @@
-import { addTime, DAY, type Attachment, type FileAnswer, type mediaRoutes } from '@sbm/contract';
+import {
+  addTime,
+  DAY,
+  NOT_A_PICTURE,
+  type Attachment,
+  type FileAnswer,
+  type mediaRoutes,
+} from '@sbm/contract';
 import { sql, type Generated } from 'kysely';
 import type { Clock } from '../core/clock.ts';
 import { invalid, notFound } from '../core/refusal.ts';
@@ -54,6 +61,7 @@ export async function claimPictures(
   });
 }
 
+/** Always a download, so that no browser takes it for a page. Pictures and players ignore that. */
 export async function readMedia(tx: Tx, id: string, thumbnail = false): Promise<FileAnswer> {
   const file = await tx.db
     .selectFrom('media')
@@ -61,37 +69,51 @@ export async function readMedia(tx: Tx, id: string, thumbnail = false): Promise<
     .where('id', '=', id)
     .executeTakeFirst();
   if (!file?.body) throw notFound('file');
-  const { kind, name, contentType, body } = file;
-  return kind === 'file'
-    ? { body, contentType: 'application/octet-stream', fileName: name }
-    : { body, contentType: thumbnail ? 'image/jpeg' : contentType };
+  const { kind, name: fileName, contentType, body } = file;
+  if (thumbnail) return { body, fileName: 'thumbnail.jpg', contentType: 'image/jpeg' };
+  return {
+    body,
+    fileName,
+    contentType: kind === 'file' ? 'application/octet-stream' : contentType,
+  };
+}
+
+/** Does the slow part, and gives the action that stores it. Under a known id the first one stays. */
+export async function prepareUpload(
+  bytes: Buffer,
+  id?: string,
+): Promise<(tx: Tx) => Promise<Attachment>> {
+  const picture = await shrinkForCarriers(bytes);
+  if (!picture) throw invalid(NOT_A_PICTURE, 'file');
+  return (tx) =>
+    tx.db
+      .insertInto('media')
+      .values({ id, ...picture, isInbound: false, createdAt: tx.now })
+      .onConflict((known) => known.columns(['businessId', 'id']).doUpdateSet({ createdAt: tx.now }))
+      .returning(AS_ATTACHMENT)
+      .executeTakeFirstOrThrow();
 }
 
 export const mediaHandlers: Handlers<typeof mediaRoutes> = {
-  uploadPicture: {
-    async prepare(_session, { id, file }) {
-      const picture = await shrinkForCarriers(file.bytes);
-      if (!picture)
-        throw invalid('This is not a picture. Choose a JPEG, PNG, GIF or WebP.', 'file');
-      return (tx) =>
-        tx.db
-          .insertInto('media')
-          .values({ id, ...picture, isInbound: false, createdAt: tx.now })
-          .returning(AS_ATTACHMENT)
-          .executeTakeFirstOrThrow();
-    },
-  },
+  uploadPicture: { prepare: (_session, { id, file }) => prepareUpload(file.bytes, id) },
   getMedia: (tx, _actor, { mediaId, thumbnail }) => readMedia(tx, mediaId, thumbnail),
 };
 
 export const carrierMediaPage: CustomerPage = {
   name: CARRIER_MEDIA_PAGE,
-  file: (tx, { subjectId }) => readMedia(tx, subjectId),
+  file: (tx, { subjectId }, id) =>
+    id === subjectId ? readMedia(tx, id) : Promise.reject(notFound('file')),
 };
 
 export function pruneUploads(ownerDb: Db, clock: Clock): TaskHandler {
   return hourly('prune-uploads', async () => {
-    const oldest = addTime(clock.now().toISOString(), -UNUSED_UPLOADS_KEPT_FOR);
+    const now = clock.now().toISOString();
+    const oldest = addTime(now, -UNUSED_UPLOADS_KEPT_FOR);
+    await ownerDb
+      .deleteFrom('links')
+      .where('page', '=', CARRIER_MEDIA_PAGE)
+      .where('expiresAt', '<', now)
+      .execute();
     await ownerDb
       .deleteFrom('media')
       .where('contactId', 'is', null)

@@ -1,15 +1,15 @@
-import type { Attachment } from '@sbm/contract';
+import { PICTURE_SIDE, type Attachment } from '@sbm/contract';
 import type { Sharp } from 'sharp';
 
 /** Ten of these fit in the 5 MB that carriers allow a text. */
 const CARRIER_BYTES = 450_000;
-const SIDES = [1600, 1200, 900, 640];
+const SIDES = [PICTURE_SIDE, 1200, 900, 640];
 const THUMBNAIL_SIDE = 480;
 const MAX_PIXELS = 120_000_000;
 
 /** Not SVG, which can hold a script. */
 const FORMATS = ['jpeg', 'png', 'gif', 'webp', 'heif', 'tiff'];
-const SHOWN_EVERYWHERE = ['jpeg', 'png', 'gif', 'webp'];
+export const SHOWN_EVERYWHERE = ['jpeg', 'png', 'gif', 'webp'];
 
 export interface StoredFile extends Pick<Attachment, 'kind' | 'name' | 'width' | 'height'> {
   contentType: string;

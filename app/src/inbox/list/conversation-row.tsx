@@ -1,4 +1,11 @@
-import { formatRecent, shorten, type Conversation, type TimeView } from '@sbm/contract';
+import {
+  describeAttachments,
+  formatRecent,
+  shorten,
+  unsentPicture,
+  type Conversation,
+  type TimeView,
+} from '@sbm/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Reply from 'lucide-react-native/icons/reply';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -8,6 +15,7 @@ import { useDraft } from '@/sync';
 import { Avatar, Badge, Column, Icon, Inline, makeStyles, space, Text, tones } from '@/ui';
 import { callMark } from '../call-mark';
 import { customerName, useAssigneeName } from '../names';
+import { useDraftPictureIds } from '../use-draft-picture-ids';
 import { WaitBadge } from '../teamwork/waiting';
 
 const DOT = 8;
@@ -15,7 +23,8 @@ const DOT = 8;
 function Preview({ conversation }: { conversation: Conversation }): ReactNode {
   const styles = useStyles();
   const { id, lastMessage, unreadCount } = conversation;
-  const draft = shorten(useDraft(id)[0], 140);
+  const pictures = useDraftPictureIds(id).ids.map(unsentPicture);
+  const draft = shorten(useDraft(id)[0], 140) || describeAttachments(pictures);
   const unread = unreadCount > 0;
   // What the customer wrote matters more than an older draft.
   const showsDraft = !!draft && !unread;

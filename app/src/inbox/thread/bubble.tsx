@@ -3,6 +3,7 @@ import { Link } from 'expo-router';
 import { memo, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, makeStyles, radius, space, Text } from '@/ui';
+import { Attachments } from './attachments';
 import { splitAtLinks } from './links';
 import { MessageStatus } from './message-status';
 import { isAutomatic, TextOrigin } from './text-origin';
@@ -28,6 +29,7 @@ export const Bubble = memo(function Bubble({
   const isHeld = message.status === 'queued' && !!message.sendAt;
   const stuck = !!refusal || isHeld || message.status === 'failed' || message.status === 'skipped';
   const automatic = isAutomatic(message);
+  const hasFiles = message.attachments.length > 0;
   const look = isOurs ? 'ours' : 'theirs';
   return (
     <Column
@@ -36,39 +38,42 @@ export const Bubble = memo(function Bubble({
       style={endsGroup ? styles.last : styles.grouped}
     >
       {automatic && <TextOrigin message={message} />}
-      <View
-        style={[
-          styles.bubble,
-          styles[look],
-          endsGroup && styles[`${look}Tail`],
-          automatic && styles.automatic,
-          stuck && styles.stuck,
-        ]}
-      >
-        {message.body.trim() ? (
-          <Text selectable color={isOurs && !stuck && !automatic ? 'onGraphite' : 'text'}>
-            {splitAtLinks(message.body).map(({ text, href }, index) =>
-              href ? (
-                <Link
-                  key={index}
-                  href={href}
-                  target="_blank"
-                  rel="noopener noreferrer"
-                  style={[styles.link, !isOurs && styles.theirLink]}
-                >
-                  {text}
-                </Link>
-              ) : (
-                text
-              ),
-            )}
-          </Text>
-        ) : (
-          <Text color="muted" style={styles.empty}>
-            Empty text
-          </Text>
-        )}
-      </View>
+      {hasFiles && <Attachments message={message} timeView={timeView} />}
+      {(!hasFiles || !!message.body.trim()) && (
+        <View
+          style={[
+            styles.bubble,
+            styles[look],
+            endsGroup && styles[`${look}Tail`],
+            automatic && styles.automatic,
+            stuck && styles.stuck,
+          ]}
+        >
+          {message.body.trim() ? (
+            <Text selectable color={isOurs && !stuck && !automatic ? 'onGraphite' : 'text'}>
+              {splitAtLinks(message.body).map(({ text, href }, index) =>
+                href ? (
+                  <Link
+                    key={index}
+                    href={href}
+                    target="_blank"
+                    rel="noopener noreferrer"
+                    style={[styles.link, !isOurs && styles.theirLink]}
+                  >
+                    {text}
+                  </Link>
+                ) : (
+                  text
+                ),
+              )}
+            </Text>
+          ) : (
+            <Text color="muted" style={styles.empty}>
+              Empty text
+            </Text>
+          )}
+        </View>
+      )}
       {Tag && <Tag key={message.id} message={message} />}
       {endsGroup && <MessageStatus message={message} refusal={refusal} timeView={timeView} />}
     </Column>

@@ -3,6 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useDraft, useSync } from '@/sync';
 import { Button, Inline, useAttempt, useConfirm } from '@/ui';
+import { useDraftPictureIds } from '../use-draft-picture-ids';
 
 const retry = { label: 'Retry', icon: RotateCw, variant: 'secondary', compact: true } as const;
 
@@ -30,10 +31,12 @@ export function RefusedTextActions({
   const attempt = useAttempt();
   const confirm = useConfirm();
   const [draft, setDraft] = useDraft(message.conversationId);
+  const pictures = useDraftPictureIds(message.conversationId);
 
   async function edit(): Promise<void> {
     if (!(await attempt(sync.discardWrite(message.id)))) return;
-    setDraft(draft ? `${message.body}\n${draft}` : message.body);
+    setDraft([message.body, draft].filter(Boolean).join('\n'));
+    pictures.add(message.attachments.map(({ id }) => id));
   }
 
   async function discard(): Promise<void> {

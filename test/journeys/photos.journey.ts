@@ -1,0 +1,124 @@
+import type { Locator, Page } from '@playwright/test';
+import { conversationPath, MAX_FILE_BYTES, TOO_MANY_PICTURES } from '@sbm/contract';
+import { drawJpeg, type Drawing } from '@sbm/dev/sample/draw.ts';
+import {
+  button,
+  composer,
+  createTeam,
+  dialog,
+  expect,
+  expectAccessible,
+  inboxRows,
+  reply,
+  test,
+  thread,
+} from './support/index.ts';
+
+interface ChosenFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+const PDF = { name: 'quote.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') };
+
+async function photo(name: Drawing): Promise<ChosenFile> {
+  return { name: `${name}.jpg`, mimeType: 'image/jpeg', buffer: await drawJpeg(name) };
+}
+
+async function choose(page: Page, buttonName: string, files: ChosenFile[]) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, buttonName).click();
+  await (await chooser).setFiles(files);
+}
+
+async function hand(page: Page, how: 'drop' | 'paste', { buffer, ...file }: ChosenFile) {
+  await composer(page).evaluate(
+    (field, { how, name, mimeType, bytes }) => {
+      const data = new DataTransfer();
+      data.items.add(new File([new Uint8Array(bytes)], name, { type: mimeType }));
+      const init = { bubbles: true, dataTransfer: data, clipboardData: data };
+      field.dispatchEvent(
+        how === 'drop' ? new DragEvent(how, init) : new ClipboardEvent(how, init),
+      );
+    },
+    { how, ...file, bytes: [...buffer] },
+  );
+}
+
+/** By their true widths, which are 0 for a picture that has not loaded. */
+function expectPictures(within: Locator, widths: number[]) {
+  const widthsOf = (images: HTMLImageElement[]) => images.map((image) => image.naturalWidth);
+  return expect
+    .poll(async () => (await within.locator('img').evaluateAll(widthsOf)).sort((a, b) => a - b))
+    .toEqual(widths);
+}
+
+test('a photo each way, from a phone without a signal and from a desk', async ({
+  server,
+  team,
+  open,
+}) => {
+  const [house, gate, van] = [await photo('house'), await photo('gate'), await photo('van')];
+  const phone = await open('/', { as: team.owner });
+  // With a second business, the page asks which one is meant.
+  await createTeam(server);
+  const customer = await open('/dev', { size: 'desk' });
+  await customer.getByLabel('Business', { exact: true }).selectOption(team.business.id);
+  const handset = customer.getByRole('log', { name: 'Texts' });
+
+  await test.step('the customer sends two pictures and a PDF', async () => {
+    await choose(customer, 'Add pictures or files', [house, gate]);
+    await button(customer, 'Send').click();
+    await inboxRows(phone).filter({ hasText: '2 pictures' }).click();
+    await expectPictures(thread(phone), [480, 480]);
+
+    await button(phone, 'Open picture 1 of 2').click();
+    await button(phone, 'Next picture').click();
+    await expect(dialog(phone, 'Picture')).toContainText('2 of 2');
+    await expectPictures(dialog(phone, 'Picture'), [1200]);
+    await expectAccessible(phone);
+    await button(dialog(phone, 'Picture'), 'Close').click();
+
+    await choose(customer, 'Add pictures or files', [PDF]);
+    await button(customer, 'Send').click();
+    const download = phone.waitForEvent('download');
+    await button(phone, 'Download file.pdf').click();
+    expect((await download).suggestedFilename()).toBe('file.pdf');
+  });
+
+  await test.step('a photo sent offline outlasts a reload, and goes on reconnecting', async () => {
+    await phone.waitForFunction(() => navigator.serviceWorker.controller);
+    await phone.context().setOffline(true);
+    await button(phone, 'Add pictures').click();
+    await choose(phone, 'Take a photo', [van]);
+    await expect(button(phone, 'Remove picture 1')).toBeVisible();
+    await button(phone, 'Send').click();
+    await expect(phone.getByText('1 text will go')).toBeVisible();
+    await phone.reload();
+    await expect(phone.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
+    await expectAccessible(phone);
+
+    await phone.context().setOffline(false);
+    await expectPictures(handset, [1200, 1200, 1200]);
+  });
+
+  await test.step('at a desk, pictures are dropped and pasted, and the rest is refused', async () => {
+    const { items } = await team.owner.call('listConversations');
+    const desk = await open(conversationPath(items[0]?.id ?? ''), { as: team.owner, size: 'desk' });
+    const refusal = desk.getByRole('alert');
+    await choose(desk, 'Add pictures', Array<ChosenFile>(11).fill(van));
+    await expect(refusal).toHaveText(TOO_MANY_PICTURES);
+    await choose(desk, 'Add pictures', [{ ...van, buffer: Buffer.alloc(MAX_FILE_BYTES + 1) }]);
+    await expect(refusal).toHaveText('van.jpg was not added. A file can be at most 20 MB.');
+    await hand(desk, 'drop', PDF);
+    await expect(refusal).toContainText('quote.pdf was not added. That is not a picture');
+
+    await hand(desk, 'drop', house);
+    await hand(desk, 'paste', gate);
+    await button(desk, 'Remove picture 2').click();
+    await reply(desk, 'This one?');
+    await expect(handset).toContainText('This one?');
+    await expectPictures(handset, [1200, 1200, 1200, 1200]);
+  });
+});
