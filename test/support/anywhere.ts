@@ -1,6 +1,7 @@
 // The helpers that need no Vitest, for journeys and the benchmark.
 export * from './audience.ts';
 export * from './calling.ts';
+export * from './billing.ts';
 export * from './client.ts';
 export * from './databases.ts';
 export * from './processes.ts';

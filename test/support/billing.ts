@@ -1,9 +1,7 @@
 import {
   addTime,
-  ALERT_EVENT,
   DAY,
   HOUR,
-  type Alert,
   type Contact,
   type Job,
   type Payment,
@@ -11,7 +9,7 @@ import {
   type ReviewInvite,
   type RouteInput,
 } from '@sbm/contract';
-import { newPhone, type Team, type Teammate } from './team.ts';
+import { newPhone, type Team } from './team.ts';
 
 export const ALL_TIME = { from: '2000-01-01T00:00:00.000Z', to: '2099-01-01T00:00:00.000Z' };
 
@@ -35,14 +33,6 @@ export async function press(url: string, fields?: Record<string, string>): Promi
   const next = answer.headers.get('location');
   if (!next) throw new Error(`The button answered ${answer.status}: ${await wordsOf(answer)}`);
   return new URL(next, url).href;
-}
-
-/** Oldest first. */
-export async function alertsFor(teammate: Teammate, after = 0): Promise<Alert[]> {
-  const { items } = await teammate.call('listEvents', { after, limit: 200 });
-  return items
-    .flatMap(({ type, data }) => (type === ALERT_EVENT ? (data as object as Alert) : []))
-    .filter(({ memberIds }) => memberIds.includes(teammate.member.id));
 }
 
 /** A contact, and what a team does about their money. A bill is $120.00 unless it says otherwise. */

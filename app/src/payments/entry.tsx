@@ -41,8 +41,10 @@ export function timeOf(entry: Entry): string {
 function markOf(entry: Entry): Mark {
   if (isUnsent(entry)) return { ...requestMarks.sent, label: 'Queued' };
   if (!isPayment(entry)) return requestMarks[entry.status];
-  const { isVoid, refundingCents, refundedCents, amountCents } = entry;
+  const { isVoid, dispute, refundingCents, refundedCents, amountCents } = entry;
   if (isVoid) return { label: 'Void', icon: Ban };
+  if (dispute === 'open') return { ...requestMarks.failed, label: 'Disputed' };
+  if (dispute === 'lost') return { label: 'Dispute lost', icon: Undo2 };
   if (refundingCents > 0) return { label: 'Refunding', tone: 'warning', icon: Undo2 };
   if (refundedCents === 0) return requestMarks.paid;
   return { label: refundedCents < amountCents ? 'Part refunded' : 'Refunded', icon: Undo2 };

@@ -201,6 +201,7 @@ export const payment: Payment = {
   refundedCents: 0,
   refundingCents: 0,
   isVoid: false,
+  dispute: null,
   warning: null,
   recordedByName: member.name,
   paidAt: now,

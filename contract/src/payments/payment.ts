@@ -17,6 +17,12 @@ export const paymentMethodLabels: Record<PaymentMethod, string> = {
   other: 'Other',
 };
 
+const disputeStatus = z.enum(['open', 'lost', 'won']);
+
+export type DisputeStatus = z.output<typeof disputeStatus>;
+
+export const NO_REFUND_IN_DISPUTE = 'A payment cannot be refunded while it is disputed.';
+
 /** Money that came in. What became of it derives from the ledger. */
 export const paymentKind = defineKind('payment', {
   ...billedTo,
@@ -24,9 +30,10 @@ export const paymentKind = defineKind('payment', {
   method: paymentMethod,
   amountCents: z.int(),
   currency,
-  refundedCents: z.int(),
+  refundedCents: z.int().describe('With what their bank took back in a dispute.'),
   refundingCents: z.int().describe('In refunds that the provider has not finished.'),
   isVoid: z.boolean(),
+  dispute: disputeStatus.nullable(),
   warning: z.string().nullable().describe('Something that an owner should look at.'),
   recordedByName: z.string().nullable(),
   paidAt: z.iso.datetime(),

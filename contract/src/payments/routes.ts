@@ -134,6 +134,7 @@ export const paymentRoutes = {
         refundedCents: 0,
         refundingCents: 0,
         isVoid: false,
+        dispute: null,
         warning: null,
         recordedByName: member.name,
         paidAt: doneAt,

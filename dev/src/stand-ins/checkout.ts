@@ -1,5 +1,5 @@
 import fastifyFormbody from '@fastify/formbody';
-import { formatMoney, SECOND } from '@sbm/contract';
+import { formatMoney, SECOND, type DisputeStatus } from '@sbm/contract';
 import {
   notFound,
   Refusal,
@@ -26,7 +26,7 @@ interface Charge {
   returnUrl: string;
   status: ProviderPayment['status'];
   paidAt: Date | null;
-  isDisputed: boolean;
+  dispute: DisputeStatus | null;
 }
 
 interface CheckoutParts {
@@ -35,7 +35,7 @@ interface CheckoutParts {
   receive: ReceivePaymentNews;
 }
 
-type NewCharge = Omit<Charge, 'status' | 'isDisputed'> & {
+type NewCharge = Omit<Charge, 'status' | 'dispute'> & {
   key: string;
   currency: string;
   expiresAt: Date;
@@ -58,7 +58,7 @@ export async function readCharge(pool: pg.Pool, clock: Clock, id: string): Promi
   const { rows } = await pool.query<Charge>(
     `select id, reference, amount_cents as "amountCents", description, return_url as "returnUrl",
        case when status = 'open' and expires_at <= $2 then 'expired' else status end as status,
-       paid_at as "paidAt", is_disputed as "isDisputed"
+       paid_at as "paidAt", dispute
      from dev.charges where id = $1`,
     [id, clock.now()],
   );

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { SECOND } from '@sbm/contract';
-import { PaymentRefusal, type Clock, type PaymentGateway, type ProviderRefund } from '@sbm/server';
+import { NO_REFUND_IN_DISPUTE, SECOND } from '@sbm/contract';
+import {
+  PaymentRefusal,
+  type ChangedPayment,
+  type Clock,
+  type PaymentGateway,
+  type ProviderRefund,
+} from '@sbm/server';
 import type pg from 'pg';
 import { callBackLater } from './callbacks.ts';
 import { addCheckoutRoutes, CALLBACK_PATH, keepCharge, readCharge } from './checkout.ts';
@@ -40,8 +46,13 @@ export function standInPayments(pool: pg.Pool, clock: Clock): PaymentGateway {
 
     async readPayment(id) {
       await reach();
-      const { status, paidAt, isDisputed } = await readCharge(pool, clock, id);
-      return { status, paidAt: paidAt ?? undefined, isDisputed, refunds: await refundsOf(id) };
+      const { status, paidAt, dispute, amountCents } = await readCharge(pool, clock, id);
+      return {
+        status,
+        paidAt: paidAt ?? undefined,
+        refunds: await refundsOf(id),
+        dispute: dispute ? { status: dispute, amountCents } : undefined,
+      };
     },
 
     async closePaymentLink(id) {
@@ -55,6 +66,8 @@ export function standInPayments(pool: pg.Pool, clock: Clock): PaymentGateway {
     async refund(id, amountCents, { key }) {
       await reach();
       const charge = await readCharge(pool, clock, id);
+      if (charge.dispute && charge.dispute !== 'won')
+        throw new PaymentRefusal(NO_REFUND_IN_DISPUTE);
       const others = (await refundsOf(id)).filter(
         (made) => made.key !== key && made.status !== 'failed',
       );
@@ -72,11 +85,12 @@ export function standInPayments(pool: pg.Pool, clock: Clock): PaymentGateway {
 
     async listChanged(since) {
       await reach();
-      const { rows } = await pool.query<{ reference: string }>(
-        'select reference from dev.charges where changed_at >= $1',
+      const { rows } = await pool.query<ChangedPayment>(
+        `select id, reference, amount_cents as "amountCents", currency from dev.charges
+         where greatest(paid_at, changed_at) >= $1`,
         [since],
       );
-      return rows.map(({ reference }) => reference);
+      return rows;
     },
 
     addCallbackRoutes: (http, receive) => addCheckoutRoutes(http, { pool, clock, receive }),

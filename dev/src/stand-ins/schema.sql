@@ -68,7 +68,7 @@ create table if not exists dev.charges (
   status text not null default 'open',
   paid_at timestamptz,
   changed_at timestamptz,
-  is_disputed boolean not null default false
+  dispute text
 );
 create index if not exists charges_by_link on dev.charges (return_url);
 

@@ -1,5 +1,10 @@
-import { SECOND } from '@sbm/contract';
-import { Refusal, type AccountOptions, type PaymentGateway } from '@sbm/server';
+import { currency, SECOND } from '@sbm/contract';
+import {
+  Refusal,
+  type AccountOptions,
+  type ChangedPayment,
+  type PaymentGateway,
+} from '@sbm/server';
 import { unavailable } from '@sbm/server/payments/payouts.ts';
 import type { FastifyRequest } from 'fastify';
 import type Stripe from 'stripe';
@@ -9,21 +14,19 @@ type Events = Pick<PaymentGateway, 'listChanged' | 'addCallbackRoutes'>;
 
 export const STRIPE_CALLBACK_PATH = '/callbacks/stripe';
 
-const AFTER_PAYMENT = [
-  'charge.refunded',
-  'refund.created',
-  'refund.updated',
-  'refund.failed',
-  'charge.dispute.created',
-] as const satisfies Stripe.Event.Type[];
-
 /** What the webhook endpoint must subscribe to. */
 export const STRIPE_EVENTS = [
   'checkout.session.completed',
   'checkout.session.async_payment_succeeded',
   'checkout.session.async_payment_failed',
   'checkout.session.expired',
-  ...AFTER_PAYMENT,
+  'charge.refunded',
+  'refund.created',
+  'refund.updated',
+  'refund.failed',
+  'charge.dispute.created',
+  'charge.dispute.closed',
+  'charge.dispute.funds_reinstated',
 ] as const satisfies Stripe.Event.Type[];
 
 type PaymentEvent = Extract<Stripe.Event, { type: (typeof STRIPE_EVENTS)[number] }>;
@@ -32,18 +35,25 @@ function isAboutPayment(event: Stripe.Event): event is PaymentEvent {
   return STRIPE_EVENTS.some((type) => type === event.type);
 }
 
+/** Nothing for a payment that the business took in some other way. */
+function paymentOf(session: Stripe.Checkout.Session | undefined): ChangedPayment | undefined {
+  const ours = currency.safeParse(session?.currency?.toUpperCase()).data;
+  if (!ours || !session?.client_reference_id || !session.amount_total) return undefined;
+  const { id, client_reference_id: reference, amount_total: amountCents } = session;
+  return { id, reference, amountCents, currency: ours };
+}
+
 export function stripeEvents(stripe: Stripe, settings: StripeSettings): Events {
-  /** Null for a payment that the business took in some other way. */
-  async function referenceOf(event: Stripe.Event, from: AccountOptions): Promise<string | null> {
-    if (!isAboutPayment(event)) return null;
+  async function sessionOf(
+    event: Stripe.Event,
+    from: AccountOptions,
+  ): Promise<Stripe.Checkout.Session | undefined> {
+    if (!isAboutPayment(event)) return undefined;
     const subject = event.data.object;
-    if (subject.object === 'checkout.session') return subject.client_reference_id;
-    if (typeof subject.payment_intent !== 'string') return null;
-    const { data } = await stripe.checkout.sessions.list(
-      { payment_intent: subject.payment_intent },
-      onBehalfOf(from),
-    );
-    return data[0]?.client_reference_id ?? null;
+    if (subject.object === 'checkout.session') return subject;
+    const { payment_intent } = subject;
+    if (typeof payment_intent !== 'string') return undefined;
+    return (await stripe.checkout.sessions.list({ payment_intent }, onBehalfOf(from))).data[0];
   }
 
   function verify({ body, headers }: FastifyRequest): Stripe.Event {
@@ -62,16 +72,16 @@ export function stripeEvents(stripe: Stripe, settings: StripeSettings): Events {
   return {
     async listChanged(since, options) {
       const filter = {
-        types: [...AFTER_PAYMENT],
+        types: [...STRIPE_EVENTS],
         created: { gte: Math.floor(since.getTime() / SECOND) },
         limit: 100,
       };
-      const references = new Set<string>();
+      const changed = new Map<string, ChangedPayment>();
       for await (const event of stripe.events.list(filter, onBehalfOf(options))) {
-        const reference = await referenceOf(event, options);
-        if (reference) references.add(reference);
+        const payment = paymentOf(await sessionOf(event, options));
+        if (payment) changed.set(payment.id, payment);
       }
-      return [...references];
+      return [...changed.values()].reverse();
     },
 
     addCallbackRoutes(http, receive) {
@@ -79,8 +89,8 @@ export function stripeEvents(stripe: Stripe, settings: StripeSettings): Events {
         const { account, livemode } = event;
         // A live endpoint also gets the test events of connected accounts.
         if (!account || livemode !== isLive(settings)) return;
-        const reference = await referenceOf(event, { account });
-        if (reference) await receive(reference, { account });
+        const payment = paymentOf(await sessionOf(event, { account }));
+        if (payment) await receive(payment.reference, { account });
       }
 
       void http.register((scope, _options, done) => {

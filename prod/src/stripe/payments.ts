@@ -1,4 +1,4 @@
-import { SECOND } from '@sbm/contract';
+import { NO_REFUND_IN_DISPUTE, SECOND, type DisputeStatus } from '@sbm/contract';
 import {
   PaymentRefusal,
   type PaymentGateway,
@@ -25,9 +25,15 @@ const REFUND_ENDINGS: Record<string, ProviderRefund['status']> = {
   canceled: 'failed',
 };
 
+const DISPUTE_ENDINGS: Record<string, DisputeStatus> = {
+  lost: 'lost',
+  won: 'won',
+  warning_closed: 'won',
+};
+
 const REFUND_REFUSALS: Record<string, string> = {
   charge_already_refunded: 'It has been refunded already.',
-  charge_disputed: 'A payment that is disputed cannot be refunded.',
+  charge_disputed: NO_REFUND_IN_DISPUTE,
   balance_insufficient: 'Your Stripe balance is too low.',
 };
 
@@ -49,6 +55,13 @@ function readRefund({ id, metadata, amount, status }: Stripe.Refund): ProviderRe
   };
 }
 
+function statusOfDispute({ status, balance_transactions: moves }: Stripe.Dispute): DisputeStatus {
+  // A card network prevents a dispute by turning it down, or by paying the customer back.
+  if (status === 'prevented')
+    return moves.reduce((sum, { amount }) => sum + amount, 0) < 0 ? 'lost' : 'won';
+  return DISPUTE_ENDINGS[status] ?? 'open';
+}
+
 function explainRefusal(error: unknown): never {
   if (!(error instanceof StripeInvalidRequestError || error instanceof StripeCardError))
     throw error;
@@ -57,7 +70,7 @@ function explainRefusal(error: unknown): never {
   });
 }
 
-export function stripePayments({ checkout: { sessions }, refunds }: Stripe): Payments {
+export function stripePayments({ checkout: { sessions }, refunds, disputes }: Stripe): Payments {
   async function readSession(id: string, as: Stripe.RequestOptions): Promise<ExpandedSession> {
     return (await sessions.retrieve(
       id,
@@ -96,8 +109,7 @@ export function stripePayments({ checkout: { sessions }, refunds }: Stripe): Pay
       const session = await readSession(id, onBehalfOf(options));
       const status = statusOf(session);
       const intent = session.payment_intent;
-      if (status !== 'paid' || !intent?.latest_charge)
-        return { status, refunds: [], isDisputed: false };
+      if (status !== 'paid' || !intent?.latest_charge) return { status, refunds: [] };
 
       const made: ProviderRefund[] = [];
       for await (const refund of refunds.list(
@@ -107,7 +119,11 @@ export function stripePayments({ checkout: { sessions }, refunds }: Stripe): Pay
         made.unshift(readRefund(refund));
       }
       const { created, disputed } = intent.latest_charge;
-      return { status, paidAt: new Date(created * SECOND), refunds: made, isDisputed: disputed };
+      const [latest] = disputed
+        ? (await disputes.list({ payment_intent: intent.id }, onBehalfOf(options))).data
+        : [];
+      const dispute = latest && { status: statusOfDispute(latest), amountCents: latest.amount };
+      return { status, paidAt: new Date(created * SECOND), refunds: made, dispute };
     },
 
     async closePaymentLink(id, options) {

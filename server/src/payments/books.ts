@@ -60,6 +60,7 @@ const KINDS: Record<LedgerEntry['kind'], string> = {
   payment: 'Payment',
   void: 'Void',
   refund: 'Refund',
+  refund_forced: 'Chargeback',
   refund_returned: 'Refund returned',
 };
 

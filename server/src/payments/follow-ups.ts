@@ -10,7 +10,7 @@ export const followUp = new Task('follow-up-checkout', z.object({ checkoutId: z.
 export const sweep = new Task('sweep-payments', z.object({}));
 export const SWEEP_EVERY = 15 * MINUTE;
 
-/** From a business's first online payment on, each sweep books the next. */
+/** From a business's first request on, each sweep books the next. */
 export async function startSweeping(tx: Tx): Promise<void> {
   const isFirst = await tx.db
     .insertInto('paymentSweeps')

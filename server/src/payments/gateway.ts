@@ -1,4 +1,4 @@
-import type { Currency, PayoutStatus } from '@sbm/contract';
+import type { Currency, DisputeStatus, PayoutStatus } from '@sbm/contract';
 import type { FastifyInstance } from 'fastify';
 
 /** The provider surely did not do what was asked, and never will. After any other error it may have. */
@@ -30,12 +30,24 @@ export interface ProviderRefund {
   status: 'pending' | 'succeeded' | 'failed';
 }
 
+export interface ProviderDispute {
+  status: DisputeStatus;
+  amountCents: number;
+}
+
 export interface ProviderPayment {
   /** `processing` is a payment that takes days to clear. Only an `open` one can still be paid. */
   status: 'open' | 'processing' | 'paid' | 'failed' | 'expired';
   paidAt?: Date;
   refunds: ProviderRefund[];
-  isDisputed: boolean;
+  dispute?: ProviderDispute;
+}
+
+export interface ChangedPayment {
+  id: string;
+  reference: string;
+  amountCents: number;
+  currency: Currency;
 }
 
 /**
@@ -66,7 +78,7 @@ export interface PaymentGateway {
   /** Does nothing to one that is no longer open. */
   closePaymentLink(id: string, options: AccountOptions): Promise<void>;
   refund(id: string, amountCents: number, options: KeyedOptions): Promise<void>;
-  /** The references of all payments whose refunds or disputes changed since then. More do no harm. */
-  listChanged(since: Date, options: AccountOptions): Promise<string[]>;
+  /** All that were paid, refunded or disputed since then. More do no harm. */
+  listChanged(since: Date, options: AccountOptions): Promise<ChangedPayment[]>;
   addCallbackRoutes(http: FastifyInstance, receive: ReceivePaymentNews): void;
 }

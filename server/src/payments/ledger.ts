@@ -66,6 +66,7 @@ function describe({
     payment: `Paid ${amount}${PAID_HOW[method]}`,
     void: `The entry of ${amount} was voided`,
     refund: `Refunded ${amount}`,
+    refund_forced: `Their bank took back ${amount}`,
     refund_returned: `The refund of ${amount} came back`,
   }[kind];
 }

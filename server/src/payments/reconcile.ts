@@ -86,16 +86,16 @@ export function followUpOnCheckouts(gateway: PaymentGateway): TaskHandler {
   );
 }
 
-export function writeReference({ businessId, id }: Checkout): string {
-  return `${businessId}.${id}`;
+export type Reference = Record<'businessId' | 'checkoutId' | 'requestId', string>;
+
+export function writeReference({ businessId, id, requestId }: Checkout): string {
+  return [businessId, id, requestId].join('.');
 }
 
 /** The business's account can have payments that are not ours. Those have no such reference. */
-export function readReference(
-  reference: string,
-): { businessId: string; checkoutId: string } | undefined {
-  const ids = z.tuple([z.guid(), z.guid()]).safeParse(reference.split('.')).data;
-  return ids && { businessId: ids[0], checkoutId: ids[1] };
+export function readReference(reference: string): Reference | undefined {
+  const ids = z.tuple([z.guid(), z.guid(), z.guid()]).safeParse(reference.split('.')).data;
+  return ids && { businessId: ids[0], checkoutId: ids[1], requestId: ids[2] };
 }
 
 export function receivePaymentNews(

@@ -1,4 +1,10 @@
-import { formatMoney, refundableCents, type CheckedInput, type Payment } from '@sbm/contract';
+import {
+  formatMoney,
+  NO_REFUND_IN_DISPUTE,
+  refundableCents,
+  type CheckedInput,
+  type Payment,
+} from '@sbm/contract';
 import { invalid } from '../core/refusal.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
@@ -70,6 +76,7 @@ export async function refundPayment(
   const payment = await payments.lock(tx, input.paymentId);
   const most = refundableCents(payment);
   const { amountCents = most } = input;
+  if (payment.dispute === 'open') throw invalid(NO_REFUND_IN_DISPUTE, 'amountCents');
   if (most <= 0) throw invalid('Nothing is left of this payment to refund.', 'amountCents');
   if (amountCents > most)
     throw invalid(`You can refund at most ${formatMoney(most)}.`, 'amountCents');

@@ -33,7 +33,7 @@ import { lockJob } from '../schedule/visits.ts';
 import { Task } from '../tasks/task.ts';
 import type { About } from '../texting/texts.ts';
 import { isAbout, withdrawTexts } from '../texting/waiting-texts.ts';
-import { followUpOnRequest, isClearing } from './follow-ups.ts';
+import { followUpOnRequest, isClearing, startSweeping } from './follow-ups.ts';
 import { recountJob } from './ledger.ts';
 import { lockBooks, paymentRequests } from './tables.ts';
 
@@ -90,6 +90,7 @@ async function sendLink(tx: Tx, actor: Actor, request: PaymentRequest): Promise<
   refuseUnlessTextable(await conversations.lock(tx, conversationId));
   await textPersonally(tx, actor, conversationId, textAbout(tx, request, paymentRequestText));
   await bookDeadlines(tx, request);
+  await startSweeping(tx);
 }
 
 export async function addRequest(

@@ -12,7 +12,7 @@ import { noteInThread } from '../inbox/notes.ts';
 import { isAbout, withdrawTexts } from '../texting/waiting-texts.ts';
 import { alertOfFailure, alertOfPayment, warnOwners } from './alerts.ts';
 import { closeOtherLinks } from './debts.ts';
-import { startSweeping } from './follow-ups.ts';
+import { recordDispute } from './disputes.ts';
 import type { ProviderPayment } from './gateway.ts';
 import { addPayment, paymentReceived } from './ledger.ts';
 import { recordProviderRefunds, startRefund } from './refunds.ts';
@@ -51,9 +51,12 @@ async function receiveMoney(
     ...billedToOf(request ?? billedToNobody),
     ...{ id, requestId, amountCents, currency, paidAt, method: 'card' },
   });
-  await startSweeping(tx);
   if (!request?.contactId) {
-    return warnOwners(tx, id, 'This was paid by a contact who has since been deleted.');
+    return warnOwners(
+      tx,
+      id,
+      'This was paid for a request that is gone, as when its contact is deleted.',
+    );
   }
   if (await wasPaidOnline(tx, checkout)) {
     await startRefund(tx, payment, amountCents, null);
@@ -120,11 +123,10 @@ export async function getCheckout(
 export async function settle(tx: Tx, id: string, reported: ProviderPayment): Promise<void> {
   await lockBooks(tx);
   const { checkout, request } = await getCheckout(tx, id);
-  const { status, isDisputed } = reported;
-  const row = tx.db.updateTable('checkouts').where('id', '=', id);
+  const { status, dispute } = reported;
 
   if (PROGRESS.indexOf(status) > PROGRESS.indexOf(checkout.status)) {
-    await row.set({ status }).execute();
+    await tx.db.updateTable('checkouts').set({ status }).where('id', '=', id).execute();
     if (status === 'paid')
       await receiveMoney(tx, checkout, request, timeOfPayment(tx, checkout, reported));
     if (request && status === 'processing') await awaitMoney(tx, request);
@@ -133,12 +135,5 @@ export async function settle(tx: Tx, id: string, reported: ProviderPayment): Pro
   if (status !== 'paid') return;
 
   await recordProviderRefunds(tx, id, reported.refunds);
-  if (isDisputed && !checkout.isDisputed) {
-    await row.set({ isDisputed }).execute();
-    await warnOwners(
-      tx,
-      id,
-      'They dispute this payment. Answer in your payment provider’s dashboard.',
-    );
-  }
+  if (dispute) await recordDispute(tx, id, dispute);
 }

@@ -1,16 +1,38 @@
 import { addTime, MINUTE } from '@sbm/contract';
 import { sql } from 'kysely';
-import { unlessDeleted } from '../core/refusal.ts';
+import type { Tx } from '../database/tx.ts';
 import type { TaskHandler } from '../tasks/task.ts';
-import { sweep, SWEEP_EVERY } from './follow-ups.ts';
-import type { PaymentGateway } from './gateway.ts';
+import { liveCheckout, sweep, SWEEP_EVERY } from './follow-ups.ts';
+import type { AccountOptions, ChangedPayment, PaymentGateway } from './gateway.ts';
 import { readAccount } from './payouts.ts';
-import { readReference, reconcile } from './reconcile.ts';
+import { readReference, reconcile, type Reference } from './reconcile.ts';
+import { lockBooks, paymentRequests } from './tables.ts';
 
 /** For clocks that differ, and for changes that a provider lists late. */
 const OVERLAP = 5 * MINUTE;
 
-/** Finds what became of settled payments while callbacks were lost: refunds and disputes. */
+/** A database that was restored from a backup lacks the checkouts that were opened after it. */
+async function rememberCheckout(
+  tx: Tx,
+  { checkoutId: id, requestId }: Reference,
+  { id: providerId, amountCents, currency, account }: ChangedPayment & AccountOptions,
+): Promise<void> {
+  await lockBooks(tx);
+  const request = await paymentRequests.find(tx, requestId);
+  // A request has one live checkout, and money counts through an expired one too.
+  const status = (await liveCheckout(tx, requestId)) ? 'expired' : 'open';
+  await tx.db
+    .insertInto('checkouts')
+    .values({
+      ...{ id, providerId, account, amountCents, currency, status },
+      requestId: request?.id,
+      createdAt: tx.now,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Finds what no open checkout would: refunds and disputes whose callbacks were lost, and what a backup lacks. */
 export function sweepPayments(gateway: PaymentGateway): TaskHandler {
   return sweep.handledBy(async (_input, inBusiness) => {
     const { businessId, sweptAt, account, now } = await inBusiness(async (tx) => {
@@ -19,10 +41,11 @@ export function sweepPayments(gateway: PaymentGateway): TaskHandler {
       return { ...last, ...(await readAccount(tx)), now: tx.now };
     });
     const since = new Date(addTime(sweptAt, -OVERLAP));
-    for (const reference of await gateway.listChanged(since, { account })) {
-      const ids = readReference(reference);
+    for (const changed of await gateway.listChanged(since, { account })) {
+      const ids = readReference(changed.reference);
       if (ids?.businessId !== businessId) continue;
-      await reconcile(gateway, inBusiness, ids.checkoutId).catch(unlessDeleted);
+      await inBusiness((tx) => rememberCheckout(tx, ids, { ...changed, account }));
+      await reconcile(gateway, inBusiness, ids.checkoutId);
     }
     await inBusiness((tx) =>
       tx.db

@@ -31,7 +31,6 @@ declare module '../database/tables.ts' {
       providerId: string | null;
       url: string | null;
       status: Generated<'creating' | ProviderPayment['status']>;
-      isDisputed: Generated<boolean>;
       createdAt: string;
     };
     payments: EntityColumns<Payment, 'refundedCents' | 'refundingCents' | 'isVoid'>;
@@ -45,8 +44,8 @@ declare module '../database/tables.ts' {
     };
     ledger: Owned &
       Pick<Payment, 'amountCents' | 'currency' | 'method'> & {
-        /** `refund_returned` undoes a refund that the bank sent back. */
-        kind: 'payment' | 'void' | 'refund' | 'refund_returned';
+        /** `refund_forced` is a lost dispute. `refund_returned` undoes that, or a refund that the bank sent back. */
+        kind: 'payment' | 'void' | 'refund' | 'refund_forced' | 'refund_returned';
         sourceId: string;
         position: Generated<number>;
         paymentId: string;

@@ -178,6 +178,12 @@ export function addPaymentRoutes(api: FastifyInstance, books: StripeBooks): void
       salesOfIntent(request).flatMap(({ refunds }) => refunds),
     ),
   );
+  api.get('/v1/disputes', (request) =>
+    page(
+      request,
+      salesOfIntent(request).flatMap(({ dispute }) => dispute ?? []),
+    ),
+  );
   api.get('/v1/events', (request) => {
     const [{ id }, since] = [accountOf(request), Number(required(request, 'created[gte]'))];
     const theirs = books.events.filter(

@@ -13,6 +13,10 @@ export type Refund = Pick<
   Stripe.Refund,
   'id' | 'object' | 'amount' | 'metadata' | 'payment_intent' | 'status'
 >;
+export type Dispute = Pick<
+  Stripe.Dispute,
+  'id' | 'object' | 'amount' | 'balance_transactions' | 'payment_intent' | 'status'
+>;
 export type Event = Pick<
   Stripe.EventBase,
   'id' | 'object' | 'account' | 'created' | 'livemode' | 'type'
@@ -37,6 +41,7 @@ export interface Sale {
   session: Session;
   intent?: Intent;
   refunds: Refund[];
+  dispute?: Dispute;
 }
 
 export interface Account {
@@ -156,7 +161,7 @@ export class StripeBooks {
     const left = sale.refunds
       .filter(({ status }) => status !== 'failed')
       .reduce((rest, made) => rest - made.amount, charge.amount);
-    if (charge.disputed)
+    if (sale.dispute && sale.dispute.status !== 'won')
       throw new StripeFault(400, 'The charge has been charged back.', 'charge_disputed');
     if (left === 0)
       throw new StripeFault(
@@ -188,18 +193,20 @@ export class StripeBooks {
     this.emit(sale, status === 'failed' ? 'refund.failed' : 'refund.updated', refund);
   }
 
-  dispute(sale: Sale): void {
+  dispute(sale: Sale, status: Dispute['status'] = 'needs_response'): void {
     const charge = this.paidCharge(sale);
-    charge.disputed = true;
-    const { id, amount, payment_intent } = charge;
-    const dispute: Partial<Stripe.Dispute> = {
-      id: newId('du'),
+    const { amount, payment_intent } = charge;
+    const id = sale.dispute?.id ?? newId('du');
+    sale.dispute = {
+      id,
       object: 'dispute',
-      charge: id,
       amount,
       payment_intent,
-      status: 'needs_response',
+      status,
+      balance_transactions: [],
     };
-    this.emit(sale, 'charge.dispute.created', dispute);
+    const type = charge.disputed ? 'charge.dispute.closed' : 'charge.dispute.created';
+    charge.disputed = true;
+    this.emit(sale, type, sale.dispute);
   }
 }

@@ -1,6 +1,7 @@
 import {
   formatDayAndTime,
   formatMoney,
+  NO_REFUND_IN_DISPUTE,
   paymentMethodLabels,
   refundableCents,
   type Payment,
@@ -39,6 +40,7 @@ const frame = { sunken: true, title: 'Payment', back: '/payments' };
 
 function Facts({ payment }: { payment: Payment }): ReactNode {
   const { method, paidAt, recordedByName, refundedCents, refundingCents, requestId } = payment;
+  const wentBack = payment.dispute === 'lost' ? 'went back to them' : 'refunded';
   const timeView = useTimeView();
   const copy = useCopy();
   const asked = requestId && payment.contactId ? { requestId } : null;
@@ -50,7 +52,9 @@ function Facts({ payment }: { payment: Payment }): ReactNode {
         title={`${paymentMethodLabels[method]} · ${formatDayAndTime(paidAt, timeView)}`}
         subtitle={recordedByName ? `Recorded by ${recordedByName}` : 'Paid through the link'}
       />
-      {refundedCents > 0 && <Row icon={Undo2} title={`${formatMoney(refundedCents)} refunded`} />}
+      {refundedCents > 0 && (
+        <Row icon={Undo2} title={`${formatMoney(refundedCents)} ${wentBack}`} />
+      )}
       {refundingCents > 0 && (
         <Row icon={Undo2} title={`${formatMoney(refundingCents)} is on its way back`} />
       )}
@@ -96,7 +100,8 @@ function OpenPayment({ payment }: { payment: Payment }): ReactNode {
   const { call } = useSync();
   const attempt = useAttempt();
   const isOwner = useMe().role === 'owner';
-  const isLeft = refundableCents(payment) > 0;
+  const isDisputed = payment.dispute === 'open';
+  const isLeft = !isDisputed && refundableCents(payment) > 0;
   return (
     <ScrollScreen {...frame}>
       {!!payment.warning && (
@@ -114,6 +119,11 @@ function OpenPayment({ payment }: { payment: Payment }): ReactNode {
       <EntryHeading entry={payment} />
       <Facts payment={payment} />
       <BilledLinks billed={payment} />
+      {isDisputed && (
+        <Text variant="small" color="muted">
+          {NO_REFUND_IN_DISPUTE}
+        </Text>
+      )}
       {isLeft && isOwner && <OwnerActions payment={payment} />}
       {isLeft && !isOwner && (
         <Text variant="small" color="muted">

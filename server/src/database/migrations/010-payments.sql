@@ -54,7 +54,6 @@ create table checkouts (
   provider_id text,
   url text,
   status text not null default 'creating',
-  is_disputed boolean not null default false,
   created_at timestamptz not null,
   primary key (business_id, id),
   foreign key (business_id, request_id) references payment_requests on delete set null (request_id)
@@ -82,6 +81,7 @@ create table payments (
   refunded_cents int not null default 0,
   refunding_cents int not null default 0,
   is_void boolean not null default false,
+  dispute text,
   warning text,
   recorded_by_name text,
   paid_at timestamptz not null,
