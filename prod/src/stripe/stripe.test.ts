@@ -180,10 +180,14 @@ describe('a webhook', () => {
 
 describe('a refund', () => {
   test('is made once though its answer is lost and Stripe forgets its key', async () => {
-    const { sale, payment, refund, wait } = await paid();
+    const { office, sale, payment, refund, wait } = await paid();
     Object.assign(stripe, { fault: 'loses-answer', losesWebhooks: true });
     await refund(2000);
-    await expect.poll(() => sale.refunds).toHaveLength(1);
+    await office.settle();
+    expect([sale.refunds, await payment()]).toMatchObject([
+      [{ amount: 2000 }],
+      { refundingCents: 2000 },
+    ]);
     await wait(2 * DAY);
     await expect.poll(payment).toMatchObject({ refundedCents: 2000, refundingCents: 0 });
     expect(sale.refunds).toHaveLength(1);
@@ -217,12 +221,10 @@ describe('a refund', () => {
 test('a dispute is shown to the owner, and the books follow its loss and its appeal', async () => {
   const { office, sale, payment, received, refund } = await paid();
   books.dispute(sale);
-  await expect
-    .poll(payment)
-    .toMatchObject({
-      dispute: 'open',
-      warning: expect.stringContaining('They dispute this payment'),
-    });
+  await expect.poll(payment).toMatchObject({
+    dispute: 'open',
+    warning: expect.stringContaining('They dispute this payment'),
+  });
   expect(await office.alertsOf(office.owner)).toContain('Check a payment of $120.00');
   expect((await refund(100)).body.message).toBe(
     'A payment cannot be refunded while it is disputed.',

@@ -20,6 +20,10 @@ async function beat(pool: pg.Pool, runnerId: string): Promise<number> {
   await pool.query(`
     with dead as (delete from task_runners where seen_at < now() - interval '30 seconds' returning id)
     select graphile_worker.force_unlock_workers(array_agg(id)) from dead having count(*) > 0`);
+  // A task that booked its own next run and then failed has lost its key. It was not given up.
+  await pool.query(`
+    select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs
+    where key is null and attempts >= max_attempts and locked_at is null having count(*) > 0`);
   return HEARTBEAT;
 }
 
