@@ -5,19 +5,23 @@ import { readReference, recordDelivery } from './texting/delivery.ts';
 import type { CarrierReport } from './texting/gateway.ts';
 import { readAddress } from './texting/addresses.ts';
 
+export function inboundKey(id: string): string {
+  return `carrier ${id}`;
+}
+
 /** The single handler for inbound texts and delivery statuses. */
 export function receiveReport(transact: Transact, report: CarrierReport): Promise<void> {
-  const { status = 'received', reason } = report;
+  const { status = 'received', reason, cause } = report;
   const id = toStorable(report.id);
   const from = readAddress(report.from);
 
   if (status !== 'received') {
     const reference = readReference(report.reference);
     const scope = reference ? { businessId: reference.businessId } : { businessNumber: from };
-    return transact(scope, (tx) => recordDelivery(tx, { id, status, reason }, reference));
+    return transact(scope, (tx) => recordDelivery(tx, { id, status, reason, cause }, reference));
   }
 
-  return transact({ businessNumber: readAddress(report.to), key: `carrier ${id}` }, async (tx) => {
+  return transact({ businessNumber: readAddress(report.to), key: inboundKey(id) }, async (tx) => {
     if (tx.isRepeat) return;
     const reportedAt = report.at?.toISOString() ?? tx.now;
     const at = reportedAt < tx.now ? reportedAt : tx.now;

@@ -52,6 +52,7 @@ import { reviewInvites } from './reviews/invites.ts';
 import { callHandlers } from './calls/handlers.ts';
 import { closeForgottenCall } from './calls/reports.ts';
 import { fetchInboundMedia } from './inbox/attachments.ts';
+import { deleteCarrierCopies } from './inbox/carrier-copies.ts';
 import { nudgeAboutWait } from './inbox/waiting.ts';
 import { checklists } from './live-docs/checklists.ts';
 import { liveDocs } from './live-docs/docs.ts';
@@ -72,6 +73,7 @@ export interface FeatureParts {
   login: Login;
   mailer: Mailer;
   messaging: MessagingGateway;
+  allowedCountries?: string[];
   payments: PaymentGateway;
   push: PushGateway;
   appUrl: string;
@@ -80,11 +82,11 @@ export interface FeatureParts {
 }
 
 export function routeHandlers(parts: FeatureParts): Handlers<Routes> {
-  const { transact, ownerDb, mailer, messaging, appUrl } = parts;
+  const { transact, ownerDb, mailer, appUrl } = parts;
   return {
     ...eventHandlers,
     ...businessHandlers,
-    ...textingHandlers({ transact, messaging }),
+    ...textingHandlers(parts),
     ...teamHandlers(inviteMailer(mailer, appUrl)),
     ...accountHandlers(parts),
     ...alertHandlers(ownerDb, parts.push),
@@ -114,6 +116,7 @@ export function taskHandlers(parts: FeatureParts): TaskHandler[] {
     deliverPushes(push),
     checkReceipts(push, parts.logger),
     fetchInboundMedia(parts.messaging),
+    deleteCarrierCopies(parts.messaging),
     nudgeAboutWait,
     closeForgottenCall,
     endExpiredSession,

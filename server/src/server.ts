@@ -5,8 +5,10 @@ import type { Login, LoginParts } from './accounts/login.ts';
 import { findSession, liveSessions } from './accounts/sessions.ts';
 import type { PushGateway } from './alerts/gateway.ts';
 import { receiveReport } from './carrier-reports.ts';
+import { startCarrierSweep } from './carrier-sweep.ts';
 import type { Clock } from './core/clock.ts';
 import type { Logger } from './core/logger.ts';
+import type { Loop } from './core/loop.ts';
 import type { Mailer } from './core/mailer.ts';
 import { Refusal } from './core/refusal.ts';
 import type { Db } from './database/tables.ts';
@@ -21,6 +23,7 @@ import { createHttp, type HttpSettings } from './http/http.ts';
 import { serveWebApp } from './http/web-app.ts';
 import { openDatabase } from './open-database.ts';
 import { startTaskRunner } from './tasks/runner.ts';
+import { withinCountries } from './texting/countries.ts';
 import type { MessagingGateway } from './texting/gateway.ts';
 import { carrierPace, type Pace } from './texting/pace.ts';
 import { startSender } from './texting/sender.ts';
@@ -46,6 +49,8 @@ export interface ServerOptions extends HttpSettings {
   logger: Logger;
   mailer: Mailer;
   messaging: MessagingGateway;
+  /** Where texts and calls may go, as ISO codes. By default the US and Canada. */
+  allowedCountries?: string[];
   pace?: Pace;
   payments: PaymentGateway;
   push: PushGateway;
@@ -75,12 +80,13 @@ function serveHealth(http: FastifyInstance, ownerDb: Db): void {
 
 /** Migrates the database and starts the background work. */
 export async function createServer(options: ServerOptions): Promise<Server> {
-  const { databaseUrl, clock, logger, mailer, messaging, payments, pace = carrierPace } = options;
+  const { databaseUrl, clock, logger, mailer, payments, pace = carrierPace } = options;
+  const messaging = withinCountries(options.messaging, options.allowedCountries);
   const database = await openDatabase(options);
   const { ownerDb, wakeups, transactAt } = database;
   const transact = transactAt(clock);
   const login = options.createLogin({ ownerDb, mailer, clock });
-  const parts = { ...options, transact, ownerDb, wakeups, login };
+  const parts = { ...options, messaging, transact, ownerDb, wakeups, login };
 
   const tasks = await startTaskRunner(databaseUrl, taskHandlers(parts), parts);
   const sender = startSender({ transact, ownerDb, wakeups, clock, messaging, pace, logger });
@@ -102,7 +108,13 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   payments.addCallbackRoutes(http, receivePaymentNews(payments, transact));
   await serveWebApp(http, options.webAppFolder);
 
+  let sweep: Loop | undefined;
+  http.addHook('onListen', (done) => {
+    sweep = startCarrierSweep(parts);
+    done();
+  });
   http.addHook('onClose', async () => {
+    await sweep?.stop();
     await Promise.all([sender, tasks, feeds, watch].map((running) => running.stop()));
     await database.close();
   });

@@ -13,6 +13,7 @@ import {
   showContactsOnConversations,
   unassignConversations,
 } from './inbox/conversations.ts';
+import { forgetTextsAtCarrier } from './inbox/carrier-copies.ts';
 import { noteStaffConsent } from './inbox/notes.ts';
 import { showTextsInThreads } from './inbox/outgoing.ts';
 import { revokeInvitesSentBy } from './team/invites.ts';
@@ -91,6 +92,7 @@ export const wiring: Wire[] = [
   contactsLeaving.causes(
     deleteJobsOf,
     skipDeletedRecipients,
+    forgetTextsAtCarrier,
     deleteConversationsWith,
     anonymizePayments,
   ),

@@ -38,7 +38,7 @@ export class LocalTwilio {
   /** Whether each text is reported as sent and then as delivered. */
   delivers = true;
   /** With `loses-answer`, a write takes effect and its connection breaks. */
-  fault: 'ok' | 'rate-limit' | 'server-error' | 'silent' | 'loses-answer' = 'ok';
+  fault: 'ok' | 'rate-limit' | 'server-error' | 'lists-fail' | 'silent' | 'loses-answer' = 'ok';
   /** Each request to the API, as "GET /path". */
   readonly requests: string[] = [];
   /** The Authorization header of each request to the file store, which is another origin. */
@@ -184,7 +184,8 @@ export class LocalTwilio {
       const { fault } = this;
       if (fault === 'rate-limit') throw new TwilioFault(429, 20429, 'Too Many Requests');
       if (fault === 'silent') await once(socket, 'close');
-      if (fault === 'silent' || fault === 'server-error') {
+      const isBroken = fault === 'server-error' || (fault === 'lists-fail' && method === 'GET');
+      if (fault === 'silent' || isBroken) {
         throw new TwilioFault(500, 20500, 'Internal Server Error');
       }
     });

@@ -8,7 +8,7 @@ import { fakeLogin } from './fake-login.ts';
 import { ScriptedCarrier } from './scripted-carrier.ts';
 import { freePort } from './processes.ts';
 
-const quickPace: Pace = { gap: 5, timeout: 3000, backoff: [20, 40, 80] };
+export const quickPace: Pace = { gap: 5, timeout: 3000, backoff: [20, 40, 80] };
 
 export interface TestServer extends DevServer {
   hasFakeLogin: boolean;

@@ -1,2 +1,3 @@
 export { AREA_CODE_DRAFT, NumberSearch } from './number-search';
 export { TextingHoursScreen } from './texting-hours-screen';
+export { RegistrationBanner } from './registration-banner';

@@ -35,6 +35,7 @@ export const business: Business = {
   reviewUrl: null,
   reviewDelayMinutes: 60,
   memberCount: 1,
+  unregisteredAt: null,
   settings: {},
 };
 

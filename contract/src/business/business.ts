@@ -10,6 +10,10 @@ export const businessKind = defineKind('business', {
   industry,
   timeZone: z.string(),
   phoneNumber: z.string().nullable().describe('Null until a number is claimed.'),
+  unregisteredAt: z
+    .string()
+    .nullable()
+    .describe('Since when carriers have blocked texts because the number is not registered.'),
   reviewUrl: z.string().nullable(),
   reviewDelayMinutes: z.int(),
   memberCount: z.int(),

@@ -19,7 +19,7 @@ export function twilioGateway(settings: TwilioSettings): MessagingGateway {
     claimNumber: (number) => ask((twilio) => claimNumber(twilio, settings, number)),
     attachNumber: (number, serviceId) =>
       ask((twilio) => attachNumber(twilio, settings, number, serviceId)),
-    releaseNumber: (number) => ask((twilio) => releaseNumber(twilio, number)),
+    releaseNumber: (number) => ask((twilio) => releaseNumber(twilio, settings, number)),
 
     sendMessage: (to, from, body, options) =>
       ask((twilio) => sendMessage(twilio, settings, { to, from, body }, options), options.signal),

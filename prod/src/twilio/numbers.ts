@@ -98,7 +98,12 @@ export async function attachNumber(
   await owned.update({ ...webhooks(settings), smsApplicationSid: '', voiceApplicationSid: '' });
 }
 
-export async function releaseNumber(twilio: Twilio, number: string): Promise<void> {
+/** A number that the operator has led elsewhere is no longer ours to give up. */
+export async function releaseNumber(
+  twilio: Twilio,
+  settings: TwilioSettings,
+  number: string,
+): Promise<void> {
   const owned = await findOwned(twilio, number);
-  await owned?.remove().catch(unlessMissing);
+  if (owned && leadsHere(settings, owned)) await owned.remove().catch(unlessMissing);
 }

@@ -33,6 +33,7 @@ const SAME_CALL_WITHIN = 20 * SECOND;
 export interface CallParts {
   transact: Transact;
   messaging: MessagingGateway;
+  allowedCountries?: string[];
 }
 
 /** The member never pressed the key, so the customer's phone never rang. */

@@ -1,6 +1,7 @@
 import type { callRoutes } from '@sbm/contract';
 import { invalid } from '../core/refusal.ts';
 import type { Handlers } from '../http/handler.ts';
+import { whyOutOfReach } from '../texting/countries.ts';
 import { startCall, type CallParts } from './bridged.ts';
 import {
   guessPhoneCode,
@@ -13,7 +14,11 @@ export function callHandlers(parts: CallParts): Handlers<typeof callRoutes> {
   return {
     startCall: (tx, actor, input) => startCall(parts, tx, actor, input),
     getMyPhone: async (tx, actor) => ({ phone: await readMemberPhone(tx, actor.id) }),
-    requestPhoneCode,
+    requestPhoneCode(tx, actor, input) {
+      const outOfReach = whyOutOfReach(input.phone, parts.allowedCountries);
+      if (outOfReach) throw invalid(outOfReach, 'phone');
+      return requestPhoneCode(tx, actor, input);
+    },
     proveMyPhone: {
       async prepare({ member }, { code }) {
         const phone = await parts.transact(member, (tx) => guessPhoneCode(tx, member.id, code));

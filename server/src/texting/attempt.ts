@@ -10,6 +10,7 @@ import {
   type MessagingGateway,
   type SendOptions,
 } from './gateway.ts';
+import type { Lease } from './leases.ts';
 import type { Pace } from './pace.ts';
 import { changeTexts, lockText, type Text } from './texts.ts';
 import type { Turn } from './next-text.ts';
@@ -64,13 +65,18 @@ function retryOrFail(tx: Tx, { backoff }: Pace, attempts: number, reason: string
 
 export async function send(
   parts: AttemptParts,
-  from: string,
+  { phoneNumber: from, serviceId }: Lease,
   attempted: Turn['text'],
 ): Promise<void> {
   const { transact, messaging, pace } = parts;
-  const { businessId, phone, body, attempts, mediaUrls } = attempted;
+  const { businessId, phone, body, attempts, mediaUrls, validFor } = attempted;
   const answer = await callCarrier(parts, attempted, (options) =>
-    messaging.sendMessage(phone, from, body, { ...options, mediaUrls }),
+    messaging.sendMessage(phone, from, body, {
+      ...options,
+      mediaUrls,
+      validFor,
+      serviceId: serviceId ?? undefined,
+    }),
   );
 
   if (answer === undefined) {
@@ -122,7 +128,11 @@ function afterAsking(
 }
 
 /** Carriers have no idempotency key, so only "did not go" lets a text be sent again. */
-export async function ask(parts: AttemptParts, from: string, attempted: Text): Promise<void> {
+export async function ask(
+  parts: AttemptParts,
+  { phoneNumber: from }: Lease,
+  attempted: Text,
+): Promise<void> {
   const { transact, messaging, pace } = parts;
   const { businessId, phone, body, unansweredSince } = attempted;
   const ignoreIds = await transact({ businessId }, (tx) => matchedIds(tx, attempted));

@@ -1,8 +1,10 @@
 import { toStorable, type TextStatus } from '@sbm/contract';
 import { z } from 'zod';
 import type { Tx } from '../database/tx.ts';
-import type { DeliveryStatus } from './gateway.ts';
-import { changeTexts, lockText, type Text } from './texts.ts';
+import { decideConsent, lockPhone } from './consent.ts';
+import type { DeliveryStatus, Failure } from './gateway.ts';
+import { followRegistration } from './registration.ts';
+import { changeTexts, type Text } from './texts.ts';
 
 export interface TextReference {
   businessId: string;
@@ -21,11 +23,10 @@ export function readReference(reference: string | undefined): TextReference | un
   return parts && { businessId: parts[0], id: parts[1], round: parts[2] };
 }
 
-export interface Delivery {
+export interface Delivery extends Failure {
   /** The carrier's id. */
   id: string;
   status: DeliveryStatus;
-  reason?: string;
 }
 
 const PROGRESS: TextStatus[] = ['queued', 'sent', 'failed', 'delivered'];
@@ -54,15 +55,11 @@ export async function applyDelivery(tx: Tx, text: Text, delivery: Delivery): Pro
     sendAt: null,
     sentAt: status === 'failed' ? null : (text.sentAt ?? tx.now),
   });
-}
-
-function lockByProviderId(tx: Tx, providerId: string): Promise<Text | undefined> {
-  return tx.db
-    .selectFrom('texts')
-    .selectAll()
-    .where('providerId', '=', providerId)
-    .forUpdate()
-    .executeTakeFirst();
+  await followRegistration(tx, text, delivery);
+  // Dated to the sending, so that a START which they wrote since then still counts.
+  if (delivery.cause === 'opted-out') {
+    await decideConsent(tx, text.phone, 'stoppedAt', text.sentAt ?? tx.now);
+  }
 }
 
 export async function recordDelivery(
@@ -70,7 +67,14 @@ export async function recordDelivery(
   delivery: Delivery,
   reference?: TextReference,
 ): Promise<void> {
-  const text = await (reference ? lockText(tx, reference.id) : lockByProviderId(tx, delivery.id));
+  const reported = tx.db
+    .selectFrom('texts')
+    .selectAll()
+    .where((eb) => eb.and(reference ? { id: reference.id } : { providerId: delivery.id }));
+  if (delivery.cause === 'opted-out') {
+    for (const { phone } of await reported.execute()) await lockPhone(tx, phone);
+  }
+  const text = await reported.forUpdate().executeTakeFirst();
   if (!text) return;
   // After a retry, the earlier round matters only if it turns out to have arrived.
   if (reference && reference.round !== text.round && delivery.status !== 'delivered') return;

@@ -7,9 +7,14 @@ export interface Lease {
   businessId: string;
   phoneNumber: string;
   lease: string;
+  serviceId: string | null;
+  isBehind: boolean;
 }
 
-function inMilliseconds(milliseconds: number): RawBuilder<string> {
+const MAY_GO = sql`business_id = number.business_id and status = 'queued'
+  and (purpose = 'personal' or not number.is_behind)`;
+
+export function inMilliseconds(milliseconds: number): RawBuilder<string> {
   return sql`clock_timestamp() + ${milliseconds} * interval '1 millisecond'`;
 }
 
@@ -25,11 +30,11 @@ export async function leaseDueNumbers(
       select business_id from business_numbers number
       where free_at <= clock_timestamp() and exists (
         select from texts
-        where business_id = number.business_id and status = 'queued' and due_at <= ${now})
+        where ${MAY_GO} and due_at <= ${now})
       order by free_at limit ${limit} for update skip locked)
     update business_numbers number set lease = gen_random_uuid(), free_at = ${inMilliseconds(length)}
     from due where number.business_id = due.business_id
-    returning number.business_id, phone_number, lease
+    returning number.business_id, phone_number, lease, service_id, is_behind
   `.execute(ownerDb);
   return rows;
 }
@@ -63,7 +68,17 @@ export async function timeUntilDue(ownerDb: Db, now: string): Promise<number | n
     select 1000 * extract(epoch from min(greatest(free_at - clock_timestamp(), due_at - ${now})))::float8 as wait
     from business_numbers number, lateral (
       select due_at from texts
-      where business_id = number.business_id and status = 'queued' order by due_at limit 1) next
+      where ${MAY_GO} order by due_at limit 1) next
   `.execute(ownerDb);
   return rows[0]?.wait ?? null;
+}
+
+/** Holds every number's automatic texts until it is swept: a missed text may say STOP. */
+export async function noteGap(ownerDb: Db): Promise<void> {
+  await sql`
+    update business_numbers set is_behind = true, sweep_at = clock_timestamp()
+    where business_id in (
+      select business_id from business_numbers where held_since is not null
+      order by business_id for update)
+  `.execute(ownerDb);
 }

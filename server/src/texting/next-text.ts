@@ -1,6 +1,7 @@
-import { addTime, HOUR, whyNotTextable } from '@sbm/contract';
+import { addTime, HOUR, textingTimeLeft, whyNotTextable } from '@sbm/contract';
 import type { Tx } from '../database/tx.ts';
 import { readConsent } from './consent.ts';
+import type { SendOptions } from './gateway.ts';
 import { changeTexts, heldUntil, type Text } from './texts.ts';
 import { holdDueTexts } from './waiting-texts.ts';
 import { createLinks } from '../pages/links.ts';
@@ -12,8 +13,16 @@ const MAX_PASSED_OVER = 25;
  * The most urgent text that is due or, to keep the order within its conversation, one queued before
  * it for the same person. `blocked` means that this earlier one is between retries.
  */
-async function lockFirstInLine(tx: Tx): Promise<Text | 'blocked' | undefined> {
-  const queued = tx.db.selectFrom('texts').selectAll().where('status', '=', 'queued').limit(1);
+async function lockFirstInLine(
+  tx: Tx,
+  personalOnly: boolean,
+): Promise<Text | 'blocked' | undefined> {
+  const queued = tx.db
+    .selectFrom('texts')
+    .selectAll()
+    .where('status', '=', 'queued')
+    .$if(personalOnly, (query) => query.where('purpose', '=', 'personal'))
+    .limit(1);
   const urgent = await queued
     .where('dueAt', '<=', tx.now)
     .orderBy('priority')
@@ -46,7 +55,7 @@ async function whyNotSend(tx: Tx, text: Text, at: string): Promise<string | null
 export interface Turn {
   /** After an attempt with no answer, the carrier is asked before anything is sent again. */
   step: 'send' | 'ask';
-  text: Text & { mediaUrls?: string[] };
+  text: Text & Pick<SendOptions, 'mediaUrls' | 'validFor'>;
 }
 
 export const CARRIER_MEDIA_PAGE = 'media';
@@ -57,10 +66,18 @@ async function linkPictures(tx: Tx, { mediaIds }: Text): Promise<string[]> {
   return (await createLinks(tx, links)).map((url, index) => `${url}/files/${mediaIds[index]}`);
 }
 
+/** The carrier has a queue too, which must not carry a text past its expiry or into the night. */
+function timeLeft({ business, now }: Tx, { expiresAt, keepsHours }: Text): number {
+  return Math.min(
+    expiresAt ? Date.parse(expiresAt) - Date.parse(now) : Infinity,
+    keepsHours ? textingTimeLeft(business, now) : Infinity,
+  );
+}
+
 /** Checks consent, hours and expiry at the moment of sending, and records the attempt before it is made. */
-export async function takeNextText(tx: Tx): Promise<Turn | undefined> {
+export async function takeNextText(tx: Tx, personalOnly: boolean): Promise<Turn | undefined> {
   for (let passedOver = 0; passedOver < MAX_PASSED_OVER; passedOver++) {
-    const text = await lockFirstInLine(tx);
+    const text = await lockFirstInLine(tx, personalOnly);
     if (!text) break;
     if (text === 'blocked') continue;
     if (text.unansweredSince) return { step: 'ask', text };
@@ -77,7 +94,12 @@ export async function takeNextText(tx: Tx): Promise<Turn | undefined> {
       await changeTexts(tx, [text], { ...attempt, sendAt: null });
       return {
         step: 'send',
-        text: { ...text, ...attempt, mediaUrls: await linkPictures(tx, text) },
+        text: {
+          ...text,
+          ...attempt,
+          mediaUrls: await linkPictures(tx, text),
+          validFor: timeLeft(tx, text),
+        },
       };
     }
   }

@@ -1,10 +1,11 @@
 import { businessKind, formatPhone, type Business, type textingRoutes } from '@sbm/contract';
 import type { Generated } from 'kysely';
 import { changeBusiness, lockBusiness } from '../business/businesses.ts';
-import { current, Refusal } from '../core/refusal.ts';
+import { current, invalid, Refusal } from '../core/refusal.ts';
 import type { Owned } from '../database/tables.ts';
 import type { Transact, Tx } from '../database/tx.ts';
 import type { Handlers } from '../http/handler.ts';
+import { whyOutOfReach } from './countries.ts';
 import { CarrierRefusal, type MessagingGateway } from './gateway.ts';
 
 declare module '../database/tables.ts' {
@@ -14,13 +15,22 @@ declare module '../database/tables.ts' {
       phoneNumber: string;
       lease: string | null;
       freeAt: Generated<string>;
+      serviceId: string | null;
+      /** Null while it is only reserved. What it received before is an earlier holder's. */
+      heldSince: string | null;
+      /** When the last whole sweep began. It is in every backup, so a restore's gap is swept too. */
+      heardUntil: string | null;
+      /** Reports may have been missed, so only personal texts go until the next sweep. */
+      isBehind: Generated<boolean>;
+      sweepAt: Generated<string>;
     };
   }
 }
 
-interface NumberParts {
+export interface NumberParts {
   transact: Transact;
   messaging: MessagingGateway;
+  allowedCountries?: string[];
 }
 
 export function carrierUnavailable(cause: unknown): Refusal {
@@ -37,15 +47,15 @@ function numberTaken(number: string): Refusal {
 }
 
 /** Answers with the number that the business holds: an earlier one, if its claim was never settled. */
-async function reserve(tx: Tx, phoneNumber: string): Promise<string> {
-  await tx.db
+async function reserve(tx: Tx, phoneNumber: string): Promise<{ number: string; isNew: boolean }> {
+  const { numInsertedOrUpdatedRows } = await tx.db
     .insertInto('businessNumbers')
     .values({ phoneNumber })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .executeTakeFirst();
   const held = await tx.db.selectFrom('businessNumbers').select('phoneNumber').executeTakeFirst();
   if (!held) throw numberTaken(phoneNumber);
-  return held.phoneNumber;
+  return { number: held.phoneNumber, isNew: Boolean(numInsertedOrUpdatedRows) };
 }
 
 async function dropReservation(tx: Tx, phoneNumber: string): Promise<void> {
@@ -58,7 +68,11 @@ async function confirm(tx: Tx, phoneNumber: string): Promise<Business> {
   await lockBusiness(tx);
   if (tx.business.phoneNumber) return tx.business;
   // A claim that ran beside this one, and failed, may have dropped the reservation.
-  if ((await reserve(tx, phoneNumber)) !== phoneNumber) throw numberTaken(phoneNumber);
+  if ((await reserve(tx, phoneNumber)).number !== phoneNumber) throw numberTaken(phoneNumber);
+  await tx.db
+    .updateTable('businessNumbers')
+    .set({ heldSince: tx.now, heardUntil: tx.now })
+    .execute();
   return changeBusiness(tx, { phoneNumber });
 }
 
@@ -69,7 +83,7 @@ async function ensureNumber(
   wanted: string,
 ): Promise<Business> {
   const { transact, messaging } = parts;
-  const [business, number] = await transact(
+  const [business, { number, isNew }] = await transact(
     { businessId },
     async (tx) => [tx.business, await reserve(tx, wanted)] as const,
   );
@@ -77,7 +91,8 @@ async function ensureNumber(
 
   const drop = (): Promise<void> => transact({ businessId }, (tx) => dropReservation(tx, number));
   const outcome = await messaging.claimNumber(number).catch(async (error: unknown) => {
-    if (error instanceof CarrierRefusal && number === wanted) await drop();
+    // A refusal says nothing of an earlier request, which may have bought the number.
+    if (error instanceof CarrierRefusal && isNew) await drop();
     throw carrierUnavailable(error);
   });
   if (outcome === 'claimed') return transact({ businessId }, (tx) => confirm(tx, number));
@@ -94,11 +109,14 @@ export function textingHandlers(parts: NumberParts): Handlers<typeof textingRout
         const items = await parts.messaging.searchNumbers(areaCode).catch((error: unknown) => {
           throw carrierUnavailable(error);
         });
-        return { items, nextCursor: null };
+        const allowed = items.filter((number) => !whyOutOfReach(number, parts.allowedCountries));
+        return { items: allowed, nextCursor: null };
       },
     },
     claimNumber: {
       async outsideTransaction({ member }, { phoneNumber }) {
+        const outOfReach = whyOutOfReach(phoneNumber, parts.allowedCountries);
+        if (outOfReach) throw invalid(outOfReach, 'phoneNumber');
         const business = await ensureNumber(parts, member.businessId, phoneNumber);
         if (business.phoneNumber === phoneNumber) return business;
         throw new Refusal(

@@ -4,7 +4,14 @@ import { startLoop, type Loop } from '../core/loop.ts';
 import type { Db } from '../database/tables.ts';
 import type { Wakeups } from '../database/wakeups.ts';
 import { ask, send, type AttemptParts } from './attempt.ts';
-import { leaseDueNumbers, releaseLease, renewLease, timeUntilDue, type Lease } from './leases.ts';
+import {
+  leaseDueNumbers,
+  noteGap,
+  releaseLease,
+  renewLease,
+  timeUntilDue,
+  type Lease,
+} from './leases.ts';
 import { takeNextText } from './next-text.ts';
 
 const MAX_NUMBERS_AT_ONCE = 200;
@@ -22,18 +29,25 @@ export function startSender(parts: SenderParts): Loop {
   const { transact, ownerDb, clock, wakeups, pace, logger } = parts;
   const leaseLength = 2 * pace.timeout;
   const turns = new Set<Promise<void>>();
+  // No report was taken in before this process started, nor while the database was away.
+  let followsGap = true;
   const report = (err: unknown): void => logger.error({ err }, 'The sender lost a turn');
 
   // An error leaves the lease to run out, since the carrier may still be at work on the text.
   async function takeTurn(lease: Lease): Promise<void> {
     const turn = await transact({ businessId: lease.businessId }, async (tx) =>
-      (await renewLease(tx, lease, leaseLength)) ? takeNextText(tx) : undefined,
+      (await renewLease(tx, lease, leaseLength)) ? takeNextText(tx, lease.isBehind) : undefined,
     );
-    if (turn) await { send, ask }[turn.step](parts, lease.phoneNumber, turn.text);
+    if (turn) await { send, ask }[turn.step](parts, lease, turn.text);
     await releaseLease(ownerDb, lease, turn?.step === 'send' ? pace.gap : 0);
   }
 
   async function startDueTurns(): Promise<number> {
+    if (followsGap) {
+      await noteGap(ownerDb);
+      wakeups.send('sweeps', 'all');
+      followsGap = false;
+    }
     const room = MAX_NUMBERS_AT_ONCE - turns.size;
     if (room === 0) return SLOW_POLL;
     for (const lease of await leaseDueNumbers(
@@ -54,7 +68,10 @@ export function startSender(parts: SenderParts): Loop {
     return Math.min(Math.max(wait, SHORTEST_SLEEP), SLOW_POLL);
   }
 
-  const loop = startLoop(startDueTurns, report);
+  const loop = startLoop(startDueTurns, (error) => {
+    followsGap = true;
+    report(error);
+  });
   wakeups.on('texts', () => loop.wake());
 
   return {

@@ -23,6 +23,7 @@ import {
   useSync,
   type Write,
 } from '@/sync';
+import { RegistrationBanner } from '@/texting';
 import { Button, messageOf, Notice, TabShell, useAttempt, useUnreadInTitle, type Tab } from '@/ui';
 
 function OfflineBanner(): ReactNode {
@@ -85,6 +86,7 @@ function Banners(): ReactNode {
     <>
       <OfflineBanner />
       <RefusedEdits />
+      <RegistrationBanner />
       {refused.map((write) => (
         <RefusedWrite key={write.id} write={write} />
       ))}

@@ -8,6 +8,7 @@ create table businesses (
   industry text not null,
   time_zone text not null,
   phone_number text unique,
+  unregistered_at timestamptz,
   review_url text,
   review_delay_minutes int not null default 60,
   member_count int not null default 1,

@@ -2,7 +2,12 @@ create table business_numbers (
   business_id uuid primary key references businesses on delete cascade,
   phone_number text not null unique,
   lease uuid,
-  free_at timestamptz not null default now()
+  free_at timestamptz not null default now(),
+  service_id text,
+  held_since timestamptz,
+  heard_until timestamptz,
+  is_behind boolean not null default false,
+  sweep_at timestamptz not null default now() + interval '5 minutes'
 );
 call keep_per_business('business_numbers');
 
