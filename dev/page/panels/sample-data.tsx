@@ -28,6 +28,13 @@ export function SampleData({ business, details }: Props): ReactNode {
           doneLabel="Week added"
         />
         <FillButton
+          path="/earlier-weeks"
+          businessId={businessId}
+          isDone={details?.hasEarlierWeeks}
+          label="Add earlier weeks"
+          doneLabel="Overview is filled"
+        />
+        <FillButton
           path="/full-team"
           businessId={businessId}
           isDone={details?.isTeamFull}

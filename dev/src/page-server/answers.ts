@@ -36,6 +36,7 @@ export interface BusinessDetails {
   customers: ListedCustomer[];
   openers: string[];
   hasSampleWeek: boolean;
+  hasEarlierWeeks: boolean;
   isTeamFull: boolean;
 }
 

@@ -4,7 +4,7 @@ import type { Db } from '@sbm/server/database/tables.ts';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type pg from 'pg';
-import { missingParts } from '../sample/fill-week.ts';
+import { hasEarlierWeeks, missingParts } from '../sample/fill-week.ts';
 import { tradeOf } from '../sample/trades/index.ts';
 import { aboutBusiness, checked } from '../stand-ins/dev-routes.ts';
 import type { BusinessDetails, ListedCustomer, ListedMember, Overview } from './answers.ts';
@@ -64,6 +64,7 @@ async function readDetails(
     customers: await listCustomers(ownerDb, businessId),
     openers: tradeOf(industry).openers,
     hasSampleWeek: (await missingParts(pool, businessId)).length === 0,
+    hasEarlierWeeks: await hasEarlierWeeks(pool, businessId),
     isTeamFull: memberCount + waitingInvites.length >= TEAM_LIMIT,
   };
 }

@@ -3,9 +3,9 @@ import type { Colleague } from './colleagues.ts';
 import type { Customer } from './customers.ts';
 import type { Plot } from './plots.ts';
 
-export interface Bill {
-  customer: Customer;
-  job?: keyof typeof BOOKINGS;
+export interface Bill<Name = string, JobName = string> {
+  customer: Name;
+  job?: JobName;
   by: Colleague;
   /** After the customer's thread, since a thread shows its lines in the order they were made. */
   at: Plot['starts'];
@@ -24,7 +24,7 @@ const [LUIS, TASHA, OWEN, PRIYA] = [
 ] as const;
 const deposit = { by: PRIYA, ends: 'online', isDeposit: true } as const;
 
-export const BILLS: Record<string, Bill> = {
+export const BILLS: Record<string, Bill<Customer, keyof typeof BOOKINGS>> = {
   weekly: { customer: 'Linh Nguyen', job: 'weekly', by: TASHA, at: [7, '15:04'], ends: 'cash' },
   urgent: { customer: 'Maria Alvarez', job: 'urgent', by: LUIS, at: [6, '12:05'], ends: 'online' },
   market: {

@@ -6,9 +6,11 @@ import { addCalls } from './calls.ts';
 import { addCampaign, addSavedReplies } from './campaigns.ts';
 import { addColleagues } from './colleagues.ts';
 import { addCustomers } from './customers.ts';
+import { addEarlierWeeks } from './earlier-weeks.ts';
 import { addJobs } from './jobs.ts';
 import { addPayments } from './payments.ts';
 import { addPhotos } from './photos.ts';
+import { addTeamwork } from './teamwork.ts';
 import { addThreads } from './threads.ts';
 import { SampleWeek, type SamplePart, type SampleTools } from './week.ts';
 
@@ -22,6 +24,7 @@ const PARTS: Record<string, SamplePart> = {
   addPhotos,
   addJobs,
   addPayments,
+  addTeamwork,
   addCalls,
 };
 
@@ -30,8 +33,13 @@ export async function missingParts(pool: pg.Pool, businessId: string): Promise<S
   return Object.entries(PARTS).flatMap(([name, part]) => (done.includes(name) ? [] : [part]));
 }
 
-export async function fillWeek(tools: SampleTools, businessId: string): Promise<void> {
-  const { server, pool, clock } = tools;
+async function fill(
+  tools: SampleTools,
+  businessId: string,
+  what: string,
+  parts: SamplePart[],
+): Promise<void> {
+  const { server, clock } = tools;
   const business = await server.transactAt(clock)({ businessId }, (tx) =>
     Promise.resolve(tx.business),
   );
@@ -39,14 +47,32 @@ export async function fillWeek(tools: SampleTools, businessId: string): Promise<
     throw new Refusal(409, 'no_number', 'Claim a business number in the app first.');
 
   const week = new SampleWeek(tools, business);
-  for (const part of await missingParts(pool, businessId)) await part(week);
+  for (const part of parts) await part(week);
 
   // The log is pruned by age, so backdated events would leave a gap in it. Apps load afresh instead.
-  const names = Object.keys(PARTS);
-  await week.step(`end of ${names.length} parts`, clock.now(), (tx) => {
+  await week.step(`end of ${what}`, clock.now(), (tx) => {
     tx.forgetEarlierEvents();
     tx.emit(RELOAD_EVENT, {});
     return Promise.resolve();
   });
-  await setSwitch(pool, `sample parts ${businessId}`, names);
+}
+
+export async function fillWeek(tools: SampleTools, businessId: string): Promise<void> {
+  const names = Object.keys(PARTS);
+  await fill(
+    tools,
+    businessId,
+    `${names.length} parts`,
+    await missingParts(tools.pool, businessId),
+  );
+  await setSwitch(tools.pool, `sample parts ${businessId}`, names);
+}
+
+export async function fillEarlierWeeks(tools: SampleTools, businessId: string): Promise<void> {
+  await fill(tools, businessId, 'earlier weeks', [addColleagues, addEarlierWeeks]);
+  await setSwitch(tools.pool, `earlier weeks ${businessId}`, true);
+}
+
+export function hasEarlierWeeks(pool: pg.Pool, businessId: string): Promise<boolean> {
+  return readSwitch(pool, `earlier weeks ${businessId}`, false);
 }

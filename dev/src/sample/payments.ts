@@ -53,7 +53,7 @@ async function payOnline(week: SampleWeek, tx: Tx, request: PaymentRequest): Pro
 async function charge(week: SampleWeek, tx: Tx, id: string, bill: Bill): Promise<void> {
   const { ends, isDeposit = false } = bill;
   const contactId = week.idOf(bill.customer);
-  const job = bill.job && (await jobs.get(tx, week.idOf(`job ${bill.job}`)));
+  const job = bill.job ? await jobs.get(tx, week.idOf(`job ${bill.job}`)) : undefined;
   const actor = await actAs(tx, week.idOf(bill.by));
   const input = {
     ...{ id, contactId, jobId: job?.id },
@@ -69,7 +69,7 @@ async function charge(week: SampleWeek, tx: Tx, id: string, bill: Bill): Promise
   if (status === 'closed') await updateConversation(tx, actor, { conversationId, status });
 }
 
-async function playBill(week: SampleWeek, name: string, bill: Bill): Promise<void> {
+export async function playBill(week: SampleWeek, name: string, bill: Bill): Promise<void> {
   const id = week.idOf(`bill ${name}`);
   const contactId = week.idOf(bill.customer);
   const now = week.tools.clock.now().getTime();

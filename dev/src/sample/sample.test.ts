@@ -119,6 +119,20 @@ test('the books have every kind of payment and invite, and one made online can b
     .toMatchObject({ refundedCents: 500 });
 });
 
+test('the earlier weeks fill every chart of the Overview, and leave nothing to do', async () => {
+  const team = await createTeam(server, { reviewUrl: 'https://example.com/review' });
+  await press('/earlier-weeks', team);
+  const { weeks } = await team.owner.call('getOverview', { weeks: 9 });
+  const totals = ['leads', 'leadsBooked', 'leadsUnanswered', 'slotsRefilled', 'reviewInvites'].map(
+    (name) => weeks.reduce((sum, week) => sum + week[name], 0),
+  );
+  expect(totals).toEqual([26, 16, 0, 3, 16]);
+  expect(await list(team, 'listPayments')).toHaveLength(16);
+  expect(await team.owner.call('countConversations')).toMatchObject({ all: 0 });
+  expect(await details(team)).toMatchObject({ hasEarlierWeeks: true });
+  expect(server.carrier.attempts).toEqual([]);
+});
+
 test('pressing twice, at once or later, adds nothing', async () => {
   const [once, twice] = [await createTeam(server), await createTeam(server)];
   await press('/sample-week', once);

@@ -15,7 +15,15 @@ const reads = [
   '/business',
   '/chat',
 ];
-const writes = ['/texts', '/clock', '/faults', '/sample-week', '/full-team', '/pretend-phones'];
+const writes = [
+  '/texts',
+  '/clock',
+  '/faults',
+  '/sample-week',
+  '/earlier-weeks',
+  '/full-team',
+  '/pretend-phones',
+];
 
 describe.each([
   ...reads.map((path) => ['GET', `/dev${path}`]),
