@@ -157,6 +157,15 @@ test('a search opens a long thread at an old text, and its number can be blocked
     await expect(text(words)).toBeInViewport();
   await expectAccessible(page);
   await expect(text('The gate code is 4418')).toBeInViewport();
+  await thread(page).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 800);
+    await expect(
+      thread(page)
+        .getByText(/^Text (4[6-9]|[5-9]\d)\d$/)
+        .first(),
+    ).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [50] });
   await button(page, 'Unread text').click();
   await expect(text('Text 3000')).toBeInViewport();
 

@@ -14,6 +14,8 @@ export interface Bar {
 }
 
 const TALLEST = 96;
+/** So that a week with a single one does not look like a record. */
+const SMALLEST_SCALE = 4;
 
 function formatMonday(monday: string, format: string): string {
   return DateTime.fromISO(monday, { locale: 'en-US' }).toFormat(format);
@@ -22,7 +24,7 @@ function formatMonday(monday: string, format: string): string {
 /** Bars from zero, each with its figure. The last is the week that is still running. */
 export function WeekChart({ bars }: { bars: Bar[] }): ReactNode {
   const styles = useStyles();
-  const most = Math.max(1, ...bars.map(({ value }) => value));
+  const most = Math.max(SMALLEST_SCALE, ...bars.map(({ value }) => value));
   const heightOf = (value: number): number =>
     value > 0 ? Math.max(2, (value / most) * TALLEST) : 0;
   return (

@@ -22,5 +22,7 @@ export async function searchMessages(
     order by position desc
   `.execute(tx.db);
   const items = rows.slice(0, limit);
-  return { items, nextCursor: rows.length > limit ? String(items.at(-1)?.position) : null };
+  const nextCursor = rows.length > limit ? String(items.at(-1)?.position) : null;
+  // A text that waited for a signal is older than its position says.
+  return { items: items.toSorted((a, b) => b.createdAt.localeCompare(a.createdAt)), nextCursor };
 }

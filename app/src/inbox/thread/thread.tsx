@@ -46,6 +46,8 @@ const FOLLOW_END = {
   animateAutoScrollToBottom: false,
 };
 
+const FOLLOW_END_FROM_HIT = { ...FOLLOW_END, startRenderingFromBottom: false };
+
 function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
   return contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + NEAR_END);
 }
@@ -78,11 +80,15 @@ export function Thread({
   const { items, hasMore } = messages;
   const rows = useMemo(() => threadRows(items, hasMore, timeView), [items, hasMore, timeView]);
   const list = useRef<FlashListRef<ThreadRow>>(null);
-  const [isScrolledToEnd, setAtEnd] = useState<boolean>();
-  const atEnd = (isScrolledToEnd ?? newer.items.length === 0) && !newer.hasMore;
+  const [atEnd, setAtEnd] = useState(!hitAt);
   const hit = rows.find((row) => row.type !== 'day' && row.message.position === hitAt);
 
   useMarkRead(conversation, atEnd && items.some(({ id }) => id === conversation.lastInboundId));
+
+  // A hit near the end opens without any scrolling.
+  function noteIfEndIsInView(): void {
+    if (hitAt && list.current?.computeVisibleIndices().endIndex === rows.length - 1) setAtEnd(true);
+  }
 
   function showLatest(): void {
     if (hitAt) router.setParams({ at: undefined });
@@ -132,14 +138,17 @@ export function Thread({
             {renderRow(item)}
           </View>
         )}
-        maintainVisibleContentPosition={hit ? undefined : FOLLOW_END}
+        maintainVisibleContentPosition={
+          hit ? (atEnd ? FOLLOW_END_FROM_HIT : undefined) : FOLLOW_END
+        }
+        onLoad={noteIfEndIsInView}
         initialScrollIndex={hit && Math.max(0, rows.indexOf(hit) - 1)}
         onEndReached={() => loadNextPage(newer)}
         ListFooterComponent={<NextPage list={newer} />}
         ListFooterComponentStyle={styles.end}
         onStartReached={() => loadNextPage(messages)}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setAtEnd(isNearEnd(nativeEvent))}
+        onScroll={({ nativeEvent }) => setAtEnd(isNearEnd(nativeEvent) && !newer.hasMore)}
         ListHeaderComponent={<NextPage list={messages} />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
@@ -178,7 +187,7 @@ function DayDivider({ day }: { day: string }): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   row: { width: '100%', maxWidth: 800, alignSelf: 'center', paddingHorizontal: space.lg },
-  hit: { paddingTop: space.sm, backgroundColor: colors.accentSoft },
+  hit: { paddingTop: space.sm, marginBottom: space.sm, backgroundColor: colors.accentSoft },
   end: { minHeight: PRESENCE_ROOM },
   latest: {
     position: 'absolute',
