@@ -1,5 +1,6 @@
 import { program } from 'commander';
 import { generateVAPIDKeys } from 'web-push';
+import { attachToBusiness } from './commands/attach-number.ts';
 import { checkDeployment } from './commands/check.ts';
 import { exitOnProblem } from './problem.ts';
 import { loadSettings } from './settings.ts';
@@ -16,6 +17,26 @@ program
       if (problems.length > 0) process.exitCode = 1;
     }
   });
+
+program
+  .command('attach-number')
+  .description('give a business a number that the Twilio account has, or its Messaging Service')
+  .argument('<owner>', "the e-mail address of one of the business's owners")
+  .argument('<number>', 'its present number, or another such as a ported one')
+  .argument('[service]', "the SID of the Messaging Service that holds the business's registration")
+  .option('--replace', "release the business's present number for good")
+  .action(
+    async (
+      ownerEmail: string,
+      number: string,
+      serviceId: string | undefined,
+      { replace }: { replace?: boolean },
+    ) => {
+      console.log(
+        await attachToBusiness(loadSettings(), { ownerEmail, number, serviceId, replace }),
+      );
+    },
+  );
 
 program
   .command('new-push-key')

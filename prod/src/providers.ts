@@ -48,6 +48,7 @@ export function serverOptions(settings: Settings, logger: Logger): ServerOptions
     logger,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     messaging: twilioGateway(twilioSettings(settings)),
+    allowedCountries: settings.ALLOWED_COUNTRIES,
     payments: stripeGateway(stripeSettings(settings)),
     push: pushGateway(pushSettings(settings)),
     createLogin: mailedCodeLogin,

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { DEFAULT_COUNTRIES, isCountry } from '@sbm/server/texting/countries.ts';
 import { z } from 'zod';
 import { isCreatorRule } from './creators.ts';
 import { Problem } from './problem.ts';
@@ -83,6 +84,11 @@ export const settingsShape = z.object({
   LOG_LEVEL: setting('Choose debug, info, warn or error.', /^(debug|info|warn|error)$/i)
     .toLowerCase()
     .default('info'),
+  ALLOWED_COUNTRIES: list('Give two-letter country codes, like US,CA,GB.', (code) =>
+    isCountry(code.toUpperCase()),
+  )
+    .transform((codes) => codes.map((code) => code.toUpperCase()))
+    .default(DEFAULT_COUNTRIES),
   MAP_TILE_URL: setting(
     'Write it like https://tiles.example.com/{z}/{x}/{y}.png.',
     /^https:\/\/[\w.:-]+\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})\S+$/,

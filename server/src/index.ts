@@ -14,4 +14,3 @@ export type * from './texting/call-gateway.ts';
 export type { MapTiles } from './tracking/page.ts';
 export type { Vitals } from './vitals.ts';
 export { attachNumber } from './texting/attach-number.ts';
-export { DEFAULT_COUNTRIES, isCountry } from './texting/countries.ts';

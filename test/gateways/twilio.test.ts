@@ -2,6 +2,7 @@ import { checkTwilio } from '@sbm/prod/twilio/check.ts';
 import { twilioGateway } from '@sbm/prod/twilio/gateway.ts';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
+import { addressIn } from '../providers/twilio.ts';
 import { createTeam, newPhone, signIn } from '../support/index.ts';
 import { startTwilioServer } from '../support/twilio-server.ts';
 
@@ -28,9 +29,6 @@ async function sent(conversation, more) {
   await expect.poll(last(conversation)).toMatchObject({ providerId: expect.any(String) });
   return twilio.textsTo(conversation.contactPhone).at(-1);
 }
-
-const addressIn = ({ twiml }, verb, attribute = 'action') =>
-  new RegExp(`<${verb} [^>]*?${attribute}="([^"]*)"`).exec(twiml)[1].replaceAll('&amp;', '&');
 
 describe('callbacks', () => {
   test('behind a proxy, one signed for the public address is accepted, and any other changes nothing', async () => {

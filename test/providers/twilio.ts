@@ -30,6 +30,14 @@ export interface Answer {
   twiml: string;
 }
 
+/** The address that a verb of the product's TwiML names. */
+export function addressIn({ twiml }: Answer, verb: string, attribute = 'action'): string {
+  return found(new RegExp(`<${verb} [^>]*?${attribute}="([^"]*)"`).exec(twiml)?.[1]).replaceAll(
+    '&amp;',
+    '&',
+  );
+}
+
 export class LocalTwilio {
   readonly account = new TwilioAccount();
   readonly settings = { accountSid: this.account.sid, authToken: newSid(''), apiUrl: '' };

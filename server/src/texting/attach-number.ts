@@ -37,7 +37,7 @@ export async function attachNumber(
   }
   const former = holder ? null : business.phoneNumber;
   if (former && !replace) {
-    const message = `${business.name} has ${former}. Add --replace to give that number up for good.`;
+    const message = `${business.name} has ${former}. To give that number up for good, end the command with: -- --replace`;
     throw new Refusal(409, 'has_number', message);
   }
 
