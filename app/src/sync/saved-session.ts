@@ -18,7 +18,9 @@ export interface SavedAccount {
   clockOffset: number;
 }
 
-export async function readSession({ secrets }: SyncParts): Promise<SavedSession | undefined> {
+export async function readSession({
+  secrets,
+}: Pick<SyncParts, 'secrets'>): Promise<SavedSession | undefined> {
   return parseJson(await secrets.get(SESSION_KEY).catch(ignore));
 }
 

@@ -23,7 +23,7 @@ function sampleAnswer(route: Route, input: Record<string, unknown>): unknown {
   return items.find(({ id }) => ids.includes(id)) ?? items[0];
 }
 
-async function answer(request: Request): Promise<unknown> {
+async function answer(request: Request): Promise<Response> {
   const { pathname, searchParams } = new URL(request.url);
   const [name, route, parameters] = findRoute(request.method, pathname);
   if (
@@ -37,19 +37,26 @@ async function answer(request: Request): Promise<unknown> {
     : Object.fromEntries(searchParams);
   const input = route.input.parse({ ...rest, ...parameters });
   api.calls.push({ name, input });
-  return route.output.parse(api.answers[name] ?? sampleAnswer(route, input));
+  const status = api.refusals[name];
+  const body = status
+    ? { code: 'refused', message: 'Refused.' }
+    : route.output.parse(api.answers[name] ?? sampleAnswer(route, input));
+  return new Response(JSON.stringify(body), { status });
 }
 
 export const api = {
   /** A test may replace any of these. */
   answers: {} as Answers,
+  /** The routes to refuse, and with which status. */
+  refusals: {} as Partial<Record<RouteName, number>>,
   calls: [] as { name: RouteName; input: object }[],
   /** The requests that could not be answered, and why. */
   faults: [] as string[],
-  reset: (): void => void Object.assign(api, { answers: { ...answers }, calls: [], faults: [] }),
+  reset: (): void =>
+    void Object.assign(api, { answers: { ...answers }, refusals: {}, calls: [], faults: [] }),
   fetch: async (request: Request): Promise<Response> => {
     try {
-      return new Response(JSON.stringify(await answer(request)));
+      return await answer(request);
     } catch (error) {
       api.faults.push(`${request.method} ${request.url}: ${String(error)}`);
       throw error;

@@ -256,6 +256,7 @@ export const entities: Record<string, Entity[]> = {
   series: [],
   livedoc: [liveDoc],
   checklist: [checklist],
+  tracking: [],
   campaign: [campaign],
   payment: [payment],
   'payment-request': [paymentRequest],
@@ -276,6 +277,7 @@ export const answers: Answers = {
     nextCursor: null,
   },
   getMyPhone: { phone: '+15125550177' },
+  listLastPoints: { items: [], nextCursor: null },
   getPayoutStatus: { status: 'not_connected' },
   getPaymentTotals: {
     received: [{ currency: 'USD', method: 'cash', paidCents: 5000, refundedCents: 0 }],

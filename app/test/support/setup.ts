@@ -1,6 +1,7 @@
 // Stands in for the native side of a phone. All of the app's own code runs for real.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api } from './api';
+import { resetLocation } from './location';
 import { resetNotifications } from './notifications';
 import { keychain } from './secure-store';
 
@@ -11,6 +12,8 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
+jest.mock('expo-location', () => jest.requireActual('./location'));
+jest.mock('expo-task-manager', () => jest.requireActual('./location'));
 jest.mock('expo-secure-store', () => jest.requireActual('./secure-store'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
@@ -56,6 +59,7 @@ beforeEach(async () => {
   errors.mockClear();
   api.reset();
   keychain.clear();
+  resetLocation();
   resetNotifications();
   await AsyncStorage.clear();
 });

@@ -12,6 +12,7 @@ import { addPayments } from './payments.ts';
 import { addPhotos } from './photos.ts';
 import { addTeamwork } from './teamwork.ts';
 import { addThreads } from './threads.ts';
+import { addTrip } from './trips.ts';
 import { SampleWeek, type SamplePart, type SampleTools } from './week.ts';
 
 /** In order. A feature adds its file here, and a business that was filled before gets just that part. */
@@ -25,6 +26,7 @@ const PARTS: Record<string, SamplePart> = {
   addJobs,
   addPayments,
   addTeamwork,
+  addTrip,
   addCalls,
 };
 

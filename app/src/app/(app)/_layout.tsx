@@ -14,6 +14,7 @@ import { useRefusalWording } from '@/inbox';
 import { RefusedEdits } from '@/live-docs/refused-edits';
 import { usePaymentRefusalWording } from '@/payments/refusals';
 import { useJobRefusalWording } from '@/schedule/refusals';
+import { VisitsAhead } from '@/screens/visits-ahead';
 import {
   useBusiness,
   useConnection,
@@ -24,6 +25,8 @@ import {
   type Write,
 } from '@/sync';
 import { RegistrationBanner } from '@/texting';
+import { useTripRefusalWording } from '@/tracking/refusals';
+import { SharingBar } from '@/tracking/sharing-bar';
 import { Button, messageOf, Notice, TabShell, useAttempt, useUnreadInTitle, type Tab } from '@/ui';
 
 function OfflineBanner(): ReactNode {
@@ -44,13 +47,15 @@ function RefusedWrite({ write }: { write: Write }): ReactNode {
   const wordings = [
     useRefusalWording(write),
     useJobRefusalWording(write),
+    useTripRefusalWording(write),
     usePaymentRefusalWording(write),
   ];
   const { title = 'Your change was not saved', path } = wordings.find(Boolean) ?? {};
   const sync = useSync();
   const attempt = useAttempt();
   // Nobody asked for a thread to be marked as read, so nobody is asked to mend it.
-  const isQuiet = write.route === 'markRead';
+  // A Stop is refused only when its session is gone.
+  const isQuiet = write.route === 'markRead' || write.route === 'stopTracking';
   useEffect(() => {
     if (isQuiet) void attempt(sync.discardWrite(write.id));
   }, [isQuiet, attempt, sync, write.id]);
@@ -87,6 +92,7 @@ function Banners(): ReactNode {
       <OfflineBanner />
       <RefusedEdits />
       <RegistrationBanner />
+      <SharingBar />
       {refused.map((write) => (
         <RefusedWrite key={write.id} write={write} />
       ))}
@@ -113,6 +119,7 @@ export default function SignedInLayout(): ReactNode {
     <>
       <TabShell tabs={tabs} banners={<Banners />} />
       <Alerts />
+      <VisitsAhead />
     </>
   );
 }

@@ -24,7 +24,13 @@ function toggled(ids: ReadonlySet<string> | null, id: string): Set<string> {
   return next;
 }
 
-export function ScheduleScreen({ phoneActions }: { phoneActions?: ReactNode }): ReactNode {
+interface ScheduleScreenProps {
+  phoneActions?: ReactNode;
+  /** Stand between the toolbar and the calendar. */
+  notices?: ReactNode;
+}
+
+export function ScheduleScreen({ phoneActions, notices }: ScheduleScreenProps): ReactNode {
   const { timeZone } = useBusiness();
   const isDesk = useIsDesk();
   const crew = useCrew();
@@ -77,6 +83,7 @@ export function ScheduleScreen({ phoneActions }: { phoneActions?: ReactNode }): 
           phoneActions={phoneActions}
         />
         <Divider />
+        {notices}
         <LoadFailure jobs={loaded} />
         <Column grow>
           {isAgenda ? (

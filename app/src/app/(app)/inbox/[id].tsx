@@ -10,6 +10,7 @@ import { InviteLine } from '@/reviews/invite-line';
 import { SendInviteAction } from '@/reviews/send-invite-action';
 import { BookAction } from '@/schedule/book-buttons';
 import { ContactJobs } from '@/schedule/contact-jobs';
+import { ShareLocationAction } from '@/tracking/share-location-action';
 
 const topics: TopicViews = {
   call: { Line: CallEntry },
@@ -28,6 +29,7 @@ export default function ConversationRoute(): ReactNode {
           <CallAction customer={conversation} />
           <BookAction conversation={conversation} />
           <RequestPaymentAction conversation={conversation} />
+          <ShareLocationAction conversation={conversation} />
           <SendInviteAction contactId={conversation.contactId} />
         </>
       )}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { PaymentsButton } from '@/payments/payments-button';
 import { ScheduleScreen } from '@/schedule/calendar/schedule-screen';
+import { EnRouteStrip } from '@/tracking/en-route-strip';
 
 export default function ScheduleRoute(): ReactNode {
-  return <ScheduleScreen phoneActions={<PaymentsButton />} />;
+  return <ScheduleScreen notices={<EnRouteStrip />} phoneActions={<PaymentsButton />} />;
 }

@@ -4,6 +4,8 @@ import { JobDoc } from '@/live-docs/job-doc';
 import { JobPayments, useJobBilling } from '@/payments/job-payments';
 import { JobScreen } from '@/schedule';
 import { JobOffers, PromoteButton, useOfferToPromote } from '@/slot-offers';
+import { JobTrip } from '@/tracking/job-trip';
+import { OnMyWayButton } from '@/tracking/on-my-way-button';
 
 export default function JobRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -14,11 +16,13 @@ export default function JobRoute(): ReactNode {
         id={id}
         sections={(job) => (
           <>
+            <JobTrip job={job} />
             <JobOffers job={job} />
             <JobDoc job={job} />
             <JobPayments job={job} />
           </>
         )}
+        onMyWay={(job) => <OnMyWayButton job={job} />}
         lastStep={(job) =>
           job.status === 'cancelled' ? <PromoteButton job={job} /> : billing.button(job)
         }
