@@ -12,10 +12,23 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { PictureGrid } from '@/media';
 import { useBusiness } from '@/sync';
 import { Column, Divider, hairline, Icon, Inline, makeStyles, radius, Text } from '@/ui';
 
-function PreviewBlock({ kind, text, checked }: CustomerBlock): ReactNode {
+function PreviewBlock({ kind, text, checked, mediaId }: CustomerBlock): ReactNode {
+  if (mediaId) {
+    return (
+      <Column gap="xs">
+        <PictureGrid pictures={[{ id: mediaId }]} />
+        {!!text && (
+          <Text variant="small" color="muted">
+            {text}
+          </Text>
+        )}
+      </Column>
+    );
+  }
   if (kind !== 'item') return <Text>{text}</Text>;
   return (
     <Inline gap="md" align="flex-start">

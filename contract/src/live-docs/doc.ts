@@ -12,6 +12,7 @@ export const NOTHING_SHARED_YET = 'There is nothing to show yet.';
 
 const blockId = z.string().regex(/^[\w-]{1,64}$/, 'A block’s id is up to 64 letters and digits.');
 const blockKind = z.enum(['text', 'item', 'photo']);
+const wordKind = blockKind.exclude(['photo']);
 const blockText = z.string().overwrite(toStorable).max(MAX_BLOCK_LENGTH, BLOCK_TOO_LONG);
 
 const block = z.object({
@@ -72,7 +73,10 @@ export const docOp = z.discriminatedUnion('op', [
   }),
   z.object({
     op: z.literal('edit'),
-    base: newBlock.describe('The block as its editor saw it.'),
+    base: block
+      .pick({ id: true, text: true, checked: true })
+      .extend({ kind: wordKind })
+      .describe('The block as its editor saw it. A photo’s caption counts as text.'),
     text: blockText,
     afterId,
   }),
@@ -81,7 +85,7 @@ export const docOp = z.discriminatedUnion('op', [
   z.object({
     op: z.literal('mark'),
     blockId,
-    kind: blockKind.exclude(['photo']).optional(),
+    kind: wordKind.optional(),
     teamOnly: z.boolean().optional(),
     merged: z.literal(false).optional(),
   }),

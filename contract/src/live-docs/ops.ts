@@ -35,11 +35,8 @@ function editText(blocks: Block[], { base, text, afterId }: Op<'edit'>, spareId:
   const block = blocks.find(({ id }) => id === base.id);
   if (!block && !text.trim()) return blocks;
   // Whoever deleted it may have done so to keep it from the customer.
-  if (!block) {
-    const { id, kind, checked, mediaId } = base;
-    const back = { id, kind, checked, mediaId, text, merged: true, teamOnly: true };
-    return insert(blocks, namedFields(back), afterId);
-  }
+  if (!block)
+    return insert(blocks, namedFields({ ...base, text, merged: true, teamOnly: true }), afterId);
 
   const merge = mergeText(base.text, block.text, text);
   if (merge.text.length <= MAX_BLOCK_LENGTH) {

@@ -1,25 +1,35 @@
-import ListChecks from 'lucide-react-native/icons/list-checks';
+import SquarePlus from 'lucide-react-native/icons/square-plus';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
+import { AddPictureButton, type PictureInput } from '@/media';
 import { Button, Inline } from '@/ui';
 import type { DocEditor } from './doc-editor';
 
-export function AddButtons({ editor }: { editor: DocEditor }): ReactNode {
-  const look = { compact: true, variant: 'link' } as const;
+interface AddButtonsProps {
+  editor: DocEditor;
+  pictures: PictureInput;
+}
+
+export function AddButtons({ editor, pictures }: AddButtonsProps): ReactNode {
   return (
-    <Inline wrap>
+    <Inline wrap gap="sm" padding="sm">
       <Button
-        {...look}
-        label="Add item"
-        icon={ListChecks}
+        compact
+        label="Item"
+        spokenLabel="Add item"
+        variant="secondary"
+        icon={SquarePlus}
         onPress={() => editor.append({ kind: 'item' })}
       />
       <Button
-        {...look}
-        label="Add note"
+        compact
+        label="Note"
+        spokenLabel="Add note"
+        variant="secondary"
         icon={Type}
         onPress={() => editor.append({ kind: 'text' })}
       />
+      <AddPictureButton label="Photo" input={pictures} />
     </Inline>
   );
 }

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { PictureGrid } from '@/media';
 import { Column, Inline, makeStyles, radius, sizes, space, TickBox } from '@/ui';
 import { BlockField } from './block-field';
 import { BlockMarks } from './block-marks';
@@ -35,6 +36,11 @@ export const BlockRow = memo(function BlockRow(props: BlockRowProps): ReactNode 
         />
       )}
       <Column grow style={[styles.words, block.kind !== 'item' && styles.indented]}>
+        {!!block.mediaId && (
+          <View style={styles.photo}>
+            <PictureGrid pictures={[{ id: block.mediaId }]} />
+          </View>
+        )}
         <BlockField editor={editor} block={block} cursor={cursor} />
         <BlockMarks editor={editor} block={block} />
       </Column>
@@ -50,5 +56,6 @@ const useStyles = makeStyles((colors) => ({
   active: { backgroundColor: colors.hover },
   words: { paddingRight: space.sm },
   indented: { paddingLeft: space.md },
+  photo: { paddingTop: space.md },
   tools: { width: TOOLS_WIDTH, alignItems: 'flex-end' },
 }));

@@ -1,6 +1,7 @@
 import { startingBlocks, TOO_MANY_BLOCKS, type Job } from '@sbm/contract';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { usePictureInput } from '@/media';
 import { useList } from '@/sync';
 import {
   AboveKeyboard,
@@ -54,6 +55,10 @@ export function DocBody({ editor, job }: DocProps): ReactNode {
   const view = useSyncExternalStore(editor.subscribe, editor.getView);
   const { blocks, cursor } = view;
   const active = blocks.find(({ id }) => id === view.activeId);
+  const pictures = usePictureInput({
+    onAdd: (ids) => ids.forEach((mediaId) => editor.append({ kind: 'photo', mediaId })),
+  });
+  const addButtons = <AddButtons editor={editor} pictures={pictures} />;
 
   function finish(): void {
     Keyboard.dismiss();
@@ -75,9 +80,15 @@ export function DocBody({ editor, job }: DocProps): ReactNode {
               hasTools={isDesk}
             />
           ))}
-          {(isDesk || active) && <AddButtons editor={editor} />}
+          {(isDesk || active) && addButtons}
         </View>
       </KeyboardScrollView>
+      {pictures.isDropping && <Notice banner tone="accent" message="Drop to add photos." />}
+      {!!pictures.refusal && (
+        <Notice banner tone="danger" message={pictures.refusal}>
+          <Button compact variant="quiet" label="OK" onPress={pictures.clearRefusal} />
+        </Notice>
+      )}
       {view.isFull && (
         <Notice banner tone="danger" message={`${TOO_MANY_BLOCKS} Delete one to add another.`} />
       )}
@@ -88,7 +99,7 @@ export function DocBody({ editor, job }: DocProps): ReactNode {
       )}
       {!isDesk && (
         <Inline justify="space-between" style={styles.bar}>
-          {active ? <BlockTools editor={editor} block={active} /> : <AddButtons editor={editor} />}
+          {active ? <BlockTools editor={editor} block={active} /> : addButtons}
           {active && <Button compact variant="link" label="Done" onPress={finish} />}
         </Inline>
       )}

@@ -111,7 +111,7 @@ export class DocEditor {
   }
 
   /** Adds a block at the end, and puts the cursor in it unless it is a photo. */
-  append(details: Pick<Block, 'kind' | 'mediaId' | 'teamOnly'>): void {
+  append(details: Pick<Block, 'kind' | 'mediaId'>): void {
     const block = { id: this.newBlockId(), text: '', ...details };
     const cursor = block.kind === 'photo' ? undefined : { blockId: block.id, position: 0 };
     this.take({ ops: [{ op: 'add', block }], cursor });

@@ -23,8 +23,13 @@ export function idAbove(blocks: Block[], block: Block): string | null {
   return neighbour(blocks, block, -1)?.id ?? null;
 }
 
-export function rewrite(blocks: Block[], base: Block, text: string): DocOp[] {
-  return text === base.text ? [] : [{ op: 'edit', base, text, afterId: idAbove(blocks, base) }];
+function wordKind({ kind }: Block): 'item' | 'text' {
+  return kind === 'item' ? kind : 'text';
+}
+
+export function rewrite(blocks: Block[], block: Block, text: string): DocOp[] {
+  const base = { id: block.id, kind: wordKind(block), text: block.text, checked: block.checked };
+  return text === base.text ? [] : [{ op: 'edit', base, text, afterId: idAbove(blocks, block) }];
 }
 
 export function removal({ id, text }: Block): DocOp {
@@ -39,7 +44,7 @@ export function typing(blocks: Block[], block: Block, typed: string, newId: () =
     return { ops: [{ op: 'mark', blockId: block.id, kind: 'text' }] };
   }
 
-  const kind = block.kind === 'item' ? 'item' : 'text';
+  const kind = wordKind(block);
   const like = (text: string): Block => ({ id: newId(), kind, text, teamOnly: block.teamOnly });
   // The words keep their block, and with it their tick.
   if (block.text && typed === `\n${block.text}`) {
