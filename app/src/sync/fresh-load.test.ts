@@ -3,8 +3,9 @@ import { DAY, inboxFilter, routes } from '@sbm/contract';
 import { createTeam, mailedCode, newEmail, newPhone, signIn, startTestServer } from '@sbm/test';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { toRead } from './reads';
 import { TestDevice } from './test-device';
-import { selectBusiness } from './views';
+import { selectBusiness, selectEntity } from './views';
 
 const server = await startTestServer();
 
@@ -116,9 +117,15 @@ const writes = {
     sessionId: (await world.owner.call('startTracking', await job(world))).id,
   })),
   setOffWithoutMap: byOwner(job),
-  editLiveDoc: CHANGES_NO_ENTITY,
-  unshareLiveDoc: CHANGES_NO_ENTITY,
-  shareLiveDoc: byOwner(job),
+  editLiveDoc: byOwner(async (world) => ({
+    ...(await liveDoc(world)),
+    baseVersion: 1,
+    ops: [{ op: 'add', block: { id: 'gate', kind: 'item', text: 'Close the gate' } }],
+  })),
+  shareLiveDoc: byOwner(liveDoc),
+  unshareLiveDoc: byOwner(async (world) => ({
+    jobId: (await world.owner.call('shareLiveDoc', await liveDoc(world))).jobId,
+  })),
   createChecklist: byOwner(() => CHECKLIST),
   updateChecklist: byOwner(async (world) => ({ ...(await checklist(world)), items: ['Edge'] })),
   deleteChecklist: byOwner(checklist),
@@ -239,6 +246,10 @@ async function laterText({ owner, thread }) {
   return { messageId: (await owner.call('sendMessage', text)).id };
 }
 
+async function liveDoc(world) {
+  return (world.doc = await job(world));
+}
+
 async function checklist({ owner }) {
   return { checklistId: (await owner.call('createChecklist', CHECKLIST)).id };
 }
@@ -291,9 +302,11 @@ test.each(actions)('after %s, the store plus events equals a fresh load', async 
   onTestFinished(() => device.close());
   const app = (world.app = await device.open());
   await app.signIn({ email: (await owner.call('getAccount')).email, code: 'any' });
-  await Promise.all(reads.map((read) => app.show(...read)));
+  const docs = world.doc ? [['getLiveDoc', world.doc]] : [];
+  await Promise.all([...docs, ...reads].map((read) => app.show(...read)));
   const stored = () => [
     selectBusiness(app.store.getState()),
+    ...docs.map((read) => selectEntity(app.store.getState(), toRead(...read))),
     ...reads.map((read) => app.list(...read)),
   ];
   const before = stored();
@@ -301,7 +314,10 @@ test.each(actions)('after %s, the store plus events equals a fresh load', async 
   await act();
   await vi.waitFor(async () => {
     const pages = await Promise.all(reads.map((read) => owner.call(...read)));
-    expect(stored()).toEqual([await owner.call('getBusiness'), ...pages.map(({ items }) => items)]);
+    const entities = await Promise.all(
+      [['getBusiness'], ...docs].map((read) => owner.call(...read)),
+    );
+    expect(stored()).toEqual([...entities, ...pages.map(({ items }) => items)]);
   }, 20_000);
   expect(stored()).not.toEqual(before);
 });

@@ -8,6 +8,7 @@ import { addColleagues } from './colleagues.ts';
 import { addCustomers } from './customers.ts';
 import { addEarlierWeeks } from './earlier-weeks.ts';
 import { addJobs } from './jobs.ts';
+import { addChecklists, addLiveDocs } from './live-docs.ts';
 import { addPayments } from './payments.ts';
 import { addPhotos } from './photos.ts';
 import { addTeamwork } from './teamwork.ts';
@@ -23,7 +24,9 @@ const PARTS: Record<string, SamplePart> = {
   addCampaign,
   addThreads,
   addPhotos,
+  addChecklists,
   addJobs,
+  addLiveDocs,
   addPayments,
   addTeamwork,
   addTrip,

@@ -2,7 +2,7 @@ import { liveDocRoutes, serviceKey } from '@sbm/contract';
 import { isOneOf } from '../database/entity-table.ts';
 import { readPage } from '../database/paging.ts';
 import type { Handlers } from '../http/handler.ts';
-import { checklists, refuseSecondChecklist } from './checklists.ts';
+import { checklists, createChecklist, refuseSecondChecklist } from './checklists.ts';
 import { editLiveDoc, getLiveDoc, shareLiveDoc, unshareLiveDoc } from './docs.ts';
 
 export const liveDocHandlers: Handlers<typeof liveDocRoutes> = {
@@ -12,10 +12,7 @@ export const liveDocHandlers: Handlers<typeof liveDocRoutes> = {
   unshareLiveDoc,
   listChecklists: (tx, _actor, page) =>
     readPage(checklists.select(tx), liveDocRoutes.listChecklists, page),
-  createChecklist: (tx, _actor, checklist) =>
-    checklists
-      .insert(tx, { ...checklist, serviceKey: serviceKey(checklist.service), createdAt: tx.now })
-      .catch(refuseSecondChecklist),
+  createChecklist,
   updateChecklist: (tx, _actor, { checklistId, service, items }) =>
     checklists
       .update(tx, checklistId, { service, items, serviceKey: service && serviceKey(service) })

@@ -30,9 +30,7 @@ export const BlockRow = memo(function BlockRow(props: BlockRowProps): ReactNode 
           label={block.text || 'Empty item'}
           value={!!block.checked}
           disabled={block.isDeleted}
-          onChange={(checked) =>
-            editor.apply({ op: 'check', blockId: block.id, checked, tickOf: block.checkedByName })
-          }
+          onChange={(checked) => editor.tick(block, checked)}
         />
       )}
       <Column grow style={[styles.words, block.kind !== 'item' && styles.indented]}>

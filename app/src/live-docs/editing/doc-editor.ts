@@ -110,6 +110,10 @@ export class DocEditor {
     this.take({ ops });
   }
 
+  tick({ id, checkedByName }: Block, checked: boolean): void {
+    this.apply({ op: 'check', blockId: id, checked, tickOf: checkedByName });
+  }
+
   /** Adds a block at the end, and puts the cursor in it unless it is a photo. */
   append(details: Pick<Block, 'kind' | 'mediaId'>): void {
     const block = { id: this.newBlockId(), text: '', ...details };
