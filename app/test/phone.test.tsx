@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { conversationPath } from '@sbm/contract';
+import { conversationPath, liveDocPath } from '@sbm/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { randomUUID } from 'node:crypto';
@@ -8,7 +8,15 @@ import { Platform } from 'react-native';
 import { api } from './support/api';
 import { launch, settle } from './support/launch';
 import { deliverPush, PUSH_TOKEN, tapPush, type Push } from './support/notifications';
-import { account, contact, conversation, member, message, SESSION_TOKEN } from './support/samples';
+import {
+  account,
+  contact,
+  conversation,
+  job,
+  member,
+  message,
+  SESSION_TOKEN,
+} from './support/samples';
 import { keychain } from './support/secure-store';
 
 const path = conversationPath(conversation.id);
@@ -118,4 +126,23 @@ test('the phone’s time picker starts from, and gives, the time on the business
 
   const saved = api.calls.find(({ name }) => name === 'updateSettings');
   expect(saved).toHaveProperty('input.textingHours.0', { opens: '09:00', closes: '17:30' });
+});
+
+test('in a live doc, Return splits an item at the cursor, and Backspace at its start makes it a note', async () => {
+  await launch(account, liveDocPath(job.id));
+  const item = await screen.findByLabelText('Item');
+  const putCursor = (at: number) =>
+    fireEvent(item, 'selectionChange', { nativeEvent: { selection: { start: at, end: at } } });
+  const sent = () => api.calls.filter(({ name }) => name === 'editLiveDoc');
+
+  putCursor('Shut off'.length);
+  fireEvent(item, 'submitEditing');
+  expect(screen.getByDisplayValue('the water')).toBeOnTheScreen();
+  putCursor(0);
+  fireEvent(item, 'keyPress', { nativeEvent: { key: 'Backspace' } });
+  await settle();
+  expect(sent()).toMatchObject([
+    { input: { ops: [{ text: 'Shut off' }, { block: { kind: 'item', text: ' the water' } }] } },
+    { input: { ops: [{ op: 'mark', kind: 'text' }] } },
+  ]);
 });

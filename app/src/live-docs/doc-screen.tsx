@@ -5,7 +5,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { newId, onFrontChange } from '@/device';
 import { customerOf, useJob } from '@/schedule';
-import { useSync, type EntityView } from '@/sync';
+import { useConnection, useSync, type EntityView } from '@/sync';
 import { Button, EmptyState, ErrorState, LoadingState, Notice, Screen } from '@/ui';
 import { DocBody } from './editing/doc-body';
 import { DocEditor } from './editing/doc-editor';
@@ -13,6 +13,11 @@ import { ShareSheet } from './share-sheet';
 import { useLiveDoc } from './use-live-doc';
 
 const TITLE = 'Live doc';
+
+const SHARED = {
+  online: 'The customer can see this as you type, except what is team only.',
+  offline: 'The customer can see this. What you change or hide reaches them once you reconnect.',
+};
 
 function useEditor(doc: LiveDoc): DocEditor {
   const sync = useSync();
@@ -30,6 +35,7 @@ function useEditor(doc: LiveDoc): DocEditor {
 function OpenDoc({ job, doc }: { job: Job; doc: LiveDoc }): ReactNode {
   const editor = useEditor(doc);
   const { blocks } = useSyncExternalStore(editor.subscribe, editor.getView);
+  const connection = useConnection();
   const [isSharing, setIsSharing] = useState(false);
 
   function share(): void {
@@ -52,14 +58,7 @@ function OpenDoc({ job, doc }: { job: Job; doc: LiveDoc }): ReactNode {
         />
       }
     >
-      {!!doc.linkUrl && (
-        <Notice
-          banner
-          tone="accent"
-          icon={Eye}
-          message="The customer can see this as you type, except what is team only."
-        />
-      )}
+      {!!doc.linkUrl && <Notice banner tone="accent" icon={Eye} message={SHARED[connection]} />}
       <DocBody editor={editor} job={job} />
       {isSharing && <ShareSheet job={job} doc={doc} onClose={() => setIsSharing(false)} />}
     </Screen>

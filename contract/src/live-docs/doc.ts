@@ -62,9 +62,12 @@ const newBlock = block
     'A photo needs a picture, and no other block can have one.',
   );
 const afterId = blockId.nullish().describe('Null is the top. Left out, it is the end.');
+const fromId = blockId
+  .optional()
+  .describe('The block that these words are moved out of. If it is team-only, they stay so.');
 
 export const docOp = z.discriminatedUnion('op', [
-  z.object({ op: z.literal('add'), block: newBlock, afterId }),
+  z.object({ op: z.literal('add'), block: newBlock, afterId, fromId }),
   z.object({
     op: z.literal('check'),
     blockId,
@@ -79,6 +82,7 @@ export const docOp = z.discriminatedUnion('op', [
       .describe('The block as its editor saw it. A photo’s caption counts as text.'),
     text: blockText,
     afterId,
+    fromId,
   }),
   z.object({ op: z.literal('move'), blockId, afterId }),
   z.object({ op: z.literal('remove'), blockId, baseText: blockText.optional() }),

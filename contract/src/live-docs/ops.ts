@@ -82,11 +82,19 @@ function applyOp(blocks: Block[], op: DocOp, edit: DocEdit, index: number): Bloc
   }
 }
 
+/** A colleague may have hidden a block while its editor was splitting or joining it. */
+function keepTeamOnly(blocks: Block[], op: DocOp): Block[] {
+  if (op.op !== 'add' && op.op !== 'edit') return blocks;
+  const isHidden = blocks.some(({ id, teamOnly }) => id === op.fromId && teamOnly);
+  const { id } = op.op === 'add' ? op.block : op.base;
+  return isHidden ? change(blocks, id, { teamOnly: true }) : blocks;
+}
+
 /** Merges an edit into the latest copy, whichever version it was made on. Server and app both use it. */
 export function applyEdit(doc: LiveDoc, edit: DocEdit): Partial<LiveDoc> {
   if (doc.lastEditIds.includes(edit.id)) return {};
   const blocks = edit.ops.reduce(
-    (sofar, op, index) => applyOp(sofar, op, edit, index),
+    (sofar, op, index) => keepTeamOnly(applyOp(sofar, op, edit, index), op),
     doc.content.blocks,
   );
   return {

@@ -188,3 +188,14 @@ test('a waiting invite keeps its place, which is filled once it is free', async 
   expect(await details(team)).toMatchObject({ isTeamFull: false });
   expect(await press('/full-team', team)).toMatchObject({ memberCount: 50 });
 });
+
+test('a finished repair has its checklist ticked by whoever did it', async () => {
+  const team = await createTeam(server);
+  await press('/sample-week', team);
+  const [from, to] = [-7, -5].map((days) => new Date(Date.now() + days * DAY).toISOString());
+  const repair = (await list(team, 'listJobs', { from, to })).find(
+    ({ contactName }) => contactName === 'Maria Alvarez',
+  );
+  const { content } = await team.owner.call('getLiveDoc', { jobId: repair.id });
+  expect(content.blocks).toMatchObject(Array(5).fill({ checkedByName: 'Luis Ortega' }));
+});

@@ -70,6 +70,8 @@ export function BlockField({ editor, block, cursor }: BlockFieldProps): ReactNod
         style={[
           styles.words,
           needsCopy && styles.overCopy,
+          // Its row shows the focus. Only an inline style outranks the page's focus ring.
+          { outlineWidth: 0 },
           { color: block.kind === 'item' && block.checked ? colors.muted : colors.text },
         ]}
         {...field}
@@ -83,6 +85,5 @@ const PADDING = (sizes.touch - typeScale.body.lineHeight) / 2;
 const styles = StyleSheet.create({
   words: { ...typeScale.body, paddingTop: PADDING, paddingBottom: PADDING, paddingHorizontal: 0 },
   copy: { opacity: 0 },
-  // Its row shows the focus.
-  overCopy: { position: 'absolute', inset: 0, overflow: 'hidden', outlineWidth: 0 },
+  overCopy: { position: 'absolute', inset: 0, overflow: 'hidden' },
 });

@@ -10,7 +10,7 @@ import { useSyncExternalStore, type MouseEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { IconButton, Inline, useToast } from '@/ui';
 import type { DocEditor } from './doc-editor';
-import { idAbove, moving, removal } from './keystrokes';
+import { moving } from './keystrokes';
 
 /** A tool leaves the cursor, and with it the keyboard, where they are. */
 const keepsFocus = Platform.select({
@@ -24,12 +24,8 @@ export function BlockTools({ editor, block }: { editor: DocEditor; block: Block 
   const isItem = kind === 'item';
 
   function remove(): void {
-    const afterId = idAbove(blocks, block);
-    editor.apply(removal(block));
-    if (!block.text && kind !== 'photo') return;
-    toast('Deleted', {
-      action: { label: 'Undo', onPress: () => editor.apply({ op: 'add', block, afterId }) },
-    });
+    const action = { label: 'Undo', onPress: editor.remove(block) };
+    if (block.text || kind === 'photo') toast('Deleted', { action });
   }
 
   return (

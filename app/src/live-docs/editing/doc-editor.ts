@@ -11,7 +11,7 @@ import {
 import { shallowEqual } from 'react-redux';
 import type { Sync } from '../../sync/create-sync';
 import { selectAll, selectMe } from '../../sync/views';
-import { rewrite, typing, type Cursor, type Step } from './keystrokes';
+import { idAbove, removal, rewrite, typing, type Cursor, type Step } from './keystrokes';
 import { UnsavedEdits } from './unsaved-edits';
 
 export interface ShownBlock extends Block {
@@ -91,18 +91,18 @@ export class DocEditor {
 
   /** Says whether there was room for it. */
   take({ ops, cursor }: Step): boolean {
+    if (ops.some(isTooLong)) return false;
     const added = ops.filter(({ op }) => op === 'add').length;
     if (added > 0 && this.view.blocks.length + added > MAX_BLOCKS) {
       this.show({ isFull: true });
       return false;
     }
     if (ops.length > 0) this.unsaved.add(ops);
-    const removed = ops.flatMap((op) => (op.op === 'remove' ? op.blockId : []));
+    const changesCount = added > 0 || ops.some(({ op }) => op === 'remove');
     this.show({
-      ...(removed.length + added > 0 && { isFull: false, activeId: undefined, cursor: undefined }),
+      ...(changesCount && { isFull: false, activeId: undefined, cursor: undefined }),
       ...(cursor && { cursor, activeId: cursor.blockId }),
     });
-    for (const id of removed) this.keepOverlong(id, undefined);
     return true;
   }
 
@@ -112,6 +112,19 @@ export class DocEditor {
 
   tick({ id, checkedByName }: Block, checked: boolean): void {
     this.apply({ op: 'check', blockId: id, checked, tickOf: checkedByName });
+  }
+
+  /** Answers with the way to undo it. */
+  remove(shown: Block): () => void {
+    const afterId = idAbove(this.view.blocks, shown);
+    const overlong = this.overlong()[shown.id];
+    const block = { ...shown, text: overlong?.base.text ?? shown.text };
+    this.keepOverlong(block.id, undefined);
+    this.apply(removal(block));
+    return () => {
+      this.apply({ op: 'add', block, afterId });
+      this.keepOverlong(block.id, overlong);
+    };
   }
 
   /** Adds a block at the end, and puts the cursor in it unless it is a photo. */
@@ -129,7 +142,7 @@ export class DocEditor {
     const inLines = typing(blocks, base, text, () => this.newBlockId());
     // In a full doc, pasted lines stay together in their block.
     const inOne = { ops: rewrite(blocks, base, text.replace(/\n+$/, '')) };
-    const isTaken = [inLines, inOne].some((step) => !step.ops.some(isTooLong) && this.take(step));
+    const isTaken = [inLines, inOne].some((step) => this.take(step));
     this.keepOverlong(seen.id, isTaken ? undefined : { base, text });
   }
 

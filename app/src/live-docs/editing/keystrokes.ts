@@ -59,6 +59,7 @@ export function typing(blocks: Block[], block: Block, typed: string, newId: () =
     op: 'add',
     block: next,
     afterId: (added[at - 1] ?? block).id,
+    fromId: block.id,
   }));
   const last = added.at(-1) ?? block;
   const position = Math.max(0, last.text.length - sharedEnds(block.text, typed).tail);
@@ -78,7 +79,8 @@ export function backspaceAtStart(blocks: Block[], block: Block): Step {
   // Team-only words must not slip into a line that the customer sees.
   const canJoin = above && !above.teamOnly === !block.teamOnly && joined.length <= MAX_BLOCK_LENGTH;
   if (!canJoin) return { ops: [] };
-  return { ops: [...rewrite(blocks, above, joined), removal(block)], cursor: endOf(above) };
+  const joining = rewrite(blocks, above, joined).map((op) => ({ ...op, fromId: block.id }));
+  return { ops: [...joining, removal(block)], cursor: endOf(above) };
 }
 
 export function moving(blocks: Block[], block: Block, by: -1 | 1): Step {

@@ -3,6 +3,9 @@ import { useEffect, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import type { Cursor } from './keystrokes';
 
+/** Android can report a Backspace just after the letter that it deleted has gone. */
+const SAME_KEYSTROKE = 40;
+
 export interface CursorField {
   input: RefObject<TextInput | null>;
   text: string;
@@ -20,6 +23,7 @@ export interface CursorField {
 export function useCursor({ input, text, cursor, ...on }: CursorField): TextInputProps {
   const selection = useRef({ start: text.length, end: text.length });
   const inField = useRef(text);
+  const typedAt = useRef(0);
 
   useLayoutEffect(() => {
     const before = inField.current;
@@ -44,6 +48,7 @@ export function useCursor({ input, text, cursor, ...on }: CursorField): TextInpu
     submitBehavior: 'submit',
     onChangeText(typed) {
       inField.current = typed;
+      typedAt.current = Date.now();
       on.onType(typed);
     },
     onSelectionChange: ({ nativeEvent }) => (selection.current = nativeEvent.selection),
@@ -52,7 +57,9 @@ export function useCursor({ input, text, cursor, ...on }: CursorField): TextInpu
       on.onType(`${inField.current.slice(0, start)}\n${inField.current.slice(end)}`);
     },
     onKeyPress({ nativeEvent: { key } }) {
-      if (key === 'Backspace' && selection.current.end === 0) on.onBackspaceAtStart();
+      const wasAtStart =
+        selection.current.end === 0 && Date.now() - typedAt.current > SAME_KEYSTROKE;
+      if (key === 'Backspace' && wasAtStart) on.onBackspaceAtStart();
     },
   };
 }
