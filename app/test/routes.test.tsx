@@ -43,6 +43,7 @@ const visits: Record<string, Visit> = {
   '(app)/settings/checklists': { shows: '1 item: Shut off the water' },
   '(app)/schedule/promote/[id]': { url: `/schedule/promote/${job.id}`, shows: 'Book it as' },
   '(app)/schedule/offers/[id]': { url: `/schedule/offers/${slotOffer.id}`, shows: 'On offer' },
+  '(app)/settings/data': { shows: 'Download everything' },
   '(app)/contacts/index': { shows: contact.name },
   '(app)/contacts/import': { shows: 'Choose a file' },
   '(app)/contacts/[id]': { url: `/contacts/${contact.id}`, shows: '12 Pecan Street' },

@@ -50,6 +50,7 @@ export * from './payments/request.ts';
 export * from './payments/routes.ts';
 export * from './payments/wording.ts';
 export * from './reports/overview.ts';
+export * from './reports/own-data.ts';
 export * from './reviews/invite.ts';
 export * from './routes.ts';
 export * from './schedule/job.ts';

@@ -20,6 +20,7 @@ import { callRoutes } from './calls/calls.ts';
 import { teamworkRoutes } from './inbox/teamwork.ts';
 import { liveDocRoutes } from './live-docs/routes.ts';
 import { mediaRoutes } from './media/media.ts';
+import { ownDataRoutes } from './reports/own-data.ts';
 import { reportRoutes } from './reports/overview.ts';
 import { trackingRoutes } from './tracking/tracking.ts';
 
@@ -48,6 +49,7 @@ export const routes = {
   ...trackingRoutes,
   ...liveDocRoutes,
   ...reportRoutes,
+  ...ownDataRoutes,
 };
 
 export type Routes = typeof routes;

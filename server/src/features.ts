@@ -59,6 +59,7 @@ import { liveDocs } from './live-docs/docs.ts';
 import { liveDocHandlers } from './live-docs/handlers.ts';
 import { docPage } from './live-docs/page.ts';
 import { carrierMediaPage, mediaHandlers, pruneUploads } from './media/media.ts';
+import { ownDataHandlers } from './reports/own-data.ts';
 import { overviewHandlers } from './reports/overview.ts';
 import { trackingHandlers } from './tracking/handlers.ts';
 import { trackingPage, type MapTiles } from './tracking/page.ts';
@@ -104,6 +105,7 @@ export function routeHandlers(parts: FeatureParts): Handlers<Routes> {
     ...paymentHandlers(parts),
     ...reviewHandlers,
     ...overviewHandlers,
+    ...ownDataHandlers(parts),
   };
 }
 

@@ -22,6 +22,7 @@ export class ScriptedCarrier {
   readonly scripts = new Map<string, Script>();
   /** The numbers about which it cannot say whether a text went. */
   readonly unsure = new Set<string>();
+  readonly released: string[] = [];
 
   textsTo(phone: string): CarrierText[] {
     return this.accepted.filter(({ to }) => to === phone);
@@ -41,6 +42,10 @@ export class ScriptedCarrier {
         this.attempts.push(text);
         await script(text, () => this.accepted.push(text));
         return { id: text.id };
+      },
+      releaseNumber: async (number) => {
+        await gateway.releaseNumber(number);
+        this.released.push(number);
       },
       findMessage: (to, _from, body, { ignoreIds }) => {
         const match = this.textsTo(to).find(

@@ -20,6 +20,7 @@ async function createWorld() {
 }
 
 const CHANGES_NO_ENTITY = null;
+const LEAVES_NO_STORE = null;
 const REPLY = { title: 'Thanks', body: 'Thanks, {first_name}!' };
 const CHECKLIST = { service: 'Mowing', items: ['Close the gate'] };
 const CAMPAIGN = { template: 'Spring tune-ups are here', everyone: true };
@@ -29,6 +30,9 @@ const inDays = (days) => new Date(Date.now() + days * DAY).toISOString();
 const writes = {
   requestSignInCode: CHANGES_NO_ENTITY,
   signOut: CHANGES_NO_ENTITY,
+  signOutElsewhere: CHANGES_NO_ENTITY,
+  deleteAccount: (world) => () => world.luis.call('deleteAccount'),
+  deleteBusiness: LEAVES_NO_STORE,
   registerDevice: CHANGES_NO_ENTITY,
   createBusiness: async (world) => {
     const founder = await startOver(world);

@@ -18,7 +18,7 @@ import { roles } from './roles';
 
 const ownName = routes.updateMe.input.pick({ name: true });
 
-export function ProfileScreen(): ReactNode {
+export function ProfileScreen({ bottom }: { bottom: ReactNode }): ReactNode {
   const { name, email, role } = useMe();
   const { enqueue } = useSync();
   const toast = useToast();
@@ -51,6 +51,7 @@ export function ProfileScreen(): ReactNode {
         <Row title="Sign-in e-mail" subtitle={email} />
         <Row title={roles[role].label} subtitle={roles[role].detail} />
       </Section>
+      {bottom}
     </SettingsScreen>
   );
 }

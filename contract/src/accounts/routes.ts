@@ -33,6 +33,22 @@ export const accountRoutes = {
     input: nothing,
     output: nothing,
   }),
+  signOutElsewhere: defineRoute({
+    summary: 'End your sessions on all other devices',
+    method: 'DELETE',
+    path: '/api/sessions/others',
+    access: 'user',
+    input: nothing,
+    output: nothing,
+  }),
+  deleteAccount: defineRoute({
+    summary: 'Leave your business, end all your sessions and erase your address and number',
+    method: 'DELETE',
+    path: '/api/me',
+    access: 'user',
+    input: nothing,
+    output: nothing,
+  }),
   getAccount: defineRoute({
     summary: 'Read who is signed in, their business, and the invites that wait for them',
     method: 'GET',

@@ -6,7 +6,7 @@ import type { Wakeups } from '../database/wakeups.ts';
 import { latestSeq } from '../events/log.ts';
 import type { Handlers, Session } from '../http/handler.ts';
 import { deleteInvite } from '../team/invites.ts';
-import { members } from '../team/members.ts';
+import { members, removeMember } from '../team/members.ts';
 import type { Credentials, Identity, Login } from './login.ts';
 import {
   createBusiness,
@@ -15,7 +15,7 @@ import {
   join,
   type OnboardingParts,
 } from './onboarding.ts';
-import { endSession, startSession } from './sessions.ts';
+import { endOtherSessions, endSession, startSession } from './sessions.ts';
 
 interface AccountParts extends OnboardingParts {
   login: Login;
@@ -60,6 +60,19 @@ async function readAccount(parts: AccountParts, { email, member }: Session): Pro
   }));
 }
 
+/** An account is its sessions and its place in a business. Nothing else is stored. */
+async function deleteAccount(parts: AccountParts, session: Session): Promise<void> {
+  const { member } = session;
+  if (member) {
+    await parts.transact({ businessId: member.businessId }, async (tx) => {
+      await removeMember(tx, { ...member, doneAt: tx.now }, { memberId: member.id });
+      tx.forgetEarlierEvents();
+    });
+  }
+  await endOtherSessions(parts.ownerDb, session);
+  await endSession(parts.ownerDb, session.id);
+}
+
 export function accountHandlers(parts: AccountParts): Handlers<typeof accountRoutes> {
   const { ownerDb, transact, clock, login, wakeups } = parts;
   return {
@@ -76,6 +89,13 @@ export function accountHandlers(parts: AccountParts): Handlers<typeof accountRou
         if (member) wakeups.send('sessions', member.businessId);
       },
     },
+    signOutElsewhere: {
+      async outsideTransaction(session) {
+        await endOtherSessions(ownerDb, session);
+        if (session.member) wakeups.send('sessions', session.member.businessId);
+      },
+    },
+    deleteAccount: { outsideTransaction: (session) => deleteAccount(parts, session) },
     getAccount: { outsideTransaction: (session) => readAccount(parts, session) },
     createBusiness: {
       outsideTransaction: (session, input, key) => createBusiness(parts, session, input, key),

@@ -57,6 +57,10 @@ export async function endSession(ownerDb: Db, sessionId: string): Promise<void> 
   await ownerDb.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
 
+export async function endOtherSessions(ownerDb: Db, { id, userId }: Session): Promise<void> {
+  await ownerDb.deleteFrom('sessions').where('userId', '=', userId).where('id', '<>', id).execute();
+}
+
 export async function endSessionsOf(tx: Tx, member: Member): Promise<void> {
   await tx.db.deleteFrom('sessions').where('userId', '=', member.userId).execute();
   tx.wakeAfterCommit('sessions');

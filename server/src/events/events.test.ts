@@ -84,7 +84,7 @@ test.each([
   ['ahead of the log', 99_999],
 ])('a socket that is %s loads afresh', async (_what, after) => {
   const team = await createTeam(server);
-  await emit(team, 3100);
+  for (let batch = 0; batch < 3; batch++) await emit(team, 1100);
   const { events } = await listen(team.owner, after);
   await expect
     .poll(() => events)

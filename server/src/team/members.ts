@@ -69,7 +69,7 @@ async function refuseIfLastOwner(tx: Tx, member: Member): Promise<void> {
   throw new Refusal(
     409,
     'last_owner',
-    'A business needs an owner. Make someone else an owner first.',
+    'A business needs an owner. Make someone else an owner first, or delete the business.',
   );
 }
 

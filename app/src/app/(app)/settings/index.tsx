@@ -1,4 +1,5 @@
 import { Redirect } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -29,6 +30,7 @@ const sections: SettingsSection[] = [
       { title: 'Business hours', icon: DoorOpen, path: '/settings/business-hours' },
       { title: 'Calls', icon: Phone, path: '/settings/calls' },
       { title: 'Team', icon: Users, path: '/settings/team' },
+      { title: 'Your data', icon: Archive, path: '/settings/data' },
       { title: 'Checklists', icon: ListChecks, path: '/settings/checklists' },
     ],
   },

@@ -1,1 +1,7 @@
-export { ProfileScreen as default } from '@/team';
+import type { ReactNode } from 'react';
+import { AccountActions } from '@/accounts/account-actions';
+import { ProfileScreen } from '@/team';
+
+export default function ProfileRoute(): ReactNode {
+  return <ProfileScreen bottom={<AccountActions />} />;
+}

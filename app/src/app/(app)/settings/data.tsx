@@ -1,0 +1,1 @@
+export { OwnDataScreen as default } from '@/business/own-data-screen';
