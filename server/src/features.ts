@@ -5,8 +5,6 @@ import type { Login } from './accounts/login.ts';
 import { pruneCodes } from './accounts/mailed-codes.ts';
 import { alertHandlers } from './alerts/devices.ts';
 import type { PushGateway } from './alerts/gateway.ts';
-import { deliverPushes } from './alerts/pushes.ts';
-import { checkReceipts } from './alerts/receipts.ts';
 import { businesses, businessHandlers } from './business/businesses.ts';
 import { campaignHandlers } from './campaign-routes.ts';
 import { campaigns } from './campaigns/tables.ts';
@@ -110,13 +108,11 @@ export function routeHandlers(parts: FeatureParts): Handlers<Routes> {
 }
 
 export function taskHandlers(parts: FeatureParts): TaskHandler[] {
-  const { ownerDb, clock, push } = parts;
+  const { ownerDb, clock } = parts;
   return [
     pruneLog(ownerDb, clock),
     pruneCodes(ownerDb, clock),
     pruneUploads(ownerDb, clock),
-    deliverPushes(push),
-    checkReceipts(push, parts.logger),
     fetchInboundMedia(parts.messaging),
     deleteCarrierCopies(parts.messaging),
     nudgeAboutWait,

@@ -6,6 +6,7 @@ import {
   REMINDER_TOPIC,
   type Conversation,
 } from '@sbm/contract';
+import { readListeners } from './alerts/raise.ts';
 import { countAnswer } from './campaigns/progress.ts';
 import type { Tx } from './database/tx.ts';
 import { alertOfLead, alertOfText } from './inbox/alerts.ts';
@@ -77,15 +78,18 @@ export async function receiveText(tx: Tx, text: InboundText): Promise<void> {
   if (request) return receiveConsentRequest(tx, text, request);
 
   const needsAnswer = isFromPerson && !isReaction(text.body);
-  const [{ conversation, isNewLead }, lastText, visitorIds] = await Promise.all([
+  const [{ conversation, isNewLead }, lastText, visitorIds, team] = await Promise.all([
     addInboundMessage(tx, text, { mayBeLead: isFromPerson, needsAnswer }),
     lastTextSentTo(tx, text.from),
     visitingToday(tx, text.from),
+    readListeners(tx),
   ]);
   if (conversation.consent === 'blocked' || (isReaction(text.body) && !isNewLead)) return;
   if (conversation.consent === 'stopped') await decideConsent(tx, text.from, 'wroteAt', text.at);
   await countAnswer(tx, lastText, 'replied');
   if (keyword === 'yes' && lastText && (await receiveYes(tx, conversation, lastText))) return;
-  await (isNewLead ? alertOfLead(tx, conversation) : alertOfText(tx, conversation, visitorIds));
+  await (isNewLead
+    ? alertOfLead(tx, conversation, team)
+    : alertOfText(tx, conversation, { alsoIds: visitorIds, among: team }));
   if (needsAnswer) await replyIfAway(tx, conversation, text.at);
 }

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Login, LoginParts } from './accounts/login.ts';
 import { findSession, liveSessions } from './accounts/sessions.ts';
 import type { PushGateway } from './alerts/gateway.ts';
+import { startPusher } from './alerts/pusher.ts';
 import { receiveReport } from './carrier-reports.ts';
 import { startCarrierSweep } from './carrier-sweep.ts';
 import type { Clock } from './core/clock.ts';
@@ -90,6 +91,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
   const tasks = await startTaskRunner(databaseUrl, taskHandlers(parts), parts);
   const sender = startSender({ transact, ownerDb, wakeups, clock, messaging, pace, logger });
+  const pusher = startPusher(parts);
   const feeds = startFeeds({ transact, ownerDb, wakeups, logger });
   const watch = startSocketWatch((ids) => liveSessions(ownerDb, ids), wakeups, logger);
 
@@ -115,7 +117,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   });
   http.addHook('onClose', async () => {
     await sweep?.stop();
-    await Promise.all([sender, tasks, feeds, watch].map((running) => running.stop()));
+    await Promise.all([sender, pusher, tasks, feeds, watch].map((running) => running.stop()));
     await database.close();
   });
   return {

@@ -36,7 +36,7 @@ const content = {
 };
 const sendTo = (gateway, ...devices) =>
   gateway.send(devices.map(({ token }) => ({ to: token, ...content })));
-const statuses = (outcomes, ...devices) => devices.map(({ token }) => outcomes.get(token)?.status);
+const statuses = (outcomes) => outcomes.map(({ status }) => status);
 
 function standInDevice({ gone } = {}) {
   const token = randomUUID() + (gone ? ' uninstalled' : '');
@@ -63,19 +63,19 @@ describe.each([
   test('every device of a full team gets its push, whole and once', async () => {
     const devices = Array.from({ length: 110 }, () => newDevice());
     const outcomes = await sendTo(gateway, ...devices);
-    expect(new Set(statuses(outcomes, ...devices))).toEqual(new Set(['accepted']));
+    expect(new Set(statuses(outcomes))).toEqual(new Set(['accepted']));
     for (const device of devices) expect(await device.received()).toMatchObject([content]);
   });
 
   test('a device that is gone is named, and does not stop the others', async () => {
     const devices = [newDevice(), newDevice({ gone: true }), newDevice()];
     const outcomes = await sendTo(gateway, ...devices);
-    expect(statuses(outcomes, ...devices)).toEqual(['accepted', 'dead', 'accepted']);
+    expect(statuses(outcomes)).toEqual(['accepted', 'dead', 'accepted']);
     expect(await devices[2].received()).toHaveLength(1);
   });
 
   test('nothing to send and an unknown ticket both give an empty answer', async () => {
-    expect(await gateway.send([])).toEqual(new Map());
+    expect(await gateway.send([])).toEqual([]);
     expect(await gateway.readReceipts([])).toEqual(new Map());
     expect(await gateway.readReceipts([randomUUID()])).toEqual(new Map());
   });
@@ -85,7 +85,7 @@ test('a push wakes a sleeping Android phone, and receipts tell what became of it
   const phones = [phone(), phone(), phone()];
   expo.receiptErrors.set(phones[1].token, 'DeviceNotRegistered');
   expo.receiptErrors.set(phones[2].token, 'InvalidCredentials');
-  const tickets = [...(await sendTo(real, ...phones)).values()].map(({ ticket }) => ticket);
+  const tickets = (await sendTo(real, ...phones)).map(({ ticket }) => ticket);
   const receipts = await real.readReceipts(tickets);
 
   expect(phones[0].received()).toMatchObject([{ priority: 'high', channelId: 'alerts' }]);
@@ -109,7 +109,7 @@ test('a service that is down, busy or refuses our key fails only its own pushes'
   const outcomes = await sendTo(real, ...devices);
   await expect(real.readReceipts([randomUUID()])).rejects.toThrow('503');
   expo.isDown = false;
-  expect(statuses(outcomes, ...devices).join()).toBe('failed,accepted,failed,failed,failed');
+  expect(statuses(outcomes).join()).toBe('failed,accepted,failed,failed,failed');
 });
 
 test('a token that is none, or leads elsewhere than to a push service, is dead and gets no request', async () => {
@@ -118,8 +118,8 @@ test('a token that is none, or leads elsewhere than to a push service, is dead a
   const nonsense = [{ token: 'nonsense' }, { token: '{"endpoint":' }, badKey];
   const strict = pushGateway({ ...settings, otherServices: [] });
 
-  expect(statuses(await sendTo(real, ...nonsense), ...nonsense)).toEqual(['dead', 'dead', 'dead']);
-  expect(statuses(await sendTo(strict, unlisted), unlisted)).toEqual(['dead']);
+  expect(statuses(await sendTo(real, ...nonsense))).toEqual(['dead', 'dead', 'dead']);
+  expect(statuses(await sendTo(strict, unlisted))).toEqual(['dead']);
   expect(unlisted.received()).toEqual([]);
 });
 

@@ -72,7 +72,7 @@ export async function makeOneOfEverything(
   const block = { id: 'first', kind: 'item', text: word } as const;
   await owner.call('editLiveDoc', { jobId: job.id, baseVersion: 1, ops: [{ op: 'add', block }] });
   await owner.call('shareLiveDoc', { jobId: job.id });
-  const checklist = await owner.call('createChecklist', { service: word, items: [word] });
+  const checklist = await owner.call('createChecklist', { service: teamWord, items: [teamWord] });
   return {
     mediaId: picture.id,
     pictureIds: [picture.id],

@@ -138,8 +138,9 @@ export const cacheSlice = createSlice({
         const kind = kindOfEvent(type);
         const entity = data as Entity;
         if (type === kind?.events.deleted) remove(cache, kind, entity);
-        else if (kind?.fields.every((name) => name in entity)) put(cache, kind, entity);
-        else if (kind?.mayBeLarge) outdate(cache, kind, entity);
+        else if (kind?.mayBeLarge && kind.fields.some((name) => !(name in entity)))
+          outdate(cache, kind, entity);
+        else if (kind) put(cache, kind, entity);
       }
     },
     readsShown(cache, { payload: keys }: PayloadAction<string[]>) {

@@ -15,9 +15,7 @@ export function standInPush(pool: pg.Pool, clock: Clock): PushGateway {
          select *, $2 from json_to_recordset($1) as push ("to" text, title text, body text, data jsonb)`,
         [JSON.stringify(live), clock.now()],
       );
-      return new Map(
-        pushes.map((push) => [push.to, { status: live.includes(push) ? 'accepted' : 'dead' }]),
-      );
+      return pushes.map((push) => ({ status: live.includes(push) ? 'accepted' : 'dead' }));
     },
   };
 }

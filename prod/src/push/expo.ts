@@ -5,11 +5,11 @@ import { Agent } from 'undici';
 
 const PATIENCE = 10 * SECOND;
 
-type Outcomes = [tokenOrTicket: string, outcome: PushOutcome][];
+type Outcomes<Of = Push> = [Of, PushOutcome][];
 
 export interface ExpoPush {
   send(pushes: Push[]): Promise<Outcomes>;
-  readReceipts(tickets: string[]): Promise<Outcomes>;
+  readReceipts(tickets: string[]): Promise<Outcomes<string>>;
 }
 
 function outcomeOf(answer: ExpoPushTicket | ExpoPushReceipt): PushOutcome {
@@ -36,12 +36,12 @@ export function expoPush(accessToken: string | undefined, ttl: number): ExpoPush
       const tickets = await expo.sendPushNotificationsAsync(
         pushes.map((push) => ({ ...push, data: { ...push.data }, ...delivery })),
       );
-      return pushes.map(({ to }, index) => [to, outcomeOf(tickets[index] as ExpoPushTicket)]);
+      return pushes.map((push, index) => [push, outcomeOf(tickets[index] as ExpoPushTicket)]);
     } catch (error) {
       // One token from a build of another Expo project fails the whole request.
       const isMixed = (error as { code?: string }).code === 'PUSH_TOO_MANY_EXPERIENCE_IDS';
       if (isMixed && pushes.length > 1) return sendInHalves(pushes);
-      return pushes.map(({ to }) => [to, { status: 'failed', error }]);
+      return pushes.map((push) => [push, { status: 'failed', error }]);
     }
   }
 
@@ -54,7 +54,7 @@ export function expoPush(accessToken: string | undefined, ttl: number): ExpoPush
   return {
     async send(pushes) {
       const sent = new Map(await sendTogether(pushes.filter(({ to }) => Expo.isExpoPushToken(to))));
-      return pushes.map(({ to }) => [to, sent.get(to) ?? { status: 'dead' }]);
+      return pushes.map((push) => [push, sent.get(push) ?? { status: 'dead' }]);
     },
     async readReceipts(tickets) {
       const pages = await Promise.all(

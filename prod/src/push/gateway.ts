@@ -1,5 +1,5 @@
 import { createECDH } from 'node:crypto';
-import type { PushGateway } from '@sbm/server';
+import type { PushGateway, PushOutcome } from '@sbm/server';
 import type { ExpoPush } from './expo.ts';
 import type { WebPushSettings } from './web-push.ts';
 
@@ -35,10 +35,11 @@ export function pushGateway(settings: PushSettings): PushGateway {
         toPhones.length > 0 ? expo().then((phones) => phones.send(toPhones)) : [],
         ...toBrowsers.map(async (push) => {
           const { sendWebPush } = await import('./web-push.ts');
-          return [[push.to, await sendWebPush(push, settings, webPushKey, KEEP_SECONDS)] as const];
+          return [[push, await sendWebPush(push, settings, webPushKey, KEEP_SECONDS)] as const];
         }),
       ]);
-      return new Map(outcomes.flat());
+      const byPush = new Map(outcomes.flat());
+      return pushes.map((push) => byPush.get(push) as PushOutcome);
     },
     readReceipts: async (tickets) => new Map(await (await expo()).readReceipts(tickets)),
   };

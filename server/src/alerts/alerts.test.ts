@@ -16,7 +16,7 @@ const server = await startTestServer({
   push: {
     async send(pushes) {
       sent.push(...pushes);
-      return new Map(pushes.map(({ to }) => [to, outcomeFor(to)]));
+      return pushes.map(({ to }) => outcomeFor(to));
     },
     readReceipts: async (tickets) =>
       new Map(
@@ -36,7 +36,7 @@ async function addPhone(client, pushToken = randomUUID()) {
 async function pushesFrom(cause) {
   sent.length = 0;
   await cause();
-  await expect.poll(() => server.sql('select from unpushed_alerts')).toEqual([]);
+  await expect.poll(() => server.sql('select from pushes where ticket is null')).toEqual([]);
   return [...sent];
 }
 
@@ -121,9 +121,8 @@ test('a failed push is tried again for its device alone, and a receipt drops a d
   for (const token of ['flaky', 'gone', 'well']) await addPhone(team.owner, token);
   expect(await phonesRungBy(() => team.newLead())).toEqual(['flaky', 'flaky', 'gone', 'well']);
 
-  await server.sql(`select graphile_worker.reschedule_jobs(array_agg(id), run_at := now())
-    from graphile_worker.jobs where task_identifier = 'read-push-receipts'`);
-  await expect.poll(() => server.sql('select from push_tickets')).toEqual([]);
+  await server.sql('update pushes set due_at = now()');
+  await expect.poll(() => server.sql('select from pushes')).toEqual([]);
   expect(
     await server.sql(`select push_token from devices where push_token in ('gone', 'well')`),
   ).toEqual([{ push_token: 'well' }]);

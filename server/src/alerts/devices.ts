@@ -1,6 +1,5 @@
 import type { alertRoutes } from '@sbm/contract';
 import type { Db, Owned } from '../database/tables.ts';
-import type { Tx } from '../database/tx.ts';
 import type { Handlers, MemberSession } from '../http/handler.ts';
 import type { PushGateway } from './gateway.ts';
 
@@ -22,11 +21,6 @@ export async function registerDevice(
     .values({ pushToken, ...holder })
     .onConflict((conflict) => conflict.column('pushToken').doUpdateSet(holder))
     .execute();
-}
-
-export async function dropDevices(tx: Tx, pushTokens: string[]): Promise<void> {
-  if (pushTokens.length === 0) return;
-  await tx.db.deleteFrom('devices').where('pushToken', 'in', pushTokens).execute();
 }
 
 export function alertHandlers(ownerDb: Db, push: PushGateway): Handlers<typeof alertRoutes> {

@@ -18,8 +18,8 @@ export type PushOutcome =
 export interface PushGateway {
   /** What a browser subscribes with. Without one, browsers get no pushes. */
   webPushKey: string | null;
-  /** Answers for every push, by its token. One that fails does not stop the others. */
-  send(pushes: Push[]): Promise<Map<string, PushOutcome>>;
+  /** Answers for every push, in their order. One that fails does not stop the others. */
+  send(pushes: Push[]): Promise<PushOutcome[]>;
   /** Answers by ticket, for those that have a receipt. */
   readReceipts(tickets: string[]): Promise<Map<string, PushOutcome>>;
 }

@@ -3,47 +3,52 @@ import { ALERT_EVENT, type Alert } from '@sbm/contract';
 import { sql } from 'kysely';
 import { prepared } from '../database/prepared.ts';
 import type { Tx } from '../database/tx.ts';
-import { queuePush } from './pushes.ts';
+import { queuePushes } from './pushes.ts';
+
+type Wish = 'leadAlerts' | 'unassignedAlerts' | 'ownerAlerts';
 
 /** These members, and also everyone who has a preference switched on or is an owner. */
 export interface Audience {
   memberIds?: string[];
-  wanting?: 'leadAlerts' | 'unassignedAlerts' | 'ownerAlerts';
+  wanting?: Wish;
+  /** The team, where the caller has already read it. */
+  among?: Listener[];
 }
 
-const findAudience = prepared<Audience, { memberIds: string[] | null; hasDevice: boolean }>(
-  'find audience',
-  (db, param) =>
-    db
-      .selectFrom('members')
-      .select([
-        sql<string[] | null>`json_agg(id)`.as('memberIds'),
-        sql<boolean>`bool_or(exists (select from devices where member_id = members.id))`.as(
-          'hasDevice',
-        ),
-      ])
-      .where(
-        sql<boolean>`id = any(${param('memberIds')}) or case ${param('wanting')}::text
-          when 'leadAlerts' then lead_alerts
-          when 'unassignedAlerts' then unassigned_alerts
-          when 'ownerAlerts' then role = 'owner' end`,
-      ),
+export type Listener = Record<Wish | 'hasDevice', boolean> & { id: string };
+
+const findListeners = prepared<object, Listener>('find listeners', (db) =>
+  db
+    .selectFrom('members')
+    .select([
+      'id',
+      'leadAlerts',
+      'unassignedAlerts',
+      sql<boolean>`role = 'owner'`.as('ownerAlerts'),
+      sql<boolean>`exists (select from devices where member_id = members.id)`.as('hasDevice'),
+    ]),
 );
+
+export function readListeners(tx: Tx): Promise<Listener[]> {
+  return findListeners(tx, {});
+}
 
 /** Reaches running apps through the log, and the audience's devices by push. */
 export async function raiseAlert(
   tx: Tx,
-  audience: Audience,
+  { memberIds, wanting, among }: Audience,
   content: Omit<Alert, 'id' | 'memberIds' | 'createdAt'>,
 ): Promise<void> {
-  const [found] = await findAudience(tx, audience);
-  if (!found?.memberIds) return;
+  const listeners = (among ?? (await readListeners(tx))).filter(
+    (listener) => memberIds?.includes(listener.id) || (wanting && listener[wanting]),
+  );
+  if (listeners.length === 0) return;
   const alert: Alert = {
     id: randomUUID(),
-    memberIds: found.memberIds,
+    memberIds: listeners.map(({ id }) => id),
     createdAt: tx.now,
     ...content,
   };
   tx.emit(ALERT_EVENT, alert);
-  if (found.hasDevice) await queuePush(tx, alert);
+  if (listeners.some(({ hasDevice }) => hasDevice)) queuePushes(tx, alert);
 }

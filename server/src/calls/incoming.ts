@@ -44,7 +44,7 @@ export async function markMissed(tx: Tx, call: Call): Promise<void> {
   const conversation = await (isTextable(contactPhone)
     ? startWait(tx, id)
     : conversations.get(tx, id));
-  if (!call.isNewLead) await alertOfText(tx, conversation, [], 'Missed call');
+  if (!call.isNewLead) await alertOfText(tx, conversation, { discreetTitle: 'Missed call' });
   await textBackMissedCall(tx, conversation);
 }
 

@@ -2,6 +2,7 @@ import { SECOND } from '@sbm/contract';
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import type { Logger } from '../core/logger.ts';
+import { GatheringSocket } from './gathering-socket.ts';
 import type { Db, Tables } from './tables.ts';
 
 /** Rows come back as the API shows them: times as ISO strings, big integers as numbers. */
@@ -24,7 +25,16 @@ export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
 }
 
 export function createActionPool(connectionString: string, logger: Logger): pg.Pool {
-  return createPool({ connectionString, max: 16, pipeline: true, types: apiTypes() }, logger);
+  return createPool(
+    {
+      connectionString,
+      max: 16,
+      pipeline: true,
+      stream: () => new GatheringSocket(),
+      types: apiTypes(),
+    },
+    logger,
+  );
 }
 
 export function createDb(pool: PostgresPool): Db {

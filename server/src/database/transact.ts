@@ -1,4 +1,4 @@
-import { RELOAD_EVENT, type Business } from '@sbm/contract';
+import { kindOfEvent, RELOAD_EVENT, type Business } from '@sbm/contract';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Clock } from '../core/clock.ts';
@@ -25,29 +25,45 @@ const enterBusiness = prepared<
     `.compile(db),
 }));
 
+interface LoggedEvent {
+  type: string;
+  data: { id?: string };
+}
+
 /** What a transaction has saved up for its commit. */
 interface Effects {
-  eventTypes: string[];
-  eventData: object[];
+  events: LoggedEvent[];
   forgetEarlierEvents: boolean;
+  lastWrites: (() => Promise<unknown>)[];
   frames: string[];
   wakes: Set<WakeTopic>;
   steps: (() => Promise<void>)[];
 }
 
+/** What is being forgotten may still stand in an entity's earlier states. */
+function lastOfEachEntity(events: LoggedEvent[]): LoggedEvent[] {
+  const subject = ({ type, data }: LoggedEvent): string => `${kindOfEvent(type)?.name} ${data.id}`;
+  const last = new Map(events.map((event) => [subject(event), event]));
+  return events.filter((event) => last.get(subject(event)) === event);
+}
+
+function eventsToLog({ events, forgetEarlierEvents }: Effects): LoggedEvent[] {
+  if (events.length > MAX_EVENTS || events.some(({ type }) => type === RELOAD_EVENT))
+    return [{ type: RELOAD_EVENT, data: {} }];
+  return forgetEarlierEvents ? lastOfEachEntity(events) : events;
+}
+
 async function commit({ client, now }: Tx, effects: Effects): Promise<void> {
-  const { forgetEarlierEvents } = effects;
-  const { eventTypes, eventData } =
-    effects.eventTypes.length > MAX_EVENTS || effects.eventTypes.includes(RELOAD_EVENT)
-      ? { eventTypes: [RELOAD_EVENT], eventData: [{}] }
-      : effects;
-  // Both are sent at once, so the lock on the event counter never waits for this process.
+  const events = eventsToLog(effects);
+  const [types, payloads] = [events.map(({ type }) => type), events.map(({ data }) => data)];
+  // All are sent at once, so the lock on the event counter never waits for this process.
   await Promise.all([
-    eventTypes.length > 0 &&
+    ...effects.lastWrites.map((write) => write()),
+    events.length > 0 &&
       client.query({
         name: 'append events',
         text: 'select append_events($1, $2, $3, $4)',
-        values: [eventTypes, JSON.stringify(eventData), now, forgetEarlierEvents],
+        values: [types, JSON.stringify(payloads), now, effects.forgetEarlierEvents],
       }),
     client.query('commit'),
   ]);
@@ -68,7 +84,7 @@ export function createTransact(parts: TransactParts): Transact {
 
   async function begin(client: pg.PoolClient, scope: Scope, effects: Effects): Promise<Tx> {
     const [, [entered]] = await Promise.all([
-      client.query('begin'),
+      client.query({ name: 'begin', text: 'begin' }),
       enterBusiness({ client }, { ...scope, role }),
     ]);
     if (!entered) throw notFound('business');
@@ -83,8 +99,7 @@ export function createTransact(parts: TransactParts): Transact {
       publicUrl,
       isRepeat,
       emit(type, data) {
-        effects.eventTypes.push(type);
-        effects.eventData.push(data);
+        effects.events.push({ type, data });
         effects.wakes.add('events');
       },
       broadcast: (type, data) => void effects.frames.push(JSON.stringify({ type, data })),
@@ -92,6 +107,7 @@ export function createTransact(parts: TransactParts): Transact {
       async announce(signal, detail) {
         for (const react of reactions.get(signal) ?? []) await react(tx, detail);
       },
+      withCommit: (write) => void effects.lastWrites.push(write),
       wakeAfterCommit: (topic) => void effects.wakes.add(topic),
       afterCommit: (step) => void effects.steps.push(step),
     };
@@ -100,9 +116,9 @@ export function createTransact(parts: TransactParts): Transact {
 
   async function runOnce<Result>(scope: Scope, work: (tx: Tx) => Promise<Result>): Promise<Result> {
     const effects: Effects = {
-      eventTypes: [],
-      eventData: [],
+      events: [],
       forgetEarlierEvents: false,
+      lastWrites: [],
       frames: [],
       wakes: new Set(),
       steps: [],

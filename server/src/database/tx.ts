@@ -22,6 +22,8 @@ export interface Tx {
   forgetEarlierEvents(): void;
   /** Runs what `wiring.ts` connects to the signal, in this transaction. */
   announce<Detail>(signal: Signal<Detail>, detail: Detail): Promise<void>;
+  /** Sends one last write together with the commit, which saves it a round trip. */
+  withCommit(write: () => Promise<unknown>): void;
   wakeAfterCommit(topic: WakeTopic): void;
   /** For a call to a gateway whose outcome the caller must hear. Its error undoes nothing. */
   afterCommit(step: () => Promise<void>): void;

@@ -5,7 +5,7 @@ import pg from 'pg';
 import type { Logger } from '../core/logger.ts';
 import { startLoop } from '../core/loop.ts';
 
-export type WakeTopic = 'events' | 'texts' | 'sweeps' | 'sessions' | 'frames';
+export type WakeTopic = 'events' | 'texts' | 'pushes' | 'sweeps' | 'sessions' | 'frames';
 
 /** Hints that a business has something new. One can be lost, so every listener also polls slowly. */
 export interface Wakeups {

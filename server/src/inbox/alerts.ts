@@ -1,5 +1,5 @@
 import { conversationPath, nameOrNumber, type Conversation } from '@sbm/contract';
-import { raiseAlert, type Audience } from '../alerts/raise.ts';
+import { raiseAlert, type Audience, type Listener } from '../alerts/raise.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
 
@@ -17,8 +17,8 @@ function alertAbout(
   });
 }
 
-export function alertOfLead(tx: Tx, conversation: Conversation): Promise<void> {
-  return alertAbout(tx, conversation, { wanting: 'leadAlerts' }, (who) => ({
+export function alertOfLead(tx: Tx, conversation: Conversation, among?: Listener[]): Promise<void> {
+  return alertAbout(tx, conversation, { wanting: 'leadAlerts', among }, (who) => ({
     title: `New lead: ${who}`,
     discreetTitle: 'New lead',
   }));
@@ -31,13 +31,18 @@ export function audienceOf({ assigneeId }: Conversation, otherIds: string[] = []
     : { memberIds: otherIds, wanting: 'unassignedAlerts' };
 }
 
+interface TextAlertOptions {
+  alsoIds?: string[];
+  among?: Listener[];
+  discreetTitle?: string;
+}
+
 export function alertOfText(
   tx: Tx,
   conversation: Conversation,
-  alsoIds?: string[],
-  discreetTitle = 'New text',
+  { alsoIds, among, discreetTitle = 'New text' }: TextAlertOptions,
 ): Promise<void> {
-  return alertAbout(tx, conversation, audienceOf(conversation, alsoIds), (who) => ({
+  return alertAbout(tx, conversation, { ...audienceOf(conversation, alsoIds), among }, (who) => ({
     title: who,
     discreetTitle,
   }));
