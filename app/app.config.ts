@@ -4,7 +4,7 @@ if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_API_URL) {
   throw new Error("Set EXPO_PUBLIC_API_URL to the server's address before building for phones.");
 }
 
-const APP_ID = 'app.servicebusinessmessaging';
+const APP_ID = process.env.APP_ID || 'app.servicebusinessmessaging';
 const GRAPHITE = '#1B2027';
 const SAFETY_ORANGE = '#FF7A1F';
 
@@ -18,6 +18,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -27,6 +28,7 @@ const config: ExpoConfig = {
     blockedPermissions: ['android.permission.RECORD_AUDIO'],
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: GRAPHITE },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
     [

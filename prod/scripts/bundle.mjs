@@ -27,6 +27,10 @@ await build({
   outdir,
   bundle: true,
   splitting: true,
+  // Node keeps the source in memory. Names stay, for stack traces.
+  minifyWhitespace: true,
+  lineLimit: 200,
+  legalComments: 'external',
   platform: 'node',
   format: 'esm',
   target: 'node20',

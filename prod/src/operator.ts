@@ -1,6 +1,7 @@
 import { program } from 'commander';
 import { generateVAPIDKeys } from 'web-push';
 import { attachToBusiness } from './commands/attach-number.ts';
+import { makeRestoreSafe } from './commands/after-restore.ts';
 import { checkDeployment } from './commands/check.ts';
 import { exitOnProblem } from './problem.ts';
 import { loadSettings } from './settings.ts';
@@ -37,6 +38,13 @@ program
       );
     },
   );
+
+program
+  .command('after-restore')
+  .description(
+    'make a restored database safe to serve: signs everyone out, and fails waiting texts',
+  )
+  .action(async () => console.log(await makeRestoreSafe(loadSettings())));
 
 program
   .command('new-push-key')

@@ -104,6 +104,16 @@ async function sweep(parts: SweepParts, number: DueNumber, signal: AbortSignal):
   });
 }
 
+/** One sweep of a business's number, if it has one, whether or not that is due. */
+export async function sweepCarrierNow(parts: SweepParts, businessId: string): Promise<void> {
+  const { rows } = await sql<DueNumber>`
+    update business_numbers set is_behind = true
+    where business_id = ${businessId} and held_since is not null
+    returning business_id, phone_number, held_since, heard_until, is_behind
+  `.execute(parts.ownerDb);
+  if (rows[0]) await sweep(parts, rows[0], AbortSignal.timeout(PATIENCE));
+}
+
 /** Start it once callbacks can arrive, so that nothing falls between the two. */
 export function startCarrierSweep(parts: SweepParts): Loop {
   const { ownerDb, wakeups, logger } = parts;

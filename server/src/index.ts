@@ -1,5 +1,6 @@
 export type { Credentials, Identity, Login, LoginParts } from './accounts/login.ts';
 export { mailedCodeLogin } from './accounts/mailed-codes.ts';
+export { afterRestore } from './after-restore.ts';
 export type { Push, PushGateway, PushOutcome } from './alerts/gateway.ts';
 export type { Clock } from './core/clock.ts';
 export { createLogger, type LoggedError, type Logger } from './core/logger.ts';

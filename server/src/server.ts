@@ -17,12 +17,18 @@ import type { Transact } from './database/tx.ts';
 import { startFeeds } from './events/feeds.ts';
 import { startSocketWatch } from './events/socket-watch.ts';
 import { serveSocket } from './events/socket.ts';
-import { customerPages, getEntity, routeHandlers, taskHandlers } from './features.ts';
+import {
+  customerPages,
+  getEntity,
+  routeHandlers,
+  taskHandlers,
+  type FeatureParts,
+} from './features.ts';
 import { serveApi } from './http/api.ts';
 import type { Authenticate } from './http/handler.ts';
 import { createHttp, type HttpSettings } from './http/http.ts';
 import { serveWebApp } from './http/web-app.ts';
-import { openDatabase } from './open-database.ts';
+import { openDatabase, type Database } from './open-database.ts';
 import { startTaskRunner } from './tasks/runner.ts';
 import { withinCountries } from './texting/countries.ts';
 import type { MessagingGateway } from './texting/gateway.ts';
@@ -79,15 +85,25 @@ function serveHealth(http: FastifyInstance, ownerDb: Db): void {
   });
 }
 
+export function featureParts(database: Database, options: ServerOptions): FeatureParts {
+  const { ownerDb, wakeups } = database;
+  const { clock, mailer } = options;
+  return {
+    ...options,
+    ownerDb,
+    wakeups,
+    transact: database.transactAt(clock),
+    messaging: withinCountries(options.messaging, options.allowedCountries),
+    login: options.createLogin({ ownerDb, mailer, clock }),
+  };
+}
+
 /** Migrates the database and starts the background work. */
 export async function createServer(options: ServerOptions): Promise<Server> {
-  const { databaseUrl, clock, logger, mailer, payments, pace = carrierPace } = options;
-  const messaging = withinCountries(options.messaging, options.allowedCountries);
+  const { databaseUrl, clock, logger, payments, pace = carrierPace } = options;
   const database = await openDatabase(options);
-  const { ownerDb, wakeups, transactAt } = database;
-  const transact = transactAt(clock);
-  const login = options.createLogin({ ownerDb, mailer, clock });
-  const parts = { ...options, messaging, transact, ownerDb, wakeups, login };
+  const parts = featureParts(database, options);
+  const { transact, ownerDb, wakeups, messaging } = parts;
 
   const tasks = await startTaskRunner(databaseUrl, taskHandlers(parts), parts);
   const sender = startSender({ transact, ownerDb, wakeups, clock, messaging, pace, logger });
@@ -122,7 +138,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   });
   return {
     http,
-    transactAt,
+    transactAt: database.transactAt,
     wakeSender: () => sender.wake(),
     readVitals: () => readVitals(ownerDb, clock.now()),
   };

@@ -44,6 +44,7 @@ function isSignedBy(serverKey: string, audience: string, authorization = ''): bo
 
 export class LocalWebPush {
   url = '';
+  readonly subscribers: Subscriber[] = [];
 
   private readonly http = Fastify({ forceCloseConnections: true });
   private readonly receivers = new Map<string, (body: Buffer, authorization?: string) => number>();
@@ -77,6 +78,7 @@ export class LocalWebPush {
         subscriber.received.push(JSON.parse(decrypt(body, browser, auth)));
       return subscriber.status;
     });
+    this.subscribers.push(subscriber);
     return subscriber;
   }
 }

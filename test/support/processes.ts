@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -18,6 +18,18 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
+export async function untilHealthy(url: string, child: ChildProcess): Promise<void> {
+  while (
+    !(await fetch(`${url}/health`).then(
+      ({ ok }) => ok,
+      () => false,
+    ))
+  ) {
+    if (child.exitCode !== null) throw new Error(`${child.spawnargs.at(-1)} ended while starting`);
+    await sleep(50);
+  }
+}
+
 const DEV_SERVER = new URL('../../dev/src/serve.ts', import.meta.url);
 
 /** Starts a server as a process of its own, and waits until it is healthy. */
@@ -33,15 +45,7 @@ export async function spawnServer(
   });
   const exited = once(child, 'exit');
 
-  while (
-    !(await fetch(`${url}/health`).then(
-      ({ ok }) => ok,
-      () => false,
-    ))
-  ) {
-    if (child.exitCode !== null) throw new Error(`${script.pathname} ended while starting`);
-    await sleep(50);
-  }
+  await untilHealthy(url, child);
   return {
     url,
     pid: child.pid as number,

@@ -1,6 +1,6 @@
 import { addTime, MINUTE } from '@sbm/contract';
 import { sql } from 'kysely';
-import type { Tx } from '../database/tx.ts';
+import type { InBusiness, Tx } from '../database/tx.ts';
 import type { TaskHandler } from '../tasks/task.ts';
 import { liveCheckout, sweep, SWEEP_EVERY } from './follow-ups.ts';
 import type { AccountOptions, ChangedPayment, PaymentGateway } from './gateway.ts';
@@ -33,25 +33,30 @@ async function rememberCheckout(
 }
 
 /** Finds what no open checkout would: refunds and disputes whose callbacks were lost, and what a backup lacks. */
-export function sweepPayments(gateway: PaymentGateway): TaskHandler {
-  return sweep.handledBy(async (_input, inBusiness) => {
-    const { businessId, sweptAt, account, now } = await inBusiness(async (tx) => {
-      await sweep.enqueue(tx, {}, addTime(tx.now, SWEEP_EVERY));
-      const last = await tx.db.selectFrom('paymentSweeps').selectAll().executeTakeFirstOrThrow();
-      return { ...last, ...(await readAccount(tx)), now: tx.now };
-    });
-    const since = new Date(addTime(sweptAt, -OVERLAP));
-    for (const changed of await gateway.listChanged(since, { account })) {
-      const ids = readReference(changed.reference);
-      if (ids?.businessId !== businessId) continue;
-      await inBusiness((tx) => rememberCheckout(tx, ids, { ...changed, account }));
-      await reconcile(gateway, inBusiness, ids.checkoutId);
-    }
-    await inBusiness((tx) =>
-      tx.db
-        .updateTable('paymentSweeps')
-        .set({ sweptAt: sql`greatest(swept_at, ${now})` })
-        .execute(),
-    );
+export async function sweepPaymentsNow(
+  gateway: PaymentGateway,
+  inBusiness: InBusiness,
+): Promise<void> {
+  const { businessId, sweptAt, account, now } = await inBusiness(async (tx) => {
+    await sweep.enqueue(tx, {}, addTime(tx.now, SWEEP_EVERY));
+    const last = await tx.db.selectFrom('paymentSweeps').selectAll().executeTakeFirstOrThrow();
+    return { ...last, ...(await readAccount(tx)), now: tx.now };
   });
+  const since = new Date(addTime(sweptAt, -OVERLAP));
+  for (const changed of await gateway.listChanged(since, { account })) {
+    const ids = readReference(changed.reference);
+    if (ids?.businessId !== businessId) continue;
+    await inBusiness((tx) => rememberCheckout(tx, ids, { ...changed, account }));
+    await reconcile(gateway, inBusiness, ids.checkoutId);
+  }
+  await inBusiness((tx) =>
+    tx.db
+      .updateTable('paymentSweeps')
+      .set({ sweptAt: sql`greatest(swept_at, ${now})` })
+      .execute(),
+  );
+}
+
+export function sweepPayments(gateway: PaymentGateway): TaskHandler {
+  return sweep.handledBy((_input, inBusiness) => sweepPaymentsNow(gateway, inBusiness));
 }

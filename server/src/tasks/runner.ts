@@ -1,6 +1,13 @@
 import { EventEmitter } from 'node:events';
 import { maskPrivate, SECOND } from '@sbm/contract';
-import { Logger as WorkerLogger, parseCronItems, run, type WorkerEvents } from 'graphile-worker';
+import {
+  Logger as WorkerLogger,
+  parseCronItems,
+  run,
+  runOnce,
+  type RunnerOptions,
+  type WorkerEvents,
+} from 'graphile-worker';
 import type pg from 'pg';
 import type { Logger } from '../core/logger.ts';
 import { startLoop, type Loop } from '../core/loop.ts';
@@ -27,13 +34,58 @@ async function beat(pool: pg.Pool, runnerId: string): Promise<number> {
   return HEARTBEAT;
 }
 
+interface RunnerParts {
+  transact: Transact;
+  logger: Logger;
+}
+
+function runnerOptions(
+  connectionString: string,
+  handlers: TaskHandler[],
+  { transact, logger }: RunnerParts,
+): RunnerOptions & { pgPool: pg.Pool; events: WorkerEvents } {
+  const events = new EventEmitter() as WorkerEvents;
+  events.on('job:error', ({ job, error }) => {
+    const { businessId } = job.payload as { businessId?: string };
+    logger.error({ err: error, task: job.task_identifier, businessId }, 'A task failed');
+  });
+  return {
+    pgPool: createPool({ connectionString, max: CONCURRENCY + 1 }, logger),
+    events,
+    concurrency: CONCURRENCY,
+    noHandleSignals: true,
+    logger: new WorkerLogger(() => (_level, message) => logger.debug(maskPrivate(message))),
+    taskList: Object.fromEntries(
+      handlers.map((task) => [task.name, (payload) => task.run(payload, transact)]),
+    ),
+  };
+}
+
+/** Runs tasks until none is due, also those that a runner had taken. No runner may be alive. */
+export async function runDueTasks(
+  connectionString: string,
+  handlers: TaskHandler[],
+  parts: RunnerParts,
+): Promise<void> {
+  const options = runnerOptions(connectionString, handlers, parts);
+  try {
+    await options.pgPool.query(`
+      select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+      from graphile_worker.jobs`);
+    await runOnce(options);
+  } finally {
+    await options.pgPool.end();
+  }
+}
+
 export async function startTaskRunner(
   connectionString: string,
   handlers: TaskHandler[],
-  { transact, logger }: { transact: Transact; logger: Logger },
+  parts: RunnerParts,
 ): Promise<{ stop(): Promise<void> }> {
-  const pgPool = createPool({ connectionString, max: CONCURRENCY + 1 }, logger);
-  const events = new EventEmitter() as WorkerEvents;
+  const { logger } = parts;
+  const options = runnerOptions(connectionString, handlers, parts);
+  const { pgPool, events } = options;
   let heartbeat: Loop | undefined;
   events.on('pool:create', ({ workerPool }) => {
     heartbeat = startLoop(
@@ -41,21 +93,9 @@ export async function startTaskRunner(
       (err) => logger.warn({ err }, 'The task runner missed a heartbeat'),
     );
   });
-  events.on('job:error', ({ job, error }) => {
-    logger.error({ err: error, task: job.task_identifier }, 'A task failed');
-  });
 
   const runner = await run({
-    pgPool,
-    events,
-    concurrency: CONCURRENCY,
-    noHandleSignals: true,
-    logger: new WorkerLogger(
-      () => (level, message) => logger.debug({ level }, maskPrivate(message)),
-    ),
-    taskList: Object.fromEntries(
-      handlers.map((task) => [task.name, (payload) => task.run(payload, transact)]),
-    ),
+    ...options,
     parsedCronItems: parseCronItems(
       handlers.flatMap(({ name, cron }) => (cron ? [{ task: name, match: cron }] : [])),
     ),

@@ -1,0 +1,36 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { userInfo } from 'node:os';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import type { LocalDeployment } from '../providers/deployment.ts';
+import { untilHealthy } from './processes.ts';
+
+export { LocalDeployment } from '../providers/deployment.ts';
+
+const FOLDER = fileURLToPath(new URL('../../prod/', import.meta.url));
+
+export async function bundleProduction(): Promise<void> {
+  await promisify(execFile)(process.execPath, [`${FOLDER}scripts/bundle.mjs`]);
+}
+
+/** Runs what `npm start` runs. `stop` sends SIGTERM, and answers with the exit code. */
+export async function spawnProduction(
+  local: LocalDeployment,
+): Promise<{ stop(): Promise<number | null> }> {
+  // Away from `.env` and with no other setting, so that it never finds real keys.
+  const child = spawn(process.execPath, ['main.js'], {
+    cwd: `${FOLDER}dist`,
+    env: { ...local.env, LOG_LEVEL: 'warn', USER: userInfo().username },
+    stdio: 'inherit',
+  });
+  const exited = once(child, 'exit');
+  await untilHealthy(local.url, child);
+  return {
+    async stop() {
+      child.kill('SIGTERM');
+      await exited;
+      return child.exitCode;
+    },
+  };
+}
