@@ -124,6 +124,15 @@ test('in production, a lead becomes a payment and a review invite, through every
     });
 
     await page.goto('about:blank');
+    // Asking Chromium for its notifications can drop one that it is just showing.
+    const [worker] = page.context().serviceWorkers();
+    const shown = await worker.evaluateHandle(() => {
+      const bodies = [];
+      const show = self.registration.showNotification.bind(self.registration);
+      self.registration.showNotification = (title, options) =>
+        show(title, options).then(() => bodies.push(options.body));
+      return bodies;
+    });
     const devtools = await page.context().newCDPSession(page);
     const found = new Promise((heard) =>
       devtools.on('ServiceWorker.workerRegistrationUpdated', heard),
@@ -134,9 +143,7 @@ test('in production, a lead becomes a payment and a review invite, through every
       registrationId: (await found).registrations[0].registrationId,
       data: JSON.stringify(webPush.subscribers[0].received[0]),
     });
-    const [worker] = page.context().serviceWorkers();
-    const shown = async () => (await self.registration.getNotifications()).map(({ body }) => body);
-    await expect.poll(() => worker.evaluate(shown)).toEqual(['Water heater is leaking']);
+    await expect.poll(() => shown.jsonValue()).toEqual(['Water heater is leaking']);
   });
 
   expect(sentry.events()).toEqual([]);
