@@ -92,6 +92,8 @@ test('a photo each way, from a phone without a signal and from a desk', async ({
     await phone.context().setOffline(true);
     await button(phone, 'Add pictures').click();
     await choose(phone, 'Take a photo', [van]);
+    await button(phone, 'Send').click();
+    await button(phone, 'Cancel upload').click();
     await expect(button(phone, 'Remove picture 1')).toBeVisible();
     await button(phone, 'Send').click();
     await expect(phone.getByText('1 text will go')).toBeVisible();

@@ -25,7 +25,7 @@ export function Picture({ id, whole = false, fallback, onLoad }: PictureProps): 
     <Image
       source={source}
       recyclingKey={id}
-      alt=""
+      accessibilityLabel=""
       contentFit={whole ? 'contain' : 'cover'}
       onLoad={onLoad}
       onError={() => setFailedAttempt(attempt)}

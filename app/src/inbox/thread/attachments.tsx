@@ -10,8 +10,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { PictureGrid } from '@/media';
+import { useOutbox, useSync } from '@/sync';
 import { useFiles } from '@/sync/use-files';
-import { Button, Icon, Inline, makeStyles, radius, space, Text, useAction } from '@/ui';
+import { Button, Icon, Inline, makeStyles, radius, space, Text, useAction, useAttempt } from '@/ui';
+import { useBackToDraft } from '../use-back-to-draft';
 
 /** The server's last try comes a little after this. */
 const RETRIED_FOR = 3 * HOUR;
@@ -51,6 +53,21 @@ function FileButton({ file: { id, name } }: { file: Attachment }): ReactNode {
   );
 }
 
+/** Takes back a text whose pictures will not get through, so that the texts behind it can go. */
+function CancelUpload({ message }: { message: Message }): ReactNode {
+  const { discardWrite } = useSync();
+  const attempt = useAttempt();
+  const backToDraft = useBackToDraft(message);
+  const write = useOutbox().find(({ id }) => id === message.id);
+  if (!write?.uploads?.length || write.refusal) return null;
+
+  async function cancel(): Promise<void> {
+    if (await attempt(discardWrite(message.id))) backToDraft();
+  }
+
+  return <Button compact variant="quiet" label="Cancel upload" onPress={cancel} />;
+}
+
 interface AttachmentsProps {
   message: Message;
   timeView: TimeView;
@@ -66,6 +83,7 @@ export function Attachments({ message, timeView }: AttachmentsProps): ReactNode 
   return (
     <>
       {pictures.length > 0 && <PictureGrid key={id} pictures={pictures} justify={justify} />}
+      {message.version === 0 && <CancelUpload message={message} />}
       {ready.map((file) => file.kind !== 'picture' && <FileButton key={file.id} file={file} />)}
       {MISSING.map((state) => {
         const files = describeAttachments(attachments.filter((file) => file.state === state));

@@ -1,9 +1,9 @@
 import type { Message } from '@sbm/contract';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
-import { useDraft, useSync } from '@/sync';
+import { useSync } from '@/sync';
 import { Button, Inline, useAttempt, useConfirm } from '@/ui';
-import { useDraftPictureIds } from '../use-draft-picture-ids';
+import { useBackToDraft } from '../use-back-to-draft';
 
 const retry = { label: 'Retry', icon: RotateCw, variant: 'secondary', compact: true } as const;
 
@@ -30,13 +30,10 @@ export function RefusedTextActions({
   const sync = useSync();
   const attempt = useAttempt();
   const confirm = useConfirm();
-  const [draft, setDraft] = useDraft(message.conversationId);
-  const pictures = useDraftPictureIds(message.conversationId);
+  const backToDraft = useBackToDraft(message);
 
   async function edit(): Promise<void> {
-    if (!(await attempt(sync.discardWrite(message.id)))) return;
-    setDraft([message.body, draft].filter(Boolean).join('\n'));
-    pictures.add(message.attachments.map(({ id }) => id));
+    if (await attempt(sync.discardWrite(message.id))) backToDraft();
   }
 
   async function discard(): Promise<void> {
