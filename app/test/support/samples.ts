@@ -311,5 +311,5 @@ export const answers: Answers = {
     pausesAt: null,
   },
   getCampaign: { ...campaign, recipientIds: [contact.id] },
-  countConversations: { all: 1, unassigned: 1, mine: 0, leads: 1, unread: 0 },
+  countConversations: { all: 1, unassigned: 1, mine: 0, leads: 1, waiting: 0, unread: 0 },
 };
