@@ -9,6 +9,7 @@ import {
   moveClock,
   newPhone,
   pricedJob,
+  readClock,
   takeCalls,
   test,
   textsOnPhone,
@@ -78,10 +79,11 @@ test('a missed call becomes a lead, a voicemail and a text back', async ({
   await button(dev.getByRole('group', { name: 'Dana Whitfield’s call' }), 'Own voicemail').click();
   await expect(dev.getByText('You have reached Hill Country Plumbing.')).toBeVisible();
   await expectAccessible(dev);
+  await moveClock(server, (await readClock(server)).plus({ minutes: 1 }));
   await button(dev, 'Leave voicemail').click();
   await expect(dev.getByRole('log')).toContainText('Sorry we missed your call!');
 
-  await expect(inboxRows(app)).toContainText(/Voicemail · \d+ sec/);
+  await expect(inboxRows(app)).toContainText(/Voicemail · \d min/);
   await inboxRows(app).click();
   await button(app, 'Play voicemail').click();
   await expect(app.getByRole('progressbar', { name: 'Played' })).not.toHaveAttribute(

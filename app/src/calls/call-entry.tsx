@@ -9,7 +9,7 @@ import { VoicemailPlayer } from './voicemail-player';
 
 function describe(call: Message, isMine: boolean): [title: string, detail?: string] {
   const name = call.sentByName ?? 'A colleague';
-  const [who, whom] = isMine ? ['You', 'you'] : [name, name];
+  const who = isMine ? 'You' : name;
   switch (call.callOutcome) {
     case 'ringing':
       if (call.direction === 'in') return ['Incoming call', 'Ringing'];
@@ -21,7 +21,7 @@ function describe(call: Message, isMine: boolean): [title: string, detail?: stri
     case 'no_answer':
       return [`${who} called`, 'No answer'];
     case 'not_placed':
-      return ['Call not placed', `It did not reach ${whom}, so the customer was not rung`];
+      return ['Call not placed', `${who} began it, but the customer’s phone never rang`];
     default:
       return call.direction === 'in' ? ['Incoming call', `${who} answered`] : [`${who} called`];
   }

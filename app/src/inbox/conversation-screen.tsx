@@ -1,4 +1,4 @@
-import { formatPhone, messagePosition, type Conversation } from '@sbm/contract';
+import { formatPhone, isTextable, messagePosition, type Conversation } from '@sbm/contract';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -103,7 +103,7 @@ function OpenConversation({
           <View>
             {notices?.(conversation)}
             <ActionBar>
-              {actions?.(conversation)}
+              {isTextable(contactPhone) && actions?.(conversation)}
               <ConversationActions
                 conversation={conversation}
                 onClosed={isDesk ? undefined : leave}

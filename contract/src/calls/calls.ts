@@ -12,9 +12,6 @@ export const AWAY_TOPIC = 'away';
 /** The most phones that a carrier rings at once. */
 export const MAX_RINGING = 10;
 
-/** Stands in place of the phone number of all who hide theirs. */
-export const WITHHELD = 'Withheld number';
-
 export const textsMissedCalls = defineSetting({
   name: 'textsMissedCalls',
   shape: z.boolean(),

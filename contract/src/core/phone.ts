@@ -18,6 +18,9 @@ export function normalizePhone(typed: string): string | null {
   return parsed?.isValid() ? parsed.number : null;
 }
 
+/** Stands in place of the phone number of all who hide theirs. */
+export const WITHHELD = 'Withheld number';
+
 /** False for short codes and brand names, which send texts but cannot receive them. */
 export function isTextable(sender: string): boolean {
   return /^\+[1-9]\d{7,14}$/.test(sender);

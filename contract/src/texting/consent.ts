@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isTextable } from '../core/phone.ts';
+import { isTextable, WITHHELD } from '../core/phone.ts';
 import type { TextPurpose } from './text.ts';
 
 export const consent = z.enum([
@@ -46,6 +46,7 @@ export function afterStaffChoice(state: Consent, optedOut: boolean | undefined):
 
 /** Why a text of this purpose may not go to this number, or null if it may. */
 export function whyNotTextable(phone: string, state: Consent, purpose: TextPurpose): string | null {
+  if (phone === WITHHELD) return 'These callers hid their number, so you can’t text or call back.';
   if (!isTextable(phone)) return 'This sender cannot receive texts.';
   if (state === 'allowed') return null;
   if (state === 'blocked') return consentWording.blocked.meaning;

@@ -104,6 +104,20 @@ describe('a call to the business', () => {
     );
     const refused = await office.owner.attempt('startCall', { conversationId: items[0]!.id });
     expect(refused.body.code).toBe('not_callable');
+
+    await wholeCall(office, 'anonymous', { leavesMessage: true });
+    await wholeCall(office, 'anonymous', { answered: true });
+    expect((await office.owner.call('listConversations')).items).toMatchObject([
+      { waitingSince: expect.any(String), assigneeId: null },
+    ]);
+  });
+
+  test('from a blocked number rings nobody, alerts nobody and takes no message', async () => {
+    const { office, customer } = await setUp();
+    const { id } = await office.owner.call('openConversation', { phone: customer });
+    await office.owner.call('blockNumber', { conversationId: id, blocked: true });
+    expect((await wholeCall(office, customer)).legs).toMatchObject([{ heard: [] }]);
+    expect([await office.textsTo(customer), await office.alertsOf(office.owner)]).toEqual([[], []]);
   });
 
   test('is missed once the carrier has said nothing for five minutes', async () => {

@@ -94,9 +94,10 @@ export async function answerCall(tx: Tx, call: Call, memberId: string): Promise<
   const { id: sentById, name: sentByName } = await members.get(tx, memberId);
   const body = `Call answered by ${sentByName}`;
   await changeEntry(tx, call, { callOutcome: 'answered', body, sentById, sentByName });
-  await conversations.update(tx, call.conversation.id, {
-    ...answeredAt(tx.now),
-    assigneeId: call.conversation.assigneeId ?? memberId,
+  const { id, contactPhone, assigneeId } = call.conversation;
+  await conversations.update(tx, id, {
+    // Withheld callers share a thread, so to answer one is not to answer the others.
+    ...(isTextable(contactPhone) && { ...answeredAt(tx.now), assigneeId: assigneeId ?? memberId }),
     unreadCount: sql`greatest(unread_count - 1, 0)`,
   });
   return [];
@@ -132,12 +133,13 @@ export async function keepVoicemail(
     callDurationSec: recording.seconds,
     attachments: [file.attachment],
   });
-  const { id, contactId } = call.conversation;
+  const { id, contactId, contactPhone } = call.conversation;
   await fetchAttachments(tx, { messageId: call.id, contactId }, [file]);
-  await conversations.update(tx, id, {
-    status: 'open',
-    unreadCount: sql`greatest(unread_count, 1)`,
-  });
+  const unread = { status: 'open', unreadCount: sql<number>`greatest(unread_count, 1)` } as const;
+  // Others have waited since the call was missed. A withheld caller may now have left a number.
+  await (isTextable(contactPhone)
+    ? conversations.update(tx, id, unread)
+    : startWait(tx, id, unread));
 }
 
 export async function receiveCall(tx: Tx, providerId: string, from: string): Promise<CallStep[]> {
