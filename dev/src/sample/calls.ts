@@ -15,6 +15,7 @@ import { newCarrierId } from '../stand-ins/carrier.ts';
 import { actAs } from './hiring.ts';
 import { settleText } from './past-texts.ts';
 import { phoneOf } from './phones.ts';
+import { readThread } from './threads.ts';
 import type { SampleWeek } from './week.ts';
 
 // Not `receiveCall`, which would alert the team of what is long past.
@@ -49,11 +50,12 @@ export async function addCalls(week: SampleWeek): Promise<void> {
     leaveVoicemail(week, tx, early, 9),
   );
   await week.step('call answered', week.daysAgo(1, '09:40'), async (tx) => {
-    const { id } = await actAs(tx, week.idOf('Priya Nair'));
+    const priya = await actAs(tx, week.idOf('Priya Nair'));
     const call = await ring(tx, early);
-    await answerCall(tx, call, id);
+    await answerCall(tx, call, priya.id);
     await endTalk(tx, call, 204);
-    await members.update(tx, id, { ringMe: true });
+    await readThread(tx, priya, early);
+    await members.update(tx, priya.id, { ringMe: true });
   });
   await week.step('call missed', week.minutesAgo(52), (tx) =>
     leaveVoicemail(week, tx, waiting, 15),

@@ -35,11 +35,11 @@ test.each([
     );
     expect(threads.filter(({ status }) => status === 'closed')).toHaveLength(3);
     expect(await team.owner.call('countConversations')).toMatchObject({
-      all: 9,
-      unassigned: 3,
+      all: 11,
+      unassigned: 4,
       mine: 2,
-      leads: 4,
-      unread: 4,
+      leads: 6,
+      unread: 5,
     });
     expect(await list(team, 'listMembers')).toHaveLength(5);
     const contacts = await list(team, 'listContacts');
@@ -74,6 +74,7 @@ test("past replies are on the customers' phones at their time, and trouble neith
     expect((await server.visitor.dev(`/chat?${search}`)).items).toMatchObject(
       messages
         .filter(({ status, direction }) => status !== 'failed' && direction !== 'system')
+        .filter(({ channel }) => channel === 'sms')
         .map(({ body, createdAt, direction }) => ({
           body,
           at: createdAt,
@@ -173,7 +174,7 @@ test('the team fills to 50 with people who can sign in, and a week still fits af
 
   const members = await list(team, 'listMembers');
   expect(members).toHaveLength(50);
-  expect(await everyThread(team)).toHaveLength(12);
+  expect(await everyThread(team)).toHaveLength(14);
   const newest = await signIn(server, members.at(-1).email);
   expect((await newest.call('getAccount')).member).toEqual(members.at(-1));
 });
