@@ -1,6 +1,7 @@
 import { addTime, DONE_AT_HEADER, HOUR, MINUTE, offerText, PRESENCE_FRAME } from '@sbm/contract';
 import { createOffice, listen, newPhone, startTestServer } from '@sbm/test';
 import { describe, expect, test } from 'vitest';
+import { CarrierRefusal } from '../texting/gateway.ts';
 
 const server = await startTestServer();
 const WEEKDAYS = [...Array(5).fill({ opens: '08:00', closes: '17:00' }), null, null];
@@ -54,6 +55,28 @@ describe('a wait', () => {
     for (const from of [phone, quiet.contactPhone]) await office.text(from, 'Yes');
     expect(await state()).toMatchObject({ waitingSince: lead.waitingSince, assigneeId: null });
     expect(await office.conversationWith(quiet.contactPhone)).toMatchObject({ waitingSince: null });
+  });
+
+  test('goes on when every reply failed, until one is tried again', async () => {
+    const { office, dana, lead, about, phone, state } = await withLead();
+    async function reply(body) {
+      const { id } = await dana.call('sendMessage', { ...about, body });
+      await office.settle();
+      return id;
+    }
+    const refuse = () => Promise.reject(new CarrierRefusal('Unreachable.', 'permanent'));
+    server.carrier.scripts.set(phone, refuse);
+    await reply('Hi!');
+    const messageId = await reply('Hello?');
+    expect((await state()).waitingSince).toBe(lead.waitingSince);
+    server.carrier.scripts.delete(phone);
+    await dana.call('retryMessage', { messageId });
+    expect(await office.textsTo(phone)).toEqual(['Hello?']);
+    expect((await state()).waitingSince).toBeNull();
+
+    server.carrier.scripts.set(phone, refuse);
+    await reply('One more thing');
+    expect(await state()).toMatchObject({ waitingSince: null, lastMessage: { failed: true } });
   });
 
   test('alerts the assignee and then the owners, in business minutes and once each', async () => {

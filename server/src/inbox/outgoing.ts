@@ -13,7 +13,7 @@ import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
 import { queueTexts, type TextsChange, type TextTerms } from '../texting/texts.ts';
 import { conversations, messages } from './tables.ts';
-import { answeredAt } from './waiting.ts';
+import { repliedAt, resumeWait } from './waiting.ts';
 
 export interface OutgoingText {
   /** The id of both the message in the thread and the text in the sender's queue. */
@@ -97,7 +97,7 @@ export async function textPersonally(
     assigneeId: conversation.assigneeId ?? (takesConversation ? actor.id : null),
     ...(message.sendAt
       ? { lastMessageAt: previous }
-      : { ...asLatestReply(message), ...answeredAt(doneAt) }),
+      : { ...asLatestReply(message), ...repliedAt(doneAt) }),
   });
   return message;
 }
@@ -107,15 +107,13 @@ function asLatestReply(message: Message): Partial<Conversation> {
   return { lastReplyId: id, lastMessage: asLastMessage(message), lastMessageAt: createdAt };
 }
 
-/** A text for later is a reply once it goes, and answers nothing that came after it was written. */
-async function countAsReply(tx: Tx, id: string): Promise<void> {
-  const written = await messages.find(tx, id);
-  if (!written) return;
+/** A text that goes after a delay answers nothing that came after it was written. */
+async function replyLate(tx: Tx, written: Message, changes?: Partial<Conversation>): Promise<void> {
   const { lastInboundId } = await conversations.lock(tx, written.conversationId);
   const asked = lastInboundId && (await messages.get(tx, lastInboundId));
   await conversations.update(tx, written.conversationId, {
-    ...asLatestReply({ ...written, createdAt: tx.now }),
-    ...((!asked || asked.position < written.position) && answeredAt(tx.now)),
+    ...changes,
+    ...((!asked || asked.position < written.position) && repliedAt(tx.now)),
   });
 }
 
@@ -131,7 +129,8 @@ export async function showTextsInThreads(tx: Tx, { texts, changes }: TextsChange
   // A text that was held joins the thread where the customer gets it, not where it was written.
   const isReleased = sendAt === null && !status;
   for (const { id, purpose, sendAt: wasHeldUntil } of isReleased ? texts : []) {
-    if (purpose === 'personal' && wasHeldUntil) await countAsReply(tx, id);
+    const written = purpose === 'personal' && wasHeldUntil && (await messages.find(tx, id));
+    if (written) await replyLate(tx, written, asLatestReply({ ...written, createdAt: tx.now }));
   }
   const shown = await messages.updateWhere(tx, isOneOf('id', ids), {
     status,
@@ -149,4 +148,7 @@ export async function showTextsInThreads(tx: Tx, { texts, changes }: TextsChange
     () => sql`id = any(${threadIds}) and last_message ->> 'id' = any(${ids})`,
     { lastMessage: sql`last_message || ${{ failed }}` },
   );
+  for (const reply of shown.filter(({ purpose }) => purpose === 'personal')) {
+    await (failed ? resumeWait(tx, reply.conversationId) : replyLate(tx, reply));
+  }
 }

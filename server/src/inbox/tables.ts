@@ -9,6 +9,8 @@ declare module '../database/tables.ts' {
       searchText: string;
       /** How often this wait has been alerted again. */
       nudges: Generated<number>;
+      /** When the wait began that a text ended, in case that text fails. */
+      repliedToWait: string | null;
       leadAt: string | null;
       firstAnsweredAt: string | null;
       answeredAt: string | null;

@@ -23,7 +23,7 @@ const nudge = new Task('nudge-about-wait', z.object({ conversationId: z.guid() }
 /** First the assignee, then the owners. */
 const NUDGES = 2;
 
-export const WAIT_ENDED = { waitingSince: null, nudges: 0 } satisfies Changes;
+export const WAIT_ENDED = { waitingSince: null, repliedToWait: null, nudges: 0 } satisfies Changes;
 
 /** What a person's reply or call does to the conversation. */
 export function answeredAt(at: string): Changes {
@@ -32,6 +32,23 @@ export function answeredAt(at: string): Changes {
     answeredAt: at,
     firstAnsweredAt: sql`coalesce(first_answered_at, ${at})`,
   };
+}
+
+export function repliedAt(at: string): Changes {
+  return { ...answeredAt(at), repliedToWait: sql`coalesce(waiting_since, replied_to_wait)` };
+}
+
+/** A customer whom none of the replies reached is still waiting. */
+export async function resumeWait(tx: Tx, conversationId: string): Promise<void> {
+  const [resumed] = await conversations.updateWhere(
+    tx,
+    () => sql`id = ${conversationId} and replied_to_wait is not null and not exists (
+      select from messages
+      where conversation_id = ${conversationId} and purpose = 'personal' and created_at >= replied_to_wait
+        and send_at is null and messages.status not in ('failed', 'skipped'))`,
+    { waitingSince: sql`replied_to_wait` },
+  );
+  if (resumed) await planNudge(tx, resumed);
 }
 
 function nudgeTime(

@@ -16,6 +16,7 @@ create table conversations (
   last_inbound_id uuid,
   last_reply_id uuid,
   waiting_since timestamptz,
+  replied_to_wait timestamptz,
   nudges smallint not null default 0,
   lead_at timestamptz,
   first_answered_at timestamptz,
