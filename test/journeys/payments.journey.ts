@@ -79,6 +79,8 @@ test('a request outlasts a mistyped amount, an outage and a declined card', asyn
   await button(customer, 'Pay $19.99').click();
   await button(customer, 'Decline the card').click();
   await expect(button(thread(page), '$19.99 Failed')).toBeVisible();
+  await expect(customer.getByRole('alert')).toContainText('you were not charged');
+  await expectAccessible(customer);
 
   await button(page, 'Request payment').click();
   await expect(sheet).toContainText('A request for $19.99 is still open on this job');
@@ -87,6 +89,7 @@ test('a request outlasts a mistyped amount, an outage and a declined card', asyn
   await expect.poll(() => textsOnPhone(team, job.contactPhone)).toHaveLength(2);
 
   await pay(customer);
+  await expectAccessible(customer);
   await expect(button(thread(page), '$19.99 Paid')).toHaveCount(2);
   await button(page, 'Request payment').click();
   await expect(amount).toHaveValue('$100.01');

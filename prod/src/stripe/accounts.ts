@@ -2,16 +2,16 @@ import type { Currency } from '@sbm/contract';
 import type { PaymentGateway } from '@sbm/server';
 import { sha256 } from '@sbm/server/core/secrets.ts';
 import Stripe from 'stripe';
+import { isDisconnected } from './client.ts';
 
 type Accounts = Pick<PaymentGateway, 'accountStatus' | 'createAccount' | 'createOnboardingLink'>;
 
 const COUNTRIES: Record<Currency, string> = { USD: 'us', CAD: 'ca' };
 
-/** Not any 403: a key that lacks a permission must not make owners open new accounts. */
 function isAccountGone(error: unknown): boolean {
   return (
-    error instanceof Stripe.errors.StripeError &&
-    (error.statusCode === 404 || error.code === 'account_invalid')
+    isDisconnected(error) ||
+    (error instanceof Stripe.errors.StripeError && error.statusCode === 404)
   );
 }
 

@@ -35,3 +35,8 @@ export function onBehalfOf({ account }: AccountOptions): Stripe.RequestOptions {
   if (!account) throw new Error('The business has no Stripe account');
   return { stripeAccount: account };
 }
+
+/** The business has taken its account away from us. Another 403 is a key that lacks a permission. */
+export function isDisconnected(error: unknown): boolean {
+  return error instanceof Stripe.errors.StripeError && error.code === 'account_invalid';
+}

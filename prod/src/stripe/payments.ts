@@ -6,7 +6,7 @@ import {
   type ProviderRefund,
 } from '@sbm/server';
 import Stripe from 'stripe';
-import { onBehalfOf } from './client.ts';
+import { isDisconnected, onBehalfOf } from './client.ts';
 
 type Payments = Pick<
   PaymentGateway,
@@ -71,12 +71,18 @@ function explainRefusal(error: unknown): never {
 }
 
 export function stripePayments({ checkout: { sessions }, refunds, disputes }: Stripe): Payments {
-  async function readSession(id: string, as: Stripe.RequestOptions): Promise<ExpandedSession> {
-    return (await sessions.retrieve(
-      id,
-      { expand: ['payment_intent.latest_charge'] },
-      as,
-    )) as ExpandedSession;
+  /** Nothing if its account is no longer ours to read. */
+  async function readSession(
+    id: string,
+    as: Stripe.RequestOptions,
+  ): Promise<ExpandedSession | undefined> {
+    try {
+      const expand = ['payment_intent.latest_charge'];
+      return (await sessions.retrieve(id, { expand }, as)) as ExpandedSession;
+    } catch (error) {
+      if (isDisconnected(error)) return undefined;
+      throw error;
+    }
   }
 
   return {
@@ -107,8 +113,8 @@ export function stripePayments({ checkout: { sessions }, refunds, disputes }: St
 
     async readPayment(id, options) {
       const session = await readSession(id, onBehalfOf(options));
-      const status = statusOf(session);
-      const intent = session.payment_intent;
+      const status = session ? statusOf(session) : 'expired';
+      const intent = session?.payment_intent;
       if (status !== 'paid' || !intent?.latest_charge) return { status, refunds: [] };
 
       const made: ProviderRefund[] = [];
@@ -129,14 +135,17 @@ export function stripePayments({ checkout: { sessions }, refunds, disputes }: St
     async closePaymentLink(id, options) {
       const as = onBehalfOf(options);
       await sessions.expire(id, {}, as).catch(async (error: unknown) => {
-        const isRefused = error instanceof StripeInvalidRequestError;
-        if (!isRefused || (await readSession(id, as)).status === 'open') throw error;
+        const isRefused = error instanceof StripeInvalidRequestError || isDisconnected(error);
+        if (!isRefused || (await readSession(id, as))?.status === 'open') throw error;
       });
     },
 
     async refund(id, amount, options) {
       const as = onBehalfOf(options);
-      const { payment_intent: intent } = await readSession(id, as);
+      const session = await readSession(id, as);
+      if (!session)
+        throw new PaymentRefusal('Its Stripe account is no longer connected. Refund it in Stripe.');
+      const intent = session.payment_intent;
       if (!intent) throw new PaymentRefusal('It was never paid.');
       await refunds
         .create(

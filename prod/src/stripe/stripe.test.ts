@@ -79,6 +79,22 @@ describe('a business’s own account', () => {
     await press(await connect(office));
     expect(await status()).toBe('ready');
   });
+
+  test('that was taken away fails its refunds, and its links are paid into the next one', async () => {
+    const { office, maria, sale, payment, refund } = await paid();
+    const { linkUrl } = await maria.request();
+    await press(linkUrl);
+    books.accounts.delete(sale.account);
+    await refund(2000);
+    await expect
+      .poll(payment)
+      .toMatchObject({
+        refundingCents: 0,
+        warning: expect.stringContaining('no longer connected'),
+      });
+    await press(await connect(office));
+    expect(books.sale(await press(linkUrl)).account).not.toBe(sale.account);
+  });
 });
 
 describe('Checkout', () => {

@@ -45,7 +45,11 @@ async function show(tx: Tx, { subjectId }: Link): Promise<PageContent> {
   if (request.paidAt) return receipt(tx, request, request.paidAt);
   const checkout = await liveCheckout(tx, request.id);
   if (checkout?.status === 'processing') {
-    return notice('Your payment is on its way', 'It can take a few days. You need not pay again.');
+    const title = 'Your payment is on its way';
+    const body = html`<h1>${title}</h1>
+      ${bill(request)}
+      <p class="muted">It can take a few days. You need not pay again.</p>`;
+    return { title, body };
   }
   if (request.status === 'cancelled') {
     return notice('This request was cancelled', 'There is nothing to pay here.');

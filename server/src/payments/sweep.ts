@@ -42,6 +42,7 @@ export async function sweepPaymentsNow(
     const last = await tx.db.selectFrom('paymentSweeps').selectAll().executeTakeFirstOrThrow();
     return { ...last, ...(await readAccount(tx)), now: tx.now };
   });
+  if ((await gateway.accountStatus({ account })) === 'not_connected') return;
   const since = new Date(addTime(sweptAt, -OVERLAP));
   for (const changed of await gateway.listChanged(since, { account })) {
     const ids = readReference(changed.reference);
