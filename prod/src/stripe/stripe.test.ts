@@ -86,12 +86,10 @@ describe('a business’s own account', () => {
     await press(linkUrl);
     books.accounts.delete(sale.account);
     await refund(2000);
-    await expect
-      .poll(payment)
-      .toMatchObject({
-        refundingCents: 0,
-        warning: expect.stringContaining('no longer connected'),
-      });
+    await expect.poll(payment).toMatchObject({
+      refundingCents: 0,
+      warning: expect.stringContaining('no longer connected'),
+    });
     await press(await connect(office));
     expect(books.sale(await press(linkUrl)).account).not.toBe(sale.account);
   });

@@ -121,7 +121,8 @@ create table ledger (
   currency text not null,
   method text not null,
   by_name text,
-  at timestamptz not null,
+  -- No finer than JavaScript's time, in which the export keeps its place.
+  at timestamptz(3) not null,
   primary key (business_id, source_id, kind),
   foreign key (business_id, payment_id) references payments deferrable initially deferred
 );
