@@ -12,6 +12,11 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-location', () => jest.requireActual('./location'));
 jest.mock('expo-task-manager', () => jest.requireActual('./location'));
 jest.mock('expo-secure-store', () => jest.requireActual('./secure-store'));

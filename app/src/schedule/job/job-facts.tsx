@@ -3,6 +3,7 @@ import {
   formatDayAndTime,
   formatMoney,
   formatPhone,
+  shorten,
   type Job,
 } from '@sbm/contract';
 import { router } from 'expo-router';
@@ -63,7 +64,7 @@ export function JobFacts({ job }: { job: Job }): ReactNode {
           chevron
           icon={MessageSquare}
           title="Conversation"
-          subtitle={conversation?.lastMessage?.preview}
+          subtitle={shorten(conversation?.lastMessage?.preview ?? '', 60)}
           trailing={unread > 0 && <Badge tone="accent" label={`${unread} new`} />}
           onPress={() => router.navigate(conversationPath(conversationId))}
         />

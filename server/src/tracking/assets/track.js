@@ -3,6 +3,7 @@ const ASK_EVERY = 4000;
 const PATIENCE = 15_000;
 const MINUTE = 60_000;
 const STALE_MINUTES = 2;
+const NO_BREAK_SPACE = '\u00a0';
 
 const freshness = document.getElementById('freshness');
 let progress = JSON.parse(freshness.dataset.progress);
@@ -32,7 +33,7 @@ function draw() {
   const minutes = point ? Math.floor((point.age + sinceHeard) / MINUTE) : 0;
   freshness.classList.toggle('stale', minutes >= STALE_MINUTES);
   freshness.textContent = point
-    ? `Location as of ${point.time}, ${describeAge(minutes)}`
+    ? `Location as of ${point.time}, ${describeAge(minutes).replaceAll(' ', NO_BREAK_SPACE)}`
     : 'The map will appear here as soon as their phone finds its location.';
 }
 
