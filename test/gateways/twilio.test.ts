@@ -226,7 +226,8 @@ describe('numbers', () => {
   test('the check names what a ported number lacks, and attaching it mends that', async () => {
     const moving = await createTeam(server);
     const [phoneNumber, serviceId] = ['+15124440000', account.addService('IN_PROGRESS')];
-    const ported = { businessId: moving.business.id, phoneNumber, serviceId, replace: true };
+    const ownerEmail = moving.owner.member.email.toUpperCase();
+    const ported = { ownerEmail, number: '(512) 444-0000', serviceId, replace: true };
     const check = (changes) => checkTwilio({ ...server.settings, ...changes }, [phoneNumber]);
     const about = (...parts) => parts.map((part) => expect.stringContaining(part));
 
@@ -238,8 +239,9 @@ describe('numbers', () => {
     expect(twilio.requests.filter((request) => !request.startsWith('GET'))).toEqual([]);
 
     await expect(server.attach({ ...ported, replace: false })).rejects.toThrow('--replace');
-    await expect(server.attach({ ...ported, phoneNumber: number })).rejects.toThrow('uses');
+    await expect(server.attach({ ...ported, number })).rejects.toThrow('uses');
     await expect(server.attach({ ...ported, serviceId: 'MG1' })).rejects.toThrow('no Messaging');
+    await expect(server.attach({ ...ported, ownerEmail: 'a@b.co' })).rejects.toThrow('No business');
     await server.attach(ported);
     await server.attach(ported);
     expect(account.numbers.has(moving.business.phoneNumber)).toBe(false);

@@ -91,6 +91,27 @@ test('a failed text gives its reason, and Retry sends it once', async ({ team, o
   expect(await textsOnPhone(team, contactPhone)).toEqual(['We can come at 3']);
 });
 
+test('while carriers block an unregistered number, its owner is told what to do', async ({
+  team,
+  open,
+}) => {
+  const page = await open(conversationPath((await team.newLead()).id), { as: team.owner });
+  const banner = page.getByText('Texts are blocked until your number is registered.');
+  await team.owner.dev('/faults', { carrier: 'unregistered' });
+
+  await reply(page, 'We can come at 3');
+  await expect(banner).toBeVisible();
+  await button(page, 'What to do').click();
+  await expect(dialog(page, 'Register your number')).toContainText('tax ID');
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+
+  await team.owner.dev('/faults', { carrier: 'ok' });
+  await button(page, 'Retry').click();
+  await expect(thread(page)).toContainText('Delivered');
+  await expect(banner).toBeHidden();
+});
+
 test('a conversation is started, assigned and closed, and reopens when the customer writes', async ({
   team,
   open,

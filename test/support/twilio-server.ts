@@ -1,12 +1,13 @@
 import { readSettings, startDevServer, type DevServer } from '@sbm/dev';
+import { attachToBusiness, type AttachRequest } from '@sbm/prod/commands/attach-number.ts';
+import * as production from '@sbm/prod/settings.ts';
 import type { TwilioSettings } from '@sbm/prod/twilio/client.ts';
 import { twilioGateway } from '@sbm/prod/twilio/gateway.ts';
-import { attachNumber } from '@sbm/server';
 import { afterAll, afterEach, inject, vi } from 'vitest';
-import { LocalTwilio } from '../providers/twilio.ts';
+import { LocalDeployment } from '../providers/deployment.ts';
+import type { LocalTwilio } from '../providers/twilio.ts';
 import { createDatabase, query, type ScratchDatabase } from './databases.ts';
 import { fakeLogin } from './fake-login.ts';
-import { freePort } from './processes.ts';
 import { quickPace } from './test-server.ts';
 
 /** Only ever signed for: callbacks arrive over plain HTTP on another port, as behind a proxy. */
@@ -16,23 +17,23 @@ const PUBLIC_URL = 'https://texts.example.com';
 class TwilioServer {
   readonly hasFakeLogin = true;
   readonly url: string;
+  readonly twilio: LocalTwilio;
   readonly settings: TwilioSettings;
   private running?: DevServer;
 
   constructor(
-    readonly twilio: LocalTwilio,
+    private readonly local: LocalDeployment,
     public database: ScratchDatabase,
-    private readonly port: number,
   ) {
-    this.url = twilio.proxyTo = `http://127.0.0.1:${port}`;
-    this.settings = { ...twilio.settings, publicUrl: PUBLIC_URL };
+    ({ url: this.url, twilio: this.twilio } = local);
+    this.settings = { ...this.twilio.settings, publicUrl: PUBLIC_URL };
   }
 
   async start(allowedCountries?: string[]): Promise<void> {
     await this.stop();
     const settings = readSettings({
       DATABASE_URL: this.database.url,
-      PORT: String(this.port),
+      PORT: this.local.env.PORT,
       PUBLIC_URL,
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     });
@@ -71,22 +72,22 @@ class TwilioServer {
     });
   }
 
-  attach(number: Parameters<typeof attachNumber>[1]): Promise<void> {
-    const running = this.running as DevServer;
-    const transact = running.transactAt(running.clock);
-    return attachNumber({ transact, messaging: twilioGateway(this.settings) }, number);
+  /** The operator's command. */
+  attach(request: AttachRequest): Promise<string> {
+    const env = { ...this.local.env, PUBLIC_URL, DATABASE_URL: this.database.url };
+    return attachToBusiness(production.readSettings(env), request);
   }
 }
 
 /** Await it at the top of a test file. */
 export async function startTwilioServer(): Promise<TwilioServer> {
-  const twilio = await new LocalTwilio().start();
   const database = await createDatabase(inject('templateDatabase'));
-  const server = new TwilioServer(twilio, database, await freePort());
-  afterEach(() => void Object.assign(twilio, { fault: 'ok', delivers: true }));
+  const local = await new LocalDeployment().start(database.url);
+  const server = new TwilioServer(local, database);
+  afterEach(() => void Object.assign(local.twilio, { fault: 'ok', delivers: true }));
   afterAll(async () => {
     await server.stop();
-    await Promise.all([twilio.stop(), server.database.drop()]);
+    await Promise.all([local.stop(), server.database.drop()]);
   });
   await server.start();
   return server;

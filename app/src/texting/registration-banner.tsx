@@ -37,7 +37,7 @@ export function RegistrationBanner(): ReactNode {
   return (
     <>
       <Notice banner tone="warning" message="Texts are blocked until your number is registered.">
-        <Button compact variant="quiet" label="Details" onPress={() => setOpen(true)} />
+        <Button compact variant="quiet" label="What to do" onPress={() => setOpen(true)} />
       </Notice>
       {isOpen && <RegistrationSheet onClose={() => setOpen(false)} />}
     </>

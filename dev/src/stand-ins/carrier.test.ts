@@ -43,6 +43,7 @@ test('a text is reported sent, then delivered', async () => {
       to: lead.contactPhone,
       body: 'We can come at 2.',
       at: expect.any(String),
+      files: [],
     },
   ]);
 });
