@@ -1,4 +1,3 @@
-import { formatPhone } from '@sbm/contract';
 import { useState, type ReactNode } from 'react';
 import { useBusiness, useMe } from '@/sync';
 import { Button, Column, Notice, Sheet, Text } from '@/ui';
@@ -11,10 +10,12 @@ const advice = {
 };
 
 function RegistrationSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const number = formatPhone(useBusiness().phoneNumber ?? '');
   return (
     <Sheet title="Register your number" onClose={onClose}>
-      <Text>{`US carriers deliver a business’s texts only from a registered number, and ${number} is not registered yet.`}</Text>
+      <Text>
+        US carriers deliver a business’s texts only from a registered number, and yours is not
+        registered yet.
+      </Text>
       {Object.entries(advice).map(([heading, words]) => (
         <Column key={heading} gap="xxs">
           <Text variant="label">{heading}</Text>

@@ -37,6 +37,12 @@ export async function createHttp(
   http.setErrorHandler(answerError);
   addSecurityHeaders(http, settings);
 
+  // A connection that is busy as the server stops would be kept alive, and hold the stop up for over a minute.
+  http.addHook('preClose', (done) => {
+    http.server.keepAliveTimeout = 1;
+    done();
+  });
+
   // Many clients name JSON on every request, also on one with no body.
   const parseJson = http.getDefaultJsonParser('error', 'error');
   http.addContentTypeParser<string>(

@@ -1,4 +1,4 @@
-import { signIn, startTestServer } from '@sbm/test';
+import { createTeam, newPhone, signIn, startTestServer } from '@sbm/test';
 import { expect, test } from 'vitest';
 
 const server = await startTestServer();
@@ -68,4 +68,13 @@ test('a number that the carrier will not sell, or a carrier that is down, leaves
   expect((await owner.call('claimNumber', { phoneNumber: '+12065550101' })).phoneNumber).toBe(
     '+12065550101',
   );
+});
+
+test('a text whose callback was lost is fetched when a server starts', async () => {
+  const [team, phone] = [await createTeam(server), newPhone()];
+  const conversations = async () => (await team.owner.call('listConversations')).items;
+  await team.text(phone, 'Anyone there?', { missed: true });
+  expect(await conversations()).toEqual([]);
+  await server.startAnother();
+  await expect.poll(conversations).toMatchObject([{ contactPhone: phone, isLead: true }]);
 });
