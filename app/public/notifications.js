@@ -8,7 +8,8 @@ async function showPush({ title, body, data }) {
   ]);
   // A tab in front shows a banner, but Safari ends a subscription whose pushes show nothing.
   const mustShow = subscription?.endpoint.includes('.push.apple.com/');
-  if (!mustShow && tabs.some((tab) => tab.focused)) return;
+  const isInFront = tabs.some((tab) => tab.focused && !new URL(tab.url).pathname.startsWith('/c/'));
+  if (isInFront && !mustShow) return;
   await self.registration.showNotification(title, {
     body,
     data,
