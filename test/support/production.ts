@@ -1,5 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
@@ -9,6 +10,10 @@ import { untilHealthy } from './processes.ts';
 export { LocalDeployment } from '../providers/deployment.ts';
 
 const FOLDER = fileURLToPath(new URL('../../prod/', import.meta.url));
+const { scripts } = JSON.parse(readFileSync(`${FOLDER}../package.json`, 'utf8')) as {
+  scripts: { start: string };
+};
+const NODE_FLAGS = scripts.start.match(/--\S+/g) ?? [];
 
 export async function bundleProduction(): Promise<void> {
   await promisify(execFile)(process.execPath, [`${FOLDER}scripts/bundle.mjs`]);
@@ -19,7 +24,7 @@ export async function spawnProduction(
   local: LocalDeployment,
 ): Promise<{ stop(): Promise<number | null> }> {
   // Away from `.env` and with no other setting, so that it never finds real keys.
-  const child = spawn(process.execPath, ['main.js'], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, 'main.js'], {
     cwd: `${FOLDER}dist`,
     env: { ...local.env, LOG_LEVEL: 'warn', USER: userInfo().username },
     stdio: 'inherit',
