@@ -32,17 +32,23 @@ async function choose(page: Page, buttonName: string, files: ChosenFile[]) {
   await (await chooser).setFiles(files);
 }
 
-async function hand(page: Page, how: 'drop' | 'paste', { buffer, ...file }: ChosenFile) {
+async function hand(
+  page: Page,
+  how: 'drop' | 'paste',
+  { buffer, ...file }: ChosenFile,
+  padding = 0,
+) {
   await composer(page).evaluate(
-    (field, { how, name, mimeType, bytes }) => {
+    (field, { how, name, mimeType, bytes, padding }) => {
       const data = new DataTransfer();
-      data.items.add(new File([new Uint8Array(bytes)], name, { type: mimeType }));
+      const content = [new Uint8Array(bytes), new Uint8Array(padding)];
+      data.items.add(new File(content, name, { type: mimeType }));
       const init = { bubbles: true, dataTransfer: data, clipboardData: data };
       field.dispatchEvent(
         how === 'drop' ? new DragEvent(how, init) : new ClipboardEvent(how, init),
       );
     },
-    { how, ...file, bytes: [...buffer] },
+    { how, padding, ...file, bytes: [...buffer] },
   );
 }
 
@@ -111,7 +117,7 @@ test('a photo each way, from a phone without a signal and from a desk', async ({
     const refusal = desk.getByRole('alert');
     await choose(desk, 'Add pictures', Array<ChosenFile>(11).fill(van));
     await expect(refusal).toHaveText(TOO_MANY_PICTURES);
-    await choose(desk, 'Add pictures', [{ ...van, buffer: Buffer.alloc(MAX_FILE_BYTES + 1) }]);
+    await hand(desk, 'drop', van, MAX_FILE_BYTES);
     await expect(refusal).toHaveText('van.jpg was not added. A file can be at most 20 MB.');
     await hand(desk, 'drop', PDF);
     await expect(refusal).toContainText('quote.pdf was not added. That is not a picture');

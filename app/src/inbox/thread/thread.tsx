@@ -90,6 +90,11 @@ export function Thread({
     if (hitAt && list.current?.computeVisibleIndices().endIndex === rows.length - 1) setAtEnd(true);
   }
 
+  // A composer that grows, as with pictures, must not cover the newest text.
+  function keepEndInView(): void {
+    if (atEnd) list.current?.scrollToEnd({ animated: false });
+  }
+
   function showLatest(): void {
     if (hitAt) router.setParams({ at: undefined });
     else list.current?.scrollToEnd({ animated: false });
@@ -124,7 +129,7 @@ export function Thread({
     return <NoItems list={messages} empty={empty} />;
   }
   return (
-    <Column grow>
+    <Column grow onLayout={keepEndInView}>
       <FlashList
         ref={list}
         role="group"
