@@ -23,6 +23,7 @@ async function createWorld() {
        from dev.charges where starts_with(reference, $1) order by position`,
       [office.business.id],
     );
+  const unpaidCharges = async () => (await charges()).filter(({ status }) => status !== 'paid');
   const on = (list, act) => async (step) => {
     const item = pick(await list(), step.which);
     if (item) await act(item, step);
@@ -45,10 +46,11 @@ async function createWorld() {
     cancel: onRequest(({ id }) => isAllowed('cancelPaymentRequest', { requestId: id })),
     resend: onRequest(({ id }) => isAllowed('resendPaymentRequest', { requestId: id })),
     // Even on a page that we had closed, and with no callback.
-    takeMoneySilently: on(charges, ({ id }) =>
+    takeMoneySilently: on(unpaidCharges, ({ reference }) =>
       server.sql(
-        `update dev.charges set status = 'paid', paid_at = coalesce(paid_at, $2) where id = $1`,
-        [id, server.clock.now()],
+        `with lost as (delete from dev.callbacks where body ->> 'reference' = $1)
+         update dev.charges set status = 'paid', paid_at = coalesce(paid_at, $2) where reference = $1`,
+        [reference, server.clock.now()],
       ),
     ),
     callBackTwice: on(charges, ({ reference }) =>
@@ -98,12 +100,13 @@ async function createWorld() {
   return { office, actions, check };
 }
 
-const OFTEN = ['request', 'tapPay', 'pay', 'takeMoneySilently', 'refund'];
+const OFTEN = ['request', 'pay', 'decline', 'takeMoneySilently', 'refund'];
 const step = fc.record({
   action: fc.constantFrom(
     ...OFTEN,
     ...OFTEN,
-    'decline',
+    'request',
+    'tapPay',
     'cancel',
     'resend',
     'callBackTwice',
