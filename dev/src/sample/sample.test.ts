@@ -139,7 +139,8 @@ test('pressing twice, at once or later, adds nothing', async () => {
   await press('/sample-week', once);
   expect(await details(twice)).toMatchObject({ hasSampleWeek: false });
   await Promise.all([press('/sample-week', twice), press('/sample-week', twice)]);
-  const sizes = async (team) => (await everyThread(team)).map(({ messages }) => messages.length);
+  const sizes = async (team) =>
+    (await everyThread(team)).map(({ messages }) => messages.length).sort();
   expect(await sizes(twice)).toEqual(await sizes(once));
 
   const { seq } = await twice.owner.call('getAccount');
