@@ -8,6 +8,10 @@ export function isDeadlock(error: unknown): boolean {
   return sqlState(error) === '40P01';
 }
 
+export function followsFailure(error: unknown): boolean {
+  return sqlState(error) === '25P02';
+}
+
 export function isDuplicate(error: unknown): boolean {
   return sqlState(error) === '23505' || sqlState(error) === '42710';
 }

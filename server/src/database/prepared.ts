@@ -1,6 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql, type Compilable, type RawBuilder } from 'kysely';
 import type pg from 'pg';
 import { createDb } from './connection.ts';
+import { followsFailure } from './errors.ts';
 import type { Db } from './tables.ts';
 
 class Placeholder<Params> {
@@ -13,6 +15,12 @@ const compilerOnly = createDb({
   connect: () => Promise.reject(new Error('This query builder only compiles')),
   end: () => Promise.resolve(),
 });
+
+/** Queries that are sent together fail together. The first one's error, say a deadlock, must win. */
+async function failAfterCause(error: unknown): Promise<never> {
+  if (followsFailure(error)) await setImmediate();
+  throw error;
+}
 
 /**
  * For the queries behind every inbound text: built once, and planned once per connection.
@@ -29,12 +37,14 @@ export function prepared<Params, Row>(
     const values = query.parameters.map((value) =>
       value instanceof Placeholder ? params[value.name as keyof Params] : value,
     );
-    const result = await client.query<unknown[]>({
-      name,
-      text: query.sql,
-      values,
-      rowMode: 'array',
-    });
+    const result = await client
+      .query<unknown[]>({
+        name,
+        text: query.sql,
+        values,
+        rowMode: 'array',
+      })
+      .catch(failAfterCause);
     const fields = (fieldNames ??= result.fields.map((column) =>
       column.name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()),
     ));
