@@ -72,8 +72,10 @@ export const notifier: Notifier = {
   },
   askPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
   async getPushToken() {
-    const eas = Constants.expoConfig?.extra?.eas as { projectId?: string } | undefined;
-    const projectId = eas?.projectId ?? Constants.easConfig?.projectId;
+    const configs = [Constants.expoConfig?.extra?.eas, Constants.easConfig] as (
+      { projectId?: string } | null | undefined
+    )[];
+    const projectId = configs.find((config) => config?.projectId)?.projectId;
     return projectId ? (await Notifications.getExpoPushTokenAsync({ projectId })).data : null;
   },
   async show({ id, title, body, path }, memberId) {

@@ -47,7 +47,7 @@ async function answer(
   session?: Session,
 ): Promise<object> {
   const route: Route = routes[name];
-  const handler = parts.handlers[name] as Action | PreparedAction | Procedure;
+  const handler: Action | PreparedAction | Procedure = parts.handlers[name];
   const input = readInput(request, route);
   const key = route.keyless ? undefined : readWriteKey(request, input, session);
   const file = route.upload && (await readUpload(request, route.upload.maxBytes));
