@@ -4,7 +4,7 @@ import { conversationPath, liveDocPath } from '@sbm/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { randomUUID } from 'node:crypto';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { api } from './support/api';
 import { launch, settle } from './support/launch';
 import { deliverPush, PUSH_TOKEN, tapPush, type Push } from './support/notifications';
@@ -129,6 +129,8 @@ test('the phone’s time picker starts from, and gives, the time on the business
 });
 
 test('in a live doc, Return splits an item at the cursor, and Backspace at its start makes it a note', async () => {
+  // The preset's TextInput lacks this method of the real one.
+  TextInput.prototype.setSelection = jest.fn();
   await launch(account, liveDocPath(job.id));
   const item = await screen.findByLabelText('Item');
   const putCursor = (at: number) =>
