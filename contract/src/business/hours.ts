@@ -27,8 +27,7 @@ function atTime(day: DateTime, time: string): string {
   return local.toJSDate().toISOString();
 }
 
-/** The open period that holds `instant`, or else the next one. */
-export function openPeriod(hours: WeeklyHours, timeZone: string, instant: string): OpenPeriod {
+function findOpenPeriod(hours: WeeklyHours, timeZone: string, instant: string): OpenPeriod {
   for (
     let day = DateTime.fromISO(instant, { zone: timeZone });
     day.isValid;
@@ -41,6 +40,21 @@ export function openPeriod(hours: WeeklyHours, timeZone: string, instant: string
     if (instant < period.closes && period.opens < period.closes) return period;
   }
   throw new Error(`No hours can be worked out for ${instant} in ${timeZone}`);
+}
+
+const lastFound = new Map<string, { askedAt: string; period: OpenPeriod }>();
+const MOST_REMEMBERED = 5000;
+
+/** The open period that holds `instant`, or else the next one. Every text asks, and zones are slow. */
+export function openPeriod(hours: WeeklyHours, timeZone: string, instant: string): OpenPeriod {
+  const key = timeZone + JSON.stringify(hours);
+  const last = lastFound.get(key);
+  if (last && last.askedAt <= instant && instant < last.period.closes) return last.period;
+
+  const period = findOpenPeriod(hours, timeZone, instant);
+  if (lastFound.size >= MOST_REMEMBERED) lastFound.clear();
+  lastFound.set(key, { askedAt: instant, period });
+  return period;
 }
 
 /** `instant` itself while the hours are open, or else when they next open. */

@@ -1,21 +1,46 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { toStorable } from '@sbm/contract';
 import type { CarrierReport } from '@sbm/server';
 import { readAddress } from '@sbm/server/texting/addresses.ts';
 import type pg from 'pg';
 
-/** The carrier's own record of a customer's text, or of the latest status of one of ours. */
-export async function keepRecord(pool: pg.Pool, report: CarrierReport, now: Date): Promise<void> {
-  const { status = 'received', at = now } = report;
-  await pool.query(
-    `insert into dev.carrier_records (id, number, report, at) values ($1, $2, $3, $4)
-     on conflict (id) do update set report = excluded.report`,
-    [
-      toStorable(report.id),
-      readAddress(status === 'received' ? report.to : report.from),
-      JSON.stringify({ ...report, status, reference: undefined }),
+export type KeepRecord = (report: CarrierReport, now: Date) => Promise<unknown>;
+
+const GATHER_MS = 3;
+
+/**
+ * Keeps the carrier's own record of a customer's text, or of the latest status of one of ours.
+ * A real carrier costs our server nothing for that, so those that come together share one insert.
+ */
+export function recordKeeper(pool: pg.Pool): KeepRecord {
+  const unwritten = new Map<string, object>();
+  let nextWrite: Promise<unknown> | undefined;
+
+  function write(): Promise<unknown> {
+    const records = JSON.stringify([...unwritten.values()]);
+    unwritten.clear();
+    nextWrite = undefined;
+    return pool.query({
+      name: 'keep records',
+      text: `insert into dev.carrier_records (id, number, report, at)
+        select * from json_to_recordset($1) as record (id text, number text, report text, at timestamptz)
+        on conflict (id) do update set report = excluded.report`,
+      values: [records],
+    });
+  }
+
+  return (report, now) => {
+    const { status = 'received', at = now } = report;
+    const id = toStorable(report.id);
+    const number = readAddress(status === 'received' ? report.to : report.from);
+    unwritten.set(id, {
+      id,
+      number,
       at,
-    ],
-  );
+      report: JSON.stringify({ ...report, status, reference: undefined }),
+    });
+    return (nextWrite ??= sleep(GATHER_MS).then(write));
+  };
 }
 
 export async function recordsSince(

@@ -17,7 +17,7 @@ import { addCallRoutes, keepCall } from './calls/routes.ts';
 import { callBackLater } from './callbacks.ts';
 import * as held from './carrier-files.ts';
 import { buyNumber, freeNumbers, giveNumberBack, requireNumber } from './carrier-numbers.ts';
-import { forgetRecord, keepRecord, recordsSince } from './carrier-records.ts';
+import { forgetRecord, recordKeeper, recordsSince } from './carrier-records.ts';
 import { addDevRoutes, checked } from './dev-routes.ts';
 import { readFaults, type Faults } from './faults.ts';
 
@@ -71,6 +71,7 @@ function addTextRoutes(
     return rows[0]?.reference;
   }
 
+  const keepRecord = recordKeeper(pool);
   held.addFileRoutes(dev, pool);
 
   dev.post('/texts', { bodyLimit: held.TEXT_BODY_LIMIT }, async (request) => {
@@ -78,7 +79,7 @@ function addTextRoutes(
     const report = { ...text, files: files && (await held.holdFiles(pool, text.id, files)) };
     if (report.status && report.status !== 'received')
       report.reference ??= await referenceOf(report.id);
-    await Promise.all([keepRecord(pool, report, clock.now()), missed || receive(report)]);
+    await Promise.all([keepRecord(report, clock.now()), missed || receive(report)]);
     return {};
   });
 

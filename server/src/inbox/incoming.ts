@@ -103,23 +103,29 @@ export async function addInboundMessage(
 ): Promise<Arrival> {
   const files = text.files?.map(announceFile) ?? [];
   const content = {
-    ...blankMessage,
-    ...{ id: randomUUID(), version: 1, body, providerId, callOutcome, createdAt: at },
+    id: randomUUID(),
+    version: 1,
     direction: 'in',
     channel: callOutcome ? 'call' : 'sms',
     status: 'received',
+    body,
+    createdAt: at,
+    ...blankMessage,
+    providerId,
+    callOutcome,
     attachments: files.map(({ attachment }) => attachment),
   } as const;
-  const news = {
-    ...content,
+  const news: News = {
     phone,
     lastMessage: asLastMessage(content),
+    leadAt: null,
     waitingSince: needsAnswer ? tx.now : null,
     now: tx.now,
+    ...content,
   };
 
   let isNewLead = false;
-  let [added] = await addToThread(tx, { ...news, leadAt: null });
+  let [added] = await addToThread(tx, news);
   if (!added) {
     const { contact, isNew } = await ensureContact(tx, phone);
     isNewLead = isNew && mayBeLead && contact.consent !== 'blocked';
@@ -129,7 +135,7 @@ export async function addInboundMessage(
   if (!added) throw new Error('The conversation of a locked contact is missing');
 
   const { position, ...conversation } = added;
-  const message: Message = { ...content, conversationId: conversation.id, position };
+  const message: Message = { conversationId: conversation.id, position, ...content };
   tx.emit(conversationKind.events.updated, conversation);
   tx.emit(messageKind.events.created, message);
   await fetchAttachments(tx, { messageId: message.id, contactId: conversation.contactId }, files);

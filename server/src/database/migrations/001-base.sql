@@ -55,6 +55,9 @@ call keep_per_business('events');
 -- How every action starts: find the business, give up the owning login's rights, take the key.
 create function enter_business(by_id uuid, by_number text, restricted_role text, write_key text)
 returns table (business businesses, is_repeat boolean) language plpgsql as $$
+declare
+  -- An assignment costs far less than `perform`, which runs a whole query.
+  unused text;
 begin
   if by_id is not null then
     select * into business from businesses where id = by_id;
@@ -63,8 +66,8 @@ begin
   end if;
   if not found then return; end if;
 
-  perform set_config('app.business_id', business.id::text, true),
-          set_config('role', restricted_role, true);
+  unused := set_config('app.business_id', business.id::text, true);
+  unused := set_config('role', restricted_role, true);
   is_repeat := false;
   if write_key is not null then
     insert into write_keys (key) values (write_key) on conflict do nothing;
@@ -79,9 +82,13 @@ returns void language plpgsql as $$
 declare
   earlier bigint;
 begin
-  insert into event_counters as counter (seq) values (cardinality(types))
-  on conflict (business_id) do update set seq = counter.seq + excluded.seq
+  update event_counters set seq = seq + cardinality(types)
   returning seq - cardinality(types) into earlier;
+  if not found then
+    insert into event_counters as counter (seq) values (cardinality(types))
+    on conflict (business_id) do update set seq = counter.seq + excluded.seq
+    returning seq - cardinality(types) into earlier;
+  end if;
 
   if forget_earlier then
     delete from events where seq <= earlier;

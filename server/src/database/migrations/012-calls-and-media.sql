@@ -49,14 +49,15 @@ call keep_per_business('calls');
 
 create extension if not exists btree_gin;
 
--- Lower case, without accents or punctuation.
-create function plain_words(body text) returns text language sql immutable parallel safe
-return regexp_replace(
-  regexp_replace(lower(normalize(body, nfkd)), '[\u0300-\u036f''\u2019]', '', 'g'),
-  '[[:punct:][:space:]]+', ' ', 'g');
+-- In lower case, without accents or punctuation. Written in SQL, it would be planned for every insert.
+create function words_of(body text) returns tsvector language plpgsql immutable parallel safe as $$
+begin
+  return strip(to_tsvector('simple', regexp_replace(
+    regexp_replace(lower(normalize(left(body, 20000), nfkd)), '[\u0300-\u036f''\u2019]', '', 'g'),
+    '[[:punct:][:space:]]+', ' ', 'g')));
+end $$;
 
-alter table messages add words tsvector
-  generated always as (strip(to_tsvector('simple', plain_words(left(body, 20000))))) stored;
+alter table messages add words tsvector generated always as (words_of(body)) stored;
 create index messages_by_words on messages using gin (business_id, words);
 create index messages_by_position on messages (business_id, position);
 
@@ -68,7 +69,7 @@ declare
   ours uuid := current_business_id();
   wanted tsquery := (
     select string_agg(quote_literal(word) || ':*', ' & ')
-    from unnest(tsvector_to_array(to_tsvector('simple', plain_words(query)))) word);
+    from unnest(tsvector_to_array(words_of(query))) word);
   hits bigint[];
 begin
   if wanted is null then return '{}'; end if;
