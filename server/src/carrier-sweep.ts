@@ -10,6 +10,7 @@ import { isOneOf } from './database/entity-table.ts';
 import type { Db } from './database/tables.ts';
 import type { Transact, Tx } from './database/tx.ts';
 import type { Wakeups } from './database/wakeups.ts';
+import { pruneDeletedNumbers } from './inbox/carrier-copies.ts';
 import { statusAfter } from './texting/delivery.ts';
 import type { CarrierReport, MessagingGateway } from './texting/gateway.ts';
 import { inMilliseconds } from './texting/leases.ts';
@@ -100,6 +101,7 @@ async function sweep(parts: SweepParts, number: DueNumber, signal: AbortSignal):
       // A gap that was noted meanwhile needs a sweep of its own.
       .where((eb) => eb.and({ phoneNumber, isBehind }))
       .execute();
+    await pruneDeletedNumbers(tx, addTime(startedAt, -LOOK_BACK.usual));
     if (isBehind) tx.wakeAfterCommit('texts');
   });
 }

@@ -7,9 +7,11 @@ import {
   type Conversation,
 } from '@sbm/contract';
 import { readListeners } from './alerts/raise.ts';
+import { replyIfAway } from './calls/auto-replies.ts';
 import { countAnswer } from './campaigns/progress.ts';
 import type { Tx } from './database/tx.ts';
 import { alertOfLead, alertOfText } from './inbox/alerts.ts';
+import { forgetIfDeletedSince } from './inbox/carrier-copies.ts';
 import {
   addInboundMessage,
   markHandled,
@@ -20,9 +22,10 @@ import { noteTextedConsent } from './inbox/notes.ts';
 import { confirmJob, visitingToday, warnOfCancel } from './schedule/answers.ts';
 import { lockSchedule } from './schedule/rows.ts';
 import { claimSlot } from './slot-offers/claims.ts';
-import { decideConsent } from './texting/consent.ts';
+import { decideConsent, forgetUnlessOptedOut } from './texting/consent.ts';
 import { isOnlyQuestion, lastTextSentTo, type SentText } from './texting/sent-texts.ts';
-import { replyIfAway } from './calls/auto-replies.ts';
+
+const HAPPENINGS = { stop: 'stoppedAt', start: 'startedAt' } as const;
 
 /** A STOP can arrive after a text that they wrote later, which lets personal replies through again. */
 async function recordLaterText(tx: Tx, conversationId: string, stop: InboundText): Promise<void> {
@@ -36,8 +39,7 @@ async function receiveConsentRequest(
   text: InboundText,
   request: 'stop' | 'start',
 ): Promise<void> {
-  const happening = request === 'stop' ? 'stoppedAt' : 'startedAt';
-  const changedTo = await decideConsent(tx, text.from, happening, text.at);
+  const changedTo = await decideConsent(tx, text.from, HAPPENINGS[request], text.at);
   const { conversation } = await addInboundMessage(tx, text, {
     mayBeLead: false,
     needsAnswer: false,
@@ -47,6 +49,14 @@ async function receiveConsentRequest(
   await recordLaterText(tx, conversation.id, text);
   await countAnswer(tx, await lastTextSentTo(tx, text.from), 'optedOut');
   if (asKeyword(text.body) === 'cancel') await warnOfCancel(tx, conversation);
+}
+
+/** Of a deleted contact's text, only what it means for their opt-out is kept. */
+async function keepOnlyConsent(tx: Tx, { from, body, at }: InboundText): Promise<void> {
+  const request = isTextable(from) && readConsentRequest(body);
+  if (!request) return;
+  await decideConsent(tx, from, HAPPENINGS[request], at);
+  await forgetUnlessOptedOut(tx, [from]);
 }
 
 /** True if a lone YES answered a question of ours, and needs no other alert. */
@@ -69,6 +79,8 @@ async function receiveYes(tx: Tx, conversation: Conversation, asked: SentText): 
 
 /** Decides, in order, what a customer's text means. */
 export async function receiveText(tx: Tx, text: InboundText): Promise<void> {
+  if (text.at < tx.now && (await forgetIfDeletedSince(tx, text))) return keepOnlyConsent(tx, text);
+
   const keyword = text.files?.length ? '' : asKeyword(text.body);
   // These may change a job, and the schedule's lock comes before the conversation's.
   if (keyword === 'yes' || keyword === 'cancel') await lockSchedule(tx);

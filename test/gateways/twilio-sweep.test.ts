@@ -1,5 +1,6 @@
 import { DAY, SECOND } from '@sbm/contract';
 import { expect, test, vi } from 'vitest';
+import { tablesHolding } from '../support/databases.ts';
 import { createTeam, newPhone, query } from '../support/index.ts';
 import { startTwilioServer } from '../support/twilio-server.ts';
 
@@ -110,6 +111,31 @@ test('a gap of a week is swept whole', async () => {
   twilio.missText({ from, to, body: 'Anyone there?', at: new Date(Date.now() - 6 * DAY) });
   await restart();
   expect(await bodiesFrom(from)).toEqual(['Anyone there?']);
+});
+
+test('a text that was missed before its sender was deleted leaves only an opt-out', async () => {
+  const [quiet, stopped, returning] = [await lead(), await lead(), await lead()];
+  const at = new Date(Date.now() - 10 * SECOND);
+  twilio.missText({ from: quiet.contactPhone, to, body: 'My gate code is 4417', at });
+  twilio.missText({ from: stopped.contactPhone, to, body: 'STOP', at });
+  const contactIds = [quiet, stopped, returning].map(({ contactId }) => contactId);
+  await owner.call('deleteContacts', { contactIds });
+  twilio.missText({ from: returning.contactPhone, to, body: 'Me again' });
+  await restart();
+
+  expect(await tablesHolding(server.database.url, quiet.contactPhone)).toEqual([]);
+  expect(await tablesHolding(server.database.url, stopped.contactPhone)).toEqual([
+    'public.consents',
+  ]);
+  expect(await bodiesFrom(returning.contactPhone)).toEqual(['Me again']);
+  await expect.poll(() => JSON.stringify(twilio.account.messages)).not.toContain('gate code');
+
+  await query(
+    server.database.url,
+    `update deleted_numbers set deleted_at = now() - interval '1 hour'`,
+  );
+  await restart();
+  expect(await query(server.database.url, 'select from deleted_numbers')).toEqual([]);
 });
 
 test('a country that the operator allows is texted, and its phones stop ringing once it is not', async () => {

@@ -59,3 +59,12 @@ create table messages (
 );
 call keep_per_business('messages');
 create index messages_in_thread on messages (business_id, conversation_id, position);
+
+-- Digests of the numbers of deleted contacts, kept only until a sweep has passed their deletion.
+create table deleted_numbers (
+  business_id uuid references businesses on delete cascade,
+  digest text,
+  deleted_at timestamptz,
+  primary key (business_id, digest, deleted_at)
+);
+call keep_per_business('deleted_numbers');
