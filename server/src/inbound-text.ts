@@ -1,14 +1,17 @@
 import {
+  addTime,
   asKeyword,
+  isBareStop,
   isReaction,
   isTextable,
   readConsentRequest,
   REMINDER_TOPIC,
+  SECOND,
   type Conversation,
 } from '@sbm/contract';
 import { readListeners } from './alerts/raise.ts';
 import { replyIfAway } from './calls/auto-replies.ts';
-import { countAnswer } from './campaigns/progress.ts';
+import { answersCampaign, countAnswer } from './campaigns/progress.ts';
 import type { Tx } from './database/tx.ts';
 import { alertOfLead, alertOfText } from './inbox/alerts.ts';
 import { forgetIfDeletedSince } from './inbox/carrier-copies.ts';
@@ -47,8 +50,13 @@ async function receiveConsentRequest(
   if (changedTo) await noteTextedConsent(tx, conversation.id, changedTo);
   if (request === 'start') return;
   await recordLaterText(tx, conversation.id, text);
-  await countAnswer(tx, await lastTextSentTo(tx, text.from), 'optedOut');
+  const lastText = await lastTextSentTo(tx, text.from);
+  await countAnswer(tx, lastText, 'optedOut');
+  if (conversation.consent === 'blocked') return;
   if (asKeyword(text.body) === 'cancel') await warnOfCancel(tx, conversation);
+  // "Stop texting me and call" wants a person. A campaign counts its own opt-outs.
+  if (!isBareStop(text.body) && !answersCampaign(tx, lastText))
+    await alertOfText(tx, conversation, {});
 }
 
 /** Of a deleted contact's text, only what it means for their opt-out is kept. */
@@ -99,7 +107,9 @@ export async function receiveText(tx: Tx, text: InboundText): Promise<void> {
   if (conversation.consent === 'blocked' || (isReaction(text.body) && !isNewLead)) return;
   if (conversation.consent === 'stopped') await decideConsent(tx, text.from, 'wroteAt', text.at);
   await countAnswer(tx, lastText, 'replied');
-  if (keyword === 'yes' && lastText && (await receiveYes(tx, conversation, lastText))) return;
+  // A YES that reaches us late may be older than our last question. Carriers count whole seconds.
+  const isAnswer = keyword === 'yes' && lastText && lastText.sentAt < addTime(text.at, SECOND);
+  if (isAnswer && (await receiveYes(tx, conversation, lastText))) return;
   await (isNewLead
     ? alertOfLead(tx, conversation, team)
     : alertOfText(tx, conversation, { alsoIds: visitorIds, among: team }));

@@ -67,14 +67,18 @@ function isSureStop(sentence: string): boolean {
   return SURE_STOP.test(asKeyword(foldText(sentence).replace(PADDING, '')));
 }
 
+/** An opt-out that says nothing else. */
+export function isBareStop(body: string): boolean {
+  return STOP_WORDS.includes(asKeyword(body)) || isSureStop(body);
+}
+
 /** Whether a customer's text asks us to stop texting them, or to start again. */
 export function readConsentRequest(body: string): 'stop' | 'start' | null {
-  const keyword = asKeyword(body);
-  if (START_WORDS.includes(keyword)) return 'start';
-  if (STOP_WORDS.includes(keyword)) return 'stop';
+  if (START_WORDS.includes(asKeyword(body))) return 'start';
+  if (isBareStop(body)) return 'stop';
   if (isReaction(body)) return null;
   const sentences = body.split(/[.!?\n]+/).filter((sentence) => /\p{L}/u.test(sentence));
   // "Wrong number. STOP" ends with it; "Stop! That's the wrong house" does not.
-  if (isSureStop(body) || isSureStop(sentences.at(-1) ?? '')) return 'stop';
+  if (isSureStop(sentences.at(-1) ?? '')) return 'stop';
   return sentences.map(foldText).some(asksToStop) ? 'stop' : null;
 }

@@ -127,3 +127,27 @@ test('a failed push is tried again for its device alone, and a receipt drops a d
     await server.sql(`select push_token from devices where push_token in ('gone', 'well')`),
   ).toEqual([{ push_token: 'well' }]);
 });
+
+test('an opt-out in their own words alerts the team, unless it answers a campaign', async () => {
+  const team = await createTeam(server);
+  const [bare, wordy, promoted] = [
+    await team.newLead(),
+    await team.newLead(),
+    await team.newLead(),
+  ];
+  await team.owner.call('tagContacts', { contactIds: [promoted.contactId], tag: 'VIP' });
+  await team.owner.call('createCampaign', {
+    template: '$20 off',
+    tags: ['VIP'],
+    outsideHours: true,
+  });
+  await expect.poll(() => server.carrier.textsTo(promoted.contactPhone)).toHaveLength(1);
+  await addPhone(team.owner);
+
+  const pushes = await pushesFrom(async () => {
+    await team.text(bare.contactPhone, 'Stop, thanks');
+    for (const { contactPhone } of [wordy, promoted])
+      await team.text(contactPhone, 'Stop texting me. Call me, the pipe burst');
+  });
+  expect(pushes).toMatchObject([{ data: { conversationId: wordy.id } }]);
+});

@@ -69,13 +69,18 @@ export async function countCampaignTexts(tx: Tx, { texts, changes }: TextsChange
 }
 
 /** A customer's text counts for the campaign whose text was the last that they got. */
+export function answersCampaign(tx: Tx, lastText: SentText | undefined): boolean {
+  return (
+    lastText?.topic === CAMPAIGN_TOPIC && addTime(lastText.sentAt, ANSWERS_COUNT_FOR) >= tx.now
+  );
+}
+
 export async function countAnswer(
   tx: Tx,
   lastText: SentText | undefined,
   answer: 'replied' | 'optedOut',
 ): Promise<void> {
-  if (lastText?.topic !== CAMPAIGN_TOPIC) return;
-  if (addTime(lastText.sentAt, ANSWERS_COUNT_FOR) < tx.now) return;
+  if (!lastText || !answersCampaign(tx, lastText)) return;
   await changeRecipients(tx, (eb) => eb('textId', '=', lastText.id).and(answer, '=', false), {
     [answer]: true,
   });

@@ -1,4 +1,4 @@
-import { offerText } from '@sbm/contract';
+import { MINUTE, offerText } from '@sbm/contract';
 import { createOffice, newPhone, startTestServer } from '@sbm/test';
 import { describe, expect, test } from 'vitest';
 
@@ -249,5 +249,12 @@ test("the page shows a service as text, and a deleted contact's link is dead", a
   await office.owner.call('deleteContact', { contactId: ann.id });
   expect(await open(linkOf(ann), 'POST')).toMatch('This link no longer works');
   await office.text(ann.phone, 'YES');
+  expect(await status()).toBe('open');
+});
+
+test('a YES that was written before the offer, and reaches us after it, books nothing', async () => {
+  const at = new Date(server.clock.now().getTime() - MINUTE);
+  const { office, ann, status } = await sendOffer(await freeSlot());
+  await office.text(ann.phone, 'Yes', { at });
   expect(await status()).toBe('open');
 });
