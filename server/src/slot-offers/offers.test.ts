@@ -258,3 +258,18 @@ test('a YES that was written before the offer, and reaches us after it, books no
   await office.text(ann.phone, 'Yes', { at });
   expect(await status()).toBe('open');
 });
+
+test('a template that fills past 1,600 characters costs its own text, and not the YES or the job', async () => {
+  const { office, ann, status } = await sendOffer(await freeSlot());
+  await office.owner.call('updateBusiness', { name: 'Plumbing '.repeat(8) });
+  await office.owner.call('updateSettings', {
+    slotBookedText: `{slot_time}${'{business_name}'.repeat(30)}`,
+  });
+  await office.text(ann.phone, 'Yes');
+  await office.settle();
+  expect(await status()).toBe('claimed');
+  expect((await office.thread(await office.conversationWith(ann.phone))).at(-1)).toMatchObject({
+    status: 'skipped',
+    reason: expect.stringContaining('over 1,600 characters'),
+  });
+});

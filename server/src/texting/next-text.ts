@@ -1,10 +1,10 @@
 import { addTime, HOUR, textingTimeLeft, whyNotTextable } from '@sbm/contract';
 import type { Tx } from '../database/tx.ts';
+import { createLinks } from '../pages/links.ts';
 import { readConsent } from './consent.ts';
 import type { SendOptions } from './gateway.ts';
-import { changeTexts, heldUntil, type Text } from './texts.ts';
+import { changeTexts, heldUntil, isTooLong, TOO_LONG, type Text } from './texts.ts';
 import { holdDueTexts } from './waiting-texts.ts';
-import { createLinks } from '../pages/links.ts';
 
 // Keeps one transaction short when hundreds of texts must be held or skipped.
 const MAX_PASSED_OVER = 25;
@@ -48,6 +48,7 @@ async function lockFirstInLine(
 
 async function whyNotSend(tx: Tx, text: Text, at: string): Promise<string | null> {
   if (text.withdrawn) return text.withdrawn;
+  if (isTooLong(text)) return TOO_LONG;
   if (text.expiresAt && text.expiresAt <= at) return 'It could not be sent in time.';
   return whyNotTextable(text.phone, await readConsent(tx, text.phone), text.purpose);
 }

@@ -110,12 +110,17 @@ export function businessNumber({ business }: Tx): string {
   throw new Refusal(409, 'no_number', 'Claim a business number before you text or call.');
 }
 
+export const TOO_LONG = 'This text would be over 1,600 characters. Shorten it, or its template.';
+
+export function isTooLong({ body }: { body: string }): boolean {
+  return body.length > MAX_TEXT_LENGTH;
+}
+
 /** The one door by which every text leaves. The sender takes it from here. */
 export async function queueTexts(tx: Tx, texts: NewText[], terms: TextTerms): Promise<Text[]> {
   businessNumber(tx);
-  if (texts.some(({ body }) => body.length > MAX_TEXT_LENGTH)) {
-    throw invalid('This text would be over 1,600 characters. Shorten it, or its template.');
-  }
+  // An automatic one is skipped when its turn comes: a refusal would undo the text or payment behind it.
+  if (terms.purpose === 'personal' && texts.some(isTooLong)) throw invalid(TOO_LONG);
   const { purpose, about, notBefore = null, expiresAt, anyHour, asks = false } = terms;
   const keepsHours = !anyHour && (purpose === 'notice' || purpose === 'promotion');
   const sendAt = heldUntil(tx, { notBefore, keepsHours });
