@@ -156,4 +156,6 @@ test.each(['unshareLiveDoc', 'deleteJob', 'deleteContact'])('%s ends the link', 
   );
   if (route === 'unshareLiveDoc') expect(await statuses(await share(), [''])).toEqual([200]);
   expect(await statuses(link, ['', '/data'])).toEqual([404, 404]);
+  const deadPage = await (await visit(link, '')).text();
+  expect(deadPage.includes('Hill Country Plumbing')).toBe(route !== 'deleteContact');
 });

@@ -112,7 +112,9 @@ export async function shareLiveDoc(tx: Tx, actor: Actor, { jobId }: AJob): Promi
 export async function withdrawDocLinks(tx: Tx, jobs: Job[]): Promise<void> {
   const contactIds = jobs.map(({ contactId }) => contactId);
   await tx.db
-    .deleteFrom('links')
+    .updateTable('links')
+    .set({ expiresAt: tx.now })
+    .where('expiresAt', 'is', null)
     .where('page', '=', DOC_PAGE)
     .where(isOneOf('contactId', contactIds))
     .where(isOneOf('subjectId', idsOf(jobs)))

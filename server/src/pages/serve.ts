@@ -1,11 +1,11 @@
 import { fileURLToPath } from 'node:url';
 import fastifyFormbody from '@fastify/formbody';
 import fastifyStatic from '@fastify/static';
-import { field, type FileAnswer } from '@sbm/contract';
+import { field, type Business, type FileAnswer } from '@sbm/contract';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { html } from 'hono/html';
 import type { Clock } from '../core/clock.ts';
-import { notFound } from '../core/refusal.ts';
+import { notFound, type Refusal } from '../core/refusal.ts';
 import type { Db } from '../database/tables.ts';
 import type { Transact, Tx } from '../database/tx.ts';
 import { refusalFor } from '../http/errors.ts';
@@ -43,28 +43,46 @@ const DEAD_LINK = notice(
   'Reply to the text that it came in, and ask for a new one.',
 );
 
+function explain({ status, message }: Refusal, { method }: FastifyRequest): PageContent {
+  if (status === 404) return DEAD_LINK;
+  const { title, body } = notice(message, 'Please try again in a few minutes.');
+  return { title, body: html`${body}${method === 'POST' && button('Try again')}` };
+}
+
 function sendHtml(reply: FastifyReply, page: string): FastifyReply {
   return reply.type('text/html; charset=utf-8').send(page);
 }
 
 function servePage(http: FastifyInstance, page: CustomerPage, parts: PageParts): void {
-  async function findLink({ params: { token } }: LinkRequest): Promise<Link> {
-    const link = await parts.ownerDb
+  function findLink({ params: { token } }: LinkRequest): Promise<Link | undefined> {
+    // Some phones take a sentence's full stop for part of the link.
+    const wanted = { token: token.replace(/\W/g, ''), page: page.name };
+    return parts.ownerDb
       .selectFrom('links')
       .selectAll()
-      // Some phones take a sentence's full stop for part of the link.
-      .where((eb) => eb.and({ token: token.replace(/\W/g, ''), page: page.name }))
+      .where((eb) => eb.and(wanted))
       .executeTakeFirst();
+  }
+
+  async function getLiveLink(request: LinkRequest): Promise<Link> {
+    const link = await findLink(request);
     const hasExpired = link?.expiresAt && link.expiresAt <= parts.clock.now().toISOString();
     if (!link || hasExpired) throw notFound('link');
     return link;
+  }
+
+  async function findBusiness(request: LinkRequest): Promise<Business | undefined> {
+    const link = await findLink(request);
+    return (
+      link && parts.transact({ businessId: link.businessId }, (tx) => Promise.resolve(tx.business))
+    );
   }
 
   async function read<Result>(
     request: LinkRequest,
     work: (tx: Tx, link: Link) => Promise<Result> | undefined,
   ): Promise<Result> {
-    const link = await findLink(request);
+    const link = await getLiveLink(request);
     const { businessId } = link;
     return parts.transact(
       { businessId },
@@ -83,18 +101,11 @@ function servePage(http: FastifyInstance, page: CustomerPage, parts: PageParts):
     done();
   });
   http.setErrorHandler(async (error: FastifyError, request, reply) => {
-    const { status, message } = refusalFor(error, request);
-    if (status === 404) return sendHtml(reply.status(status), await drawPage(DEAD_LINK));
-    const { title, body } = notice(message, 'Please try again in a few minutes.');
-    const content = {
-      title,
-      body: html`${body}${request.method === 'POST' && button('Try again')}`,
-    };
+    const refusal = refusalFor(error, request);
     // The fault may be the database's own, and then the business cannot be named.
-    const drawn = await read(request as LinkRequest, (tx) => drawPage(content, tx.business)).catch(
-      () => drawPage(content),
-    );
-    return sendHtml(reply.status(status), drawn);
+    const business = await findBusiness(request as LinkRequest).catch(() => undefined);
+    const drawn = await drawPage(explain(refusal, request), business);
+    return sendHtml(reply.status(refusal.status), drawn);
   });
 
   http.get('/:token', async (request: LinkRequest, reply) => {
@@ -104,7 +115,7 @@ function servePage(http: FastifyInstance, page: CustomerPage, parts: PageParts):
     return sendHtml(reply, drawn);
   });
   http.post('/:token', async (request: LinkRequest, reply) => {
-    const link = await findLink(request);
+    const link = await getLiveLink(request);
     return reply.redirect((await page.press?.(link)) ?? `/c/${link.page}/${link.token}`, 303);
   });
   http.get('/:token/data', (request: LinkRequest) =>
