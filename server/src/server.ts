@@ -105,7 +105,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const parts = featureParts(database, options);
   const { transact, ownerDb, wakeups, messaging } = parts;
 
-  const tasks = await startTaskRunner(databaseUrl, taskHandlers(parts), parts);
+  const tasks = startTaskRunner(databaseUrl, taskHandlers(parts), parts);
   const sender = startSender({ transact, ownerDb, wakeups, clock, messaging, pace, logger });
   const pusher = startPusher(parts);
   const feeds = startFeeds({ transact, ownerDb, wakeups, logger });

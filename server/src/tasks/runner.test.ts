@@ -24,3 +24,34 @@ test('a task held by a runner that died is taken over', async () => {
   expect(await tasksLeft('prune-codes')).toHaveLength(1);
   await expect.poll(() => tasksLeft('prune-codes')).toEqual([]);
 });
+
+/** Cuts the connection that next makes this change to a task. */
+async function cutNext(change) {
+  await server.sql(`
+    drop sequence if exists cuts;
+    create sequence cuts;
+    create or replace function cut() returns trigger language plpgsql as $$ begin
+      if nextval('cuts') = 1 then perform pg_terminate_backend(pg_backend_pid()), pg_sleep(5); end if;
+      return null;
+    end $$;
+    create or replace trigger cut after ${change} on graphile_worker._private_jobs
+    for each row execute function cut()`);
+}
+
+test('tasks go on after a connection is cut while one is marked as done', async () => {
+  await cutNext('delete');
+  await server.sql(`select graphile_worker.add_job('prune-codes')`);
+  await expect.poll(() => tasksLeft('prune-codes')).toEqual([]);
+});
+
+test('a task is not left with a runner that never heard that it got it', async () => {
+  await server.sql('delete from task_runners');
+  await expect.poll(() => server.sql('select from task_runners')).toHaveLength(1);
+  await server.sql(`
+    select graphile_worker.add_job('prune-codes', job_key := 'unheard');
+    update graphile_worker._private_jobs set locked_by = (select id from task_runners), locked_at = now()
+    where key = 'unheard'`);
+  await cutNext('update');
+  await server.sql(`select graphile_worker.add_job('prune-codes')`);
+  await expect.poll(() => tasksLeft('prune-codes')).toEqual([]);
+});

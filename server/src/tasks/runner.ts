@@ -1,4 +1,4 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { maskPrivate, SECOND } from '@sbm/contract';
 import {
   Logger as WorkerLogger,
@@ -17,6 +17,7 @@ import type { Transact } from '../database/tx.ts';
 
 const CONCURRENCY = 4;
 const HEARTBEAT = 5 * SECOND;
+const RESTART_AFTER = SECOND;
 
 /** Frees the tasks of a runner that died, which the library alone would do after four hours. */
 async function beat(pool: pg.Pool, runnerId: string): Promise<number> {
@@ -39,21 +40,29 @@ interface RunnerParts {
   logger: Logger;
 }
 
+type Options = RunnerOptions & { pgPool: pg.Pool; events: WorkerEvents };
+
+function createRunnerPool(connectionString: string, logger: Logger): pg.Pool {
+  return createPool({ connectionString, max: CONCURRENCY + 1 }, logger);
+}
+
 function runnerOptions(
-  connectionString: string,
+  pgPool: pg.Pool,
   handlers: TaskHandler[],
   { transact, logger }: RunnerParts,
-): RunnerOptions & { pgPool: pg.Pool; events: WorkerEvents } {
+): Options {
   const events = new EventEmitter() as WorkerEvents;
   events.on('job:error', ({ job, error }) => {
     const { businessId } = job.payload as { businessId?: string };
     logger.error({ err: error, task: job.task_identifier, businessId }, 'A task failed');
   });
   return {
-    pgPool: createPool({ connectionString, max: CONCURRENCY + 1 }, logger),
+    pgPool,
     events,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
+    // Unbatched, a failure to record how a task went is an unhandled rejection, which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new WorkerLogger(() => (_level, message) => logger.debug(maskPrivate(message))),
     taskList: Object.fromEntries(
       handlers.map((task) => [task.name, (payload) => task.run(payload, transact)]),
@@ -67,7 +76,7 @@ export async function runDueTasks(
   handlers: TaskHandler[],
   parts: RunnerParts,
 ): Promise<void> {
-  const options = runnerOptions(connectionString, handlers, parts);
+  const options = runnerOptions(createRunnerPool(connectionString, parts.logger), handlers, parts);
   try {
     await options.pgPool.query(`
       select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
@@ -78,35 +87,71 @@ export async function runDueTasks(
   }
 }
 
-export async function startTaskRunner(
-  connectionString: string,
-  handlers: TaskHandler[],
-  parts: RunnerParts,
-): Promise<{ stop(): Promise<void> }> {
-  const { logger } = parts;
-  const options = runnerOptions(connectionString, handlers, parts);
+/**
+ * Runs tasks until it is told to stop, or loses a query. After that it cannot know which tasks the
+ * database has handed it, so it ends, and its successor frees them.
+ */
+async function runUntilInDoubt(
+  options: Options,
+  logger: Logger,
+  stopping: AbortSignal,
+): Promise<string | undefined> {
   const { pgPool, events } = options;
+  let runnerId: string | undefined;
   let heartbeat: Loop | undefined;
   events.on('pool:create', ({ workerPool }) => {
+    runnerId = workerPool.id;
     heartbeat = startLoop(
       () => beat(pgPool, workerPool.id),
       (err) => logger.warn({ err }, 'The task runner missed a heartbeat'),
     );
   });
+  const ended = new AbortController();
+  const signal = AbortSignal.any([stopping, ended.signal]);
+  const mustEnd = once(events, 'worker:getJob:error', { signal }).catch(() => undefined);
+  // It ends by itself when it cannot record how a task went.
+  events.on('stop', () => ended.abort());
 
-  const runner = await run({
-    ...options,
-    parsedCronItems: parseCronItems(
-      handlers.flatMap(({ name, cron }) => (cron ? [{ task: name, match: cron }] : [])),
-    ),
-  });
-  runner.promise.catch((err: unknown) => logger.error({ err }, 'The task runner stopped'));
+  try {
+    const runner = await run(options);
+    await mustEnd;
+    if (!ended.signal.aborted) await runner.stop();
+    await runner.promise;
+    return runnerId;
+  } finally {
+    ended.abort();
+    await heartbeat?.stop();
+  }
+}
+
+export function startTaskRunner(
+  connectionString: string,
+  handlers: TaskHandler[],
+  parts: RunnerParts,
+): { stop(): Promise<void> } {
+  const { logger } = parts;
+  const pool = createRunnerPool(connectionString, logger);
+  const stopping = new AbortController();
+  const parsedCronItems = parseCronItems(
+    handlers.flatMap(({ name, cron }) => (cron ? [{ task: name, match: cron }] : [])),
+  );
+  let previousId: string | undefined;
+
+  const loop = startLoop(
+    async () => {
+      await pool.query('select graphile_worker.force_unlock_workers($1)', [[previousId]]);
+      const options = { ...runnerOptions(pool, handlers, parts), parsedCronItems };
+      previousId = await runUntilInDoubt(options, logger, stopping.signal);
+      return RESTART_AFTER;
+    },
+    (err) => logger.error({ err }, 'The task runner could not start'),
+  );
 
   return {
     async stop() {
-      await runner.stop();
-      await heartbeat?.stop();
-      await pgPool.end();
+      stopping.abort();
+      await loop.stop();
+      await pool.end();
     },
   };
 }
