@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { addTime, DAY, firstTextingTime, HOUR, MINUTE } from '@sbm/contract';
 import { createTeam, newPhone, startTestServer } from '@sbm/test';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { textInThreads } from '../inbox/outgoing.ts';
 import { CarrierRefusal } from './gateway.ts';
 
@@ -278,4 +279,24 @@ describe('the checks at the moment of sending', () => {
       await team.owner.attempt('sendMessage', { conversationId: id, body: 'Hi' }),
     ).toMatchObject({ status: 409, body: { code: 'no_number' } });
   });
+});
+
+test('a text goes once when the database stalls its turn for longer than the lease', async () => {
+  const { reply, lastReply, bodiesSent, attempts } = await setUp((_text, accept) =>
+    sleep(500).then(accept),
+  );
+  await server.sql(`
+    create function stall() returns trigger language plpgsql
+    as $$ begin perform pg_sleep(3.1); return null; end $$;
+    create trigger stall after update on texts for each row
+    when (new.body = 'Stalled' and old.attempts = 0 and new.attempts = 1) execute function stall()`);
+  await reply('Stalled');
+  await vi.waitUntil(
+    async () => {
+      server.wakeSender();
+      return (await lastReply()).status === 'sent' && attempts().length === bodiesSent().length;
+    },
+    { timeout: 20_000, interval: 20 },
+  );
+  expect(bodiesSent()).toEqual(['Stalled']);
 });

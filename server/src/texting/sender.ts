@@ -35,10 +35,13 @@ export function startSender(parts: SenderParts): Loop {
 
   // An error leaves the lease to run out, since the carrier may still be at work on the text.
   async function takeTurn(lease: Lease): Promise<void> {
+    const renewedAt = performance.now();
     const turn = await transact({ businessId: lease.businessId }, async (tx) =>
       (await renewLease(tx, lease, leaseLength)) ? takeNextText(tx, lease.isBehind) : undefined,
     );
-    if (turn) await { send, ask }[turn.step](parts, lease, turn.text);
+    // After a stall the call could outlast the lease, and the next holder would send the text too.
+    const hasTime = performance.now() - renewedAt + pace.timeout < leaseLength;
+    if (turn && hasTime) await { send, ask }[turn.step](parts, lease, turn.text);
     await releaseLease(ownerDb, lease, turn?.step === 'send' ? pace.gap : 0);
   }
 
