@@ -1,11 +1,12 @@
 // Bundles the server and the operator's commands to dist/, so that a start compiles nothing.
+// Given a folder and an entry point, it bundles that one there.
 import { readFile, rm } from 'node:fs/promises';
 import { relative, sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
 const folder = fileURLToPath(new URL('..', import.meta.url));
-const outdir = `${folder}dist`;
+const [outdir = `${folder}dist`, entryPoint] = process.argv.slice(2);
 
 /** Modules find their migrations, styles and assets beside their source, and go on doing so. */
 const keepSourceUrls = {
@@ -20,10 +21,10 @@ const keepSourceUrls = {
   },
 };
 
-await rm(outdir, { recursive: true, force: true });
+if (!entryPoint) await rm(`${folder}dist`, { recursive: true, force: true });
 await build({
   absWorkingDir: folder,
-  entryPoints: ['src/main.ts', 'src/operator.ts'],
+  entryPoints: entryPoint ? [entryPoint] : ['src/main.ts', 'src/operator.ts'],
   outdir,
   bundle: true,
   splitting: true,

@@ -26,7 +26,7 @@ export async function createMovableClock(pool: pg.Pool): Promise<MovableClock> {
 }
 
 /** A task that was added after the move already goes by the new time. */
-async function bringTasksForward(
+export async function bringTasksForward(
   pool: pg.Pool,
   milliseconds: number,
   movedAt: Date,
