@@ -1,3 +1,10 @@
+do $$ begin
+  if getdatabaseencoding() not in ('UTF8', 'SQL_ASCII') then
+    raise 'The encoding % cannot hold every text. Create the database with the encoding UTF8.',
+      getdatabaseencoding();
+  end if;
+end $$;
+
 create function current_business_id() returns uuid language sql stable
 return nullif(current_setting('app.business_id', true), '')::uuid;
 

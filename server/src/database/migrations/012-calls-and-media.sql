@@ -48,12 +48,13 @@ create table calls (
 call keep_per_business('calls');
 
 create extension if not exists btree_gin;
+create extension if not exists unaccent with schema public;
 
 -- In lower case, without accents or punctuation. Written in SQL, it would be planned for every insert.
 create function words_of(body text) returns tsvector language plpgsql immutable parallel safe as $$
 begin
   return strip(to_tsvector('simple', regexp_replace(
-    regexp_replace(lower(normalize(left(body, 20000), nfkd)), '[\u0300-\u036f''\u2019]', '', 'g'),
+    replace(lower(public.unaccent('public.unaccent', left(body, 20000))), '''', ''),
     '[[:punct:][:space:]]+', ' ', 'g')));
 end $$;
 
