@@ -149,6 +149,7 @@ test('metrics need their token, and tell of queues, failures and sockets', async
 
   expect(metrics).toMatch(/^sbm_texts_due 1$/m);
   expect(metrics).toMatch(/^sbm_reply_queue_age_seconds 1\d{3}\b/m);
+  expect(metrics).toMatch(/^sbm_push_queue_age_seconds \d/m);
   expect(metrics).toMatch(/^sbm_sockets 0$/m);
   expect(metrics).toContain('sbm_failures_total{source="/c/pay/:token"} 1');
 });

@@ -7,6 +7,7 @@ export interface Vitals {
   oldestTextSeconds: number;
   oldestReplySeconds: number;
   textsFailedLastHour: number;
+  oldestPushSeconds: number;
   oldestTaskSeconds: number;
   tasksGivenUp: number;
 }
@@ -24,6 +25,9 @@ export async function readVitals(ownerDb: Db, now: Date): Promise<Vitals> {
       select count(*) as texts_failed_last_hour
       from texts where status = 'failed' and due_at > ${now}::timestamptz - interval '1 hour'
     ) failed, (
+      select greatest(extract(epoch from now() - min(due_at)), 0)::float8 as oldest_push_seconds
+      from pushes
+    ) pushes, (
       select count(*) filter (where attempts >= max_attempts and locked_at is null) as tasks_given_up,
         greatest(extract(epoch from now() - min(run_at) filter (where attempts < max_attempts)), 0)::float8
           as oldest_task_seconds

@@ -10,6 +10,7 @@ const GAUGES: Record<keyof Readings, [name: string, help: string]> = {
   oldestTextSeconds: ['text_queue_age_seconds', 'How long the oldest due text has waited'],
   oldestReplySeconds: ['reply_queue_age_seconds', "How long a member's oldest text has waited"],
   textsFailedLastHour: ['texts_failed_last_hour', 'Texts of the last hour that failed'],
+  oldestPushSeconds: ['push_queue_age_seconds', 'How long the oldest due push has waited'],
   oldestTaskSeconds: ['task_queue_age_seconds', 'How long the oldest due task has waited'],
   tasksGivenUp: ['tasks_given_up', 'Tasks that failed every attempt'],
   sockets: ['sockets', 'Open sockets of apps on this process'],

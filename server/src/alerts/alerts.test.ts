@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 const sent = [];
 
 function outcomeFor(token) {
+  if (token === 'poison') throw new Error('Broken');
   if (token.startsWith('dead')) return { status: 'dead' };
   const isFirstTry = sent.filter(({ to }) => to === token).length === 1;
   if (token.startsWith('flaky') && isFirstTry)
@@ -150,4 +151,12 @@ test('an opt-out in their own words alerts the team, unless it answers a campaig
       await team.text(contactPhone, 'Stop texting me. Call me, the pipe burst');
   });
   expect(pushes).toMatchObject([{ data: { conversationId: wordy.id } }]);
+});
+
+test('a push that makes the gateway throw is given up in the end', async () => {
+  const team = await createTeam(server);
+  await addPhone(team.owner, 'poison');
+  await team.newLead();
+  const hurry = `update pushes set attempts = 9, due_at = now() where push_token = 'poison' returning id`;
+  await expect.poll(() => server.sql(hurry)).toEqual([]);
 });

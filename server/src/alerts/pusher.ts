@@ -45,7 +45,8 @@ async function claimDue(ownerDb: Db): Promise<Claimed[]> {
     returning id, business_id, push_token, member_id, alert, ticket, attempts, (
       select hide_alert_text from devices
       join members on (members.business_id, members.id) = (devices.business_id, devices.member_id)
-      where devices.push_token = pushes.push_token and devices.member_id = pushes.member_id)
+      where (devices.push_token, devices.business_id, devices.member_id)
+        = (pushes.push_token, pushes.business_id, pushes.member_id))
   `.execute(ownerDb);
   return rows.sort((a, b) => a.id - b.id);
 }
@@ -82,7 +83,9 @@ async function askGateway(
 
 async function deliver(parts: PusherParts, batch: Claimed[]): Promise<void> {
   const { ownerDb, logger } = parts;
-  const outcomes = await askGateway(parts, batch);
+  const outcomes = await askGateway(parts, batch).catch((error: unknown) =>
+    batch.map((): PushOutcome => ({ status: 'failed', error })),
+  );
   const results = batch.map(({ id, businessId, pushToken, alert, attempts }, index) => {
     const outcome = outcomes[index];
     if (outcome?.status === 'failed')
