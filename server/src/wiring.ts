@@ -1,39 +1,25 @@
 import { endSessionsOf } from './accounts/sessions.ts';
 import { businessChanged } from './business/businesses.ts';
+import { forgetPhoneCodes } from './calls/member-phones.ts';
+import { campaignStopped } from './campaigns/campaigns.ts';
 import { countCampaignTexts, skipDeletedRecipients } from './campaigns/progress.ts';
 import {
   contactsChanged,
   showConsentOnContacts,
   staffChangedConsent,
 } from './contacts/contacts.ts';
-import { contactsLeaving } from './contacts/selections.ts';
+import { contactsLeaving, deletionStarting } from './contacts/selections.ts';
 import type { Wire } from './database/tx.ts';
+import { forgetTextsAtCarrier } from './inbox/carrier-copies.ts';
 import {
   deleteConversationsWith,
   showContactsOnConversations,
   unassignConversations,
 } from './inbox/conversations.ts';
-import { forgetTextsAtCarrier } from './inbox/carrier-copies.ts';
 import { noteStaffConsent } from './inbox/notes.ts';
 import { showTextsInThreads } from './inbox/outgoing.ts';
-import { revokeInvitesSentBy } from './team/invites.ts';
-import { hideAlertTextForHealthcare, memberLeaving, ownerDemoted } from './team/members.ts';
-import { consentChanged } from './texting/consent.ts';
-import { textsChanged } from './texting/texts.ts';
-import { rescheduleHeldTexts } from './texting/waiting-texts.ts';
-import { campaignStopped } from './campaigns/campaigns.ts';
-import { keepJobTextsTrue, replanReminders, withdrawJobTexts } from './schedule/reminders.ts';
-import {
-  deleteJobsOf,
-  jobsChanged,
-  jobsLeaving,
-  scheduleChanged,
-  showContactsOnJobs,
-  showContactsOnSeries,
-  unassignJobs,
-} from './schedule/rows.ts';
-import { endFilledOffers, stopOffer, unassignOffers } from './slot-offers/offers.ts';
-import { keepFreedSlots } from './slot-offers/slots.ts';
+import { replanNudges } from './inbox/waiting.ts';
+import { copyChecklists, withdrawDocLinks } from './live-docs/docs.ts';
 import {
   anonymizePayments,
   detachPayments,
@@ -49,9 +35,24 @@ import {
   skipInviteOf,
 } from './reviews/automation.ts';
 import { followInviteTexts } from './reviews/invites.ts';
-import { forgetPhoneCodes } from './calls/member-phones.ts';
-import { replanNudges } from './inbox/waiting.ts';
-import { copyChecklists, withdrawDocLinks } from './live-docs/docs.ts';
+import { keepJobTextsTrue, replanReminders, withdrawJobTexts } from './schedule/reminders.ts';
+import {
+  deleteJobsOf,
+  jobsChanged,
+  jobsLeaving,
+  lockSchedule,
+  scheduleChanged,
+  showContactsOnJobs,
+  showContactsOnSeries,
+  unassignJobs,
+} from './schedule/rows.ts';
+import { endFilledOffers, stopOffer, unassignOffers } from './slot-offers/offers.ts';
+import { keepFreedSlots } from './slot-offers/slots.ts';
+import { revokeInvitesSentBy } from './team/invites.ts';
+import { hideAlertTextForHealthcare, memberLeaving, ownerDemoted } from './team/members.ts';
+import { consentChanged } from './texting/consent.ts';
+import { textsChanged } from './texting/texts.ts';
+import { rescheduleHeldTexts } from './texting/waiting-texts.ts';
 import { tellOfDroppedTexts } from './tracking/on-my-way.ts';
 import { endFinishedTrips, stopSharingOf, endTripsTo } from './tracking/sessions.ts';
 
@@ -89,6 +90,7 @@ export const wiring: Wire[] = [
     showContactsOnPayments,
   ),
   staffChangedConsent.causes(noteStaffConsent),
+  deletionStarting.causes(lockSchedule),
   contactsLeaving.causes(
     deleteJobsOf,
     skipDeletedRecipients,

@@ -53,7 +53,6 @@ export async function startCampaign(
   plan: CampaignPlan,
 ): Promise<RouteOutput<'createCampaign'>> {
   const recipients = writeTexts(tx, plan);
-  if (recipients.length === 0) throw invalid(whyEmpty(draft, plan), 'tags');
   if (recipients.length > expectedCount) {
     const message = `This would now go to ${formatCount(recipients.length, 'person', 'people')}. Check the preview, and send again.`;
     throw new Refusal(409, 'audience_changed', message);
@@ -65,6 +64,7 @@ export async function startCampaign(
     const conversation = threads.get(contactId);
     return conversation ? { id: randomUUID(), conversation, body } : [];
   });
+  if (outgoing.length === 0) throw invalid(whyEmpty(draft, plan), 'tags');
   const terms = {
     purpose: 'promotion',
     about: { topic: CAMPAIGN_TOPIC, subjectId: id },

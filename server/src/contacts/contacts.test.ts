@@ -2,6 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import { contactEdit, formatPhone } from '@sbm/contract';
 import { createTeam, makeOneOfEverything, newPhone, startTestServer } from '@sbm/test';
 import { describe, expect, test } from 'vitest';
+import { takeTurn } from '../database/turns.ts';
 import { CarrierRefusal } from '../texting/gateway.ts';
 
 const server = await startTestServer();
@@ -175,6 +176,20 @@ describe('deleting a contact', () => {
     expect(
       await owner.attempt('sendMessage', { conversationId: lead.id, body: 'Hello?' }),
     ).toMatchObject({ status: 404 });
+  });
+
+  test('waits for the schedule before it locks them, as a booking or a payment does', async () => {
+    const { team, owner, add } = await setUp();
+    const { id: contactId } = await add({});
+    const waiting = `select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`;
+    let deletion;
+    await server.transactAt(server.clock)({ businessId: team.business.id }, async (tx) => {
+      await takeTurn(tx, 'schedule');
+      deletion = owner.attempt('deleteContact', { contactId });
+      await expect.poll(() => server.sql(waiting)).toHaveLength(1);
+      await tx.db.selectFrom('contacts').select('id').forUpdate().noWait().execute();
+    });
+    expect(await deletion).toMatchObject({ status: 200 });
   });
 
   test('leaves nothing about them in any table', async () => {

@@ -7,12 +7,15 @@ import {
 } from '@sbm/contract';
 import { sql } from 'kysely';
 import { invalid, notFound } from '../core/refusal.ts';
-import { isOneOf } from '../database/entity-table.ts';
+import { idsOf, isOneOf } from '../database/entity-table.ts';
 import { Signal, type Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
 import { forgetUnlessOptedOut } from '../texting/consent.ts';
 import { matchesFilter } from './search.ts';
 import { contacts } from './table.ts';
+
+/** Announced before any contact is locked, for the locks that must come earlier. */
+export const deletionStarting = new Signal<void>();
 
 /** Announced with their ids, while their rows still exist. Each feature removes what it has on them. */
 export const contactsLeaving = new Signal<string[]>();
@@ -38,8 +41,9 @@ export async function deleteContacts(
   _actor: Actor,
   selection: ContactSelection,
 ): Promise<{ count: number }> {
+  await tx.announce(deletionStarting, undefined);
   const leaving = await lockSelected(tx, selection);
-  const [ids, phones] = [leaving.map(({ id }) => id), leaving.map(({ phone }) => phone)];
+  const [ids, phones] = [idsOf(leaving), leaving.map(({ phone }) => phone)];
   await tx.announce(contactsLeaving, ids);
   await tx.db.deleteFrom('texts').where(isOneOf('phone', phones)).execute();
   await forgetUnlessOptedOut(tx, phones);
@@ -66,7 +70,7 @@ export async function tagContacts(
     remove
       ? sql`${sql.ref(list)}[:${place} - 1] || ${sql.ref(list)}[${place} + 1:]`
       : sql`array_append(${sql.ref(list)}, ${added})`;
-  const ids = changing.map(({ id }) => id);
+  const ids = idsOf(changing);
   await contacts.updateWhere(tx, isOneOf('id', ids), {
     tags: changed('tags', tag),
     tagKeys: changed('tagKeys', key),
