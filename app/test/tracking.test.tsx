@@ -21,6 +21,7 @@ async function setOff() {
   const session = {
     ...{ id: randomUUID(), version: 1, jobId: job.id, memberId: member.id, active: true },
     url: 'https://api.example.test/c/track/token',
+    token: 'token',
     expiresAt: trackingEnd(account.serverTime),
   };
   const stopTracking = { ...session, version: 2, active: false };

@@ -35,7 +35,7 @@ export const liveDocRoutes = {
     access: 'member',
     input: aDoc.input.extend({
       id: field.id.optional(),
-      baseVersion: z.int().min(0),
+      baseVersion: z.int().min(0).optional().describe('An older one is merged, never refused.'),
       ops: z
         .array(docOp)
         .min(1)

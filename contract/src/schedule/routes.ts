@@ -89,12 +89,16 @@ export const scheduleRoutes = {
     method: 'POST',
     path: '/api/jobs',
     access: 'member',
-    input: jobDetails.partial().required({ service: true, start: true, end: true }).extend({
-      id: field.id.optional(),
-      contactId: field.id,
-      repeat: repeatRule.nullish(),
-      textCustomer,
-    }),
+    input: jobDetails
+      .partial()
+      .required({ service: true, start: true, end: true })
+      .extend({
+        id: field.id.optional(),
+        contactId: field.id,
+        status: jobStatus.default('scheduled'),
+        repeat: repeatRule.nullish(),
+        textCustomer,
+      }),
     ...answersWithMore(jobKind, overlaps),
   }),
   updateJob: defineRoute({

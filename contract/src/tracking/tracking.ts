@@ -28,6 +28,7 @@ export const trackingKind = defineKind(
     jobId: z.guid(),
     memberId: z.guid(),
     url: z.string(),
+    token: z.string().describe('The last part of `url`.'),
     active: z.boolean(),
     expiresAt: z.iso.datetime(),
   },

@@ -130,3 +130,10 @@ test('both servers carry on after their database connections are cut', async () 
     .poll(() => events.at(-1))
     .toMatchObject({ type: 'message.status', data: { status: 'sent' } });
 });
+
+test('an empty cursor does not take the log back to its start', async () => {
+  const team = await createTeam(server);
+  const { seq } = await team.owner.call('getAccount');
+  const { body } = await team.owner.request('GET', `/api/events?after=${seq}&cursor=`);
+  expect(body).toMatchObject({ items: [] });
+});

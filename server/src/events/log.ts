@@ -40,7 +40,7 @@ export async function readLog(tx: Tx, after: number, limit: number): Promise<Log
 
 export const eventHandlers: Handlers<typeof eventRoutes> = {
   async listEvents(tx, _actor, { after, cursor, limit }) {
-    const items = await readLog(tx, cursor ?? after, limit);
+    const items = await readLog(tx, Math.max(cursor ?? 0, after), limit);
     const last = items[limit - 1];
     return { items, nextCursor: last ? String(last.seq) : null, serverTime: tx.now };
   },

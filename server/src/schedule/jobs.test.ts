@@ -227,3 +227,9 @@ test("a contact's jobs take their new name, and go when they are deleted", async
   expect(await office.textsTo(contactPhone)).toEqual([]);
   expect(await server.tablesHolding('Zanzibar')).toEqual([]);
 });
+
+test('a job can be entered as done, which makes a customer', async () => {
+  const { status, contactId } = await shared.book({ ...shared.at(-30), status: 'completed' });
+  expect(status).toBe('completed');
+  expect(await shared.owner.call('getContact', { contactId })).toMatchObject({ isCustomer: true });
+});

@@ -66,10 +66,11 @@ export async function bookJob(tx: Tx, { id = randomUUID(), ...booking }: Booking
 export async function createJob(
   tx: Tx,
   actor: Actor,
-  { repeat, textCustomer, ...booking }: CheckedInput<'createJob'>,
+  { status, repeat, textCustomer, ...booking }: CheckedInput<'createJob'>,
 ): Promise<RouteOutput<'createJob'>> {
   const booked = await bookJob(tx, booking);
-  const job = repeat ? await startSeries(tx, booked, repeat) : booked;
+  const first = repeat ? await startSeries(tx, booked, repeat) : booked;
+  const job = status === first.status ? first : await saveJob(tx, first, { status }, actor.doneAt);
   await spreadNews(tx, actor, [{ job }], { textCustomer });
   return { ...job, overlappingJobIds: await findOverlaps(tx, job, true) };
 }

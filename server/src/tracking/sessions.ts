@@ -41,7 +41,7 @@ export type LiveSession = TrackingSession & LastPoint;
 
 declare module '../database/tables.ts' {
   interface Tables {
-    trackingSessions: EntityColumns<TrackingSession, 'active'> & LastPoint;
+    trackingSessions: EntityColumns<TrackingSession, 'token' | 'active'> & LastPoint;
   }
 }
 

@@ -37,6 +37,7 @@ test('“On my way” sets the status and texts one link, to a page that tells n
     ),
   ]);
 
+  expect(session.url).toBe(`${server.url}/c/track/${session.token}`);
   expect(await pointOf(session)).toBeNull();
   await report();
   const answer = await fetch(session.url);

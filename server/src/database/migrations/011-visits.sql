@@ -5,6 +5,7 @@ create table tracking_sessions (
   job_id uuid not null,
   member_id uuid not null,
   url text not null,
+  token text generated always as (split_part(url, '/', -1)) stored,
   active boolean not null default true,
   last_lat float8,
   last_lng float8,
