@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { sweepCarrierNow } from './carrier-sweep.ts';
 import { Refusal } from './core/refusal.ts';
 import type { Db } from './database/tables.ts';
-import type { InBusiness, Tx } from './database/tx.ts';
+import { forBusiness, type Tx } from './database/tx.ts';
 import { taskHandlers, type FeatureParts } from './features.ts';
 import type { Database } from './open-database.ts';
 import { sweepPaymentsNow } from './payments/sweep.ts';
@@ -40,7 +40,7 @@ async function failWaitingTexts(tx: Tx): Promise<number> {
 
 /** False if a provider could not be read, which must not hold up the other businesses. */
 async function sweepProviders(parts: FeatureParts, businessId: string): Promise<boolean> {
-  const inBusiness: InBusiness = (work) => parts.transact({ businessId }, work);
+  const inBusiness = forBusiness(parts.transact, { businessId });
   try {
     await sweepCarrierNow(parts, businessId);
     const hasBilled = await inBusiness(({ db }) =>

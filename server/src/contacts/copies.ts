@@ -4,6 +4,8 @@ import type { EntityTable } from '../database/entity-table.ts';
 import type { Tables } from '../database/tables.ts';
 import type { Reaction } from '../database/tx.ts';
 
+export const NAME_AND_NUMBER = { contactName: 'name', contactPhone: 'phone' } as const;
+
 /**
  * Some rows carry part of their contact, so that one event draws them. This is the reaction that
  * keeps those copies true. `columns` names each copy's source.

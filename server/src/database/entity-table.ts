@@ -33,6 +33,7 @@ export interface EntityTable<Name extends keyof Tables, E extends Entity> {
   insertNew(tx: Tx, values: Insertable<Tables[Name]>[]): Promise<E[]>;
   update(tx: Tx, id: string, changes: UpdateObject<Tables, Name>): Promise<E>;
   updateWhere(tx: Tx, where: Where<Name>, changes: UpdateObject<Tables, Name>): Promise<E[]>;
+  delete(tx: Tx, id: string): Promise<E>;
   deleteWhere(tx: Tx, where: Where<Name>): Promise<E[]>;
 }
 
@@ -96,6 +97,16 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
     return announced(tx, kind.events.updated, rows);
   }
 
+  async function deleteWhere(tx: Tx, where: Where<Name>): Promise<E[]> {
+    const query = untyped(tx)
+      .deleteFrom(table)
+      .where(where as never);
+    const rows = (await query.returning(kind.fields).execute()) as object[] as E[];
+    const endings = rows.map(({ id, version }) => ({ id, version: version + 1 }));
+    announced(tx, kind.events.deleted, endings);
+    return rows;
+  }
+
   return {
     kind,
     columns: kind.fields as EntityTable<Name, E>['columns'],
@@ -108,14 +119,7 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
     insertNew: (tx, values) => insert(tx, values, true),
     update: async (tx, id, changes) => only(await updateWhere(tx, hasId(id), changes)),
     updateWhere,
-    async deleteWhere(tx, where) {
-      const query = untyped(tx)
-        .deleteFrom(table)
-        .where(where as never);
-      const rows = (await query.returning(kind.fields).execute()) as object[] as E[];
-      const endings = rows.map(({ id, version }) => ({ id, version: version + 1 }));
-      announced(tx, kind.events.deleted, endings);
-      return rows;
-    },
+    delete: async (tx, id) => only(await deleteWhere(tx, hasId(id))),
+    deleteWhere,
   };
 }

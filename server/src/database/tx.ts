@@ -52,3 +52,10 @@ export type Transact = <Result>(scope: Scope, work: (tx: Tx) => Promise<Result>)
 
 /** `Transact`, for one business. */
 export type InBusiness = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
+
+export function forBusiness(
+  transact: Transact,
+  { businessId }: { businessId: string },
+): InBusiness {
+  return (work) => transact({ businessId }, work);
+}

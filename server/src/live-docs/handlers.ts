@@ -1,5 +1,4 @@
 import { liveDocRoutes, serviceKey } from '@sbm/contract';
-import { isOneOf } from '../database/entity-table.ts';
 import { readPage } from '../database/paging.ts';
 import type { Handlers } from '../http/handler.ts';
 import { checklists, createChecklist, refuseSecondChecklist } from './checklists.ts';
@@ -18,7 +17,6 @@ export const liveDocHandlers: Handlers<typeof liveDocRoutes> = {
       .update(tx, checklistId, { service, items, serviceKey: service && serviceKey(service) })
       .catch(refuseSecondChecklist),
   async deleteChecklist(tx, _actor, { checklistId }) {
-    const { id } = await checklists.lock(tx, checklistId);
-    await checklists.deleteWhere(tx, isOneOf('id', [id]));
+    await checklists.delete(tx, checklistId);
   },
 };

@@ -1,4 +1,5 @@
 import type { DisputeStatus } from '@sbm/contract';
+import { movesForward } from '../core/progress.ts';
 import type { Tx } from '../database/tx.ts';
 import { warnOwners } from './alerts.ts';
 import type { ProviderDispute } from './gateway.ts';
@@ -21,7 +22,7 @@ export async function recordDispute(
   { status, amountCents }: ProviderDispute,
 ): Promise<void> {
   const before = await payments.get(tx, paymentId);
-  if (PROGRESS.indexOf(status) <= PROGRESS.indexOf(before.dispute)) return;
+  if (!movesForward(PROGRESS, before.dispute, status)) return;
   const payment = await payments.update(tx, paymentId, { dispute: status });
   const entry = { sourceId: paymentId, byName: null, at: tx.now };
   if (status === 'lost')

@@ -1,5 +1,5 @@
 import { billedToNobody, type Job } from '@sbm/contract';
-import { copyFromContacts } from '../contacts/copies.ts';
+import { copyFromContacts, NAME_AND_NUMBER } from '../contacts/copies.ts';
 import { idsOf, isOneOf } from '../database/entity-table.ts';
 import type { Tx } from '../database/tx.ts';
 import { followUpOnRequest } from './follow-ups.ts';
@@ -25,6 +25,5 @@ export async function detachPayments(tx: Tx, leaving: Job[]): Promise<void> {
   await payments.updateWhere(tx, theirs, { jobId: null });
 }
 
-const CONTACT_COPY = { contactName: 'name', contactPhone: 'phone' } as const;
-export const showContactsOnRequests = copyFromContacts(paymentRequests, CONTACT_COPY);
-export const showContactsOnPayments = copyFromContacts(payments, CONTACT_COPY);
+export const showContactsOnRequests = copyFromContacts(paymentRequests, NAME_AND_NUMBER);
+export const showContactsOnPayments = copyFromContacts(payments, NAME_AND_NUMBER);

@@ -3,7 +3,7 @@ import { contacts } from '../contacts/table.ts';
 import { csvFile } from '../core/csv.ts';
 import { Refusal } from '../core/refusal.ts';
 import { readPage } from '../database/paging.ts';
-import type { InBusiness, Transact, Tx } from '../database/tx.ts';
+import { forBusiness, type InBusiness, type Transact, type Tx } from '../database/tx.ts';
 import type { Handlers, MemberSession } from '../http/handler.ts';
 import { jobs } from '../schedule/tables.ts';
 import { getJob } from '../schedule/visits.ts';
@@ -34,9 +34,7 @@ export function paymentHandlers(
 ): Handlers<typeof paymentRoutes & typeof bookRoutes> {
   const { transact, payments: gateway, appUrl } = parts;
 
-  function businessOf({ member: { businessId } }: MemberSession): InBusiness {
-    return (work) => transact({ businessId }, work);
-  }
+  const businessOf = ({ member }: MemberSession): InBusiness => forBusiness(transact, member);
 
   return {
     async listPaymentRequests(tx, _actor, input) {

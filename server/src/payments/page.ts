@@ -1,6 +1,6 @@
 import { formatMoney, isPayable, localTime, type PaymentRequest } from '@sbm/contract';
 import { html } from 'hono/html';
-import type { Transact, Tx } from '../database/tx.ts';
+import { forBusiness, type Transact, type Tx } from '../database/tx.ts';
 import { button, notice, type Html, type PageContent } from '../pages/frame.ts';
 import type { Link } from '../pages/links.ts';
 import type { CustomerPage } from '../pages/serve.ts';
@@ -81,7 +81,6 @@ export function payPage(gateway: PaymentGateway, transact: Transact): CustomerPa
     data: async (tx, link) => ({
       isAtProvider: (await liveCheckout(tx, link.subjectId))?.status === 'open',
     }),
-    press: ({ businessId, subjectId }) =>
-      openCheckout(gateway, (work) => transact({ businessId }, work), subjectId),
+    press: (link) => openCheckout(gateway, forBusiness(transact, link), link.subjectId),
   };
 }

@@ -1,7 +1,7 @@
 import { addTime, DAY, HOUR, isPayable, MINUTE } from '@sbm/contract';
 import { z } from 'zod';
 import { unlessDeleted } from '../core/refusal.ts';
-import type { InBusiness, Transact, Tx } from '../database/tx.ts';
+import { forBusiness, type InBusiness, type Transact, type Tx } from '../database/tx.ts';
 import type { TaskHandler } from '../tasks/task.ts';
 import { followUp } from './follow-ups.ts';
 import {
@@ -105,7 +105,7 @@ export function receivePaymentNews(
   const receive: ReceivePaymentNews = async (reference, from) => {
     const ids = readReference(reference);
     if (!ids) return;
-    const inBusiness: InBusiness = (work) => transact({ businessId: ids.businessId }, work);
+    const inBusiness = forBusiness(transact, ids);
     const { checkout } = await inBusiness((tx) => getCheckout(tx, ids.checkoutId));
     if (!from || from.account === checkout.account)
       await reconcile(gateway, inBusiness, checkout.id);

@@ -5,6 +5,7 @@ import {
   type CheckedInput,
   type Payment,
 } from '@sbm/contract';
+import { movesForward } from '../core/progress.ts';
 import { invalid } from '../core/refusal.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
@@ -41,7 +42,7 @@ async function addRefund(
 }
 
 async function advance(tx: Tx, refund: Refund, status: Refund['status'], why = ''): Promise<void> {
-  if (PROGRESS.indexOf(status) <= PROGRESS.indexOf(refund.status)) return;
+  if (!movesForward(PROGRESS, refund.status, status)) return;
   const { id, paymentId, amountCents, byName } = refund;
   await tx.db.updateTable('refunds').set({ status }).where('id', '=', id).execute();
   const payment = await payments.get(tx, paymentId);

@@ -6,6 +6,7 @@ import {
   REQUEST_TOPIC,
   type PaymentRequest,
 } from '@sbm/contract';
+import { movesForward } from '../core/progress.ts';
 import { notFound } from '../core/refusal.ts';
 import type { Tx } from '../database/tx.ts';
 import { noteInThread } from '../inbox/notes.ts';
@@ -125,7 +126,7 @@ export async function settle(tx: Tx, id: string, reported: ProviderPayment): Pro
   const { checkout, request } = await getCheckout(tx, id);
   const { status, dispute } = reported;
 
-  if (PROGRESS.indexOf(status) > PROGRESS.indexOf(checkout.status)) {
+  if (movesForward(PROGRESS, checkout.status, status)) {
     await tx.db.updateTable('checkouts').set({ status }).where('id', '=', id).execute();
     if (status === 'paid')
       await receiveMoney(tx, checkout, request, timeOfPayment(tx, checkout, reported));

@@ -1,7 +1,7 @@
 // Every write of a job's row goes through here, so that what hangs on a job hears of it.
 import { changedJob, type Job, type Member } from '@sbm/contract';
 import { markAsCustomers } from '../contacts/contacts.ts';
-import { copyFromContacts } from '../contacts/copies.ts';
+import { copyFromContacts, NAME_AND_NUMBER } from '../contacts/copies.ts';
 import { idsOf, isOneOf } from '../database/entity-table.ts';
 import { takeTurn } from '../database/turns.ts';
 import { Signal, type Tx } from '../database/tx.ts';
@@ -76,6 +76,5 @@ export async function unassignJobs(tx: Tx, member: Member): Promise<void> {
   await jobs.updateWhere(tx, theirs, { assigneeId: null });
 }
 
-const CONTACT_COPY = { contactName: 'name', contactPhone: 'phone' } as const;
-export const showContactsOnJobs = copyFromContacts(jobs, CONTACT_COPY);
-export const showContactsOnSeries = copyFromContacts(allSeries, CONTACT_COPY);
+export const showContactsOnJobs = copyFromContacts(jobs, NAME_AND_NUMBER);
+export const showContactsOnSeries = copyFromContacts(allSeries, NAME_AND_NUMBER);

@@ -85,9 +85,7 @@ export async function resendInvite(
 
 export async function deleteInvite(tx: Tx, inviteId: string): Promise<Invite> {
   await lockBusiness(tx);
-  const [deleted] = await invites.deleteWhere(tx, (eb) => eb('id', '=', inviteId));
-  if (!deleted) throw notFound('invite');
-  return deleted;
+  return invites.delete(tx, inviteId);
 }
 
 export async function revokeInvitesSentBy(tx: Tx, member: Member): Promise<void> {

@@ -1,5 +1,5 @@
 import { savedReplyKind, savedReplyRoutes, type SavedReply } from '@sbm/contract';
-import { entityTable, isOneOf } from '../database/entity-table.ts';
+import { entityTable } from '../database/entity-table.ts';
 import { readPage } from '../database/paging.ts';
 import type { EntityColumns } from '../database/tables.ts';
 import type { Handlers } from '../http/handler.ts';
@@ -19,7 +19,6 @@ export const savedReplyHandlers: Handlers<typeof savedReplyRoutes> = {
   updateSavedReply: (tx, _actor, { savedReplyId, ...changes }) =>
     savedReplies.update(tx, savedReplyId, changes),
   async deleteSavedReply(tx, _actor, { savedReplyId }) {
-    const { id } = await savedReplies.lock(tx, savedReplyId);
-    await savedReplies.deleteWhere(tx, isOneOf('id', [id]));
+    await savedReplies.delete(tx, savedReplyId);
   },
 };

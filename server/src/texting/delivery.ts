@@ -1,5 +1,6 @@
 import { toStorable, type TextStatus } from '@sbm/contract';
 import { z } from 'zod';
+import { movesForward } from '../core/progress.ts';
 import type { Tx } from '../database/tx.ts';
 import { decideConsent, lockPhone } from './consent.ts';
 import type { DeliveryStatus, Failure } from './gateway.ts';
@@ -39,7 +40,7 @@ export function statusAfter(
   // Once the carrier has a text it has left our queue, whatever the carrier's own queue does.
   const status = reported === 'queued' ? 'sent' : reported;
   if (text.providerId === null) return status;
-  return PROGRESS.indexOf(status) > PROGRESS.indexOf(text.status) ? status : text.status;
+  return movesForward(PROGRESS, text.status, status) ? status : text.status;
 }
 
 export async function applyDelivery(tx: Tx, text: Text, delivery: Delivery): Promise<void> {
