@@ -8,7 +8,7 @@ export function exitOnProblem(error: unknown): never {
 }
 
 /** A failed connection to a name with several addresses has only a code. */
-export function reasonOf(error: unknown): string {
+function reasonOf(error: unknown): string {
   const { message, code, cause } = error as NodeJS.ErrnoException;
   return cause ? reasonOf(cause) : message || String(code);
 }

@@ -88,7 +88,7 @@ export function parseColumnChoices(choices = ''): Map<number, ColumnMeaning> {
 
 const COLUMN_CHOICES = new RegExp(`^(\\d{1,4}:(${columnMeaning.options.join('|')})(,|$))*$`);
 
-export const importOptions = z.object({
+const importOptions = z.object({
   encoding: field.text('An encoding', 40).toLowerCase().optional().describe('UTF-8 if left out.'),
   preview: field.flag.optional().describe('Answers what would happen, and stores nothing.'),
   tag: tag.optional().describe('Added to everyone in the file.'),
@@ -121,7 +121,7 @@ const importedRow = z.object({
 
 export type ImportedRow = z.output<typeof importedRow>;
 
-export const importReport = z.object({
+const importReport = z.object({
   format: z.enum(['csv', 'xlsx', 'vcard']),
   sheets: z.array(z.string()).describe("A workbook's sheets with phone numbers. One is read."),
   sheet: z.string().nullable(),

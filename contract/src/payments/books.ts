@@ -10,7 +10,7 @@ import { paymentRequestKind } from './request.ts';
 const period = z.object({ from: field.instant, to: field.instant });
 const sum = z.object({ count: z.int(), cents: z.int() });
 
-export const payoutStatus = z.enum(['not_connected', 'unfinished', 'ready']);
+const payoutStatus = z.enum(['not_connected', 'unfinished', 'ready']);
 
 export type PayoutStatus = z.output<typeof payoutStatus>;
 

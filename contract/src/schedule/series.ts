@@ -31,7 +31,7 @@ function hex(value: number, digits: number): string {
   return value.toString(16).padStart(digits, '0').slice(-digits);
 }
 
-export function visitId({ id, edition }: Pick<Series, 'id' | 'edition'>, date: string): string {
+function visitId({ id, edition }: Pick<Series, 'id' | 'edition'>, date: string): string {
   return hex(toDayNumber(date), 4) + hex(edition, 2) + seriesStem(id);
 }
 

@@ -12,7 +12,7 @@ import {
 } from './placeholders.ts';
 
 /** Leaves room in one text for what the placeholders bring. */
-export const MAX_TEMPLATE_LENGTH = 600;
+const MAX_TEMPLATE_LENGTH = 600;
 
 /** The wording of a text that the product writes. Owners change it like any setting. */
 export interface Template<Name extends string = string> extends Setting<Name, string> {

@@ -27,33 +27,19 @@ async function checkWebhook(stripe: Stripe, url: string): Promise<string[]> {
   return [`Stripe has no webhook endpoint at ${url} for events on connected accounts.`];
 }
 
-/**
- * What is wrong, in plain words. It only reads. Stripe never tells an endpoint's signing secret
- * again, so only its form can be checked.
- */
+/** What is wrong, in plain words. Stripe never tells a signing secret again, so that goes unchecked. */
 export async function checkStripe(
   settings: StripeSettings & { publicUrl: string },
 ): Promise<string[]> {
-  const { secretKey, webhookSecret, publicUrl } = settings;
-  const problems = webhookSecret.startsWith('whsec_')
-    ? []
-    : ["Stripe's webhook secret must start with whsec_."];
-  if (!/^[sr]k_(live|test)_\w+$/.test(secretKey)) {
-    return [
-      "Stripe's secret key must start with sk_ or rk_. The one with pk_ is the public key.",
-      ...problems,
-    ];
-  }
-
   const stripe = createStripe(settings);
   const found = await Promise.all([
     stripe.v2.core.accounts.list({ limit: 1 }).then(
       () => [],
       (error: unknown) => explain(error, 'the connected accounts, which needs Connect'),
     ),
-    checkWebhook(stripe, new URL(STRIPE_CALLBACK_PATH, publicUrl).href).catch((error: unknown) =>
-      explain(error, 'the webhook endpoints'),
+    checkWebhook(stripe, new URL(STRIPE_CALLBACK_PATH, settings.publicUrl).href).catch(
+      (error: unknown) => explain(error, 'the webhook endpoints'),
     ),
   ]);
-  return [...new Set([...found.flat(), ...problems])];
+  return [...new Set(found.flat())];
 }

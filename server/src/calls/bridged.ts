@@ -75,7 +75,11 @@ export async function startCall(
 
   const from = businessNumber(tx);
   const entry = await messages.insert(tx, {
-    ...{ id, conversationId, sentById: actor.id, sentByName: actor.name, createdAt: tx.now },
+    id,
+    conversationId,
+    sentById: actor.id,
+    sentByName: actor.name,
+    createdAt: tx.now,
     direction: 'out',
     channel: 'call',
     status: 'sent',

@@ -33,7 +33,7 @@ export const HANG_UP: CallStep = { step: 'hang-up' };
 
 /** Ends a call of which the carrier told us no end, and later forgets how it was rung. */
 export const closeCall = new Task('close-call', z.object({ callId: z.guid() }));
-export const LONGEST_RING = 5 * MINUTE;
+const LONGEST_RING = 5 * MINUTE;
 export const LONGEST_CALL = 5 * HOUR;
 
 export async function openCall(

@@ -80,15 +80,3 @@ function toPage<E extends Entity>(found: E[], order: ListOrder, limit: number): 
   const key = last && JSON.stringify(sortKey(order, last));
   return { items, nextCursor: key ? Buffer.from(key).toString('base64url') : null };
 }
-
-/** Everything in a list, a page at a time, for an export that never holds it all. */
-export async function* everyItem<Item>(
-  read: (cursor: string | null) => Promise<Page<Item>>,
-): AsyncGenerator<Item> {
-  let cursor: string | null = null;
-  do {
-    const page: Page<Item> = await read(cursor);
-    yield* page.items;
-    cursor = page.nextCursor;
-  } while (cursor);
-}

@@ -53,7 +53,12 @@ export async function admitFiles(
   const rows = files
     .slice(0, isFull ? 0 : Math.max(DAILY_QUOTA.files - today.length, 0))
     .map(({ url: sourceUrl, contentType, attachment: { id, kind, name } }) => ({
-      ...{ id, kind, name, contentType, sourceUrl, contactId },
+      id,
+      kind,
+      name,
+      contentType,
+      sourceUrl,
+      contactId,
       isInbound: true,
       createdAt: tx.now,
     }));

@@ -103,9 +103,16 @@ export async function* ledgerRows(
       const { date, time } = toWallClock(entry.at, timeZone);
       const customer = nameOrNumber(entry.contactName, entry.contactPhone) || 'Deleted contact';
       yield [
-        ...[date, time, KINDS[entry.kind], paymentMethodLabels[entry.method]],
-        ...[entry.amountCents / 100, entry.currency],
-        ...[customer, entry.description, entry.byName, entry.paymentId],
+        date,
+        time,
+        KINDS[entry.kind],
+        paymentMethodLabels[entry.method],
+        entry.amountCents / 100,
+        entry.currency,
+        customer,
+        entry.description,
+        entry.byName,
+        entry.paymentId,
       ];
       after = entry;
     }

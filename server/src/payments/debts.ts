@@ -36,8 +36,14 @@ async function keepBalance(tx: Tx, request: PaymentRequest, amountCents: number)
   if (!contactId || amountCents < SMALLEST_PAYMENT) return;
   if (jobId && (await jobs.get(tx, jobId)).priceCents !== null) return;
   await addRequest(tx, {
-    ...{ ...billedToOf(request), amountCents, currency, isDeposit, requestedById },
-    ...{ status: 'expired', expiresAt: tx.now, createdAt: tx.now },
+    ...billedToOf(request),
+    amountCents,
+    currency,
+    isDeposit,
+    requestedById,
+    status: 'expired',
+    expiresAt: tx.now,
+    createdAt: tx.now,
   });
 }
 

@@ -58,7 +58,11 @@ export async function recordPayment(
   const billed = await billTo(tx, input);
   const request = await findRequest(tx, input, actor.doneAt);
   const payment = await addPayment(tx, {
-    ...{ id, ...billed, method, amountCents, requestId: request?.id },
+    id,
+    ...billed,
+    method,
+    amountCents,
+    requestId: request?.id,
     jobId: billed.jobId ?? request?.jobId,
     description: input.description || (request ?? billed).description,
     currency: request?.currency ?? readSetting(tx.business, businessCurrency),

@@ -57,7 +57,10 @@ export async function billTo(
   const job = jobId ? await lockJob(tx, jobId) : undefined;
   if (job && job.contactId !== contactId) throw invalid('This job is for someone else.', 'jobId');
   return {
-    ...{ contactId, contactName, contactPhone, conversationId },
+    contactId,
+    contactName,
+    contactPhone,
+    conversationId,
     jobId: job?.id ?? null,
     description: description || (job?.service ?? ''),
   };
@@ -113,7 +116,10 @@ export async function requestPayment(
   { id, amountCents, isDeposit, ...input }: CheckedInput<'requestPayment'>,
 ): Promise<PaymentRequest> {
   const request = await addRequest(tx, {
-    ...{ id, amountCents, isDeposit, ...(await billTo(tx, input)) },
+    id,
+    amountCents,
+    isDeposit,
+    ...(await billTo(tx, input)),
     currency: readSetting(tx.business, businessCurrency),
     expiresAt: addTime(tx.now, LINK_DAYS * DAY),
     requestedById: actor.id,

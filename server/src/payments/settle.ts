@@ -50,7 +50,12 @@ async function receiveMoney(
   const { id, requestId, amountCents, currency } = checkout;
   const payment = await addPayment(tx, {
     ...billedToOf(request ?? billedToNobody),
-    ...{ id, requestId, amountCents, currency, paidAt, method: 'card' },
+    id,
+    requestId,
+    amountCents,
+    currency,
+    paidAt,
+    method: 'card',
   });
   if (!request?.contactId) {
     return warnOwners(

@@ -24,7 +24,12 @@ async function rememberCheckout(
   await tx.db
     .insertInto('checkouts')
     .values({
-      ...{ id, providerId, account, amountCents, currency, status },
+      id,
+      providerId,
+      account,
+      amountCents,
+      currency,
+      status,
       requestId: request?.id,
       createdAt: tx.now,
     })

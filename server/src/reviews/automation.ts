@@ -115,7 +115,10 @@ export async function inviteAfterPayment(
   const reason = (isEarly ? whyNotHold(job) : null) ?? (await whySkip(tx, contactId));
   const delay = tx.business.reviewDelayMinutes;
   const invite = await reviewInvites.insert(tx, {
-    ...{ contactId, conversationId, reason, status: reason ? 'skipped' : 'pending' },
+    contactId,
+    conversationId,
+    reason,
+    status: reason ? 'skipped' : 'pending',
     trigger: 'payment',
     paymentId: payment.id,
     waitsForJobId: isEarly ? jobId : null,

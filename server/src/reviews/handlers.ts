@@ -54,7 +54,9 @@ export const reviewHandlers: Handlers<typeof reviewRoutes> = {
       throw new Refusal(409, 'recently_invited', `They already had a review invite (${day}).`);
     }
     const invite = await reviewInvites.insert(tx, {
-      ...{ id, contactId, conversationId },
+      id,
+      contactId,
+      conversationId,
       trigger: 'manual',
       scheduledAt: tx.now,
       createdAt: tx.now,

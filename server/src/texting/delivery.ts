@@ -43,7 +43,7 @@ export function statusAfter(
   return movesForward(PROGRESS, text.status, status) ? status : text.status;
 }
 
-export async function applyDelivery(tx: Tx, text: Text, delivery: Delivery): Promise<void> {
+async function applyDelivery(tx: Tx, text: Text, delivery: Delivery): Promise<void> {
   const status = statusAfter(text, delivery.status);
   if (status === text.status && text.providerId !== null) return;
   const reason =

@@ -85,7 +85,9 @@ export async function startTracking(
   refuseUnlessTextable(await conversations.lock(tx, job.conversationId));
   await endSessions(tx, (eb) => eb('memberId', '=', actor.id).or('jobId', '=', jobId));
   const session = await trackingSessions.insert(tx, {
-    ...{ id, jobId, memberId: actor.id },
+    id,
+    jobId,
+    memberId: actor.id,
     url: await createLink(tx, { page: TRACKING_PAGE, subjectId: id, contactId: job.contactId }),
     expiresAt: trackingEnd(tx.now),
   });

@@ -62,11 +62,7 @@ async function importBatch(tx: Tx, people: Listed[], options: PlanOptions): Prom
   ];
 }
 
-export async function importFile(
-  tx: Tx,
-  file: ContactFile,
-  options: PlanOptions,
-): Promise<ImportReport> {
+async function importFile(tx: Tx, file: ContactFile, options: PlanOptions): Promise<ImportReport> {
   if (!options.preview) await takeTurn(tx, 'import');
   const report = startReport(file);
   const changed = new Set<string>();

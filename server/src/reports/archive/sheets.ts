@@ -31,7 +31,7 @@ async function* sheet<Row>(rows: AsyncIterable<Row> | Row[], columns: Columns<Ro
   for await (const row of rows) yield cells.map((cell) => cell(row));
 }
 
-function localTime({ timeZone }: Source, instant: string | null): string | null {
+function timeCell({ timeZone }: Source, instant: string | null): string | null {
   if (!instant) return null;
   const { date, time } = toWallClock(instant, timeZone);
   return `${date} ${time}`;
@@ -85,7 +85,7 @@ export function threadSheet(source: Source): Sheet {
   );
   return sheet(messages, {
     ...customerColumns,
-    Time: (message) => localTime(source, message.createdAt),
+    Time: (message) => timeCell(source, message.createdAt),
     Kind: (message) => (message.channel === 'sms' ? 'text' : message.channel),
     Direction: (message) => message.direction,
     By: (message) => message.sentByName,
@@ -104,13 +104,13 @@ export function jobSheet(source: Source): Sheet {
   return sheet(
     readById(source.inBusiness, (tx) => jobs.select(tx)),
     {
-      Start: (job) => localTime(source, job.start),
-      End: (job) => localTime(source, job.end),
+      Start: (job) => timeCell(source, job.start),
+      End: (job) => timeCell(source, job.end),
       Status: (job) => jobStatusLabels[job.status],
       ...workColumns(source),
       Paid: (job) => job.paidCents / 100,
-      Started: (job) => localTime(source, job.startedAt),
-      Completed: (job) => localTime(source, job.completedAt),
+      Started: (job) => timeCell(source, job.startedAt),
+      Completed: (job) => timeCell(source, job.completedAt),
       'Repeating job': (job) => job.seriesId,
     },
   );
@@ -136,7 +136,7 @@ export function requestSheet(source: Source): Sheet {
   return sheet(
     readById(source.inBusiness, (tx) => paymentRequests.select(tx)),
     {
-      Requested: (request) => localTime(source, request.createdAt),
+      Requested: (request) => timeCell(source, request.createdAt),
       ...customerColumns,
       Description: (request) => request.description,
       Amount: (request) => request.amountCents / 100,
@@ -167,6 +167,6 @@ export function optOutSheet(source: Source): Sheet {
   return sheet(optOuts, {
     Phone: ({ phone }) => formatPhone(phone),
     State: ({ consent }) => consent.replaceAll('_', ' '),
-    Since: ({ since }) => localTime(source, since),
+    Since: ({ since }) => timeCell(source, since),
   });
 }
