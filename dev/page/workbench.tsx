@@ -5,7 +5,7 @@ import { MemberPhones } from './calls/member-phones.tsx';
 import { useLive, useRemembered } from './data.ts';
 import { Masthead } from './masthead.tsx';
 import { ClockPanel } from './panels/clock.tsx';
-import { CarrierFaults } from './panels/faults.tsx';
+import { Faults } from './panels/faults.tsx';
 import { FirstSteps } from './panels/first-steps.tsx';
 import { Mailbox } from './panels/mailbox.tsx';
 import { Pushes } from './panels/pushes.tsx';
@@ -59,7 +59,7 @@ export function Workbench(): ReactNode {
           <div className="column">
             <SampleData business={business} details={details} />
             <ClockPanel time={time} />
-            <CarrierFaults />
+            <Faults />
           </div>
         </main>
       )}

@@ -21,8 +21,8 @@ test('the /dev page plays the customer, the carrier and the clock', async ({
   const dev = await open('/dev', { size: 'desk' });
   await dev.getByLabel('Business', { exact: true }).selectOption(team.business.id);
   await expect(dev.getByText(`To ${team.owner.member.email}`)).toBeVisible();
-  await button(dev, 'Give each member a pretend phone').click();
-  await expect(button(dev, 'Every member has a phone')).toBeVisible();
+  await button(dev, 'Collect the team’s pushes').click();
+  await expect(button(dev, 'Collecting pushes')).toBeVisible();
 
   await dev.getByLabel('Their number').fill('646 555 0142');
   await dev.getByLabel('Text message').fill('Need a quote for AC repair');
@@ -30,13 +30,16 @@ test('the /dev page plays the customer, the carrier and the clock', async ({
   await expect(dev.getByText(`New lead: ${formatPhone('+16465550142')}`)).toBeVisible();
 
   await inboxRows(app).click();
-  await dev.getByRole('radio', { name: 'Rejects' }).check();
+  await dev.getByRole('combobox', { name: 'Carrier' }).selectOption('Rejects');
   await expect.poll(() => team.owner.dev('/faults')).toMatchObject({ carrier: 'rejects' });
   await reply(app, 'Prices are at https://example.com/prices');
   await expect(thread(app)).toContainText('Failed');
   await team.owner.dev('/faults', { carrier: 'ok' });
   await button(app, 'Retry').click();
   await expect(dev.getByRole('log').getByRole('link')).toHaveText('https://example.com/prices');
+
+  await dev.getByRole('combobox', { name: 'Payment provider' }).selectOption('Down');
+  await expect.poll(() => team.owner.attempt('getPayoutStatus')).toMatchObject({ status: 503 });
 
   await button(dev, 'Next 9 PM').click();
   await expect(dev.getByRole('region', { name: 'Clock' })).toContainText('9:00 PM');

@@ -1,55 +1,75 @@
-import { RadioTower } from 'lucide-react';
+import { Unplug } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useLive, usePost } from '../data.ts';
 import { Panel, Problem } from '../parts/panel.tsx';
 
-type Choices = Record<string, [label: string, effect: string]>;
-
-const CARRIER: Choices = {
-  ok: ['Working', 'Texts are sent, and delivered a moment later.'],
-  down: ['Down', 'Texts are retried three times, then fail.'],
-  slow: ['Slow', 'Texts hang until they time out or you switch back.'],
-  'loses-answer': ['Loses its answer', 'Texts go out unconfirmed, and must not go twice.'],
-  rejects: ['Rejects', 'Texts fail at once, as they would to a landline.'],
-  unregistered: ['Number not registered', 'Texts are blocked, and the owner is told what to do.'],
-};
-
-function FaultSwitch({ gateway, choices }: { gateway: string; choices: Choices }): ReactNode {
-  const { data: faults } = useLive<Record<string, string>>('/faults');
-  const { send, isBusy, problem } = usePost('/faults');
-  const [wanted, setWanted] = useState<string>();
-  const shown = isBusy ? wanted : faults?.[gateway];
-
-  function choose(fault: string): void {
-    setWanted(fault);
-    void send({ [gateway]: fault });
-  }
-
-  return (
-    <div role="radiogroup" aria-label={`State of the ${gateway}`}>
-      {Object.entries(choices).map(([fault, [label, effect]]) => (
-        <label key={fault} className={fault === 'ok' ? 'choice' : 'choice fault'}>
-          <input
-            type="radio"
-            name={gateway}
-            checked={shown === fault}
-            onChange={() => choose(fault)}
-          />
-          <span>
-            <strong>{label}</strong>
-            <span className="hint">{effect}</span>
-          </span>
-        </label>
-      ))}
-      <Problem>{problem}</Problem>
-    </div>
-  );
+interface Gateway {
+  name: string;
+  label: string;
+  faults: Record<string, [label: string, effect: string]>;
 }
 
-export function CarrierFaults(): ReactNode {
+const GATEWAYS: Gateway[] = [
+  {
+    name: 'carrier',
+    label: 'Carrier',
+    faults: {
+      down: ['Down', 'Texts are retried three times, then fail.'],
+      slow: ['Slow', 'Texts hang until they time out or you switch back.'],
+      'loses-answer': ['Loses its answer', 'Texts go out unconfirmed, and must not go twice.'],
+      rejects: ['Rejects', 'Texts fail at once, as they would to a landline.'],
+      unregistered: [
+        'Number not registered',
+        'Texts are blocked, and the owner is told what to do.',
+      ],
+    },
+  },
+  {
+    name: 'payments',
+    label: 'Payment provider',
+    faults: { down: ['Down', 'Payments cannot be requested or refunded.'] },
+  },
+];
+
+export function Faults(): ReactNode {
+  const { data: stored } = useLive<Record<string, string>>('/faults');
+  const { send, isBusy, problem } = usePost('/faults');
+  const [wanted, setWanted] = useState<Record<string, string>>();
+  const shown = { ...stored, ...(isBusy && wanted) };
+
+  function choose(change: Record<string, string>): void {
+    setWanted(change);
+    void send(change);
+  }
+
+  const effectOn = ({ name, faults }: Gateway): string | undefined =>
+    faults[shown[name] ?? '']?.[1];
+  const effects = GATEWAYS.flatMap((gateway) => effectOn(gateway) ?? []).join(' ');
   return (
-    <Panel icon={RadioTower} title="Carrier">
-      <FaultSwitch gateway="carrier" choices={CARRIER} />
+    <Panel icon={Unplug} title="Faults">
+      <div className="fields">
+        {GATEWAYS.map((gateway) => (
+          <label key={gateway.name}>
+            {gateway.label}
+            <select
+              className={effectOn(gateway) && 'fault'}
+              value={shown[gateway.name] ?? 'ok'}
+              onChange={({ target }) => choose({ [gateway.name]: target.value })}
+            >
+              <option value="ok">Working</option>
+              {Object.entries(gateway.faults).map(([fault, [label]]) => (
+                <option key={fault} value={fault}>
+                  {label}
+                </option>
+              ))}
+            </select>
+          </label>
+        ))}
+      </div>
+      <p className="hint" role="status">
+        {effects || 'Break one to see how the app copes.'}
+      </p>
+      <Problem>{problem}</Problem>
     </Panel>
   );
 }

@@ -48,14 +48,14 @@ export function Pushes({ businessId, members, time }: Props): ReactNode {
         path="/pretend-phones"
         businessId={businessId}
         isDone={phones > 0 && phones === members.length}
-        label="Give each member a pretend phone"
-        doneLabel="Every member has a phone"
+        label="Collect the team’s pushes"
+        doneLabel="Collecting pushes"
       />
       {pushes.length === 0 ? (
         <p className="empty">
           {phones > 0
             ? 'No pushes yet. Text the business to see what its lock screens show.'
-            : 'Pushes go to phones, and a browser is not one. Pretend phones collect them here.'}
+            : 'See here what the team’s lock screens would show.'}
         </p>
       ) : (
         <ul className="rows" tabIndex={0} aria-label="Pushes, newest first">

@@ -96,39 +96,10 @@ input[aria-invalid='true'] {
   }
 }
 
-.choice {
-  display: flex;
-  align-items: center;
-  gap: 12px;
-  margin-inline: -8px;
-  padding: 8px;
-  border-radius: 6px;
-  font: var(--small);
-  cursor: pointer;
-
-  &:hover {
-    box-shadow: var(--hover);
-  }
-
-  &:has(:checked) {
-    background: var(--selected);
-  }
-
-  &.fault:has(:checked) {
-    background: var(--warning-soft);
-    color: var(--warning);
-  }
-
-  input {
-    flex: none;
-    width: 20px;
-    height: 20px;
-    accent-color: var(--text);
-  }
-
-  strong {
-    display: block;
-  }
+select.fault {
+  border-color: var(--warning);
+  background: var(--warning-soft);
+  color: var(--warning);
 }
 
 .problem {
