@@ -1,7 +1,7 @@
 import { conversationPath } from '@sbm/contract';
-import { button, createTeam, expect, inboxRows, test, thread } from './support/index.ts';
+import { button, composer, createTeam, expect, inboxRows, test, thread } from './support/index.ts';
 
-test('an alert shows as a banner, which opens its conversation', async ({ team, open }) => {
+test('an alert shows as a banner, and its reply takes two taps', async ({ team, open }) => {
   const page = await open('/settings', { as: team.owner });
   await expect(button(page, 'Sign out')).toBeVisible();
 
@@ -11,8 +11,15 @@ test('an alert shows as a banner, which opens its conversation', async ({ team, 
   await expect(page).toHaveURL(conversationPath(id));
   await expect(thread(page)).toContainText('Water heater is leaking');
   await expect(page.getByRole('alert')).toBeHidden();
+  await expect(composer(page)).toBeFocused();
+  await page.keyboard.type('On my way');
+  await button(page, 'Send').click();
+  await expect(thread(page)).toContainText('On my way');
+  for (const action of ['Call', 'Send review invite', 'Assign', 'Lead'])
+    await expect(button(page, action)).toBeInViewport({ ratio: 0.9 });
+
   await button(page, 'Back').click();
-  await expect(inboxRows(page)).toContainText('Water heater is leaking');
+  await expect(inboxRows(page)).toContainText('On my way');
   await expect(inboxRows(page).getByLabel('Unread')).toBeHidden();
 });
 

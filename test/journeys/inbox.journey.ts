@@ -128,7 +128,7 @@ test('a conversation is started, assigned and closed, and reopens when the custo
   await button(page, 'Assign').click();
   await dialog(page, 'Assign to').getByText('Luis Ortega').click();
   await expect(page.getByText('Assigned to Luis Ortega')).toBeVisible();
-  await button(page, 'Close').click();
+  await button(page, 'Close conversation').click();
   await expect(button(page, 'All, 0')).toBeVisible();
   await button(page, 'Closed').click();
   await expect(inboxRows(page)).toContainText('(646) 555-0142');

@@ -1,26 +1,18 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import {
-  Icon,
-  makeStyles,
-  radius,
-  sizes,
-  space,
-  Text,
-  Touchable,
-  useIsDesk,
-  type Glyph,
-} from '@/ui';
+import { View } from 'react-native';
+import { Icon, makeStyles, radius, sizes, space, Text, Touchable, type Glyph } from '@/ui';
 
 interface ActionButtonProps {
   label: string;
+  /** The one word of a longer label that stands under the icon. */
+  caption?: string;
   icon: Glyph;
   onPress: () => unknown;
   /** Makes it a toggle. */
   on?: boolean;
 }
 
-export function ActionButton({ label, icon, onPress, on }: ActionButtonProps): ReactNode {
+export function ActionButton({ label, caption, icon, onPress, on }: ActionButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
@@ -28,54 +20,42 @@ export function ActionButton({ label, icon, onPress, on }: ActionButtonProps): R
       aria-pressed={on}
       accessibilityState={{ selected: on }}
       onPress={() => void onPress()}
-      style={styles.button}
+      style={[styles.button, on && styles.on]}
     >
-      <View style={[styles.face, on && styles.on]}>
-        <Icon icon={icon} color={on ? 'accent' : 'muted'} />
-        <Text variant="label" color={on ? 'accent' : 'text'}>
-          {label}
-        </Text>
-      </View>
+      <Icon icon={icon} color={on ? 'accent' : 'text'} />
+      <Text variant="caption" color={on ? 'accent' : 'muted'}>
+        {caption ?? label}
+      </Text>
     </Touchable>
   );
 }
 
-/** Buttons that do not fit wrap at a desk, and scroll sideways under a thumb. */
+/** All of it is in view on the narrowest phone. With large text it wraps. */
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const isDesk = useIsDesk();
-  const buttons = (
-    <View role="group" aria-label="Actions" style={[styles.bar, isDesk && styles.wrapped]}>
+  return (
+    <View role="group" aria-label="Actions" style={styles.bar}>
       {children}
     </View>
-  );
-  if (isDesk) return buttons;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-    >
-      {buttons}
-    </ScrollView>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  bar: { flexDirection: 'row', paddingHorizontal: space.sm, paddingVertical: space.xxs },
-  wrapped: { flexWrap: 'wrap' },
-  button: {
-    minHeight: sizes.touch,
-    justifyContent: 'center',
-    paddingHorizontal: space.xs,
-    borderRadius: radius.control,
-  },
-  face: {
-    minHeight: 34,
+  bar: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs + space.xxs,
+    flexWrap: 'wrap',
     paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
+  button: {
+    flexGrow: 1,
+    minWidth: sizes.touch,
+    maxWidth: 88,
+    minHeight: sizes.touch,
+    alignItems: 'center',
+    gap: space.xxs,
+    paddingHorizontal: space.xxs,
+    paddingVertical: space.xs,
     borderRadius: radius.control,
   },
   on: { backgroundColor: colors.accentSoft },

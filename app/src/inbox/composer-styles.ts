@@ -1,7 +1,7 @@
 import { makeStyles, radius, sizes, space, typeScale } from '@/ui';
 
 export const useComposerStyles = makeStyles((colors) => ({
-  composer: { paddingHorizontal: space.md, paddingBottom: space.md },
+  composer: { paddingHorizontal: space.md, paddingVertical: space.xs },
   input: {
     ...typeScale.body,
     flex: 1,

@@ -14,12 +14,13 @@ import { useDraft, useSync } from '@/sync';
 import { SavedReplyButton } from '@/templates/saved-reply-button';
 import { Column, IconButton, Inline, messageOf, Notice, Text, useColors } from '@/ui';
 import { useComposerStyles } from './composer-styles';
+import { ComposerTools, type ComposerMode } from './composer-tools';
 import { PictureTray, useDraftPictures } from './draft-pictures';
-import { ComposerModes, type ComposerMode } from './teamwork/composer-modes';
 import { SendLaterButton } from './teamwork/send-later';
 import { useSeenReply } from './teamwork/use-seen-reply';
-import { WaitControls } from './teamwork/waiting';
+import { EndWaitButton } from './teamwork/waiting';
 import { useComposerInput } from './use-composer-input';
+import { useReplyFocus } from './use-reply-focus';
 
 const COUNTED_FROM = MAX_TEXT_LENGTH - 200;
 
@@ -84,31 +85,16 @@ export function Composer({
   }
 
   const platformProps = useComposerInput({ input, text, onSend: () => void send() });
+  useReplyFocus(input);
 
   return (
     <Column gap="sm" style={styles.composer}>
       {!!blocked && <Notice tone="warning" icon={Ban} message={blocked} />}
       {!blocked && consent !== 'allowed' && <Notice message={consentWording[consent].meaning} />}
       {!!refusal && <Notice tone="danger" message={refusal} />}
-      <ComposerModes mode="text" onChange={onMode}>
-        {canSend ? (
-          <SendLaterButton onChoose={send} />
-        ) : (
-          <WaitControls conversation={conversation} />
-        )}
-      </ComposerModes>
       <PictureTray pictures={pictures} />
       {(!blocked || hasDraft) && (
         <Inline gap="sm" align="flex-end">
-          <Inline>
-            <AddPictureButton input={pictures} />
-            <SavedReplyButton
-              contactName={contactName}
-              text={text}
-              onChange={setText}
-              input={input}
-            />
-          </Inline>
           <TextInput
             ref={input}
             multiline
@@ -133,6 +119,29 @@ export function Composer({
         </Inline>
       )}
       <LengthCounter length={length} />
+      <ComposerTools
+        mode="text"
+        onMode={onMode}
+        end={
+          canSend ? (
+            <SendLaterButton onChoose={send} />
+          ) : (
+            <EndWaitButton conversation={conversation} />
+          )
+        }
+      >
+        {!blocked && (
+          <>
+            <AddPictureButton input={pictures} />
+            <SavedReplyButton
+              contactName={contactName}
+              text={text}
+              onChange={setText}
+              input={input}
+            />
+          </>
+        )}
+      </ComposerTools>
     </Column>
   );
 }

@@ -6,7 +6,16 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useList, useMe, useSync } from '@/sync';
-import { Avatar, PickerSheet, useAttempt, useToast, type Option } from '@/ui';
+import {
+  Avatar,
+  Button,
+  IconButton,
+  PickerSheet,
+  useAttempt,
+  useIsDesk,
+  useToast,
+  type Option,
+} from '@/ui';
 import { ActionButton } from './action-bar';
 
 const NOBODY = 'nobody';
@@ -22,32 +31,64 @@ function assigneeOptions(me: Member, members: Member[]): Option[] {
   ].map(({ name, ...option }) => ({ ...option, leading: <Avatar name={name} size="small" /> }));
 }
 
-interface ConversationActionsProps {
-  conversation: Conversation;
-  onClosed?: () => void;
-}
+type Update = (changes: ConversationChanges, seen: Partial<Conversation>) => Promise<boolean>;
 
-/** Assign, the Lead toggle, and Close or Reopen. */
-export function ConversationActions({
-  conversation,
-  onClosed,
-}: ConversationActionsProps): ReactNode {
-  const { id, assigneeId, isLead, status, lastInboundId } = conversation;
-  const me = useMe();
-  const members = useList('listMembers', {}).items;
+function useUpdate(conversationId: string): Update {
   const sync = useSync();
   const attempt = useAttempt();
-  const toast = useToast();
-  const [assigning, setAssigning] = useState(false);
+  return (changes, seen) =>
+    attempt(sync.enqueue('updateConversation', { conversationId, ...changes, seen }));
+}
 
-  function update(changes: ConversationChanges, seen: Partial<Conversation>): Promise<boolean> {
-    return attempt(sync.enqueue('updateConversation', { conversationId: id, ...changes, seen }));
-  }
+/** Assign and the Lead toggle. */
+export function ConversationActions({ conversation }: { conversation: Conversation }): ReactNode {
+  const { id, assigneeId, isLead } = conversation;
+  const me = useMe();
+  const members = useList('listMembers', {}).items;
+  const update = useUpdate(id);
+  const [assigning, setAssigning] = useState(false);
 
   function assign(choice: string): void {
     const chosenId = choice === NOBODY ? null : choice;
     if (chosenId !== assigneeId) void update({ assigneeId: chosenId }, { assigneeId });
   }
+
+  return (
+    <>
+      <ActionButton
+        label="Assign"
+        icon={assigneeId ? UserCheck : UserPlus}
+        onPress={() => setAssigning(true)}
+      />
+      <ActionButton
+        label="Lead"
+        icon={Flame}
+        on={isLead}
+        onPress={() => update({ isLead: !isLead }, { isLead })}
+      />
+      <PickerSheet
+        title="Assign to"
+        open={assigning}
+        onClose={() => setAssigning(false)}
+        options={assigneeOptions(me, members)}
+        value={assigneeId ?? NOBODY}
+        onChange={assign}
+      />
+    </>
+  );
+}
+
+interface CloseButtonProps {
+  conversation: Conversation;
+  onClosed?: () => void;
+}
+
+/** Close, or Reopen. */
+export function CloseButton({ conversation, onClosed }: CloseButtonProps): ReactNode {
+  const { id, assigneeId, status, lastInboundId } = conversation;
+  const update = useUpdate(id);
+  const toast = useToast();
+  const isDesk = useIsDesk();
 
   async function close(): Promise<void> {
     if (!(await update({ status: 'closed' }, { status, assigneeId, lastInboundId }))) return;
@@ -71,32 +112,14 @@ export function ConversationActions({
     });
   }
 
-  return (
-    <>
-      <ActionButton
-        label="Assign"
-        icon={assigneeId ? UserCheck : UserPlus}
-        onPress={() => setAssigning(true)}
-      />
-      <ActionButton
-        label="Lead"
-        icon={Flame}
-        on={isLead}
-        onPress={() => update({ isLead: !isLead }, { isLead })}
-      />
-      {status === 'open' ? (
-        <ActionButton label="Close" icon={Archive} onPress={close} />
-      ) : (
-        <ActionButton label="Reopen" icon={ArchiveRestore} onPress={reopen} />
-      )}
-      <PickerSheet
-        title="Assign to"
-        open={assigning}
-        onClose={() => setAssigning(false)}
-        options={assigneeOptions(me, members)}
-        value={assigneeId ?? NOBODY}
-        onChange={assign}
-      />
-    </>
+  const action =
+    status === 'open'
+      ? { label: 'Close', icon: Archive, onPress: close }
+      : { label: 'Reopen', icon: ArchiveRestore, onPress: reopen };
+  const spokenLabel = `${action.label} conversation`;
+  return isDesk ? (
+    <Button compact variant="quiet" spokenLabel={spokenLabel} {...action} />
+  ) : (
+    <IconButton spokenLabel={spokenLabel} {...action} />
   );
 }

@@ -1,4 +1,4 @@
-import { formatPhone, isTextable, messagePosition, type Conversation } from '@sbm/contract';
+import { isTextable, messagePosition, type Conversation } from '@sbm/contract';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -7,7 +7,6 @@ import { NamePrompt } from '@/contacts';
 import { useEntity } from '@/sync';
 import {
   AboveKeyboard,
-  Badge,
   Column,
   ErrorState,
   hairline,
@@ -24,10 +23,10 @@ import {
 } from '@/ui';
 import { ActionBar } from './action-bar';
 import { Composer } from './composer';
-import { ConversationActions } from './conversation-actions';
+import type { ComposerMode } from './composer-tools';
+import { CloseButton, ConversationActions } from './conversation-actions';
 import { filterInAddress, withFilter } from './list/filters';
 import { customerName, useAssigneeName } from './names';
-import type { ComposerMode } from './teamwork/composer-modes';
 import { ConversationMenu } from './teamwork/conversation-menu';
 import { NoteComposer } from './teamwork/note-composer';
 import { PresenceLine } from './teamwork/presence-line';
@@ -62,21 +61,18 @@ function OpenConversation({
   const [showsDetails, setShowsDetails] = useState(false);
   // A link in the sheet leads to another screen, which the sheet must not cover.
   if (!useIsFocused() && showsDetails) setShowsDetails(false);
-  const { contactName, contactPhone, assigneeId, status } = conversation;
-  const facts = [
-    !isDesk && contactName && formatPhone(contactPhone),
-    assigneeId ? assignee && `Assigned to ${assignee}` : 'Unassigned',
-  ];
+  const { contactPhone, assigneeId, status } = conversation;
+  const assignment = assigneeId ? assignee && `Assigned to ${assignee}` : 'Unassigned';
 
   return (
     <Inline grow align="stretch">
       <Screen
         title={customerName(conversation)}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={status === 'closed' ? 'Closed' : assignment}
         back={isDesk ? undefined : inbox}
         actions={
           <Inline gap="xs" style={isDesk && styles.deskActions}>
-            {status === 'closed' && <Badge label="Closed" />}
+            <CloseButton conversation={conversation} onClosed={isDesk ? undefined : leave} />
             {!isDesk && (
               <IconButton
                 label="Customer details"
@@ -104,10 +100,7 @@ function OpenConversation({
             {notices?.(conversation)}
             <ActionBar>
               {isTextable(contactPhone) && actions?.(conversation)}
-              <ConversationActions
-                conversation={conversation}
-                onClosed={isDesk ? undefined : leave}
-              />
+              <ConversationActions conversation={conversation} />
             </ActionBar>
             {mode === 'note' ? (
               <NoteComposer

@@ -42,7 +42,7 @@ export function CustomerDetails({ conversation }: { conversation: Conversation }
         />
       </Inline>
       <ContactFacts contact={known}>
-        <Fact label="Assigned to" value={conversation.assigneeId ? assignee : 'Nobody'} />
+        <Fact label="Assigned to" value={assignee} />
         <Fact label="Added" value={contact && formatDay(contact.createdAt, timeView)} />
       </ContactFacts>
       {editing && contact && (

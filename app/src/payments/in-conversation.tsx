@@ -16,7 +16,12 @@ export function RequestPaymentAction({ conversation }: { conversation: Conversat
   const [open, setOpen] = useState(false);
   return (
     <>
-      <ActionButton label="Request payment" icon={DollarSign} onPress={() => setOpen(true)} />
+      <ActionButton
+        label="Request payment"
+        caption="Payment"
+        icon={DollarSign}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <BillSheet
           mode="request"

@@ -45,6 +45,7 @@ export function SendInviteAction({ contactId }: { contactId: string }): ReactNod
   return (
     <ActionButton
       label="Send review invite"
+      caption="Review"
       icon={Star}
       onPress={() => run('invite', () => attempt(reviewUrl ? invite() : explain()))}
     />

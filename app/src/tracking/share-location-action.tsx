@@ -57,6 +57,7 @@ export function ShareLocationAction({ conversation }: { conversation: Conversati
     <>
       <ActionButton
         label="Share location"
+        caption="Location"
         icon={LocateFixed}
         onPress={() => withLocation(findJob)}
       />

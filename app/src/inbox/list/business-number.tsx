@@ -4,8 +4,18 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { canShare, shareText } from '@/device';
 import { useBusiness } from '@/sync';
-import { Button, Column, Icon, Inline, radius, sizes, Text, Touchable, useAttempt } from '@/ui';
-import { useCopy } from '../use-copy';
+import {
+  Button,
+  Column,
+  Icon,
+  Inline,
+  radius,
+  sizes,
+  Text,
+  Touchable,
+  useAttempt,
+  useCopy,
+} from '@/ui';
 
 /** Keeps the number at hand in a header. */
 export function BusinessNumberButton(): ReactNode {

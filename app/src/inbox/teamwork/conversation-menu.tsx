@@ -1,7 +1,7 @@
 import { formatPhone, type Conversation } from '@sbm/contract';
 import { useFocusEffect } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useSync } from '@/sync';
@@ -62,11 +62,7 @@ export function ConversationMenu({ conversation, leave }: ConversationMenuProps)
 
   return (
     <>
-      <IconButton
-        label="Conversation options"
-        icon={EllipsisVertical}
-        onPress={() => setOpen(true)}
-      />
+      <IconButton label="Conversation options" icon={Ellipsis} onPress={() => setOpen(true)} />
       <Sheet title="Conversation" content="rows" open={open} onClose={() => setOpen(false)}>
         {!!lastInboundId && !isBlocked && (
           <Row icon={MessageSquareDot} title="Mark unread" onPress={leaveUnread} />

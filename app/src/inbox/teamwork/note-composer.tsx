@@ -4,8 +4,8 @@ import { TextInput } from 'react-native';
 import { useDraft, useSync } from '@/sync';
 import { Button, Column, Icon, Inline, makeStyles, space, Text, useAttempt, useColors } from '@/ui';
 import { useComposerStyles } from '../composer-styles';
+import { ComposerTools, type ComposerMode } from '../composer-tools';
 import { useComposerInput } from '../use-composer-input';
-import { ComposerModes, type ComposerMode } from './composer-modes';
 
 interface NoteComposerProps {
   conversationId: string;
@@ -35,14 +35,6 @@ export function NoteComposer({ conversationId, onMode, onAdded }: NoteComposerPr
 
   return (
     <Column gap="sm" style={[shared.composer, styles.composer]}>
-      <ComposerModes mode="note" onChange={onMode}>
-        <Inline gap="xs">
-          <Icon icon={Lock} color="warning" size={14} />
-          <Text variant="label" color="warning">
-            Only your team sees this
-          </Text>
-        </Inline>
-      </ComposerModes>
       <Inline gap="sm" align="flex-end">
         <TextInput
           ref={input}
@@ -64,6 +56,18 @@ export function NoteComposer({ conversationId, onMode, onAdded }: NoteComposerPr
           onPress={add}
         />
       </Inline>
+      <ComposerTools
+        mode="note"
+        onMode={onMode}
+        end={
+          <Inline gap="xs">
+            <Icon icon={Lock} color="warning" size={14} />
+            <Text variant="label" color="warning">
+              Only your team sees this
+            </Text>
+          </Inline>
+        }
+      />
     </Column>
   );
 }

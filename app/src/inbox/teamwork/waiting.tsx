@@ -2,8 +2,8 @@ import { formatSpan, type Conversation } from '@sbm/contract';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSync, useTimeView } from '@/sync';
-import { Badge, Button, Inline, useAttempt } from '@/ui';
+import { useSync } from '@/sync';
+import { Badge, Button, useAttempt } from '@/ui';
 
 export function WaitBadge({ since, now }: { since: string; now: number }): ReactNode {
   const waited = formatSpan(now - Date.parse(since));
@@ -14,23 +14,19 @@ export function WaitBadge({ since, now }: { since: string; now: number }): React
   );
 }
 
-/** How long the customer has waited, and the way to end that without a text. */
-export function WaitControls({ conversation }: { conversation: Conversation }): ReactNode {
+/** Ends the customer's wait without a text. */
+export function EndWaitButton({ conversation }: { conversation: Conversation }): ReactNode {
   const { id: conversationId, waitingSince, lastInboundId } = conversation;
-  const { now } = useTimeView();
   const sync = useSync();
   const attempt = useAttempt();
   if (!waitingSince) return null;
   const ended = { conversationId, waitingSince: null, seen: { lastInboundId } };
   return (
-    <Inline>
-      <WaitBadge since={waitingSince} now={now} />
-      <Button
-        compact
-        variant="quiet"
-        label="No reply needed"
-        onPress={() => attempt(sync.enqueue('updateConversation', ended))}
-      />
-    </Inline>
+    <Button
+      compact
+      variant="quiet"
+      label="No reply needed"
+      onPress={() => attempt(sync.enqueue('updateConversation', ended))}
+    />
   );
 }
