@@ -28,6 +28,7 @@ const features = [
     'payments',
     'reviews',
     'reports',
+    'first-steps',
   ],
 ];
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { businessKind } from './business/business.ts';
+import { showsFirstSteps } from './business/settings.ts';
 import { optOutLine } from './campaigns/wording.ts';
 import { answersWith, defineRoute } from './core/route.ts';
 import { textingHours } from './texting/hours.ts';
@@ -52,6 +53,7 @@ export const templates = [
 ];
 
 const settings = [
+  showsFirstSteps,
   businessHours,
   waitingAlertMinutes,
   textsMissedCalls,

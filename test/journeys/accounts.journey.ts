@@ -1,12 +1,14 @@
 import type { Page } from '@playwright/test';
 import {
   button,
+  createTeam,
   dialog,
   expect,
   expectAccessible,
   inboxRows,
   mailedCode,
   newEmail,
+  takeCalls,
   test,
 } from './support/index.ts';
 
@@ -54,6 +56,62 @@ test('acceptance check 1: a new user signs in, creates a business and claims a n
   await expect(page.getByText(EMPTY_INBOX)).toBeVisible();
   await expect(button(page, 'Copy number')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('an owner’s first steps tick themselves, and then go for good', async ({ server, open }) => {
+  const team = await createTeam(server);
+  const { owner } = team;
+  await owner.call('updateBusiness', { reviewUrl: null });
+  const page = await open('/', { as: owner });
+  // At the stand-in provider, every business can take payments from the start.
+  await button(page, /1 of 7 done.*Next: Text your number/).click();
+  await expectAccessible(page);
+  await button(page, 'Skip the rest').click();
+  await expect(page.getByText('Calls ring nobody.')).toBeVisible();
+  await button(page, 'Undo').click();
+
+  const { id: conversationId } = await team.newLead();
+  await owner.call('updateConversation', { conversationId, status: 'closed' });
+  await button(page.getByRole('alert'), 'Dismiss').click();
+  await takeCalls(owner);
+  await button(page, /3 of 7 done/).click();
+  await button(page, /^Import your customers/).click();
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose a file').click(),
+  ]);
+  const buffer = Buffer.from('Name,Phone\nAna Ruiz,512-555-0101');
+  await chooser.setFiles({ name: 'customers.csv', mimeType: 'text/csv', buffer });
+  await expect(button(page, 'Import')).toBeEnabled();
+  expect(await owner.call('getBusiness')).toMatchObject({ hasImported: false });
+  await button(page, 'Import').click();
+  await button(page, 'Done').click();
+
+  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await owner.call('createInvite', { email: newEmail() });
+  await button(page, /5 of 7 done/).click();
+  await button(page, /^Set your hours/).click();
+  await button(page, 'Set business hours').click();
+  await button(page, 'Back').click();
+  await expect(button(page, /Next: Add your review link/)).toBeVisible();
+  await owner.call('updateBusiness', { reviewUrl: 'https://example.com/review' });
+  await expect
+    .poll(() => owner.call('getBusiness'))
+    .toMatchObject({ settings: { showsFirstSteps: false } });
+  await expect(button(page, /^First steps/)).toBeHidden();
+});
+
+test('someone without a business deletes their account', async ({ server, open }) => {
+  const page = await open('/');
+  await enterCode(page, await askForCode(page, newEmail()));
+  await button(page, 'Account options').click();
+  const { token } = JSON.parse(await page.evaluate(() => localStorage.getItem('session') ?? ''));
+  await button(page, 'Delete your account').click();
+  await button(page, 'Delete account').click();
+
+  await expect(page).toHaveURL('/sign-in');
+  const headers = { authorization: `Bearer ${token}` };
+  expect((await fetch(`${server.url}/api/me`, { headers })).status).toBe(401);
 });
 
 test('a sign-in that fails or is cancelled says so, and can be tried again', async ({

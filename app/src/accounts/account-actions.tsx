@@ -3,12 +3,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useSync } from '@/sync';
 import { Row, Section, useAttempt, useConfirm, useToast } from '@/ui';
+import { useDeleteAccount } from './use-delete-account';
 
 export function AccountActions(): ReactNode {
   const { call } = useSync();
   const confirm = useConfirm();
   const attempt = useAttempt();
   const toast = useToast();
+  const deleteAccount = useDeleteAccount();
 
   async function signOutElsewhere(): Promise<void> {
     const agreed = await confirm({
@@ -17,17 +19,6 @@ export function AccountActions(): ReactNode {
       confirmLabel: 'Sign them out',
     });
     if (agreed && (await attempt(call('signOutElsewhere', {})))) toast('Other devices signed out');
-  }
-
-  async function deleteAccount(): Promise<void> {
-    const agreed = await confirm({
-      title: 'Delete your account?',
-      message:
-        'You leave the business, and your e-mail address and phone number are erased. The business keeps your work, with your name on it.',
-      confirmLabel: 'Delete account',
-      danger: true,
-    });
-    if (agreed) await attempt(call('deleteAccount', {}));
   }
 
   return (

@@ -6,7 +6,7 @@ import { useSync } from '@/sync';
 import { AREA_CODE_DRAFT } from '@/texting';
 import { Button, FormError, FormText, keyboards, useForm, useSubmit } from '@/ui';
 import { EntryScreen } from './entry-screen';
-import { SignedInAs } from './sign-out';
+import { SignedInAs } from './signed-in-as';
 
 const newBusiness = routes.createBusiness.input.extend({ areaCode });
 

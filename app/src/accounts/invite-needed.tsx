@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useSync } from '@/sync';
 import { Button, Notice, useAttempt } from '@/ui';
 import { EntryScreen } from './entry-screen';
-import { SignedInAs } from './sign-out';
+import { SignedInAs } from './signed-in-as';
 
 export function InviteNeeded(): ReactNode {
   const { refreshAccount } = useSync();

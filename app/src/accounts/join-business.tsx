@@ -14,7 +14,7 @@ import {
   useSubmit,
 } from '@/ui';
 import { EntryScreen } from './entry-screen';
-import { SignedInAs } from './sign-out';
+import { SignedInAs } from './signed-in-as';
 
 const ownName = routes.acceptInvite.input.pick({ name: true });
 

@@ -3,7 +3,7 @@ import { NeedsConnection } from '@/business';
 import { useBusiness, useMe } from '@/sync';
 import { NumberSearch } from '@/texting';
 import { EntryScreen } from './entry-screen';
-import { SignedInAs } from './sign-out';
+import { SignedInAs } from './signed-in-as';
 
 export function NumberScreen(): ReactNode {
   const { name } = useBusiness();
@@ -25,7 +25,7 @@ export function NumberScreen(): ReactNode {
       message="Customers text this number, and your team’s own numbers stay private."
     >
       <NumberSearch />
-      <SignedInAs />
+      <SignedInAs isOwner />
     </EntryScreen>
   );
 }

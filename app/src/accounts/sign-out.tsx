@@ -2,7 +2,7 @@ import { formatCount } from '@sbm/contract';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useOutbox, useSession, useSync, type Write } from '@/sync';
-import { Button, Column, Inline, Row, Section, Text, useAttempt, useConfirm } from '@/ui';
+import { Row, Section, useAttempt, useConfirm } from '@/ui';
 
 function describeUnsent(writes: Write[]): string {
   const texts = writes.filter(({ route }) => route === 'sendMessage').length;
@@ -15,7 +15,7 @@ function describeUnsent(writes: Write[]): string {
     .join(' and ');
 }
 
-function useSignOut(): () => Promise<void> {
+export function useSignOut(): () => Promise<void> {
   const { signOut } = useSync();
   const unsent = describeUnsent(useOutbox());
   const confirm = useConfirm();
@@ -43,22 +43,5 @@ export function SignOutSection(): ReactNode {
     <Section>
       <Row icon={LogOut} title="Sign out" onPress={useSignOut()} />
     </Section>
-  );
-}
-
-/** The way out for someone who has no Settings yet. */
-export function SignedInAs(): ReactNode {
-  return (
-    <Inline gap="sm">
-      <Column grow>
-        <Text variant="caption" color="muted">
-          Signed in as
-        </Text>
-        <Text variant="small" numberOfLines={1}>
-          {useSession().email}
-        </Text>
-      </Column>
-      <Button compact variant="quiet" icon={LogOut} label="Sign out" onPress={useSignOut()} />
-    </Inline>
   );
 }

@@ -6,16 +6,20 @@ import { Column, Header, Row, Screen, Section, space, useIsDesk, type Glyph } fr
 
 export interface SettingsSection {
   title: string;
+  /** At a desk the rail leads to these screens instead. */
+  inRail?: boolean;
   screens: { title: string; icon: Glyph; path: string; ownersOnly?: boolean }[];
 }
 
 interface SettingsMenuProps {
+  /** A banner above the menu. */
+  notice: ReactNode;
   top: ReactNode;
   sections: SettingsSection[];
   bottom: ReactNode;
 }
 
-export function SettingsMenu({ top, sections, bottom }: SettingsMenuProps): ReactNode {
+export function SettingsMenu({ notice, top, sections, bottom }: SettingsMenuProps): ReactNode {
   const isDesk = useIsDesk();
   const isOwner = useMe().role === 'owner';
   const pathname = usePathname();
@@ -23,14 +27,15 @@ export function SettingsMenu({ top, sections, bottom }: SettingsMenuProps): Reac
   function open(path: string): void {
     if (path === pathname) return;
     // Replacing the open screen lets it ask about its unsaved changes.
-    if (isDesk && path.startsWith('/settings')) router.replace(path);
+    if (isDesk) router.replace(path);
     else router.navigate(path);
   }
 
+  const listed = sections.filter(({ inRail }) => !(isDesk && inRail));
   const menu = (
     <ScrollView contentContainerStyle={styles.menu}>
       {top}
-      {sections.map(({ title, screens }) => (
+      {listed.map(({ title, screens }) => (
         <Section key={title} title={title}>
           {screens.map(
             ({ path, ownersOnly, ...screen }) =>
@@ -52,12 +57,14 @@ export function SettingsMenu({ top, sections, bottom }: SettingsMenuProps): Reac
   if (!isDesk)
     return (
       <Screen sunken title="Settings">
+        {notice}
         {menu}
       </Screen>
     );
   return (
     <Column grow>
       <Header title="Settings" />
+      {notice}
       {menu}
     </Column>
   );

@@ -36,6 +36,7 @@ export const business: Business = {
   reviewDelayMinutes: 60,
   memberCount: 1,
   unregisteredAt: null,
+  hasImported: false,
   settings: {},
 };
 

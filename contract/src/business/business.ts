@@ -17,6 +17,7 @@ export const businessKind = defineKind('business', {
   reviewUrl: z.string().nullable(),
   reviewDelayMinutes: z.int(),
   memberCount: z.int(),
+  hasImported: z.boolean().describe('A file of contacts has been imported.'),
   settings: z.record(z.string(), z.unknown()).describe('The settings that an owner has changed.'),
 });
 

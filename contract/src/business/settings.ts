@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Business } from './business.ts';
 
 /** Something that owners set for the whole business. Each feature declares its own. */
@@ -18,3 +18,10 @@ export function readSetting<Value>(business: Business, setting: Setting<string, 
   const stored = business.settings[setting.name];
   return stored === undefined ? setting.initial : (stored as Value);
 }
+
+/** A new owner's list of things to set up, until it is finished or skipped. */
+export const showsFirstSteps = defineSetting<'showsFirstSteps', boolean>({
+  name: 'showsFirstSteps',
+  shape: z.boolean(),
+  initial: true,
+});

@@ -13,7 +13,7 @@ import type { Handlers } from '../http/handler.ts';
 declare module '../database/tables.ts' {
   interface Tables {
     businesses: Omit<
-      EntityColumns<Business, 'reviewDelayMinutes' | 'memberCount' | 'settings'>,
+      EntityColumns<Business, 'reviewDelayMinutes' | 'memberCount' | 'hasImported' | 'settings'>,
       'businessId'
     >;
   }

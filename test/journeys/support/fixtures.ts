@@ -31,7 +31,7 @@ export interface DeviceOptions extends BrowserContextOptions {
 interface Fixtures {
   /** The product's time as the journey starts: a weekday at 10:00. */
   morning: DateTime;
-  /** A new business with a number and an owner. */
+  /** A new business with a number, and an owner who has skipped the first steps. */
   team: Team;
   /** Opens an address on a device of its own, which is a phone unless told otherwise. */
   open: (address: string, options?: DeviceOptions) => Promise<Page>;
@@ -68,7 +68,11 @@ export const test = base.extend<Fixtures, { server: ServerProcess & { databaseUr
     { auto: true },
   ],
 
-  team: async ({ server }, use) => use(await createTeam(server)),
+  team: async ({ server }, use) => {
+    const team = await createTeam(server);
+    await team.owner.call('updateSettings', { showsFirstSteps: false });
+    await use(team);
+  },
 
   open: async ({ browser, server }, use) => {
     const devices: BrowserContext[] = [];

@@ -5,6 +5,7 @@ import {
   type importRoutes,
 } from '@sbm/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { changeBusiness } from '../../business/businesses.ts';
 import { takeTurn } from '../../database/turns.ts';
 import type { Transact, Tx } from '../../database/tx.ts';
 import type { Handlers } from '../../http/handler.ts';
@@ -77,6 +78,10 @@ async function importFile(tx: Tx, file: ContactFile, options: PlanOptions): Prom
   return finishReport(report, file, changed);
 }
 
+async function noteFirstImport(tx: Tx): Promise<void> {
+  if (!tx.business.hasImported) await changeBusiness(tx, { hasImported: true });
+}
+
 export function importHandlers(transact: Transact): Handlers<typeof importRoutes> {
   return {
     importContacts: {
@@ -87,7 +92,12 @@ export function importHandlers(transact: Transact): Handlers<typeof importRoutes
           columns: parseColumnChoices(columns),
           sheet,
         });
-        return transact({ businessId: member.businessId }, (tx) => importFile(tx, read, options));
+        const scope = { businessId: member.businessId };
+        const report = await transact(scope, (tx) => importFile(tx, read, options));
+        // Apart, since the business is never locked after its contacts.
+        if (!options.preview && report.counts.new + report.counts.merged > 0)
+          await transact(scope, noteFirstImport);
+        return report;
       },
     },
     exportContacts,

@@ -19,6 +19,7 @@ create table businesses (
   review_url text,
   review_delay_minutes int not null default 60,
   member_count int not null default 1,
+  has_imported boolean not null default false,
   settings jsonb not null default '{}'
 );
 alter table businesses enable row level security;

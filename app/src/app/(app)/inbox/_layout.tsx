@@ -1,8 +1,8 @@
 import { useGlobalSearchParams, useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { NobodyRings } from '@/calls/nobody-rings';
 import { InboxScreen } from '@/inbox';
+import { InboxNotice } from '@/screens/inbox-notice';
 import { Split } from '@/ui';
 
 // A phone's back gesture needs the Inbox under a linked conversation. A browser has its history.
@@ -13,7 +13,7 @@ function InboxBeside(): ReactNode {
   const isOpen = useSegments().at(-1) === '[id]';
   return (
     <InboxScreen
-      notice={<NobodyRings />}
+      notice={<InboxNotice />}
       filter={filter}
       openId={isOpen ? id : undefined}
       openAt={at}

@@ -1,9 +1,9 @@
 import { Redirect } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
+import Database from 'lucide-react-native/icons/database';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import FileText from 'lucide-react-native/icons/file-text';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -19,37 +19,16 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { AccountSummary, SignOutSection } from '@/accounts';
 import { SettingsMenu, type SettingsSection } from '@/business';
+import { FirstStepsBar, useHasFirstSteps } from '@/first-steps';
 import { useIsDesk } from '@/ui';
 
 const sections: SettingsSection[] = [
   {
-    title: 'Business',
+    title: 'Reports',
+    inRail: true,
     screens: [
       { title: 'Overview', icon: ChartColumn, path: '/overview', ownersOnly: true },
-      { title: 'Business profile', icon: Store, path: '/settings/business' },
-      { title: 'Business hours', icon: DoorOpen, path: '/settings/business-hours' },
-      { title: 'Calls', icon: Phone, path: '/settings/calls' },
-      { title: 'Team', icon: Users, path: '/settings/team' },
-      { title: 'Your data', icon: Archive, path: '/settings/data' },
-      { title: 'Checklists', icon: ListChecks, path: '/settings/checklists' },
-    ],
-  },
-  {
-    title: 'Texting',
-    screens: [
-      { title: 'Texting hours', icon: Clock, path: '/settings/texting-hours' },
-      { title: 'Job reminders', icon: CalendarClock, path: '/settings/reminders' },
-      { title: 'Waiting customers', icon: Hourglass, path: '/settings/waiting' },
-      { title: 'Templates', icon: FileText, path: '/settings/templates' },
-      { title: 'Saved replies', icon: MessageSquareText, path: '/settings/saved-replies' },
-    ],
-  },
-  {
-    title: 'Getting paid',
-    screens: [
       { title: 'Payments', icon: Wallet, path: '/payments' },
-      { title: 'Billing', icon: Landmark, path: '/settings/billing' },
-      { title: 'Reviews', icon: Star, path: '/settings/reviews' },
     ],
   },
   {
@@ -57,12 +36,47 @@ const sections: SettingsSection[] = [
     screens: [
       { title: 'Your profile', icon: User, path: '/settings/profile' },
       { title: 'Notifications', icon: Bell, path: '/settings/notifications' },
+      { title: 'Calls', icon: Phone, path: '/settings/calls' },
+    ],
+  },
+  {
+    title: 'Business',
+    screens: [
+      { title: 'Business profile', icon: Store, path: '/settings/business' },
+      { title: 'Business hours', icon: DoorOpen, path: '/settings/business-hours' },
+      { title: 'Team', icon: Users, path: '/settings/team' },
+      { title: 'Billing', icon: Landmark, path: '/settings/billing' },
+      { title: 'Your data', icon: Database, path: '/settings/data', ownersOnly: true },
+    ],
+  },
+  {
+    title: 'Texts',
+    screens: [
+      { title: 'Saved replies', icon: MessageSquareText, path: '/settings/saved-replies' },
+      { title: 'Templates', icon: FileText, path: '/settings/templates' },
+      { title: 'Texting hours', icon: Clock, path: '/settings/texting-hours' },
+      { title: 'Waiting customers', icon: Hourglass, path: '/settings/waiting' },
+    ],
+  },
+  {
+    title: 'Jobs',
+    screens: [
+      { title: 'Job reminders', icon: CalendarClock, path: '/settings/reminders' },
+      { title: 'Checklists', icon: ListChecks, path: '/settings/checklists' },
+      { title: 'Reviews', icon: Star, path: '/settings/reviews' },
     ],
   },
 ];
 
 export function Menu(): ReactNode {
-  return <SettingsMenu top={<AccountSummary />} sections={sections} bottom={<SignOutSection />} />;
+  return (
+    <SettingsMenu
+      notice={useHasFirstSteps() && <FirstStepsBar />}
+      top={<AccountSummary />}
+      sections={sections}
+      bottom={<SignOutSection />}
+    />
+  );
 }
 
 export default function SettingsRoute(): ReactNode {

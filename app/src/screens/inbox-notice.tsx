@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { NobodyRings } from '@/calls/nobody-rings';
+import { FirstStepsBar, useHasFirstSteps } from '@/first-steps';
+
+/** One line at most above the Inbox: the first steps already tell of calls that ring nobody. */
+export function InboxNotice(): ReactNode {
+  return useHasFirstSteps() ? <FirstStepsBar /> : <NobodyRings />;
+}
