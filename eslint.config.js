@@ -89,7 +89,10 @@ export default defineConfig(
   js.configs.recommended,
   { files: ['app/**', 'dev/**/*.tsx'], extends: [expo] },
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
-  { files: ['server/src/**/assets/*.js'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['server/src/**/assets/*.js', 'bench/browser/*.js'],
+    languageOptions: { globals: globals.browser },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.recommendedTypeChecked, importPlugin.flatConfigs.typescript],

@@ -16,11 +16,7 @@ import {
   type Teammate,
 } from '../../support/anywhere.ts';
 import { moveToWeekdayMorning } from './clock.ts';
-
-const sizes = {
-  phone: { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true },
-  desk: { viewport: { width: 1280, height: 800 } },
-};
+import { sizes, storedSession } from './devices.ts';
 
 export interface DeviceOptions extends BrowserContextOptions {
   /** Who is signed in on it. Nobody is on a newcomer's or a customer's. */
@@ -35,12 +31,6 @@ interface Fixtures {
   team: Team;
   /** Opens an address on a device of its own, which is a phone unless told otherwise. */
   open: (address: string, options?: DeviceOptions) => Promise<Page>;
-}
-
-/** What the app stores at sign-in. */
-function storedSession({ url, token, member }: Teammate): BrowserContextOptions['storageState'] {
-  const value = JSON.stringify({ token, memberId: member.id });
-  return { cookies: [], origins: [{ origin: url, localStorage: [{ name: 'session', value }] }] };
 }
 
 export const test = base.extend<Fixtures, { server: ServerProcess & { databaseUrl: string } }>({
