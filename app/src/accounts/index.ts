@@ -1,5 +1,4 @@
 export { AccountSummary } from './account-summary';
 export { NumberScreen } from './number-screen';
-export { SignInScreen } from './sign-in-screen';
 export { SignOutSection } from './sign-out';
 export { WelcomeScreen } from './welcome-screen';

@@ -1,1 +1,1 @@
-export { SignInScreen as default } from '@/accounts';
+export { SignInScreen as default } from '@/accounts/sign-in-screen';

@@ -1,4 +1,3 @@
-// Screens are imported by their own paths, so that each loads with its route.
 export { ContactBadges, ContactFacts, Fact } from './contact-facts';
 export { ContactPicker, ContactPickerSheet, FormContact } from './contact-picker';
 export { EditContactSheet } from './contact-sheets';

@@ -1,4 +1,3 @@
-// The router imports the calendar by itself, which keeps it out of every other screen's load.
 export { toChange } from './changes';
 export { dateOf, formatPeriod, periodOfDays } from './days';
 export { BookSheet } from './form/book-sheet';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { NobodyRings } from '@/calls/nobody-rings';
-import { FirstStepsBar, useHasFirstSteps } from '@/first-steps';
+import { FirstStepsBar } from '@/first-steps/first-steps-bar';
+import { useHasFirstSteps } from '@/first-steps/use-first-steps';
 
 /** One line at most above the Inbox: the first steps already tell of calls that ring nobody. */
 export function InboxNotice(): ReactNode {

@@ -1,3 +1,2 @@
 export { AREA_CODE_DRAFT, NumberSearch } from './number-search';
 export { TextingHoursScreen } from './texting-hours-screen';
-export { RegistrationBanner } from './registration-banner';

@@ -8,12 +8,13 @@ import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
-import { Alerts } from '@/alerts';
+import { Alerts } from '@/alerts/alerts';
 import { useBusinessInReports } from '@/device';
-import { useRefusalWording } from '@/inbox';
+import { useRefusalWording } from '@/inbox/use-refusal-wording';
 import { RefusedEdits } from '@/live-docs/refused-edits';
 import { usePaymentRefusalWording } from '@/payments/refusals';
 import { useJobRefusalWording } from '@/schedule/refusals';
+import { usePreloadedScreens } from '@/screens/deferred';
 import { VisitsAhead } from '@/screens/visits-ahead';
 import {
   useBusiness,
@@ -24,7 +25,7 @@ import {
   useSync,
   type Write,
 } from '@/sync';
-import { RegistrationBanner } from '@/texting';
+import { RegistrationBanner } from '@/texting/registration-banner';
 import { useTripRefusalWording } from '@/tracking/refusals';
 import { SharingBar } from '@/tracking/sharing-bar';
 import { Button, messageOf, Notice, TabShell, useAttempt, useUnreadInTitle, type Tab } from '@/ui';
@@ -105,6 +106,7 @@ export default function SignedInLayout(): ReactNode {
   const isOwner = useMe().role === 'owner';
   useUnreadInTitle(unread ?? 0);
   useBusinessInReports(useBusiness().id);
+  usePreloadedScreens();
   const tabs: Tab[] = [
     { name: 'inbox', label: 'Inbox', icon: Inbox, unread },
     { name: 'contacts', label: 'Contacts', icon: Users },

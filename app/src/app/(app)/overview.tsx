@@ -1,1 +1,3 @@
-export { OverviewScreen as default } from '@/reports/overview-screen';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('OverviewScreen');

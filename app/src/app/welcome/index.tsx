@@ -1,1 +1,3 @@
-export { WelcomeScreen as default } from '@/accounts';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('WelcomeScreen');

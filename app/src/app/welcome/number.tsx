@@ -1,1 +1,3 @@
-export { NumberScreen as default } from '@/accounts';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('NumberScreen');

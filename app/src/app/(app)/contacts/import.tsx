@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/contacts/import/import-screen';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('ImportScreen');

@@ -1,8 +1,3 @@
-import type { ReactNode } from 'react';
-import { NoContactOpen } from '@/contacts/list/contacts-screen';
-import { ContactList } from '@/screens/contact-list';
-import { useIsDesk } from '@/ui';
+import { deferred } from '@/screens/deferred';
 
-export default function ContactsRoute(): ReactNode {
-  return useIsDesk() ? <NoContactOpen /> : <ContactList />;
-}
+export default deferred('ContactsRoute');

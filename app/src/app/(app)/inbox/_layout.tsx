@@ -1,7 +1,7 @@
 import { useGlobalSearchParams, useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { InboxScreen } from '@/inbox';
+import { InboxScreen } from '@/inbox/list/inbox-screen';
 import { InboxNotice } from '@/screens/inbox-notice';
 import { Split } from '@/ui';
 

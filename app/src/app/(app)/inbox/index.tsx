@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { FirstStepsScreen, useHasFirstSteps } from '@/first-steps';
-import { InboxScreen, NoConversationOpen } from '@/inbox';
+import { FirstStepsScreen } from '@/first-steps/step-list';
+import { useHasFirstSteps } from '@/first-steps/use-first-steps';
+import { InboxScreen, NoConversationOpen } from '@/inbox/list/inbox-screen';
 import { InboxNotice } from '@/screens/inbox-notice';
 import { useIsDesk } from '@/ui';
 

@@ -1,8 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { PaymentScreen } from '@/payments/detail/payment-screen';
+import { deferred } from '@/screens/deferred';
 
-export default function PaymentRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <PaymentScreen id={id} />;
-}
+export default deferred('PaymentRoute');

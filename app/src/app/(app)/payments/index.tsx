@@ -1,1 +1,3 @@
-export { PaymentsScreen as default } from '@/payments/books/payments-screen';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('PaymentsScreen');

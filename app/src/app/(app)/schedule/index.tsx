@@ -1,8 +1,3 @@
-import type { ReactNode } from 'react';
-import { PaymentsButton } from '@/payments/payments-button';
-import { ScheduleScreen } from '@/schedule/calendar/schedule-screen';
-import { EnRouteStrip } from '@/tracking/en-route-strip';
+import { deferred } from '@/screens/deferred';
 
-export default function ScheduleRoute(): ReactNode {
-  return <ScheduleScreen notices={<EnRouteStrip />} phoneActions={<PaymentsButton />} />;
-}
+export default deferred('ScheduleRoute');

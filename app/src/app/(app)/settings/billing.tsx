@@ -1,1 +1,3 @@
-export { BillingScreen as default } from '@/payments/billing-screen';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('BillingScreen');

@@ -1,1 +1,3 @@
-export { BusinessHoursScreen as default } from '@/calls/business-hours-screen';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('BusinessHoursScreen');

@@ -1,1 +1,3 @@
-export { BusinessScreen as default } from '@/business';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('BusinessScreen');

@@ -1,1 +1,3 @@
-export { CallsScreen as default } from '@/calls/calls-screen';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('CallsScreen');

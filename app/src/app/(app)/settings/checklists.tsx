@@ -1,1 +1,3 @@
-export { ChecklistsScreen as default } from '@/live-docs/checklists/checklists-screen';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('ChecklistsScreen');

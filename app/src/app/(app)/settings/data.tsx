@@ -1,1 +1,3 @@
-export { OwnDataScreen as default } from '@/business/own-data-screen';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('OwnDataScreen');

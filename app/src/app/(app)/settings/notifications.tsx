@@ -1,1 +1,3 @@
-export { NotificationsScreen as default } from '@/alerts';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('NotificationsScreen');

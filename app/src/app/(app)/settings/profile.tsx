@@ -1,7 +1,3 @@
-import type { ReactNode } from 'react';
-import { AccountActions } from '@/accounts/account-actions';
-import { ProfileScreen } from '@/team';
+import { deferred } from '@/screens/deferred';
 
-export default function ProfileRoute(): ReactNode {
-  return <ProfileScreen bottom={<AccountActions />} />;
-}
+export default deferred('ProfileRoute');

@@ -1,1 +1,3 @@
-export { RemindersScreen as default } from '@/schedule/reminders-screen';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('RemindersScreen');

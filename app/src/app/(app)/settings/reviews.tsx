@@ -1,1 +1,3 @@
-export { ReviewsScreen as default } from '@/reviews/reviews-screen';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('ReviewsScreen');

@@ -1,1 +1,3 @@
-export { SavedRepliesScreen as default } from '@/templates';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('SavedRepliesScreen');

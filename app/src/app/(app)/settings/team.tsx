@@ -1,1 +1,3 @@
-export { TeamScreen as default } from '@/team';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('TeamScreen');

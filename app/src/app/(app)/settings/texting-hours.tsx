@@ -1,1 +1,3 @@
-export { TextingHoursScreen as default } from '@/texting';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('TextingHoursScreen');

@@ -1,1 +1,3 @@
-export { WaitingScreen as default } from '@/inbox/teamwork/waiting-screen';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('WaitingScreen');

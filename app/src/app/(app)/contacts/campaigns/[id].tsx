@@ -1,1 +1,3 @@
-export { CampaignDetail as default } from '@/screens/campaign-detail';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('CampaignDetail');

@@ -1,1 +1,3 @@
-export { CampaignsScreen as default } from '@/campaigns';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('CampaignsScreen');

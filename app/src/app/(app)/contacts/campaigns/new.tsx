@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { BulkMessageScreen } from '@/campaigns';
+import { deferred } from '@/screens/deferred';
 
-export default function BulkMessageRoute(): ReactNode {
-  return <BulkMessageScreen tag={useLocalSearchParams<{ tag?: string }>().tag} />;
-}
+export default deferred('BulkMessageRoute');

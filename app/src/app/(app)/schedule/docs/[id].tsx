@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { DocScreen } from '@/live-docs/doc-screen';
+import { deferred } from '@/screens/deferred';
 
-export default function DocRoute(): ReactNode {
-  return <DocScreen jobId={useLocalSearchParams<{ id: string }>().id} />;
-}
+export default deferred('DocRoute');

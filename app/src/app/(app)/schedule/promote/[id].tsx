@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { PromoteScreen } from '@/slot-offers/promote-screen';
+import { deferred } from '@/screens/deferred';
 
-export default function PromoteRoute(): ReactNode {
-  return <PromoteScreen jobId={useLocalSearchParams<{ id: string }>().id} />;
-}
+export default deferred('PromoteRoute');

@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { TemplateScreen } from '@/templates';
+import { deferred } from '@/screens/deferred';
 
-export default function TemplateRoute(): ReactNode {
-  return <TemplateScreen name={useLocalSearchParams<{ name: string }>().name} />;
-}
+export default deferred('TemplateRoute');

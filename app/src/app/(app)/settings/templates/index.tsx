@@ -1,1 +1,3 @@
-export { TemplatesScreen as default } from '@/templates';
+import { deferred } from '@/screens/deferred';
+
+export default deferred('TemplatesScreen');

@@ -1,2 +1,0 @@
-export { Alerts } from './alerts';
-export { NotificationsScreen } from './notifications-screen';
