@@ -7,6 +7,7 @@ export const files: DeviceFiles = {
   post: ({ uri, mimeType }, { url, headers, signal, onProgress }) =>
     new File(uri).upload(url, {
       uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
       // A background session waits for a signal without end, where the user needs to be told.
       sessionType: 'foreground',
       mimeType,
