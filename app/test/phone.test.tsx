@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { conversationPath, liveDocPath } from '@sbm/contract';
+import { conversationPath, jobPath, liveDocPath } from '@sbm/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { randomUUID } from 'node:crypto';
-import { Platform, TextInput } from 'react-native';
+import { Modal, Platform, TextInput } from 'react-native';
 import { api } from './support/api';
 import { launch, settle } from './support/launch';
 import { deliverPush, PUSH_TOKEN, tapPush, type Push } from './support/notifications';
@@ -126,6 +126,33 @@ test('the phone’s time picker starts from, and gives, the time on the business
 
   const saved = api.calls.find(({ name }) => name === 'updateSettings');
   expect(saved).toHaveProperty('input.textingHours.0', { opens: '09:00', closes: '17:30' });
+});
+
+describe('sheets, of which iOS can change only one at a time', () => {
+  const isIos = Platform.OS === 'ios';
+  const shownModals = () =>
+    screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible !== false);
+
+  test('one that takes a menu’s place waits until the menu has closed', async () => {
+    await launch(account, jobPath(job.id));
+    await press('More actions');
+    fireEvent.press(screen.getByText('Cancel job'));
+    await act(() => jest.advanceTimersByTimeAsync(20));
+    expect(shownModals()).toHaveLength(isIos ? 0 : 1);
+    await settle();
+    expect(shownModals()).toHaveLength(1);
+  });
+
+  test('a question shares its sheet’s modal, so that both can close at once', async () => {
+    await launch(account, '/settings/saved-replies');
+    await press('New saved reply');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Running late');
+    await settle();
+    await press('Dismiss');
+    expect(shownModals()).toHaveLength(isIos ? 1 : 2);
+    await press('Discard');
+    expect(shownModals()).toHaveLength(0);
+  });
 });
 
 test('in a live doc, Return splits an item at the cursor, and Backspace at its start makes it a note', async () => {

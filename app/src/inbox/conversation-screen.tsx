@@ -12,11 +12,13 @@ import {
   hairline,
   IconButton,
   Inline,
+  LAYER_CLOSING,
   LoadingState,
   makeStyles,
   Screen,
   Sheet,
   space,
+  useDebounced,
   useGoBack,
   useIsDesk,
   useToast,
@@ -59,8 +61,9 @@ function OpenConversation({
   const hitAt = messagePosition.safeParse(useLocalSearchParams().at).data;
   const [mode, setMode] = useState<ComposerMode>('text');
   const [showsDetails, setShowsDetails] = useState(false);
-  // A link in the sheet leads to another screen, which the sheet must not cover.
-  if (!useIsFocused() && showsDetails) setShowsDetails(false);
+  // A link in the sheet, or in one above it that closes first, leads to another screen.
+  const isFocused = useDebounced(useIsFocused(), LAYER_CLOSING);
+  if (!isFocused && showsDetails) setShowsDetails(false);
   const { contactPhone, assigneeId, status } = conversation;
   const assignment = assigneeId ? assignee && `Assigned to ${assignee}` : 'Unassigned';
 
@@ -116,7 +119,10 @@ function OpenConversation({
       </Screen>
       {isDesk ? (
         <View role="complementary" aria-label="Customer details" style={styles.pane}>
-          <ScrollView contentContainerStyle={styles.paneContent}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.paneContent}
+          >
             {details(conversation)}
           </ScrollView>
         </View>

@@ -20,6 +20,7 @@ export { List } from './list/list';
 export { loadNextPage, NextPage, NoItems, type Paged } from './list/paging';
 export { Logo } from './logo';
 export { Notice } from './notice';
+export { LAYER_CLOSING } from './overlay/layer';
 export { useConfirm, useToast } from './overlay/overlays';
 export { Sheet } from './overlay/sheet';
 export { ProgressBar } from './progress-bar';

@@ -7,14 +7,16 @@ import { SheetFrame } from './sheet-frame';
 
 interface ConfirmDialogProps {
   question: Question;
+  aboveSheet: boolean;
   onAnswer: (agreed: boolean) => void;
 }
 
-export function ConfirmDialog({ question, onAnswer }: ConfirmDialogProps): ReactNode {
+export function ConfirmDialog({ question, aboveSheet, onAnswer }: ConfirmDialogProps): ReactNode {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', danger } = question;
   return (
     <SheetFrame
       title={title}
+      stacked={aboveSheet}
       onClose={() => onAnswer(false)}
       footer={
         <>

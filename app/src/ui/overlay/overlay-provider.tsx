@@ -51,7 +51,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
   const content = (
     <>
       {toast && <Toast {...toast} onDismiss={() => setToast(undefined)} />}
-      {question && <ConfirmDialog question={question} onAnswer={answer} />}
+      {question && <ConfirmDialog question={question} aboveSheet={!!outletId} onAnswer={answer} />}
     </>
   );
   return (

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../button';
 import { Inline } from '../layout';
@@ -8,6 +8,7 @@ import { AboveKeyboard } from '../screen/keyboard';
 import { useFocusReturn } from '../screen/page';
 import { Text } from '../text';
 import { floatingShadow, makeStyles, radius, sizes, space, useIsDesk } from '../theme';
+import { Layer } from './layer';
 
 export interface SheetFrameProps {
   title: string;
@@ -35,21 +36,14 @@ export function SheetFrame({
   wide,
   children,
   above,
-}: SheetFrameProps & { above?: ReactNode }): ReactNode {
+  stacked,
+}: SheetFrameProps & { above?: ReactNode; stacked?: boolean }): ReactNode {
   const styles = useStyles();
   const isDesk = useIsDesk();
   const insets = useSafeAreaInsets();
   useFocusReturn();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isDesk ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} stacked={stacked} onClose={onClose}>
       <AboveKeyboard style={[styles.scrim, isDesk && styles.centered]}>
         {/* Not a Pressable, which would take the focus in browsers. */}
         <View
@@ -84,7 +78,7 @@ export function SheetFrame({
         </View>
       </AboveKeyboard>
       {above}
-    </Modal>
+    </Layer>
   );
 }
 

@@ -24,6 +24,7 @@ export function TabShell({ tabs, banners }: { tabs: Tab[]; banners: ReactNode })
         style={styles.banners}
         contentContainerStyle={{ gap: 1 }}
         alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
       >
         {banners}
       </ScrollView>
