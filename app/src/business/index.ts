@@ -1,4 +1,5 @@
 export { BusinessScreen } from './business-screen';
+export { EntrySheet } from './entry-sheet';
 export { NeedsConnection } from './needs-connection';
 export { ProfileFields } from './profile-fields';
 export { SettingsMenu, type SettingsSection } from './settings-menu';
