@@ -2,6 +2,7 @@ import { localTime, readSetting, reminderDays, type WallClock } from '@sbm/contr
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
+import { timeZoneLabel } from '@/business';
 import { useBusiness, useTimeView } from '@/sync';
 import { Column, DateTimeField, FormSwitch, FormText, Picker, Section, useIsDesk } from '@/ui';
 import { minutesOf } from '../days';
@@ -49,7 +50,7 @@ export function MainFields({ form }: { form: JobForm }): ReactNode {
       </Column>
       <DateTimeField
         label="Starts"
-        hint={isElsewhere ? `In the business’s time, ${businessTime.offsetNameShort}` : undefined}
+        hint={isElsewhere ? `In ${timeZoneLabel(timeZone)}` : undefined}
         {...start}
         onChange={(from) => setPeriod(from, minutes)}
       />
