@@ -43,7 +43,7 @@ function ThisDevice(): ReactNode {
       </Section>
       {permission === 'undecided' && <Button label="Allow notifications" onPress={askPermission} />}
       {permission === 'blocked' && notifier.openSettings && (
-        <Button label="Open settings" onPress={notifier.openSettings} />
+        <Button label="Open Settings" onPress={notifier.openSettings} />
       )}
     </>
   );

@@ -26,7 +26,7 @@ interface ContactPickerSheetProps {
 }
 
 /** Finds a contact, or adds one. Render it only while it is open; picking closes it. */
-export function ContactPickerSheet({
+function ContactPickerSheet({
   title = 'Choose a contact',
   onPick,
   onClose,
@@ -99,7 +99,7 @@ interface ContactPickerProps {
   disabled?: boolean;
 }
 
-export function ContactPicker({
+function ContactPicker({
   label = 'Customer',
   value,
   onChange,

@@ -1,4 +1,4 @@
 export { ContactBadges, ContactFacts, Fact } from './contact-facts';
-export { ContactPicker, ContactPickerSheet, FormContact } from './contact-picker';
+export { FormContact } from './contact-picker';
 export { EditContactSheet } from './contact-sheets';
 export { NamePrompt } from './name-prompt';

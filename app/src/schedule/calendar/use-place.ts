@@ -17,7 +17,7 @@ export interface Place {
 }
 
 /** Also false of the years that a date passes through while it is typed. */
-export function isCalendarDate(date: string | undefined): date is string {
+function isCalendarDate(date: string | undefined): date is string {
   return z.iso.date().startsWith('2').safeParse(date).success;
 }
 
