@@ -5,9 +5,12 @@ import { stringify } from 'csv-stringify';
 /** A number is written as one. Text that a spreadsheet would run gets an apostrophe in front. */
 export type CsvRow = (string | number | null)[];
 
-/** The first row is the header. The byte order mark makes Excel read it as UTF-8. */
-export function csvStream(rows: AsyncIterable<CsvRow> | Iterable<CsvRow>): Readable {
-  return Readable.from(rows).compose(
+/**
+ * The first row is the header. The byte order mark makes Excel read it as UTF-8.
+ * It starts only when it is read: a stream that failed with nobody listening would end the process.
+ */
+export async function* csvStream(rows: AsyncIterable<CsvRow>): AsyncGenerator<Uint8Array> {
+  yield* Readable.from(rows).compose(
     stringify({
       bom: true,
       record_delimiter: 'windows',
@@ -17,6 +20,6 @@ export function csvStream(rows: AsyncIterable<CsvRow> | Iterable<CsvRow>): Reada
   );
 }
 
-export function csvFile(fileName: string, rows: Parameters<typeof csvStream>[0]): FileAnswer {
+export function csvFile(fileName: string, rows: AsyncIterable<CsvRow>): FileAnswer {
   return { fileName, contentType: 'text/csv; charset=utf-8', body: csvStream(rows) };
 }

@@ -28,6 +28,14 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
   throw tooLarge;
 }
 
+function toStream(reply: FastifyReply, chunks: AsyncIterable<Uint8Array | string>): Readable {
+  return Readable.from(chunks, { objectMode: false }).on('error', (err) => {
+    // Before that the error handler hears of it, and a client that hangs up is no fault.
+    if (!reply.raw.headersSent || reply.raw.destroyed) return;
+    reply.log.error({ err, route: reply.request.routeOptions.url }, 'A download broke off');
+  });
+}
+
 export function sendFile(reply: FastifyReply, file: FileAnswer): FastifyReply {
   const { contentType, fileName, body } = file;
   const safeName = fileName?.replace(/[^\w. -]/g, '_');
@@ -35,5 +43,5 @@ export function sendFile(reply: FastifyReply, file: FileAnswer): FastifyReply {
     .type(contentType)
     .header('content-disposition', safeName ? `attachment; filename="${safeName}"` : 'inline')
     .header('x-content-type-options', 'nosniff')
-    .send(body instanceof Uint8Array ? body : Readable.from(body, { objectMode: false }));
+    .send(body instanceof Uint8Array ? body : toStream(reply, body));
 }
