@@ -6,8 +6,8 @@ import {
   instantAt,
   localTime,
   MINUTE,
+  mondayOf,
   toWallClock,
-  weekdayOf,
   type Period,
   type TimeView,
   type WallClock,
@@ -18,11 +18,6 @@ export const DAY_MINUTES = 24 * 60;
 
 export function dateOf(instant: string | number, timeZone: string): string {
   return toWallClock(instant, timeZone).date;
-}
-
-/** Weeks run from Monday, as repeat rules count them. */
-export function mondayOf(date: string): string {
-  return addDays(date, 1 - weekdayOf(date));
 }
 
 export function weekOf(date: string): string[] {

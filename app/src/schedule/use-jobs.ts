@@ -1,16 +1,4 @@
 import {
-  addDays,
-  addTime,
-  jobKind,
-  sharesTime,
-  unmadeVisit,
-  unmadeVisits,
-  type Job,
-  type Period,
-  type Series,
-} from '@sbm/contract';
-import { useEffect, useMemo } from 'react';
-import {
   useAllStored,
   useBusiness,
   useEntity,
@@ -19,8 +7,21 @@ import {
   type EntityView,
   type ListView,
 } from '@/sync';
+import {
+  addDays,
+  addTime,
+  jobKind,
+  mondayOf,
+  sharesTime,
+  unmadeVisit,
+  unmadeVisits,
+  type Job,
+  type Period,
+  type Series,
+} from '@sbm/contract';
+import { useEffect, useMemo } from 'react';
 import { changesIn } from './changes';
-import { dateOf, mondayOf, periodOfDays } from './days';
+import { dateOf, periodOfDays } from './days';
 
 export type JobsView = Pick<ListView<Job>, 'items' | 'status' | 'error' | 'retry'>;
 

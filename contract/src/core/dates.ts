@@ -22,3 +22,8 @@ export function daysBetween(from: string, to: string): number {
 export function weekdayOf(date: string): number {
   return new Date(date).getUTCDay() || 7;
 }
+
+/** Weeks run from Monday, as repeat rules count them. */
+export function mondayOf(date: string): string {
+  return addDays(date, 1 - weekdayOf(date));
+}

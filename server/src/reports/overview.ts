@@ -2,9 +2,9 @@ import {
   addDays,
   businessCurrency,
   instantAt,
+  mondayOf,
   readSetting,
   toWallClock,
-  weekdayOf,
   type OverviewWeek,
   type reportRoutes,
 } from '@sbm/contract';
@@ -17,7 +17,7 @@ export const overviewHandlers: Handlers<typeof reportRoutes> = {
     const today = toWallClock(tx.now, timeZone).date;
     const midnight = (date: string): string => instantAt({ date, time: '00:00' }, timeZone);
     const weeks = Array.from({ length: count }, (_, index) => {
-      const monday = addDays(today, 1 - weekdayOf(today) - 7 * (count - 1 - index));
+      const monday = addDays(mondayOf(today), -7 * (count - 1 - index));
       return { monday, begins: midnight(monday), ends: midnight(addDays(monday, 7)) };
     });
 

@@ -5,9 +5,9 @@ import {
   firstTextingTime,
   formatAppointment,
   instantAt,
+  mondayOf,
   offerText,
   toWallClock,
-  weekdayOf,
   type CampaignDraft,
   type CheckedInput,
   type RouteOutput,
@@ -35,7 +35,7 @@ async function bookedThatWeek(tx: Tx, slot: Slot): Promise<Set<string>> {
   const { timeZone } = tx.business;
   const { date } = toWallClock(slot.start, timeZone);
   const midnight = (days: number): string =>
-    instantAt({ date: addDays(date, days + 1 - weekdayOf(date)), time: '00:00' }, timeZone);
+    instantAt({ date: addDays(mondayOf(date), days), time: '00:00' }, timeZone);
   const booked = await jobsDuring(tx, { start: midnight(0), end: midnight(7) });
   return new Set(booked.map(({ contactId }) => contactId));
 }

@@ -1,10 +1,10 @@
-import { addDays, sharesTime } from '@sbm/contract';
-import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactNode } from 'react';
 import { useBusiness } from '@/sync';
 import { Column, Divider, FloatingButton, Screen, useIsDesk } from '@/ui';
+import { addDays, mondayOf, sharesTime } from '@sbm/contract';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactNode } from 'react';
 import { canMove } from '../changes';
-import { dateOf, mondayOf, periodOfDays, weekOf } from '../days';
+import { dateOf, periodOfDays, weekOf } from '../days';
 import { BookSheet } from '../form/book-sheet';
 import type { Known } from '../form/job-values';
 import { toAssigneeId, useCrew } from '../use-crew';

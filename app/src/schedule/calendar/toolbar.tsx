@@ -1,12 +1,3 @@
-import { addDays, type Job } from '@sbm/contract';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useMe } from '@/sync';
 import {
   Button,
@@ -23,7 +14,16 @@ import {
   Touchable,
   useIsDesk,
 } from '@/ui';
-import { formatDate, mondayOf } from '../days';
+import { addDays, mondayOf, type Job } from '@sbm/contract';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatDate } from '../days';
 import type { Crew } from '../use-crew';
 import { useCalendar } from './calendar-actions';
 import { MonthSheet, WeekDays } from './date-choices';
