@@ -4,16 +4,16 @@ import { contactKind } from './contacts/contact.ts';
 import type { Kind } from './core/entity.ts';
 import { conversationKind } from './inbox/conversation.ts';
 import { messageKind } from './inbox/message.ts';
-import { inviteKind, memberKind } from './team/member.ts';
-import { savedReplyKind } from './templates/saved-replies.ts';
-import { jobKind } from './schedule/job.ts';
-import { seriesKind } from './schedule/series.ts';
-import { slotOfferKind } from './slot-offers/offer.ts';
+import { checklistKind } from './live-docs/checklist.ts';
+import { liveDocKind } from './live-docs/doc.ts';
 import { paymentKind } from './payments/payment.ts';
 import { paymentRequestKind } from './payments/request.ts';
 import { reviewInviteKind } from './reviews/invite.ts';
-import { liveDocKind } from './live-docs/doc.ts';
-import { checklistKind } from './live-docs/checklist.ts';
+import { jobKind } from './schedule/job.ts';
+import { seriesKind } from './schedule/series.ts';
+import { slotOfferKind } from './slot-offers/offer.ts';
+import { inviteKind, memberKind } from './team/member.ts';
+import { savedReplyKind } from './templates/saved-replies.ts';
 import { trackingKind } from './tracking/tracking.ts';
 
 export const kinds: Kind[] = [
@@ -24,16 +24,16 @@ export const kinds: Kind[] = [
   contactKind,
   conversationKind,
   messageKind,
-  campaignKind,
   jobKind,
   seriesKind,
+  campaignKind,
   slotOfferKind,
-  paymentRequestKind,
-  paymentKind,
-  reviewInviteKind,
   trackingKind,
   liveDocKind,
   checklistKind,
+  paymentRequestKind,
+  paymentKind,
+  reviewInviteKind,
 ];
 
 const kindsByEvent = new Map(

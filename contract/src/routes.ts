@@ -2,26 +2,26 @@ import type { z } from 'zod';
 import { accountRoutes } from './accounts/routes.ts';
 import { alertRoutes } from './alerts/routes.ts';
 import { businessRoutes } from './business/routes.ts';
+import { callRoutes } from './calls/calls.ts';
 import { campaignRoutes } from './campaigns/routes.ts';
 import { importRoutes } from './contacts/import.ts';
 import { contactRoutes } from './contacts/routes.ts';
 import { eventRoutes } from './core/events.ts';
 import { inboxRoutes } from './inbox/routes.ts';
-import { settingsRoutes } from './settings.ts';
-import { teamRoutes } from './team/routes.ts';
-import { savedReplyRoutes } from './templates/saved-replies.ts';
-import { textingRoutes } from './texting/routes.ts';
-import { scheduleRoutes } from './schedule/routes.ts';
-import { slotOfferRoutes } from './slot-offers/offer.ts';
-import { bookRoutes } from './payments/books.ts';
-import { paymentRoutes } from './payments/routes.ts';
-import { reviewRoutes } from './reviews/invite.ts';
-import { callRoutes } from './calls/calls.ts';
 import { teamworkRoutes } from './inbox/teamwork.ts';
 import { liveDocRoutes } from './live-docs/routes.ts';
 import { mediaRoutes } from './media/media.ts';
-import { ownDataRoutes } from './reports/own-data.ts';
+import { bookRoutes } from './payments/books.ts';
+import { paymentRoutes } from './payments/routes.ts';
 import { reportRoutes } from './reports/overview.ts';
+import { ownDataRoutes } from './reports/own-data.ts';
+import { reviewRoutes } from './reviews/invite.ts';
+import { scheduleRoutes } from './schedule/routes.ts';
+import { settingsRoutes } from './settings.ts';
+import { slotOfferRoutes } from './slot-offers/offer.ts';
+import { teamRoutes } from './team/routes.ts';
+import { savedReplyRoutes } from './templates/saved-replies.ts';
+import { textingRoutes } from './texting/routes.ts';
 import { trackingRoutes } from './tracking/tracking.ts';
 
 /** The whole API. The server, the app's client and the OpenAPI document all come from it. */
@@ -30,6 +30,7 @@ export const routes = {
   ...businessRoutes,
   ...settingsRoutes,
   ...textingRoutes,
+  ...mediaRoutes,
   ...teamRoutes,
   ...accountRoutes,
   ...alertRoutes,
@@ -37,17 +38,16 @@ export const routes = {
   ...contactRoutes,
   ...importRoutes,
   ...inboxRoutes,
-  ...campaignRoutes,
+  ...teamworkRoutes,
+  ...callRoutes,
   ...scheduleRoutes,
+  ...campaignRoutes,
   ...slotOfferRoutes,
+  ...trackingRoutes,
+  ...liveDocRoutes,
   ...paymentRoutes,
   ...bookRoutes,
   ...reviewRoutes,
-  ...mediaRoutes,
-  ...teamworkRoutes,
-  ...callRoutes,
-  ...trackingRoutes,
-  ...liveDocRoutes,
   ...reportRoutes,
   ...ownDataRoutes,
 };

@@ -1,7 +1,7 @@
 import { program } from 'commander';
 import { generateVAPIDKeys } from 'web-push';
-import { attachToBusiness } from './commands/attach-number.ts';
 import { makeRestoreSafe } from './commands/after-restore.ts';
+import { attachToBusiness } from './commands/attach-number.ts';
 import { checkDeployment } from './commands/check.ts';
 import { exitOnProblem } from './problem.ts';
 import { loadSettings } from './settings.ts';

@@ -1,9 +1,9 @@
 import { toStorable } from '@sbm/contract';
 import type { Transact } from './database/tx.ts';
 import { receiveText } from './inbound-text.ts';
+import { readAddress } from './texting/addresses.ts';
 import { readReference, recordDelivery } from './texting/delivery.ts';
 import type { CarrierReport } from './texting/gateway.ts';
-import { readAddress } from './texting/addresses.ts';
 
 export function inboundKey(id: string): string {
   return `carrier ${id}`;

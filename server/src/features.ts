@@ -6,6 +6,8 @@ import { pruneCodes } from './accounts/mailed-codes.ts';
 import { alertHandlers } from './alerts/devices.ts';
 import type { PushGateway } from './alerts/gateway.ts';
 import { businesses, businessHandlers } from './business/businesses.ts';
+import { callHandlers } from './calls/handlers.ts';
+import { closeForgottenCall } from './calls/reports.ts';
 import { campaignHandlers } from './campaign-routes.ts';
 import { campaigns } from './campaigns/tables.ts';
 import { contactHandlers } from './contacts/handlers.ts';
@@ -19,8 +21,36 @@ import type { Transact, Tx } from './database/tx.ts';
 import type { Wakeups } from './database/wakeups.ts';
 import { eventHandlers, pruneLog } from './events/log.ts';
 import type { Handlers } from './http/handler.ts';
+import { fetchInboundMedia } from './inbox/attachments.ts';
+import { deleteCarrierCopies } from './inbox/carrier-copies.ts';
 import { inboxHandlers } from './inbox/handlers.ts';
 import { conversations, messages } from './inbox/tables.ts';
+import { nudgeAboutWait } from './inbox/waiting.ts';
+import { checklists } from './live-docs/checklists.ts';
+import { liveDocs } from './live-docs/docs.ts';
+import { liveDocHandlers } from './live-docs/handlers.ts';
+import { docPage } from './live-docs/page.ts';
+import { carrierMediaPage, mediaHandlers, pruneUploads } from './media/media.ts';
+import type { CustomerPage } from './pages/serve.ts';
+import type { PaymentGateway } from './payments/gateway.ts';
+import { paymentHandlers } from './payments/handlers.ts';
+import { payPage } from './payments/page.ts';
+import { followUpOnCheckouts } from './payments/reconcile.ts';
+import { expireRequest, remindOfPayment } from './payments/requests.ts';
+import { sweepPayments } from './payments/sweep.ts';
+import { paymentRequests, payments } from './payments/tables.ts';
+import { overviewHandlers } from './reports/overview.ts';
+import { ownDataHandlers } from './reports/own-data.ts';
+import { sendDueInvite } from './reviews/automation.ts';
+import { reviewHandlers } from './reviews/handlers.ts';
+import { reviewInvites } from './reviews/invites.ts';
+import { scheduleHandlers } from './schedule/handlers.ts';
+import { sendReminder } from './schedule/reminders.ts';
+import { allSeries, jobs } from './schedule/tables.ts';
+import { keepMakingVisits } from './schedule/visits.ts';
+import { slotOfferHandlers } from './slot-offers/handlers.ts';
+import { endPassedOffer, slotOffers } from './slot-offers/offers.ts';
+import { slotPage } from './slot-offers/page.ts';
 import type { TaskHandler } from './tasks/task.ts';
 import { teamHandlers } from './team/handlers.ts';
 import { inviteMailer } from './team/invite-mail.ts';
@@ -29,36 +59,6 @@ import { members } from './team/members.ts';
 import { savedReplies, savedReplyHandlers } from './templates/saved-replies.ts';
 import type { MessagingGateway } from './texting/gateway.ts';
 import { textingHandlers } from './texting/numbers.ts';
-import type { CustomerPage } from './pages/serve.ts';
-import { scheduleHandlers } from './schedule/handlers.ts';
-import { sendReminder } from './schedule/reminders.ts';
-import { allSeries, jobs } from './schedule/tables.ts';
-import { keepMakingVisits } from './schedule/visits.ts';
-import { slotOfferHandlers } from './slot-offers/handlers.ts';
-import { endPassedOffer, slotOffers } from './slot-offers/offers.ts';
-import { slotPage } from './slot-offers/page.ts';
-import type { PaymentGateway } from './payments/gateway.ts';
-import { paymentHandlers } from './payments/handlers.ts';
-import { payPage } from './payments/page.ts';
-import { followUpOnCheckouts } from './payments/reconcile.ts';
-import { expireRequest, remindOfPayment } from './payments/requests.ts';
-import { sweepPayments } from './payments/sweep.ts';
-import { paymentRequests, payments } from './payments/tables.ts';
-import { sendDueInvite } from './reviews/automation.ts';
-import { reviewHandlers } from './reviews/handlers.ts';
-import { reviewInvites } from './reviews/invites.ts';
-import { callHandlers } from './calls/handlers.ts';
-import { closeForgottenCall } from './calls/reports.ts';
-import { fetchInboundMedia } from './inbox/attachments.ts';
-import { deleteCarrierCopies } from './inbox/carrier-copies.ts';
-import { nudgeAboutWait } from './inbox/waiting.ts';
-import { checklists } from './live-docs/checklists.ts';
-import { liveDocs } from './live-docs/docs.ts';
-import { liveDocHandlers } from './live-docs/handlers.ts';
-import { docPage } from './live-docs/page.ts';
-import { carrierMediaPage, mediaHandlers, pruneUploads } from './media/media.ts';
-import { ownDataHandlers } from './reports/own-data.ts';
-import { overviewHandlers } from './reports/overview.ts';
 import { trackingHandlers } from './tracking/handlers.ts';
 import { trackingPage, type MapTiles } from './tracking/page.ts';
 import { endExpiredSession, trackingSessions } from './tracking/sessions.ts';
@@ -86,13 +86,13 @@ export function routeHandlers(parts: FeatureParts): Handlers<Routes> {
     ...eventHandlers,
     ...businessHandlers,
     ...textingHandlers(parts),
+    ...mediaHandlers,
     ...teamHandlers(inviteMailer(mailer, appUrl)),
     ...accountHandlers(parts),
     ...alertHandlers(ownerDb, parts.push),
     ...savedReplyHandlers,
     ...contactHandlers,
     ...importHandlers(transact),
-    ...mediaHandlers,
     ...inboxHandlers,
     ...callHandlers(parts),
     ...scheduleHandlers,
@@ -111,16 +111,16 @@ export function taskHandlers(parts: FeatureParts): TaskHandler[] {
   const { ownerDb, clock } = parts;
   return [
     pruneLog(ownerDb, clock),
-    pruneCodes(ownerDb, clock),
     pruneUploads(ownerDb, clock),
+    pruneCodes(ownerDb, clock),
     fetchInboundMedia(parts.messaging),
     deleteCarrierCopies(parts.messaging),
     nudgeAboutWait,
     closeForgottenCall,
-    endExpiredSession,
     keepMakingVisits,
     sendReminder,
     endPassedOffer,
+    endExpiredSession,
     followUpOnCheckouts(parts.payments),
     sweepPayments(parts.payments),
     expireRequest,
@@ -133,8 +133,8 @@ export function customerPages(parts: FeatureParts): CustomerPage[] {
   return [
     carrierMediaPage,
     slotPage(parts.transact),
-    docPage,
     trackingPage(parts.mapTiles),
+    docPage,
     payPage(parts.payments, parts.transact),
   ];
 }
@@ -147,16 +147,16 @@ const entityTables = [
   contacts,
   conversations,
   messages,
-  campaigns,
   jobs,
   allSeries,
+  campaigns,
   slotOffers,
-  paymentRequests,
-  payments,
-  reviewInvites,
   trackingSessions,
   liveDocs,
   checklists,
+  paymentRequests,
+  payments,
+  reviewInvites,
 ];
 
 export function getEntity(tx: Tx, kind: Kind, id: string): Promise<Entity> {

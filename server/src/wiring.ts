@@ -54,7 +54,7 @@ import { consentChanged } from './texting/consent.ts';
 import { textsChanged } from './texting/texts.ts';
 import { rescheduleHeldTexts } from './texting/waiting-texts.ts';
 import { tellOfDroppedTexts } from './tracking/on-my-way.ts';
-import { endFinishedTrips, stopSharingOf, endTripsTo } from './tracking/sessions.ts';
+import { endFinishedTrips, endTripsTo, stopSharingOf } from './tracking/sessions.ts';
 
 /** What an earlier feature causes in later ones. Reactions run in order, in the same transaction. */
 export const wiring: Wire[] = [

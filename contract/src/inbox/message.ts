@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { formatCallLength } from '../calls/length.ts';
 import { defineKind, type EntityOf } from '../core/entity.ts';
+import type { WriteContext } from '../core/offline.ts';
 import { shorten } from '../core/text.ts';
+import { attachment, describeAttachments } from '../media/media.ts';
 import { textPurposes, textStatus } from '../texting/text.ts';
 import { callOutcome, conversationKind, type LastMessage } from './conversation.ts';
-import type { WriteContext } from '../core/offline.ts';
-import { attachment, describeAttachments } from '../media/media.ts';
 
 export const messageKind = defineKind(
   'message',

@@ -4,6 +4,7 @@ import * as field from '../core/fields.ts';
 import { defineList } from '../core/list.ts';
 import { create, patch, seen } from '../core/offline.ts';
 import { answersWith, defineRoute, nothing } from '../core/route.ts';
+import { pictureIds, unsentPicture } from '../media/media.ts';
 import { caption, EMPTY_TEXT, hasWords } from '../texting/text.ts';
 import {
   conversationKind,
@@ -13,7 +14,6 @@ import {
   type Conversation,
 } from './conversation.ts';
 import { asLastMessage, messageKind, unsentMessage } from './message.ts';
-import { pictureIds, unsentPicture } from '../media/media.ts';
 
 export const messagePosition = z.coerce.number<number>().int().positive();
 

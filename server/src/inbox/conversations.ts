@@ -7,6 +7,7 @@ import {
   type Conversation,
   type Member,
 } from '@sbm/contract';
+import { sql } from 'kysely';
 import { dropAlertsAbout } from '../alerts/pushes.ts';
 import { ensureContact } from '../contacts/contacts.ts';
 import { copyFromContacts } from '../contacts/copies.ts';
@@ -20,7 +21,6 @@ import { members } from '../team/members.ts';
 import { alertOfAssignment } from './alerts.ts';
 import { conversations, messages } from './tables.ts';
 import { WAIT_ENDED } from './waiting.ts';
-import { sql } from 'kysely';
 
 export const showContactsOnConversations = copyFromContacts(conversations, {
   contactName: 'name',

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import {
   asLastMessage,
   type CheckedInput,
@@ -7,12 +6,13 @@ import {
   type Contact,
   type Conversation,
 } from '@sbm/contract';
+import { sql } from 'kysely';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
+import { decideConsent } from '../texting/consent.ts';
 import type { About } from '../texting/texts.ts';
 import { conversationWith, updateConversation } from './conversations.ts';
 import { conversations, messages } from './tables.ts';
-import { decideConsent } from '../texting/consent.ts';
 import { startWait } from './waiting.ts';
 
 /** A line in the thread that tells the team what happened. It moves and opens nothing. */

@@ -1,7 +1,7 @@
 import { conversationKind, messageKind, type Conversation, type Message } from '@sbm/contract';
+import type { Generated } from 'kysely';
 import { entityTable } from '../database/entity-table.ts';
 import type { EntityColumns } from '../database/tables.ts';
-import type { Generated } from 'kysely';
 
 declare module '../database/tables.ts' {
   interface Tables {

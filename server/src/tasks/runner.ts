@@ -12,8 +12,8 @@ import type pg from 'pg';
 import type { Logger } from '../core/logger.ts';
 import { startLoop, type Loop } from '../core/loop.ts';
 import { createPool } from '../database/connection.ts';
-import type { TaskHandler } from './task.ts';
 import type { Transact } from '../database/tx.ts';
+import type { TaskHandler } from './task.ts';
 
 const CONCURRENCY = 4;
 const HEARTBEAT = 5 * SECOND;

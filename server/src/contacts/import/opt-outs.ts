@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { Consent } from '@sbm/contract';
+import { sql } from 'kysely';
 import type { Tx } from '../../database/tx.ts';
 import { recordConsent } from '../../texting/consent.ts';
 import { OPT_OUTS, type OptOut } from './marks.ts';

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { importLimits, parseColumnChoices } from '@sbm/contract';
+import { workbook } from '@sbm/test/anywhere';
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
-import { workbook } from '@sbm/test/anywhere';
 import { blankContact } from '../table.ts';
 import { mergePerson } from './merge.ts';
 import { readContactFile } from './read-file.ts';
