@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { workbook } from '../support/workbook.ts';
 import {
   button,
   createTeam,
@@ -8,6 +9,7 @@ import {
   inboxRows,
   mailedCode,
   newEmail,
+  newPhone,
   takeCalls,
   test,
 } from './support/index.ts';
@@ -80,8 +82,15 @@ test('an owner’s first steps tick themselves, and then go for good', async ({ 
     page.waitForEvent('filechooser'),
     button(page, 'Choose a file').click(),
   ]);
-  const buffer = Buffer.from('Name,Phone\nAna Ruiz,512-555-0101');
-  await chooser.setFiles({ name: 'customers.csv', mimeType: 'text/csv', buffer });
+  const sheetOf = (name: string) => [
+    ['Name', 'Phone'],
+    [name, newPhone()],
+  ];
+  const buffer = workbook({ Suppliers: sheetOf('Ace Pipe'), Customers: sheetOf('Ana Ruiz') });
+  await chooser.setFiles({ name: 'people.xlsx', mimeType: 'application/zip', buffer });
+  await button(page, 'Sheet: Suppliers').click();
+  await button(page, 'Customers').click();
+  await expect(page.getByText('Ana Ruiz').first()).toBeVisible();
   await expect(button(page, 'Import')).toBeEnabled();
   expect(await owner.call('getBusiness')).toMatchObject({ hasImported: false });
   await button(page, 'Import').click();

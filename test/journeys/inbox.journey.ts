@@ -47,6 +47,14 @@ test('acceptance check 2: a text from a stranger is pushed, and shows as a lead 
     await expectAccessible(page);
   }
   expect((await team.owner.call('listContacts')).items).toMatchObject([{ phone }]);
+
+  const tablet = windows[1]!;
+  await tablet.setViewportSize({ width: 900, height: 700 });
+  await inboxRows(tablet).click();
+  await expect(button(tablet, 'Customer details')).toBeVisible();
+  const topOf = async (name: string) => (await button(tablet, name).boundingBox())?.y;
+  expect(await topOf('Closed')).toBe(await topOf('All, 1'));
+  expect(await topOf('Lead')).toBe(await topOf('Call'));
 });
 
 test('acceptance check 3: a reply goes from queued to sent to delivered', async ({

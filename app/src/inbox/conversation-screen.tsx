@@ -2,7 +2,7 @@ import { isTextable, messagePosition, type Conversation } from '@sbm/contract';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { NamePrompt } from '@/contacts';
 import { useEntity } from '@/sync';
 import {
@@ -34,13 +34,16 @@ import { NoteComposer } from './teamwork/note-composer';
 import { PresenceLine } from './teamwork/presence-line';
 import { Thread, type ThreadHandle, type TopicViews } from './thread/thread';
 
+/** In a narrower window, the customer pane would squeeze the thread. */
+const PANE_FROM = 1140;
+
 interface Slots {
   /** More `ActionButton`s, which stand before the inbox's own. */
   actions?: (conversation: Conversation) => ReactNode;
   /** Banners between the thread and the action bar. */
   notices?: (conversation: Conversation) => ReactNode;
   topics?: TopicViews;
-  /** The customer pane at a desk, which is a sheet on a phone. */
+  /** The customer pane in a wide window, which is otherwise a sheet. */
   details: (conversation: Conversation) => ReactNode;
 }
 
@@ -54,6 +57,7 @@ function OpenConversation({
 }: Slots & { conversation: Conversation; inbox: string }): ReactNode {
   const styles = useStyles();
   const isDesk = useIsDesk();
+  const hasPane = useWindowDimensions().width >= PANE_FROM;
   const leave = useGoBack(inbox);
   const assignee = useAssigneeName(conversation, 'you');
   const thread = useRef<ThreadHandle>(null);
@@ -76,7 +80,7 @@ function OpenConversation({
         actions={
           <Inline gap="xs" style={isDesk && styles.deskActions}>
             <CloseButton conversation={conversation} onClosed={isDesk ? undefined : leave} />
-            {!isDesk && (
+            {!hasPane && (
               <IconButton
                 label="Customer details"
                 icon={Info}
@@ -117,7 +121,7 @@ function OpenConversation({
           </View>
         </AboveKeyboard>
       </Screen>
-      {isDesk ? (
+      {hasPane ? (
         <View role="complementary" aria-label="Customer details" style={styles.pane}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -167,8 +171,7 @@ const useStyles = makeStyles((colors) => ({
   deskActions: { paddingRight: space.sm },
   thread: { borderBottomWidth: hairline, borderColor: colors.line, backgroundColor: colors.sunken },
   pane: {
-    width: '36%',
-    maxWidth: 296,
+    width: 296,
     borderLeftWidth: hairline,
     borderColor: colors.line,
     backgroundColor: colors.background,

@@ -31,6 +31,7 @@ export function TeamScreen(): ReactNode {
 
   const isOwner = me.role === 'owner';
   const hasOtherOwner = members.items.some(({ id, role }) => role === 'owner' && id !== me.id);
+  const byName = [...members.items].sort((a, b) => a.name.localeCompare(b.name));
   const openMember = members.items.find(({ id }) => id === openId);
   const openInvite = invites.items.find(({ id }) => id === openId);
   const error = members.error ?? invites.error;
@@ -87,7 +88,7 @@ export function TeamScreen(): ReactNode {
       )}
       {members.items.length > 0 && (
         <Section title="Members">
-          {members.items.map(({ id, name, email, role }) => (
+          {byName.map(({ id, name, email, role }) => (
             <PersonRow
               key={id}
               name={name}

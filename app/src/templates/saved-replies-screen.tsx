@@ -24,7 +24,7 @@ export function SavedRepliesScreen(): ReactNode {
         <Section
           footer={
             isOwner
-              ? 'Your whole team finds these beside the message field of every conversation.'
+              ? 'Your whole team finds these under the message field of every conversation.'
               : 'Only an owner can change these.'
           }
         >

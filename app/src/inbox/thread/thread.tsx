@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '@sbm/contract';
+import { formatPhone, type Conversation, type Message } from '@sbm/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
@@ -123,7 +123,7 @@ export function Thread({
       <EmptyState
         icon={MessageSquare}
         title="No texts yet"
-        message="What you write goes out from your business number."
+        message={`What you write goes to ${formatPhone(conversation.contactPhone)}, from your business number.`}
       />
     );
     return <NoItems list={messages} empty={empty} />;

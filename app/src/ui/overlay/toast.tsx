@@ -11,7 +11,7 @@ import { floatingShadow, makeStyles, radius, space } from '../theme';
 import type { ToastOptions } from './overlays';
 
 /** Clears the tabs with their floating button, and the composer with its action bar. */
-const LIFT = 140;
+const LIFT = 164;
 
 export function Toast({
   message,

@@ -121,7 +121,8 @@ test('a conversation shows what its contact gains, by one event, and no answer i
   const events = await eventsDuring(team, () =>
     team.owner.call('importContacts', { file }, { 'idempotency-key': randomUUID() }),
   );
-  expect(events).toEqual([RELOAD_EVENT]);
+  expect(events).toEqual([RELOAD_EVENT, 'business.updated']);
+  expect(await team.owner.call('getBusiness')).toMatchObject({ hasImported: true });
   expect(await team.conversationWith(contactPhone)).toMatchObject({
     contactName: 'Quillon',
     consent: 'opted_out_by_staff',
