@@ -51,7 +51,6 @@ export class TestDevice {
   /** Starts the app, or one more tab of it. */
   async open(): Promise<TestApp> {
     const sync = createSync(this.parts());
-    const { getState } = sync.store;
     this.apps.push(sync);
     await sync.start();
     return {
@@ -59,12 +58,12 @@ export class TestDevice {
       async show(name, input = {}) {
         const read = toRead(name, input);
         sync.watch(read);
-        if (!getState().cache.lists[read.key]) await sync.load(read);
+        if (!sync.store.getState().cache.lists[read.key]) await sync.load(read);
       },
-      list: (name, filter = {}) => createListSelector(toRead(name, filter))(getState()),
-      writes: () => getState().client.writes,
-      stage: () => selectStage(getState()),
-      isOnline: () => getState().client.isOnline,
+      list: (name, filter = {}) => createListSelector(toRead(name, filter))(sync.store.getState()),
+      writes: () => sync.store.getState().client.writes,
+      stage: () => selectStage(sync.store.getState()),
+      isOnline: () => sync.store.getState().client.isOnline,
     };
   }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { formatCallLength } from '../calls/length.ts';
+import { formatCallLength } from '../core/durations.ts';
 import { defineKind, type EntityOf } from '../core/entity.ts';
 import type { WriteContext } from '../core/offline.ts';
 import { shorten } from '../core/text.ts';

@@ -14,7 +14,7 @@ export function useField<Name extends keyof JobValues>(
 ): BoundField<JobValues[Name]> {
   const { field, fieldState } = useController({ control, name });
   return {
-    value: field.value as JobValues[Name],
+    value: field.value,
     onChange: field.onChange,
     error: fieldState.error?.message,
   };
