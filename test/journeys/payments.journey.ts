@@ -192,3 +192,23 @@ test('an owner bills from Payments, refunds a part, and exports both', async ({
   const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv).toMatch(/Payment,Online,120(\.00)?,USD[^]*Refund,Online,-20(\.00)?,USD/);
 });
+
+test('a round of jobs is billed together, without one that is unticked or opted out', async ({
+  team,
+  morning,
+  open,
+}) => {
+  const [, stopped, ...billed] = await Promise.all(
+    [0, 1, 2, 3].map((hours) => pricedJob(team, morning.minus({ hours }), 'completed')),
+  );
+  await team.text(stopped.contactPhone, 'STOP');
+  const page = await open('/payments', { as: team.owner });
+  await button(page, 'Request 4 payments together').click();
+  await page.getByRole('checkbox').first().click();
+  await button(page, 'Send 3 requests for $360.00').click();
+  await expect(page.getByText('2 requests sent. 1 could not go.')).toBeVisible();
+  await expect(page.getByRole('checkbox')).toHaveText([/Drain cleaning/, /opted out/]);
+  await expectAccessible(page);
+  const { items } = await team.owner.call('listPaymentRequests');
+  expect(items.map(({ jobId }) => jobId).sort()).toEqual(billed.map(({ id }) => id).sort());
+});

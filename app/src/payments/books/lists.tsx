@@ -11,6 +11,7 @@ import { BillSheet } from '../bill/bill-sheet';
 import { useOpenEntry } from '../detail/use-open-entry';
 import { EntryRow, type Entry } from '../entry';
 import { useIsUnbilled, useKnownMoney } from '../use-money';
+import { RequestSeveral } from './request-several';
 
 function formatUnbilled({ priceCents, paidCents, refundedCents, requestedCents }: Job): string {
   if (priceCents === null) return 'No price';
@@ -23,11 +24,13 @@ export function UnbilledJobs(): ReactNode {
   const { payments } = useKnownMoney();
   const isUnbilled = useIsUnbilled();
   const [billed, bill] = useState<Job>();
+  const unbilled = jobs.items.filter(isUnbilled).map((job) => withPayments(job, payments));
   return (
     <>
+      <RequestSeveral unbilled={unbilled} />
       <List
         label="Jobs not billed"
-        list={{ ...jobs, items: jobs.items.filter(isUnbilled) }}
+        list={{ ...jobs, items: unbilled }}
         onOpen={bill}
         renderItem={(job) => (
           <Row
@@ -35,7 +38,7 @@ export function UnbilledJobs(): ReactNode {
             subtitle={`${job.service}\n${formatDay(job.start, timeView)}`}
             trailing={
               <Column align="flex-end" gap="xxs">
-                <Text variant="strong">{formatUnbilled(withPayments(job, payments))}</Text>
+                <Text variant="strong">{formatUnbilled(job)}</Text>
                 <Text variant="label" color="accent">
                   Request
                 </Text>
