@@ -10,6 +10,8 @@ import {
   movedText,
   reminderDays,
   reminderText,
+  seriesCancelledText,
+  seriesMovedText,
 } from './schedule/wording.ts';
 import { offerText, slotBookedText, slotTakenText } from './slot-offers/wording.ts';
 import {
@@ -39,6 +41,8 @@ export const templates = [
   bookedText,
   movedText,
   cancelledText,
+  seriesMovedText,
+  seriesCancelledText,
   reminderText,
   offerText,
   slotBookedText,

@@ -25,13 +25,6 @@ async function bookAmongCustomers({ owner }, morning) {
   return { maria, tom, grace, job, slotTime: `${start.toFormat('ccc, LLL d')} at 2:00 PM` };
 }
 
-async function takeOff(page, how) {
-  await button(page, 'More actions').click();
-  await button(page, `${how} job`).click();
-  await button(dialog(page, `${how} this job?`), `${how} job`).click();
-  await button(page, 'Promote this slot').click();
-}
-
 async function send(page) {
   await button(page, 'Send to 2 people').click();
   await button(page, 'Send now').click();
@@ -49,7 +42,8 @@ test('Acceptance 5: past customers are offered a cancelled slot, and the first t
 }) => {
   const { maria, tom, grace, job, slotTime } = await bookAmongCustomers(team, morning);
   const page = await open(`/schedule/jobs/${job.id}`, { as: team.owner });
-  await takeOff(page, 'Cancel');
+  await button(page, 'Cancel job').click();
+  await button(page, 'Cancel and promote this slot').click();
   await expect(page.getByRole('group', { name: 'Preview' })).toContainText(slotTime);
   await expectAccessible(page);
   await send(page);
@@ -82,7 +76,10 @@ test("a deleted job's slot is offered under a chosen service, and stopped after 
 }) => {
   const { tom, job } = await bookAmongCustomers(team, morning);
   const page = await open(`/schedule/jobs/${job.id}`, { as: team.owner, size: 'desk' });
-  await takeOff(page, 'Delete');
+  await button(page, 'More actions').click();
+  await button(page, 'Delete job').click();
+  await button(dialog(page, 'Delete this job?'), 'Delete job').click();
+  await button(page, 'Promote this slot').click();
   await expect(button(page, 'Send to 2 people')).toBeVisible();
   await page.reload();
   await page.getByRole('textbox', { name: 'Book it as' }).fill('Water heater check');

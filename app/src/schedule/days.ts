@@ -47,6 +47,13 @@ export function formatLength(minutes: number): string {
   return [hours && `${hours} hr`, rest && `${rest} min`].filter(Boolean).join(' ');
 }
 
+/** `9 AM`, `1:30 PM` */
+export function formatMinute(minute: number): string {
+  const [hour, rest] = [Math.floor(minute / 60) % 24, Math.floor(minute % 60)];
+  const minutes = rest ? `:${String(rest).padStart(2, '0')}` : '';
+  return `${hour % 12 || 12}${minutes} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
 /** `Tomorrow, 9:00 AM – 10:30 AM` */
 export function formatPeriod({ start, end }: Period, view: TimeView): string {
   const [startDay, endDay] = [formatDay(start, view), formatDay(end, view)];

@@ -1,4 +1,4 @@
-export { toChange } from './changes';
+export { changesIn, toChange } from './changes';
 export { dateOf, formatPeriod, periodOfDays } from './days';
 export { BookSheet } from './form/book-sheet';
 export { JobRow, openJob } from './job-row';

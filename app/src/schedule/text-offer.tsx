@@ -18,14 +18,14 @@ export interface Offer {
 export function useTextOffer(
   before: Told | undefined,
   job: Told | undefined,
-  { isExample = false } = {},
+  { isExample = false, following = false } = {},
 ): Offer {
   const business = useBusiness();
   const { now } = useTimeView();
   const contact = useEntity('getContact', job ? { contactId: job.contactId } : null).entity;
   const [choice, setSends] = useState<boolean>();
   if (!job) return { body: null, sends: false, setSends };
-  const body = textAboutChange(business, before, job);
+  const body = textAboutChange(business, before, job, following);
   const isOptedOut = !isExample && contact?.optedOut;
   const sends = !!body && !isOptedOut && (choice ?? Date.parse(job.end) > now);
   return { body, isOptedOut, sends, setSends };

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { JobDoc } from '@/live-docs/job-doc';
 import { JobPayments, useJobBilling } from '@/payments/job-payments';
 import { JobScreen } from '@/schedule';
-import { JobOffers, PromoteButton, useOfferToPromote } from '@/slot-offers';
+import { JobOffers, promote, PromoteButton, useOfferToPromote } from '@/slot-offers';
 import { JobTrip } from '@/tracking/job-trip';
 import { OnMyWayButton } from '@/tracking/on-my-way-button';
 
@@ -27,6 +27,7 @@ export function JobRoute(): ReactNode {
           job.status === 'cancelled' ? <PromoteButton job={job} /> : billing.button(job)
         }
         onCompleted={billing.offer}
+        onPromote={promote}
         onDeleted={useOfferToPromote()}
       />
       {billing.sheet}

@@ -1,2 +1,2 @@
 export { CampaignOffer } from './campaign-offer';
-export { JobOffers, PromoteButton, useOfferToPromote } from './job-offers';
+export { JobOffers, promote, PromoteButton, useOfferToPromote } from './job-offers';

@@ -8,12 +8,17 @@ import {
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
-import { useEntity, useList, useQuery, useTimeView } from '@/sync';
+import { useEntity, useList, useTimeView } from '@/sync';
 import { Button, Row, Section, Text, useConfirm } from '@/ui';
 import { BookedRow, OfferBadge, StopOfferRow, useNow } from './offer-parts';
 import { offerPath, promotePath } from './paths';
+import { useSlot } from './use-slot';
 
 const PROMOTE = 'Promote this slot';
+
+export function promote({ id }: Job): void {
+  router.push(promotePath(id));
+}
 
 function useOffersOf({ id: jobId, status }: Job): SlotOffer[] {
   return useList('listSlotOffers', status === 'cancelled' ? { jobId } : null).items;
@@ -45,7 +50,7 @@ export function JobOffers({ job }: { job: Job }): ReactNode {
 /** The large button of a cancelled job, or why its slot cannot be offered. */
 export function PromoteButton({ job }: { job: Job }): ReactNode {
   const isAhead = isPromotable(job, useNow());
-  const { error } = useQuery('getSlot', isAhead ? { jobId: job.id } : null);
+  const { error } = useSlot(isAhead ? job.id : null);
   const isOnOffer = useOffersOf(job).some(({ status }) => status === 'open');
   if (!isAhead || error?.code === 'slot_filled') {
     return (
@@ -59,7 +64,7 @@ export function PromoteButton({ job }: { job: Job }): ReactNode {
       label={isOnOffer ? 'Offer it to more people' : PROMOTE}
       variant={isOnOffer ? 'secondary' : 'primary'}
       icon={Megaphone}
-      onPress={() => router.push(promotePath(job.id))}
+      onPress={() => promote(job)}
     />
   );
 }
@@ -76,6 +81,6 @@ export function useOfferToPromote(): (deleted: Job) => void {
       message: 'Text it to your customers, and the first to say yes is booked.',
       confirmLabel: PROMOTE,
       cancelLabel: 'Leave it free',
-    }).then((agreed) => agreed && router.push(promotePath(deleted.id)));
+    }).then((agreed) => agreed && promote(deleted));
   };
 }

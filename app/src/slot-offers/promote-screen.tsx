@@ -1,9 +1,10 @@
-import { addTime, MINUTE, offerText, wordingOf, type RouteOutput } from '@sbm/contract';
+import { addTime, MINUTE, offerText, wordingOf } from '@sbm/contract';
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { CampaignForm, useCampaignDraft } from '@/campaigns';
-import { useBusiness, useDraft, useOutbox, useQuery } from '@/sync';
+import { useBusiness, useConnection, useDraft, useQuery } from '@/sync';
 import {
   Button,
   Chip,
@@ -20,11 +21,10 @@ import {
 } from '@/ui';
 import { offerPath } from './paths';
 import { SlotHeading } from './slot-heading';
+import { useSlot, type Slot } from './use-slot';
 
 const SCREEN = { title: 'Promote Slot', back: '/schedule' };
 const SUGGESTED_SERVICES = 3;
-
-type Slot = RouteOutput<'getSlot'>;
 
 interface ServiceFieldProps {
   slot: Slot;
@@ -103,14 +103,22 @@ function PromoteForm({ jobId, slot }: { jobId: string; slot: Slot }): ReactNode 
 }
 
 export function PromoteScreen({ jobId }: { jobId: string }): ReactNode {
-  const { data: slot, error, refetch } = useQuery('getSlot', { jobId });
-  const isCancelling =
-    useOutbox().some(({ refusal }) => !refusal) && error?.code === 'not_cancelled';
+  const { data: slot, error, refetch } = useSlot(jobId);
+  const isOffline = useConnection() === 'offline';
   const isRefused = !!error?.status && error.status < 500;
   if (slot && !isRefused) return <PromoteForm key={jobId} jobId={jobId} slot={slot} />;
 
   function whyNot(): ReactNode {
-    if (!error || isCancelling) return <LoadingState />;
+    if (!error && isOffline) {
+      return (
+        <EmptyState
+          icon={WifiOff}
+          title="Waiting for a connection"
+          message="Once you reconnect, the job is cancelled and you can send the offer."
+        />
+      );
+    }
+    if (!error) return <LoadingState />;
     if (!isRefused) return <ErrorState error={error} onRetry={refetch} />;
     return (
       <EmptyState icon={CalendarX} title="Nothing to promote" message={error.message}>

@@ -50,6 +50,13 @@ function fallsOn(rule: RepeatRule, anchor: number, day: number): boolean {
   return isNth && weekday(day) === weekday(anchor);
 }
 
+/** A rule's weekdays once a visit and those that follow it move from one date to another. */
+export function moveWeekday(weekdays: number[], from: string, to: string): number[] {
+  const moves = (day: number): boolean =>
+    weekdays.length === 1 || day === weekday(toDayNumber(from));
+  return weekdays.map((day) => (moves(day) ? weekday(toDayNumber(to)) : day)).sort();
+}
+
 /** The rule's dates from `first` to `last`, both included. `anchorDate` is in one of its weeks or months. */
 export function repeatDates(
   rule: RepeatRule,

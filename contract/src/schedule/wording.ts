@@ -42,6 +42,24 @@ export const cancelledText = defineTemplate({
   ...aboutJob,
 });
 
+export const seriesMovedText = defineTemplate({
+  name: 'seriesMovedText',
+  title: 'Repeating job moved',
+  when: 'Offered when you move a visit and those that follow it.',
+  initial:
+    'Hi {first_name}, your regular appointment with {business_name} has a new time, starting {job_time}.',
+  ...aboutJob,
+});
+
+export const seriesCancelledText = defineTemplate({
+  name: 'seriesCancelledText',
+  title: 'Repeating job cancelled',
+  when: 'Offered when you cancel a visit and those that follow it.',
+  initial:
+    'Hi {first_name}, your appointment with {business_name} on {job_time} is cancelled, and so are the regular ones after it. Text us to book again.',
+  ...aboutJob,
+});
+
 export const reminderText = defineTemplate({
   name: 'reminderText',
   title: 'Reminder',
@@ -87,8 +105,13 @@ export function textAboutChange(
   business: Business,
   before: Described | undefined,
   job: Described,
+  following = false,
 ): string | null {
   const news = newsOf(before, job);
-  const wordings = { booked: bookedText, moved: movedText, cancelled: cancelledText };
+  const wordings = {
+    booked: bookedText,
+    moved: following ? seriesMovedText : movedText,
+    cancelled: following ? seriesCancelledText : cancelledText,
+  };
   return news && writeJobText(business, wordings[news], job);
 }

@@ -160,8 +160,11 @@ export async function deleteJob(
   { jobId, following, textCustomer }: CheckedInput<'deleteJob'>,
 ): Promise<void> {
   const before = await lockJob(tx, jobId);
-  const later = following && isVisit(before) ? await endSeriesAt(tx, before) : [];
+  const later = following && isVisit(before) ? await endSeriesAt(tx, before) : undefined;
   await makeException(tx, before);
-  await removeJobs(tx, [before, ...later]);
-  await spreadNews(tx, actor, asCancelled([before]), { textCustomer, later: asCancelled(later) });
+  await removeJobs(tx, [before, ...(later ?? [])]);
+  await spreadNews(tx, actor, asCancelled([before]), {
+    textCustomer,
+    later: later && asCancelled(later),
+  });
 }

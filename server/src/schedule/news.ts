@@ -78,7 +78,10 @@ export async function noteAboutJob(tx: Tx, job: Job, words: string): Promise<voi
 
 interface Reach {
   textCustomer: boolean;
-  /** The visits that followed the change. They are news only to a member who has heard nothing else. */
+  /**
+   * Given when the change carried on through a series: the stored visits that followed it. They are
+   * news only to a member who has heard nothing else.
+   */
   later?: JobChange[];
 }
 
@@ -87,16 +90,16 @@ export async function spreadNews(
   tx: Tx,
   actor: Actor,
   changes: JobChange[],
-  { textCustomer, later = [] }: Reach,
+  { textCustomer, later }: Reach,
 ): Promise<void> {
   const joints: Record<JobNews, string> = { booked: 'for', moved: 'to', cancelled: 'on' };
   for (const { before, job } of changes) {
     const news = newsOf(before, job);
     if (news) await noteAboutJob(tx, job, `${actor.name} ${news} ${job.service} ${joints[news]}`);
-    const body = textCustomer && textAboutChange(tx.business, before, job);
+    const body = textCustomer && textAboutChange(tx.business, before, job, !!later);
     const about = { topic: JOB_TOPIC, subjectId: job.id };
     if (body) await textPersonally(tx, actor, job.conversationId, { body, about });
   }
-  await alertAssignees(tx, actor, changes, later);
+  await alertAssignees(tx, actor, changes, later ?? []);
   await tx.announce(scheduleChanged, undefined);
 }

@@ -2,6 +2,7 @@
 import {
   addDays,
   daysBetween,
+  moveWeekday,
   repeatDates,
   weekdayOf,
   type RepeatRule,
@@ -36,10 +37,7 @@ function rhythmOf({ unit, every, weekdays, monthlyBy }: RepeatRule, anchorDate: 
 }
 
 function withWeekdayMoved(rule: RepeatRule, { from, to }: Redating): RepeatRule {
-  const weekdays = rule.weekdays.map((day) =>
-    day === weekdayOf(from) || !hasSeveralDays(rule) ? weekdayOf(to) : day,
-  );
-  return { ...rule, weekdays: weekdays.sort() };
+  return { ...rule, weekdays: moveWeekday(rule.weekdays, from, to) };
 }
 
 /**

@@ -8,10 +8,13 @@ import { claimSlot, isClaimable, jobClaimedBy } from './claims.ts';
 import { slotOffers } from './offers.ts';
 import { SLOT_PAGE } from './promote.ts';
 
+const NO_BREAK = '\u00a0';
+
 function when({ business: { timeZone } }: Tx, { start, end }: Period, service: string): Html {
   return html`<div>
-    <p class="figure">${formatFullDay(start, timeZone)}</p>
-    <p>${formatTime(start, timeZone)} to ${formatTime(end, timeZone)} · ${service}</p>
+    <p class="figure">${formatFullDay(start, timeZone).replace(/ (?=\d)/, NO_BREAK)}</p>
+    <p>${formatTime(start, timeZone)} to ${formatTime(end, timeZone)}</p>
+    <p>${service}</p>
   </div>`;
 }
 

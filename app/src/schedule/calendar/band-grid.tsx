@@ -2,13 +2,13 @@ import { memo, useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTimeView } from '@/sync';
 import { hairline, makeStyles, space, Text } from '@/ui';
-import { clockAt, minuteOfDay } from '../days';
+import { clockAt, formatMinute, minuteOfDay } from '../days';
 import { heightOf, minuteAt, offsetOf, scales, type Band, type Lane, type Ruler } from './bands';
 import { useCalendar } from './calendar-actions';
 import type { Drag } from './drag';
 import { Ghost, JobBlock } from './job-block';
 import { GUTTER_WIDTH } from './pinned-scroll-props';
-import { formatMinute, marksWithin } from './placement';
+import { marksWithin } from './placement';
 
 const BOOKING_STEP = 30;
 
@@ -18,7 +18,7 @@ function isFolded({ hourHeight }: Ruler): boolean {
 
 function hoursOn(ruler: Ruler): number[] {
   if (isFolded(ruler)) return [];
-  return marksWithin(ruler, ruler.hourHeight > scales.overview.hourHeight ? 60 : 120);
+  return marksWithin(ruler, ruler.hourHeight >= 2 * scales.overview.hourHeight ? 60 : 120);
 }
 
 export function HourGutter({ ruler }: { ruler: Ruler }): ReactNode {
@@ -45,7 +45,14 @@ function NowLine({ ruler }: { ruler: Ruler }): ReactNode {
   const { now, timeZone } = useTimeView();
   // Outside a band's hours, it rests on the nearer edge.
   const minute = Math.min(Math.max(minuteOfDay(now, timeZone), ruler.from), ruler.to);
-  return <View testID="now-line" style={[styles.now, { top: offsetOf(ruler, minute) }]} />;
+  const top = offsetOf(ruler, minute);
+  // The line passes behind the jobs, since a name with a line through it reads as cancelled.
+  return (
+    <>
+      <View testID="now-line" style={[styles.now, { top }]} />
+      <View style={[styles.nowDot, { top }]} />
+    </>
+  );
 }
 
 interface LaneProps {
@@ -150,11 +157,20 @@ const useStyles = makeStyles((colors) => ({
   jobs: { flex: 1, marginRight: space.sm, pointerEvents: 'box-none' },
   now: {
     position: 'absolute',
-    zIndex: 1,
     left: 0,
     right: 0,
     height: 2,
     marginTop: -1,
+    backgroundColor: colors.accent,
+    pointerEvents: 'none',
+  },
+  nowDot: {
+    position: 'absolute',
+    zIndex: 1,
+    width: space.sm,
+    height: space.sm,
+    margin: -space.xs,
+    borderRadius: space.xs,
     backgroundColor: colors.accent,
     pointerEvents: 'none',
   },

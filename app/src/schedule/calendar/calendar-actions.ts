@@ -16,7 +16,8 @@ import type { Place } from './use-place';
 export interface CalendarActions {
   /** Null unless jobs are being selected. */
   selectedIds: ReadonlySet<string> | null;
-  toggle: (job: Job) => void;
+  /** Selects them all, or lets them all go if they were. */
+  toggle: (jobs: Job[]) => void;
   book: (known: Known) => void;
   goTo: (place: Partial<Place>) => void;
 }
@@ -27,6 +28,12 @@ export function useCalendar(): CalendarActions {
   const actions = use(CalendarContext);
   if (!actions) throw new Error('This belongs inside the Schedule screen.');
   return actions;
+}
+
+/** A heading leads to its day or member. While jobs are being selected, it selects its own. */
+export function useHeadingPress(): (jobs: Job[], place: Partial<Place>) => void {
+  const { selectedIds, toggle, goTo } = useCalendar();
+  return (jobs, place) => (selectedIds ? toggle(jobs.filter(canMove)) : goTo(place));
 }
 
 interface JobPress {
@@ -54,8 +61,8 @@ export function useJobPress(job: Job, day: Day, assignee: Assignee): JobPress {
       'aria-pressed': isSelected,
       accessibilityState: { selected: isSelected },
       disabled: !!selectedIds && !canMove(job),
-      onPress: () => (selectedIds ? toggle(job) : openJob(job)),
-      onLongPress: canMove(job) && isTouch ? () => toggle(job) : undefined,
+      onPress: () => (selectedIds ? toggle([job]) : openJob(job)),
+      onLongPress: canMove(job) && isTouch ? () => toggle([job]) : undefined,
     },
   };
 }

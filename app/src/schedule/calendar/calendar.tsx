@@ -88,7 +88,7 @@ export function Calendar({ days, jobs, member, crew, today, isLoaded }: Calendar
             headings={isWeek ? 'days' : dayHeadings}
             today={today}
             drag={drag}
-            page={[days[0]?.date, days.length, member, isLoaded].join()}
+            page={[days[0]?.date, days.length, member, isLoaded, whole.ruler.hourHeight].join()}
           />
         )}
       </DragArea>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { hairline, makeStyles, space, Text } from '@/ui';
+import { formatMinute } from '../days';
 import type { Crew } from '../use-crew';
-import { formatMinute, marksWithin, type Placed, type Span } from './placement';
+import { marksWithin, type Placed, type Span } from './placement';
 
 interface DayStripProps {
   hours: Span;

@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { hairline, Inline, makeStyles, sizes, space, Text, Touchable } from '@/ui';
 import { formatDate } from '../days';
 import { NOBODY, Swatch, type Assignee } from '../use-crew';
-import { useCalendar } from './calendar-actions';
+import { useHeadingPress } from './calendar-actions';
 import type { Day } from './placement';
 
 export function countJobs(jobs: Job[], day?: Day): number {
@@ -28,19 +28,20 @@ export function DayHeading({
   style,
 }: HeadingProps & { day: Day; today: string }): ReactNode {
   const styles = useStyles();
-  const { goTo } = useCalendar();
+  const press = useHeadingPress();
   const { date } = day;
+  const own = jobs.filter((job) => sharesTime(job, day));
   return (
     <Touchable
       aria-current={date === today && 'date'}
-      onPress={() => goTo({ view: 'day', date })}
+      onPress={() => press(own, { view: 'day', date })}
       style={[styles.heading, style]}
     >
       <Text variant="label" color={date === today ? 'accent' : 'text'} numberOfLines={1}>
         {formatDate(date, 'ccc, LLL d')}
       </Text>
       <Text variant="caption" color="muted">
-        {formatJobCount(countJobs(jobs, day))}
+        {formatJobCount(countJobs(own))}
       </Text>
     </Touchable>
   );
@@ -53,10 +54,10 @@ export function AssigneeHeading({
   style,
 }: HeadingProps & { assignee: Assignee }): ReactNode {
   const styles = useStyles();
-  const { goTo } = useCalendar();
+  const press = useHeadingPress();
   return (
     <Touchable
-      onPress={() => goTo({ member: assignee.id ?? NOBODY })}
+      onPress={() => press(jobs, { member: assignee.id ?? NOBODY })}
       style={[styles.heading, style]}
     >
       <Inline gap="xs">

@@ -38,12 +38,16 @@ function frameOf({ lane, placed }: BlockProps): ViewStyle & { height: number } {
   };
 }
 
-/** As many lines as fit: who, what, when, where. */
+/** As many lines as fit: who, when, what, where. */
 function Words({ isSelected, ...block }: BlockProps & { isSelected?: boolean }): ReactNode {
   const styles = useStyles();
   const { job } = block.placed;
-  const lineCount = Math.floor((frameOf(block).height - space.xs) / LINE);
-  const details = [job.service, formatTimesOn(block.lane.day, job), job.address];
+  const lineCount = Math.floor((Math.round(frameOf(block).height) - space.xs) / LINE);
+  const times = formatTimesOn(block.lane.day, job);
+  const details = [
+    ...(lineCount > 3 ? [times, job.service] : [`${times} · ${job.service}`]),
+    job.address,
+  ];
   const line = {
     variant: 'caption',
     numberOfLines: 1,
@@ -61,7 +65,12 @@ function Words({ isSelected, ...block }: BlockProps & { isSelected?: boolean }):
         ))}
       </View>
       {details.slice(0, Math.max(0, lineCount - 1)).map((detail, at) => (
-        <Text key={at} {...line} color={at === 0 ? 'text' : 'muted'} style={styles.detail}>
+        <Text
+          key={at}
+          {...line}
+          color={detail === job.address ? 'muted' : 'text'}
+          style={styles.detail}
+        >
           {detail}
         </Text>
       ))}

@@ -1,6 +1,6 @@
 // Where jobs stand on a day. All minutes are on the business's wall clock, from midnight.
 import { MINUTE, sharesTime, type Job, type Period } from '@sbm/contract';
-import { DAY_MINUTES, minuteOfDay, minutesOf, periodOfDays } from '../days';
+import { DAY_MINUTES, formatMinute, minuteOfDay, minutesOf, periodOfDays } from '../days';
 
 export interface Day extends Period {
   date: string;
@@ -61,6 +61,14 @@ export function placeJobs<Item extends Period>(
   return placed;
 }
 
+/** The fewest minutes from one of a member's jobs to the next. The odd short job does not count. */
+export function paceOf(jobs: Period[]): number {
+  const lengths = jobs.map(minutesOf).sort((a, b) => a - b);
+  const starts = [...new Set(jobs.map(({ start }) => Date.parse(start)))].sort((a, b) => a - b);
+  const gaps = starts.map((start, at) => ((starts[at + 1] ?? Infinity) - start) / MINUTE);
+  return Math.max(Math.min(...gaps), lengths[Math.floor(lengths.length / 4)] ?? 0);
+}
+
 export const WORKING_DAY: Span = { from: 8 * 60, to: 17 * 60 };
 
 /** The working day, widened by whole hours until it holds every span. */
@@ -75,13 +83,6 @@ export function hoursAround(spans: Span[]): Span {
 export function marksWithin({ from, to }: Span, step: number): number[] {
   const marks = Array.from({ length: DAY_MINUTES / step }, (_, at) => at * step);
   return marks.filter((minute) => minute > from && minute < to);
-}
-
-/** `9 AM`, `1:30 PM` */
-export function formatMinute(minute: number): string {
-  const [hour, rest] = [Math.floor(minute / 60) % 24, Math.floor(minute % 60)];
-  const minutes = rest ? `:${String(rest).padStart(2, '0')}` : '';
-  return `${hour % 12 || 12}${minutes} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 /** `9 – 10:30 AM`, or `Until 1 AM` for what began the day before. */

@@ -1,6 +1,6 @@
 import { useBusiness } from '@/sync';
 import { Column, Divider, FloatingButton, Screen, useIsDesk } from '@/ui';
-import { addDays, mondayOf, sharesTime } from '@sbm/contract';
+import { addDays, mondayOf, sharesTime, type Job } from '@sbm/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { canMove } from '../changes';
@@ -18,9 +18,10 @@ import { Toolbar } from './toolbar';
 import { EVERYONE, usePlace } from './use-place';
 import { WeekAgenda } from './week-agenda';
 
-function toggled(ids: ReadonlySet<string> | null, id: string): Set<string> {
+function toggled(ids: ReadonlySet<string> | null, jobs: Job[]): Set<string> {
   const next = new Set(ids);
-  if (!next.delete(id)) next.add(id);
+  const hasAll = jobs.every(({ id }) => next.has(id));
+  for (const { id } of jobs) next[hasAll ? 'delete' : 'add'](id);
   return next;
 }
 
@@ -61,12 +62,13 @@ export function ScheduleScreen({ phoneActions, notices }: ScheduleScreenProps): 
       selectedIds,
       book,
       goTo,
-      toggle: ({ id }) => setSelectedIds((ids) => toggled(ids, id)),
+      toggle: (pressed) => setSelectedIds((ids) => toggled(ids, pressed)),
     }),
     [selectedIds, goTo],
   );
   const bookHere = (): void => book({ date: date === today ? undefined : date, assigneeId });
   const shown = { days, jobs, crew, today };
+  const isLoaded = loaded.status !== 'loading';
   const isAgenda = view === 'week' && !isDesk;
 
   return (
@@ -87,13 +89,18 @@ export function ScheduleScreen({ phoneActions, notices }: ScheduleScreenProps): 
         <LoadFailure jobs={loaded} />
         <Column grow>
           {isAgenda ? (
-            <WeekAgenda key={monday} {...shown} namesAssignees={member === EVERYONE} />
+            <WeekAgenda
+              key={[date, member, isLoaded].join()}
+              {...shown}
+              openingDate={date === today ? today : monday}
+              namesAssignees={member === EVERYONE}
+            />
           ) : (
-            <Calendar {...shown} member={member} isLoaded={loaded.status !== 'loading'} />
+            <Calendar {...shown} member={member} isLoaded={isLoaded} />
           )}
-          {loaded.status === 'loading' && <CalendarNote isBusy words="Loading jobs" />}
+          {!isLoaded && <CalendarNote isBusy words="Loading jobs" />}
           {loaded.status === 'ready' && jobs.length === 0 && !isAgenda && (
-            <CalendarNote words={`No jobs this ${view}. Choose a time to book one.`} />
+            <CalendarNote words="No jobs. Choose a time to book one." />
           )}
         </Column>
         {selectedIds ? (

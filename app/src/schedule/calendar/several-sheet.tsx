@@ -17,6 +17,7 @@ import { customerOf } from '../names';
 import { OverlapNotice, useOverlaps } from '../overlap-notice';
 import { TextOffer, useTextOffer } from '../text-offer';
 import { toAssigneeId, useCrew } from '../use-crew';
+import { DayChoices } from './day-choices';
 import { useMoves } from './use-moves';
 
 const outcomes = { Move: 'moved', Reassign: 'reassigned', Cancel: 'cancelled' };
@@ -88,9 +89,16 @@ export function SeveralSheet({ action, jobs, onClose, onDone }: SeveralSheetProp
         </>
       }
     >
-      <Text color="muted" numberOfLines={3}>
+      <Text color="muted" numberOfLines={2}>
         {[...new Set(jobs.map(customerOf))].join(', ')}
       </Text>
+      {action === 'Move' && (
+        <DayChoices
+          moving={jobs}
+          value={start.date}
+          onChange={(date) => setStart({ ...start, date })}
+        />
+      )}
       {action === 'Move' && (
         <DateTimeField
           label={isOne ? 'New start' : 'The first one starts'}
@@ -104,7 +112,9 @@ export function SeveralSheet({ action, jobs, onClose, onDone }: SeveralSheetProp
       )}
       <OverlapNotice overlaps={overlaps} />
       {jobs.some(({ seriesId }) => seriesId) && (
-        <Notice message="Other visits of repeating jobs stay as they are." />
+        <Text variant="small" color="muted">
+          Other visits of repeating jobs stay as they are.
+        </Text>
       )}
       <TextOffer
         offer={offer}

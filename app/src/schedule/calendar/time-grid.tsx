@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSync } from '@/sync';
-import { Divider, Inline } from '@/ui';
+import { Divider, Inline, useIsDesk } from '@/ui';
 import { minuteOfDay } from '../days';
 import { BandGrid, HourGutter } from './band-grid';
 import { offsetOf, type Band, type Lane } from './bands';
@@ -10,16 +10,17 @@ import { AssigneeHeading, DayHeading } from './headings';
 import { PinnedScroll } from './pinned-scroll';
 import { WORKING_DAY } from './placement';
 
-const LEAST_WIDTH = { lane: 148, track: 76 };
-/** About how much of the grid a screen shows, in points. */
-const IN_VIEW = 380;
+const LEAST_WIDTH = { lane: 148, track: 76, unused: 116 };
+/** How far below the grid's top the work at hand may stand, in points. */
+const LEAD_IN = { desk: 380, phone: 200 };
 
-function widthOf({ placed }: Lane): number {
+function widthOf({ placed, assignee }: Lane): number {
+  if (!assignee.id && placed.length === 0) return LEAST_WIDTH.unused;
   return Math.max(LEAST_WIDTH.lane, ...placed.map(({ tracks }) => tracks * LEAST_WIDTH.track));
 }
 
 /** Opens on the first job. Today it goes on as far as it must to show the work at hand. */
-function openingTop({ ruler, lanes }: Band, today: string, now: number): number {
+function openingTop({ ruler, lanes }: Band, today: string, now: number, leadIn: number): number {
   const placed = lanes.flatMap((lane) => lane.placed);
   const starts = placed.map(({ from }) => from);
   // What runs on from last night comes first only on a day with nothing else.
@@ -30,7 +31,7 @@ function openingTop({ ruler, lanes }: Band, today: string, now: number): number 
   const lastStart = placed.length > 0 ? Math.max(...starts) : ruler.to;
   const atHand = isToday ? Math.min(minuteOfDay(now, day.timeZone), lastStart) : 0;
   const top = Math.max(
-    offsetOf(ruler, Math.max(first, atHand)) - IN_VIEW,
+    offsetOf(ruler, Math.max(first, atHand)) - leadIn,
     offsetOf(ruler, Math.min(first, WORKING_DAY.from) - 30),
   );
   return Math.max(0, top);
@@ -48,8 +49,9 @@ interface TimeGridProps {
 /** Whole days, with a column for each member or for each day. */
 export function TimeGrid({ band, headings, today, drag, page }: TimeGridProps): ReactNode {
   const { now } = useSync();
+  const leadIn = LEAD_IN[useIsDesk() ? 'desk' : 'phone'];
   const [opened, setOpened] = useState({ page: '', top: 0 });
-  if (opened.page !== page) setOpened({ page, top: openingTop(band, today, now()) });
+  if (opened.page !== page) setOpened({ page, top: openingTop(band, today, now(), leadIn) });
 
   function headingOf({ day, assignee, placed }: Lane): ReactNode {
     const jobs = placed.map(({ job }) => job);

@@ -175,7 +175,7 @@ export function Toolbar({
             {title}
             {paging}
           </Inline>
-          <Inline gap="sm" style={[styles.line, styles.second]}>
+          <Inline style={[styles.line, styles.second]}>
             {views}
             {filter}
             <Column grow />

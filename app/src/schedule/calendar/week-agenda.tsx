@@ -17,7 +17,7 @@ import { formatDate, minuteOfDay } from '../days';
 import { JobBadges } from '../marks';
 import { customerOf } from '../names';
 import type { Assignee, Crew } from '../use-crew';
-import { useCalendar, useJobPress } from './calendar-actions';
+import { useHeadingPress, useJobPress } from './calendar-actions';
 import { DayStrip } from './day-strip';
 import { formatJobCount } from './headings';
 import { SelectionBox } from './job-block';
@@ -68,6 +68,7 @@ interface WeekAgendaProps {
   jobs: Job[];
   crew: Crew;
   today: string;
+  openingDate: string;
   namesAssignees: boolean;
 }
 
@@ -77,10 +78,11 @@ export function WeekAgenda({
   jobs,
   crew,
   today,
+  openingDate,
   namesAssignees,
 }: WeekAgendaProps): ReactNode {
   const styles = useStyles();
-  const { goTo } = useCalendar();
+  const press = useHeadingPress();
   const { now, timeZone } = useTimeView();
   const rows = useMemo(() => {
     const booked = jobs.filter(({ status }) => status !== 'cancelled');
@@ -99,7 +101,15 @@ export function WeekAgenda({
       );
     }
     return (
-      <Touchable onPress={() => goTo({ view: 'day', date })} style={[styles.row, styles.day]}>
+      <Touchable
+        onPress={() =>
+          press(
+            row.placed.map(({ job }) => job),
+            { view: 'day', date },
+          )
+        }
+        style={[styles.row, styles.day]}
+      >
         <Column style={styles.date}>
           <Text variant="heading" color={date === today ? 'accent' : 'text'}>
             {formatDate(date, 'ccc d')}
@@ -123,6 +133,8 @@ export function WeekAgenda({
       role="group"
       aria-label="Calendar"
       data={rows}
+      initialScrollIndex={rows.findIndex(({ day }) => day.date === openingDate)}
+      stickyHeaderIndices={rows.flatMap(({ job }, at) => (job ? [] : at))}
       keyExtractor={({ day, job }) => `${day.date}/${job?.id}`}
       getItemType={({ job }) => (job ? 'job' : 'day')}
       renderItem={({ item }) => <>{renderRow(item)}</>}

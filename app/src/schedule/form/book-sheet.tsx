@@ -25,7 +25,8 @@ export function BookSheet({ known, onClose, onBooked }: BookSheetProps): ReactNo
   const timeView = useTimeView();
   const toast = useToast();
   const me = useMe();
-  const soleMemberId = useBusiness().memberCount === 1 ? me.id : null;
+  const { memberCount, industry } = useBusiness();
+  const soleMemberId = memberCount === 1 ? me.id : null;
   const [id] = useState(newId);
   const [initial] = useState(() =>
     newJobValues({ ...known, assigneeId: known.assigneeId ?? soleMemberId }, timeView),
@@ -46,7 +47,9 @@ export function BookSheet({ known, onClose, onBooked }: BookSheetProps): ReactNo
     service.trim() && { ...planned, contactId, contactName: contact.name, service: service.trim() };
   const offer = useTextOffer(undefined, told || undefined);
 
-  const address = contact?.address ?? '';
+  // Patients mostly come in, and a job with an address starts with On my way.
+  const home = contact?.address ?? '';
+  const address = industry === 'healthcare' ? '' : home;
   useEffect(() => {
     if (!getFieldState('address').isDirty) resetField('address', { defaultValue: address });
   }, [address, getFieldState, resetField]);
@@ -94,12 +97,12 @@ export function BookSheet({ known, onClose, onBooked }: BookSheetProps): ReactNo
         main={
           <>
             {!known.contactId && <FormContact form={form} name="contactId" />}
-            <MainFields form={form} />
+            <MainFields form={form} suggestsTimes={!known.time || overlaps.length > 0} />
             <OverlapNotice overlaps={overlaps} />
-            <TextOffer offer={offer} />
           </>
         }
-        details={<DetailFields form={form} canRepeat />}
+        text={<TextOffer offer={offer} />}
+        details={<DetailFields form={form} home={home} canRepeat />}
       />
     </Sheet>
   );

@@ -28,7 +28,7 @@ export function EditSheet({ job: shown, onClose }: { job: Job; onClose: () => vo
   const period = periodOf({ start, end }, timeZone, job);
   const planned = period ? { ...job, ...period, service, assigneeId } : undefined;
   const overlaps = useOverlaps(planned ? [planned] : []);
-  const offer = useTextOffer(job, planned);
+  const offer = useTextOffer(job, planned, { following });
   const canRepeat = !job.seriesId || (following && !!rule);
 
   const { submit, busy } = useSubmit(form, async ({ details, repeat }) => {
@@ -65,12 +65,12 @@ export function EditSheet({ job: shown, onClose }: { job: Job; onClose: () => vo
       <FormColumns
         main={
           <>
-            <MainFields form={form} />
+            <MainFields form={form} job={job} suggestsTimes={overlaps.length > 0} />
             <OverlapNotice overlaps={overlaps} />
-            <TextOffer offer={offer} />
           </>
         }
-        details={<DetailFields form={form} canRepeat={canRepeat} />}
+        text={<TextOffer offer={offer} />}
+        details={<DetailFields form={form} job={job} canRepeat={canRepeat} />}
       />
     </Sheet>
   );

@@ -1,4 +1,11 @@
-import { localTime, readSetting, reminderDays, type WallClock } from '@sbm/contract';
+import {
+  localTime,
+  readSetting,
+  reminderDays,
+  toWallClock,
+  type Job,
+  type WallClock,
+} from '@sbm/contract';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -8,13 +15,26 @@ import { Column, DateTimeField, FormSwitch, FormText, Picker, Section, useIsDesk
 import { minutesOf } from '../days';
 import { describeReminder } from '../names';
 import { NOBODY, toAssigneeId, useCrew } from '../use-crew';
+import { FreeTimes } from './free-times';
 import { endAfter, periodOf, typedPrice, USUAL_MINUTES, type JobForm } from './job-values';
+import type { Opening } from './openings';
 import { RepeatFields } from './repeat-fields';
 import { ServiceSuggestions, type Suggestion } from './service-suggestions';
+import { Suggestions } from './suggestions';
 import { useField } from './use-field';
 
+interface FieldsProps {
+  form: JobForm;
+  /** The job being edited. */
+  job?: Job;
+}
+
 /** What, when and who. The end moves along with the start. */
-export function MainFields({ form }: { form: JobForm }): ReactNode {
+export function MainFields({
+  form,
+  job,
+  suggestsTimes,
+}: FieldsProps & { suggestsTimes: boolean }): ReactNode {
   const { timeZone, now } = useTimeView();
   const crew = useCrew();
   const isDesk = useIsDesk();
@@ -33,6 +53,11 @@ export function MainFields({ form }: { form: JobForm }): ReactNode {
     end.onChange(endAfter(from, length, timeZone) ?? end.value);
   }
 
+  function takeOpening(opening: Opening): void {
+    setPeriod(toWallClock(opening.start, timeZone), minutes);
+    assignee.onChange(opening.assigneeId);
+  }
+
   function pick(suggestion: Suggestion): void {
     const typed = { shouldDirty: true, shouldValidate: true };
     form.setValue('service', suggestion.service, typed);
@@ -48,12 +73,22 @@ export function MainFields({ form }: { form: JobForm }): ReactNode {
         <FormText form={form} name="service" label="Service" autoComplete="off" />
         <ServiceSuggestions typed={service} onPick={pick} />
       </Column>
-      <DateTimeField
-        label="Starts"
-        hint={isElsewhere ? `In ${timeZoneLabel(timeZone)}` : undefined}
-        {...start}
-        onChange={(from) => setPeriod(from, minutes)}
-      />
+      <Column gap="sm">
+        <DateTimeField
+          label="Starts"
+          hint={isElsewhere ? `In ${timeZoneLabel(timeZone)}` : undefined}
+          {...start}
+          onChange={(from) => setPeriod(from, minutes)}
+        />
+        {suggestsTimes && period && (
+          <FreeTimes
+            period={period}
+            assigneeId={assignee.value}
+            jobId={job?.id}
+            onPick={takeOpening}
+          />
+        )}
+      </Column>
       <DateTimeField label="Ends" {...end} />
       <Picker
         label="Assigned to"
@@ -68,16 +103,28 @@ export function MainFields({ form }: { form: JobForm }): ReactNode {
 
 export function DetailFields({
   form,
+  job,
+  home,
   canRepeat,
-}: {
-  form: JobForm;
-  canRepeat: boolean;
-}): ReactNode {
+}: FieldsProps & { home?: string; canRepeat: boolean }): ReactNode {
   const days = readSetting(useBusiness(), reminderDays);
-  const repeats = useWatch({ control: form.control, name: 'repeat' }) !== 'never' && canRepeat;
+  const [repeat, address] = useWatch({ control: form.control, name: ['repeat', 'address'] });
+  const repeats = repeat !== 'never' && canRepeat;
   return (
     <>
       <FormText form={form} name="address" label="Address" autoCapitalize="words" />
+      {!!home && !address && (
+        <Suggestions
+          label="Known addresses"
+          choices={[
+            {
+              title: 'At their address',
+              detail: home,
+              onPress: () => form.setValue('address', home, { shouldDirty: true }),
+            },
+          ]}
+        />
+      )}
       <FormText form={form} name="price" label="Price" inputMode="decimal" selectTextOnFocus />
       <FormText
         form={form}
@@ -86,7 +133,7 @@ export function DetailFields({
         multiline
         style={styles.notes}
       />
-      {canRepeat && <RepeatFields form={form} />}
+      {canRepeat && <RepeatFields form={form} job={job} />}
       {days > 0 && (
         <Section>
           <FormSwitch
@@ -102,15 +149,21 @@ export function DetailFields({
 }
 
 /** Side by side at a desk, so that the whole form is in view. */
-export function FormColumns({ main, details }: Record<'main' | 'details', ReactNode>): ReactNode {
+export function FormColumns({
+  main,
+  text,
+  details,
+}: Record<'main' | 'text' | 'details', ReactNode>): ReactNode {
   const isDesk = useIsDesk();
   return (
     <Column gap={isDesk ? 'xl' : 'lg'} style={isDesk && styles.sideBySide}>
       <Column grow={isDesk} gap="md">
         {main}
+        {!isDesk && text}
       </Column>
       <Column grow={isDesk} gap="md">
         {details}
+        {isDesk && text}
       </Column>
     </Column>
   );

@@ -1,34 +1,55 @@
-import { addDays, weekdayOf } from '@sbm/contract';
+import { addDays, moveWeekday, weekdayOf, type Job } from '@sbm/contract';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useBusiness } from '@/sync';
 import { Chip, ClockField, Field, FormText, Inline, keyboards, Picker, type Option } from '@/ui';
+import { dateOf } from '../days';
 import { describeRepeat, monthlyDay, WEEKDAYS } from '../repeat-words';
 import { readRule, type JobForm, type JobValues } from './job-values';
 import { useField } from './use-field';
 
 const SEASON_DAYS = 26 * 7;
 
-export function RepeatFields({ form }: { form: JobForm }): ReactNode {
+type Rhythm = JobValues['repeat'] | 'fortnight';
+
+export function RepeatFields({ form, job }: { form: JobForm; job?: Job }): ReactNode {
+  const { timeZone } = useBusiness();
+  const { dirtyFields } = useFormState({ control: form.control });
   const [start, every] = useWatch({ control: form.control, name: ['start', 'every'] });
   const repeat = useField(form, 'repeat');
   const weekdays = useField(form, 'weekdays');
   const until = useField(form, 'until');
-  const { date } = start;
-  if (!date) return null;
+  if (!start.date) return null;
 
+  // A visit that was moved by itself, as for rain, still has its old day in the series.
+  const keepsItsDay = job && start.date === dateOf(job.start, timeZone);
+  const date = (keepsItsDay && job.visitDate) || start.date;
+  const days =
+    job?.visitDate && !keepsItsDay && !dirtyFields.weekdays
+      ? moveWeekday(weekdays.value, job.visitDate, date)
+      : weekdays.value;
   const rule = readRule({
     repeat: repeat.value,
     every,
-    weekdays: weekdays.value,
+    weekdays: days,
     until: until.value,
   }).data;
-  const chosenDays = weekdays.value.length > 0 ? weekdays.value : [weekdayOf(date)];
-  const options: Option<JobValues['repeat']>[] = [
+  const chosenDays = days.length > 0 ? days : [weekdayOf(date)];
+  const isFortnightly = repeat.value === 'week' && every === '2';
+  const options: Option<Rhythm>[] = [
     { value: 'never', label: 'Does not repeat' },
     { value: 'week', label: 'Weekly', detail: 'Or every few weeks, on the days you choose' },
+    { value: 'fortnight', label: 'Every 2 weeks' },
     { value: 'date', label: `Monthly on ${monthlyDay('date', date)}` },
     { value: 'weekday', label: `Monthly on ${monthlyDay('weekday', date)}` },
   ];
+
+  function choose(rhythm: Rhythm): void {
+    if (rhythm === 'fortnight' || isFortnightly) {
+      form.setValue('every', rhythm === 'fortnight' ? '2' : '1', { shouldDirty: true });
+    }
+    repeat.onChange(rhythm === 'fortnight' ? 'week' : rhythm);
+  }
 
   function toggle(day: number): void {
     const others = chosenDays.filter((other) => other !== day);
@@ -41,7 +62,9 @@ export function RepeatFields({ form }: { form: JobForm }): ReactNode {
         label="Repeat"
         options={options}
         hint={rule ? describeRepeat(rule, date) : undefined}
-        {...repeat}
+        error={repeat.error}
+        value={isFortnightly ? 'fortnight' : repeat.value}
+        onChange={choose}
       />
       {repeat.value === 'week' && (
         <Inline wrap gap="xxs" role="group" aria-label="Days">

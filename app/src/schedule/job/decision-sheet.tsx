@@ -1,4 +1,4 @@
-import type { Job } from '@sbm/contract';
+import { isPromotable, type Job } from '@sbm/contract';
 import { useState, type ReactNode } from 'react';
 import { NeedsConnection } from '@/business/needs-connection';
 import { useSync, useTimeView } from '@/sync';
@@ -6,6 +6,7 @@ import { Button, Column, Notice, Sheet, Text, useAction } from '@/ui';
 import { toChange } from '../changes';
 import { formatPeriod } from '../days';
 import { titleOf } from '../names';
+import { OverlapNotice, useOverlaps } from '../overlap-notice';
 import { ReachField } from '../reach-field';
 import { TextOffer, useTextOffer } from '../text-offer';
 
@@ -17,6 +18,7 @@ interface DecisionSheetProps {
   onClose: () => void;
   /** Takes the job with its new status. */
   onDone: (job: Job) => void;
+  onPromote?: (job: Job) => void;
 }
 
 /** Asks before a job is taken off the schedule or put back on, and offers to tell the customer. */
@@ -24,15 +26,21 @@ export function DecisionSheet({
   decision,
   onClose,
   onDone,
+  onPromote,
   ...props
 }: DecisionSheetProps): ReactNode {
   const [job] = useState(props.job);
   const sync = useSync();
   const timeView = useTimeView();
-  const { run, running, failure } = useAction<Decision>();
+  const { run, running, failure } = useAction<Decision | 'Promote'>();
   const [following, setFollowing] = useState(false);
   const status = decision === 'Restore' ? 'scheduled' : 'cancelled';
-  const offer = useTextOffer(job, job.status === 'completed' ? undefined : { ...job, status });
+  const offer = useTextOffer(job, job.status === 'completed' ? undefined : { ...job, status }, {
+    following,
+  });
+  const overlaps = useOverlaps(decision === 'Restore' ? [{ ...job, status }] : []);
+  const freesSlot =
+    decision === 'Cancel' && isPromotable({ ...job, status }, new Date(timeView.now).toISOString());
 
   async function save(): Promise<void> {
     const choices = { following, textCustomer: offer.sends };
@@ -49,13 +57,20 @@ export function DecisionSheet({
       onClose={onClose}
       footer={
         <>
-          <Button label="Go back" variant="secondary" onPress={onClose} />
+          {!freesSlot && <Button label="Go back" variant="secondary" onPress={onClose} />}
           <Button
             label={`${decision} ${following ? 'jobs' : 'job'}`}
             variant={decision === 'Restore' ? 'primary' : 'danger'}
-            busy={!!running}
+            busy={running === decision}
             onPress={() => run(decision, save)}
           />
+          {freesSlot && onPromote && (
+            <Button
+              label="Cancel and promote this slot"
+              busy={running === 'Promote'}
+              onPress={() => run('Promote', () => save().then(() => onPromote(job)))}
+            />
+          )}
         </>
       }
     >
@@ -69,7 +84,13 @@ export function DecisionSheet({
       {!!job.seriesId && decision !== 'Restore' && (
         <ReachField label="This job repeats" following={following} onChange={setFollowing} />
       )}
+      <OverlapNotice overlaps={overlaps} />
       <TextOffer offer={offer} />
+      {freesSlot && (
+        <Text variant="small" color="muted">
+          Promoting the slot texts it to customers you choose. The first to say yes is booked.
+        </Text>
+      )}
       {decision === 'Delete' && !failure && <NeedsConnection to="delete a job" />}
       {!!failure && <Notice tone="danger" message={failure} />}
     </Sheet>

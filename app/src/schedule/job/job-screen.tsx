@@ -11,8 +11,10 @@ import {
   IconButton,
   LoadingState,
   Notice,
+  Row,
   Screen,
   ScrollScreen,
+  Section,
   useAttempt,
   useGoBack,
   useToast,
@@ -37,7 +39,7 @@ export interface JobSlots {
   lastStep?: (job: Job) => ReactNode;
   /** These two run once the change is in the outbox, which may be before the server has it. */
   onCompleted?: (job: Job) => void;
-  onCancelled?: (job: Job) => void;
+  onPromote?: (job: Job) => void;
   /** Runs once the server has deleted the job, and its screen has been left. */
   onDeleted?: (job: Job) => void;
 }
@@ -80,7 +82,6 @@ function OpenJob({ job, ...slots }: JobSlots & { job: Job }): ReactNode {
   }
 
   function afterDecision(decided: Job): void {
-    if (sheet === 'Cancel') slots.onCancelled?.(decided);
     if (sheet !== 'Delete') return;
     toast('Job deleted');
     leave();
@@ -138,6 +139,16 @@ function OpenJob({ job, ...slots }: JobSlots & { job: Job }): ReactNode {
         <OverlapNotice overlaps={overlaps} />
         {slots.sections?.(job)}
         <JobDetails job={job} />
+        {isAhead(job) && (
+          <Section>
+            <Row
+              danger
+              icon={statusMarks.cancelled.icon}
+              title="Cancel job"
+              onPress={() => setSheet('Cancel')}
+            />
+          </Section>
+        )}
       </ScrollScreen>
       {sheet === 'menu' && (
         <JobMenu
@@ -149,7 +160,13 @@ function OpenJob({ job, ...slots }: JobSlots & { job: Job }): ReactNode {
       )}
       {sheet === 'edit' && <EditSheet job={job} onClose={close} />}
       {sheet && sheet !== 'menu' && sheet !== 'edit' && (
-        <DecisionSheet job={job} decision={sheet} onClose={close} onDone={afterDecision} />
+        <DecisionSheet
+          job={job}
+          decision={sheet}
+          onClose={close}
+          onDone={afterDecision}
+          onPromote={slots.onPromote}
+        />
       )}
     </>
   );
