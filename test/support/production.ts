@@ -22,7 +22,7 @@ export async function bundleProduction(): Promise<void> {
 /** Runs what `npm start` runs. `stop` sends SIGTERM, and answers with the exit code. */
 export async function spawnProduction(
   local: LocalDeployment,
-): Promise<{ stop(): Promise<number | null> }> {
+): Promise<{ pid: number; stop(): Promise<number | null> }> {
   // Away from `.env` and with no other setting, so that it never finds real keys.
   const child = spawn(process.execPath, [...NODE_FLAGS, 'main.js'], {
     cwd: `${FOLDER}dist`,
@@ -32,6 +32,7 @@ export async function spawnProduction(
   const exited = once(child, 'exit');
   await untilHealthy(local.url, child);
   return {
+    pid: child.pid as number,
     async stop() {
       child.kill('SIGTERM');
       await exited;
