@@ -1,3 +1,4 @@
+import type pg from 'pg';
 import type { Clock } from './core/clock.ts';
 import type { Logger } from './core/logger.ts';
 import { createActionPool, createDb } from './database/connection.ts';
@@ -11,6 +12,7 @@ import { wiring } from './wiring.ts';
 export interface Database {
   /** Sees every business. */
   ownerDb: Db;
+  ownerPool: pg.Pool;
   wakeups: Wakeups;
   /** Runs actions at the time that `clock` tells. */
   transactAt: (clock: Clock) => Transact;
@@ -35,6 +37,7 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
   const wakeups = startWakeups(databaseUrl, logger);
   return {
     ownerDb,
+    ownerPool: pool,
     wakeups,
     transactAt: (clock) => createTransact({ pool, role, wakeups, wiring, publicUrl, clock }),
     async close() {

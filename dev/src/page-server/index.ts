@@ -32,7 +32,7 @@ export function serveDevPage(
       appUrl: metroUrl ?? (webAppFolder ? '/' : null),
     });
     addChatRoutes(dev, pool);
-    addPretendPhoneRoutes(dev, ownerDb, clock);
+    addPretendPhoneRoutes(dev, pool, clock);
     addMemberPhoneRoutes(dev, { server, pool, clock });
     addWholeCallRoute(dev, { server, pool, clock });
     addSampleRoutes(dev, { server, pool, clock, login });

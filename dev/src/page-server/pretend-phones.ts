@@ -1,12 +1,14 @@
 import { notFound, type Clock } from '@sbm/server';
 import { findSession, startSession } from '@sbm/server/accounts/sessions.ts';
 import { registerDevice } from '@sbm/server/alerts/devices.ts';
-import type { Db } from '@sbm/server/database/tables.ts';
+import { createDb } from '@sbm/server/database/connection.ts';
 import type { FastifyInstance } from 'fastify';
+import type pg from 'pg';
 import { aboutBusiness, checked } from '../stand-ins/dev-routes.ts';
 
 /** Signs a phone in for each member who has none. The sessions' tokens are never shown or kept. */
-async function handOutPhones(ownerDb: Db, clock: Clock, businessId: string): Promise<void> {
+async function handOutPhones(pool: pg.Pool, clock: Clock, businessId: string): Promise<void> {
+  const ownerDb = createDb(pool);
   const team = await ownerDb
     .selectFrom('members')
     .leftJoin('devices', (join) =>
@@ -19,7 +21,7 @@ async function handOutPhones(ownerDb: Db, clock: Clock, businessId: string): Pro
 
   for (const { id, userId, email } of team.filter(({ pushToken }) => !pushToken)) {
     const token = await startSession(ownerDb, { sub: userId, email }, clock.now().toISOString());
-    const session = await findSession(ownerDb, token);
+    const session = await findSession(pool, token);
     if (!session?.member) continue;
     await registerDevice(
       ownerDb,
@@ -29,9 +31,9 @@ async function handOutPhones(ownerDb: Db, clock: Clock, businessId: string): Pro
   }
 }
 
-export function addPretendPhoneRoutes(dev: FastifyInstance, ownerDb: Db, clock: Clock): void {
+export function addPretendPhoneRoutes(dev: FastifyInstance, pool: pg.Pool, clock: Clock): void {
   dev.post('/pretend-phones', async (request) => {
-    await handOutPhones(ownerDb, clock, checked(aboutBusiness, request.body).businessId);
+    await handOutPhones(pool, clock, checked(aboutBusiness, request.body).businessId);
     return {};
   });
 }

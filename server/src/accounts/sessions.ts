@@ -1,6 +1,8 @@
 import type { Member } from '@sbm/contract';
 import { sql, type Generated } from 'kysely';
+import type pg from 'pg';
 import { randomToken, sha256 } from '../core/secrets.ts';
+import { prepared } from '../database/prepared.ts';
 import type { Db } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Session } from '../http/handler.ts';
@@ -36,12 +38,16 @@ const memberOfSession = sql<Session['member']>`(
   select json_build_object('id', id, 'businessId', business_id, 'name', name, 'role', role)
   from members where user_id = sessions.user_id)`;
 
-export function findSession(ownerDb: Db, token: string): Promise<Session | undefined> {
-  return ownerDb
+const findByHash = prepared<{ hash: string }, Session>('find session', (db, param) =>
+  db
     .selectFrom('sessions')
     .select(['id', 'userId', 'email', memberOfSession.as('member')])
-    .where('tokenHash', '=', sha256(token))
-    .executeTakeFirst();
+    .where('tokenHash', '=', param('hash')),
+);
+
+export async function findSession(ownerPool: pg.Pool, token: string): Promise<Session | undefined> {
+  const [session] = await findByHash({ client: ownerPool }, { hash: sha256(token) });
+  return session;
 }
 
 export async function liveSessions(ownerDb: Db, ids: string[]): Promise<string[]> {

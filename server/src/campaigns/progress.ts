@@ -3,12 +3,14 @@ import {
   CAMPAIGN_TOPIC,
   DAY,
   recipientGroup,
+  type Campaign,
   type CheckedInput,
   type RecipientGroup,
   type RouteOutput,
 } from '@sbm/contract';
 import { sql, type RawBuilder, type Updateable } from 'kysely';
 import { isOneOf, type Where } from '../database/entity-table.ts';
+import { prepared } from '../database/prepared.ts';
 import type { Tables } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
@@ -28,22 +30,29 @@ const IN_GROUP: Record<RecipientGroup, RawBuilder<boolean>> = {
   optedOut: sql`recipients.opted_out`,
 };
 
+const writeCounts = prepared<{ campaignId: string; now: string }, Campaign>(
+  'recount campaign',
+  (db, param) => {
+    const groups = recipientGroup.options;
+    const query = sql<Campaign>`
+      update campaigns set version = version + 1,
+        (${sql.join(groups.map((group) => sql.ref(`${group}Count`)))}, waits_until) = (
+          select ${sql.join(groups.map((group) => sql`count(*) filter (where ${IN_GROUP[group]})`))},
+            min(send_at) filter (where send_at > ${param('now')} and ${IN_GROUP.queued})
+          from recipients where campaign_id = campaigns.id)
+      where id = ${param('campaignId')}
+      returning ${sql.join(campaigns.columns.map((column) => sql.ref(column)))}`;
+    return { compile: () => query.compile(db) };
+  },
+);
+
 async function recount(tx: Tx, campaignId: string): Promise<void> {
-  await campaigns.lock(tx, campaignId);
-  const counts = await tx.db
-    .selectFrom('recipients')
-    .select(({ fn, eb }) => [
-      ...recipientGroup.options.map((group) =>
-        fn.countAll<number>().filterWhere(IN_GROUP[group]).as(`${group}Count`),
-      ),
-      fn
-        .min('sendAt')
-        .filterWhere(eb('sendAt', '>', tx.now).and(IN_GROUP.queued))
-        .as('waitsUntil'),
-    ])
-    .where('campaignId', '=', campaignId)
-    .executeTakeFirstOrThrow();
-  await campaigns.update(tx, campaignId, counts);
+  // The count is a statement of its own, so that it sees the work of whoever held the lock.
+  const [, counted] = await Promise.all([
+    campaigns.lock(tx, campaignId),
+    writeCounts(tx, { campaignId, now: tx.now }),
+  ]);
+  for (const campaign of counted) tx.emit(campaigns.kind.events.updated, campaign);
 }
 
 async function changeRecipients(

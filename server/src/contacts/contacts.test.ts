@@ -120,6 +120,49 @@ test('many are tagged, untagged and deleted, by id or by what they match', async
   expect(await names()).toEqual(['Ann Oak', 'Bob Oak', 'Di Elm']);
 });
 
+test('searches and counts are right whether few match or many', async () => {
+  const { team, owner, names } = await setUp();
+  const rows = Array.from({ length: 1600 }, (_, at) => {
+    const [name, tag] = at < 1050 ? ['Ann', 'Lawn'] : ['Zoe', at < 1598 ? 'Pool' : 'VIP'];
+    return `${name} Hill,${5124000000 + at},${tag}`;
+  });
+  await owner.call('importContacts', { file: ['Name,Phone,Tags', ...rows].join('\n') });
+  const lead = await team.newLead('Hi', '+15124001599');
+
+  for (const [filter, count] of [
+    [{ q: 'hill' }, 1600],
+    [{ q: 'zo' }, 550],
+    [{ q: 'zoe 400159' }, 10],
+    [{ tag: 'pool' }, 548],
+    [{ q: 'hill', tag: 'vip' }, 2],
+    ...['%', '_', '\\', "'"].map((q) => [{ q }, 0]),
+  ]) {
+    expect(await owner.call('countContacts', filter)).toMatchObject({ count });
+    expect(await names(filter)).toHaveLength(Math.min(count, 50));
+  }
+  expect((await owner.call('listConversations', { q: 'hill' })).items).toEqual([lead]);
+});
+
+test('tags are counted right, and nobody waits, while another change to them is under way', async () => {
+  const { team, owner, add } = await setUp();
+  const tags = async () => (await owner.call('listTags')).items;
+  const [first, second] = [await add({ tags: ['POOL'] }), await add({ tags: ['POOL'] })];
+  await server.transactAt(server.clock)({ businessId: team.business.id }, async (tx) => {
+    await tx.db.deleteFrom('contacts').where('id', '=', first.id).execute();
+    await owner.call('updateContact', { contactId: second.id, tags: ['Pool', 'Lawn'] });
+    expect(await tags()).toEqual([
+      { tag: 'POOL', count: 2 },
+      { tag: 'Lawn', count: 1 },
+    ]);
+  });
+  expect(await tags()).toEqual([
+    { tag: 'Lawn', count: 1 },
+    { tag: 'Pool', count: 1 },
+  ]);
+  await owner.call('deleteContact', { contactId: second.id });
+  expect(await tags()).toEqual([]);
+});
+
 describe('after a change of number', () => {
   test('a text that waited goes to neither number, and the next goes to the new one', async () => {
     const { team, owner, send } = await setUp();

@@ -8,8 +8,9 @@ import {
   type RouteOutput,
 } from '@sbm/contract';
 import { sql, type RawBuilder } from 'kysely';
-import type { Where } from '../database/entity-table.ts';
+import { isOneOf, type Where } from '../database/entity-table.ts';
 import { readPage } from '../database/paging.ts';
+import { prepared } from '../database/prepared.ts';
 import type { Tx } from '../database/tx.ts';
 import { contacts } from './table.ts';
 
@@ -29,12 +30,35 @@ export function matchesFilter({ q, tag }: ContactFilter): Where<'contacts'> {
   return (eb) => eb.and([...(q ? [matchesQuery(q)] : []), ...(tag ? [hasAnyTag([tag])] : [])]);
 }
 
+const findFew = prepared<{ terms: string[]; keys: string[] }, { ids: string[] | null }>(
+  'find few contacts',
+  (db, param) =>
+    db.selectNoFrom(
+      sql<string[] | null>`find_few_contacts(${param('terms')}, ${param('keys')})`.as('ids'),
+    ),
+);
+
+/** The ids of those who match the query and carry one of the tags. Null if they are many. */
+export async function findFewContacts(
+  tx: Tx,
+  q = '',
+  tags: string[] = [],
+): Promise<string[] | null> {
+  if (!q && tags.length === 0) return null;
+  const [found] = await findFew(tx, { terms: searchTerms(q), keys: tags.map(tagKey) });
+  return found?.ids ?? null;
+}
+
+function findFewMatching(tx: Tx, { q, tag }: ContactFilter): Promise<string[] | null> {
+  return findFewContacts(tx, q, tag ? [tag] : []);
+}
+
 /** A subquery, so that the planner counts on stopping early, however few rows it knows of. */
 const FIRST_LOOK = sql<number>`(select 1000)`;
 
 /**
- * What is common fills a page from the first names. What is rare is found quicker by reading every
- * row as it lies than in the order of names. The planner cannot tell which of the two a query is.
+ * What is rare is found by the index, and what is common fills a page from the first names. The rest
+ * is found quicker by reading every row as it lies than in the order of names.
  */
 export async function listContacts(
   tx: Tx,
@@ -48,6 +72,8 @@ export async function listContacts(
       .where(matchesFilter(filter));
     return readPage(query, contactRoutes.listContacts, input);
   }
+  const few = await findFewMatching(tx, input);
+  if (few) return pageAmong(all.where(isOneOf('id', few)), input);
   if (!input.q) return pageAmong(all, input);
 
   const early = await pageAmong(all.orderBy('sortName').orderBy('id').limit(FIRST_LOOK), input);
@@ -57,24 +83,25 @@ export async function listContacts(
     : pageAmong(all.where(matchesFilter(input)).offset(sql.lit(0)), {});
 }
 
-export function countContacts(
+export async function countContacts(
   tx: Tx,
   filter: ContactFilter,
 ): Promise<RouteOutput<'countContacts'>> {
+  const few = await findFewMatching(tx, filter);
   return tx.db
     .selectFrom('contacts')
     .select(({ fn }) => [
       fn.countAll<number>().as('count'),
       fn.countAll<number>().filterWhere('isCustomer', '=', true).as('customers'),
     ])
-    .where(matchesFilter(filter))
+    .where(few ? isOneOf('id', few) : matchesFilter(filter))
     .executeTakeFirstOrThrow();
 }
 
 export async function listTags(tx: Tx): Promise<RouteOutput<'listTags'>> {
   const { rows } = await sql<{ tag: string; count: number }>`
-    select min(tag collate "C") as tag, count(*) as count
-    from (select unnest(tags) as tag, unnest(tag_keys) as key from contacts) tagged
+    select min(tag collate "C") as tag, sum(count) as count from tag_counts
+    where tag in (select tag from tag_counts group by tag having sum(count) > 0)
     group by key order by count desc, key limit 1000
   `.execute(tx.db);
   return { items: rows, nextCursor: null };

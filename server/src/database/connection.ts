@@ -5,12 +5,18 @@ import type { Logger } from '../core/logger.ts';
 import { GatheringSocket } from './gathering-socket.ts';
 import type { Db, Tables } from './tables.ts';
 
+const UTC_TIME = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)\.?(\d{0,3})\d*\+00$/;
+
 /** Rows come back as the API shows them: times as ISO strings, big integers as numbers. */
 function apiTypes(): pg.TypeOverrides {
   const types = new pg.TypeOverrides();
   const { INT8, TIMESTAMPTZ } = pg.types.builtins;
   const parseTime = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
-  types.setTypeParser(TIMESTAMPTZ, (text: string) => parseTime(text).toISOString());
+  types.setTypeParser(TIMESTAMPTZ, (text: string) => {
+    // Going through a Date takes ten times as long, and a busy week holds thousands of times.
+    const [, date, time, fraction = ''] = UTC_TIME.exec(text) ?? [];
+    return date ? `${date}T${time}.${fraction.padEnd(3, '0')}Z` : parseTime(text).toISOString();
+  });
   types.setTypeParser(INT8, Number);
   return types;
 }
@@ -29,6 +35,8 @@ export function createActionPool(connectionString: string, logger: Logger): pg.P
     {
       connectionString,
       max: 16,
+      // Compiling a query, or starting workers for it, takes longer than any of ours runs.
+      options: '-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0',
       pipeline: true,
       stream: () => new GatheringSocket(),
       types: apiTypes(),

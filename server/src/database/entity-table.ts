@@ -10,6 +10,7 @@ import {
   type UpdateObject,
 } from 'kysely';
 import { notFound } from '../core/refusal.ts';
+import { prepared } from './prepared.ts';
 import type { Tables } from './tables.ts';
 import type { Tx } from './tx.ts';
 
@@ -55,9 +56,11 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
   kind: Kind<E>,
 ): EntityTable<Name, E> {
   // Kysely cannot type a query on "whichever table", so the types are kept at the interface.
-  const untyped = (tx: Tx): Kysely<Record<string, Record<string, unknown>>> => tx.db as never;
+  const untyped = ({ db }: Pick<Tx, 'db'>): Kysely<Record<string, Record<string, unknown>>> =>
+    db as never;
   const table: string = name;
-  const hasId = (id: string) => (): Expression<SqlBool> => sql<SqlBool>`id = ${id}`;
+  const hasId = (id: string | Expression<string>) => (): Expression<SqlBool> =>
+    sql<SqlBool>`id = ${id}`;
 
   function only([entity]: E[]): E {
     if (!entity) throw notFound(kind.noun);
@@ -72,9 +75,18 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
     return rows as E[];
   }
 
-  function select(tx: Tx): SelectQueryBuilder<Tables, Name, E> {
+  function select(tx: Pick<Tx, 'db'>): SelectQueryBuilder<Tables, Name, E> {
     return untyped(tx).selectFrom(table).select(kind.fields) as never;
   }
+
+  const readById = prepared<{ id: string }, E>(`read from ${table}`, (db, param) =>
+    select({ db }).where(hasId(param('id'))),
+  );
+  const lockById = prepared<{ id: string }, E>(`lock in ${table}`, (db, param) =>
+    select({ db })
+      .where(hasId(param('id')))
+      .forNoKeyUpdate(),
+  );
 
   async function insert(tx: Tx, values: object[], skipExisting: boolean): Promise<E[]> {
     if (values.length === 0) return [];
@@ -111,9 +123,9 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
     kind,
     columns: kind.fields as EntityTable<Name, E>['columns'],
     select,
-    find: async (tx, id) => (await select(tx).where(hasId(id)).execute())[0],
-    get: async (tx, id) => only(await select(tx).where(hasId(id)).execute()),
-    lock: async (tx, id) => only(await select(tx).where(hasId(id)).forNoKeyUpdate().execute()),
+    find: async (tx, id) => (await readById(tx, { id }))[0],
+    get: async (tx, id) => only(await readById(tx, { id })),
+    lock: async (tx, id) => only(await lockById(tx, { id })),
     insert: async (tx, values) => only(await insert(tx, [values], false)),
     insertAll: (tx, values) => insert(tx, values, false),
     insertNew: (tx, values) => insert(tx, values, true),

@@ -22,14 +22,19 @@ async function failAfterCause(error: unknown): Promise<never> {
   throw error;
 }
 
+/** A transaction, or the owning login's pool. */
+export interface Connected {
+  client: Pick<pg.Pool, 'query'>;
+}
+
 /**
- * For the queries behind every inbound text: built once, and planned once per connection.
+ * For the queries behind every request and every text: built once, and planned once per connection.
  * `name` must be unique.
  */
 export function prepared<Params, Row>(
   name: string,
   build: (db: Db, param: Param<Params>) => Compilable<Row>,
-): (on: { client: pg.ClientBase }, params: Params) => Promise<Row[]> {
+): (on: Connected, params: Params) => Promise<Row[]> {
   const query = build(compilerOnly, (key) => sql`${new Placeholder<Params>(key)}`).compile();
   let fieldNames: string[] | undefined;
 

@@ -32,6 +32,16 @@ test("every table that names a business shows an action none of another's rows",
   }
 });
 
+test.each([
+  ['2027-03-14 09:00:00-05', '2027-03-14T14:00:00.000Z'],
+  ['2027-03-14 09:00:00.05Z', '2027-03-14T09:00:00.050Z'],
+  ['2027-03-14 09:00:00.999999Z', '2027-03-14T09:00:00.999Z'],
+  ['12027-03-14 09:00:00Z', '+012027-03-14T09:00:00.000Z'],
+])('the time %s is read as %s', async (stored, time) => {
+  const { rows } = await asUs((tx) => sql`select ${stored}::timestamptz as time`.execute(tx.db));
+  expect(rows).toEqual([{ time }]);
+});
+
 test('an action can neither write for another business nor read sign-in codes', async () => {
   const foreignWrite = asUs((tx) =>
     tx.db.insertInto('writeKeys').values({ businessId: theirs.business.id, key: 'a' }).execute(),

@@ -1,5 +1,6 @@
 import { addTime, DAY, RELOAD_EVENT, type eventRoutes, type LogEvent } from '@sbm/contract';
 import type { Clock } from '../core/clock.ts';
+import { prepared } from '../database/prepared.ts';
 import type { Db, Owned } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Handlers } from '../http/handler.ts';
@@ -14,8 +15,23 @@ declare module '../database/tables.ts' {
 
 const KEPT_FOR = 7 * DAY;
 
+const readCounter = prepared<object, { seq: number }>('read event counter', (db) =>
+  db.selectFrom('eventCounters').select('seq'),
+);
+
+const readEvents = prepared<{ after: number; limit: number }, LogEvent>(
+  'read events',
+  (db, param) =>
+    db
+      .selectFrom('events')
+      .select(['seq', 'type', 'data'])
+      .where('seq', '>', param('after'))
+      .orderBy('seq')
+      .limit(param('limit')),
+);
+
 export async function latestSeq(tx: Tx): Promise<number> {
-  const counter = await tx.db.selectFrom('eventCounters').select('seq').executeTakeFirst();
+  const [counter] = await readCounter(tx, {});
   return counter?.seq ?? 0;
 }
 
@@ -26,14 +42,7 @@ export function reloadAt(seq: number): LogEvent {
 /** The events after `after`. If the log cannot continue from there, they start with a reload. */
 export async function readLog(tx: Tx, after: number, limit: number): Promise<LogEvent[]> {
   // In this order: an event committed between the two reads is then found by the second.
-  const latest = await latestSeq(tx);
-  const events = await tx.db
-    .selectFrom('events')
-    .select(['seq', 'type', 'data'])
-    .where('seq', '>', after)
-    .orderBy('seq')
-    .limit(limit)
-    .execute();
+  const [latest, events] = await Promise.all([latestSeq(tx), readEvents(tx, { after, limit })]);
   const continuesFrom = events[0] ? events[0].seq - 1 : latest;
   return continuesFrom === after ? events : [reloadAt(continuesFrom), ...events].slice(0, limit);
 }

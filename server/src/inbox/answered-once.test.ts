@@ -250,7 +250,7 @@ describe('search', () => {
     const { office, dana, lead, about } = await withLead();
     await server.sql(
       `insert into messages (business_id, conversation_id, direction, status, created_at, body)
-       select $1, $2, 'in', 'received', now(), case when n % 5000 = 2 then 'sump ' else '' end || n
+       select $1, $2, 'in', 'received', now(), case when n % 5000 = 2 then 'sump ' when n % 700 = 9 then 'drip ' else '' end || n
        from generate_series(1, 10100) n`,
       [office.business.id, lead.id],
     );
@@ -259,6 +259,12 @@ describe('search', () => {
     const rest = await dana.call('searchMessages', { q: 'sump', cursor: first.nextCursor });
     expect([first, rest].map(bodies)).toEqual([['sump 10002'], ['sump 5002', 'sump 2']]);
     expect(rest.nextCursor).toBeNull();
+    for (const limit of [2, 8, 50]) {
+      const newest = Array.from({ length: 15 }, (_, at) => `drip ${9809 - 700 * at}`);
+      expect(bodies(await dana.call('searchMessages', { q: 'drip', limit }))).toEqual(
+        newest.slice(0, limit),
+      );
+    }
 
     const { position } = rest.items[1];
     const side = async (from) =>

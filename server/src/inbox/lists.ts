@@ -9,13 +9,14 @@ import {
   type RouteOutput,
 } from '@sbm/contract';
 import type { AliasedExpression } from 'kysely';
-import { matchesQuery } from '../contacts/search.ts';
+import { findFewContacts, matchesQuery } from '../contacts/search.ts';
+import { isOneOf } from '../database/entity-table.ts';
 import { readPage } from '../database/paging.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
 import { conversations, messages } from './tables.ts';
 
-export function listConversations(
+export async function listConversations(
   tx: Tx,
   actor: Actor,
   input: CheckedInput<'listConversations'>,
@@ -25,6 +26,8 @@ export function listConversations(
     .where(input.filter === 'waiting' ? 'waitingSince' : 'lastMessageAt', 'is not', null)
     .where((eb) => eb.and(filterRule(input, actor.id)));
   if (input.q) query = query.where(matchesQuery(input.q));
+  const few = await findFewContacts(tx, input.q);
+  if (few) query = query.where(isOneOf('contactId', few));
   return readPage(query, inboxRoutes.listConversations, input);
 }
 

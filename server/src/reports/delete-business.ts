@@ -57,7 +57,16 @@ async function releaseNumber(inBusiness: InBusiness, messaging: MessagingGateway
  * Row security keeps each statement to this business. The rest goes by foreign keys, which decide
  * the order: nothing may still name a member when the business takes its members with it.
  */
-const TABLES = ['sessions', 'invites', 'contacts', 'businesses', 'events', 'pushes', 'write_keys'];
+const TABLES = [
+  'sessions',
+  'invites',
+  'contacts',
+  'businesses',
+  'events',
+  'pushes',
+  'write_keys',
+  'tag_counts',
+];
 
 async function eraseEverything(tx: Tx): Promise<void> {
   for (const table of TABLES) await sql`delete from ${sql.table(table)}`.execute(tx.db);

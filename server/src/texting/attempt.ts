@@ -63,13 +63,14 @@ function retryOrFail(tx: Tx, { backoff }: Pace, attempts: number, reason: string
     : { attempts, dueAt: addTime(tx.now, wait) };
 }
 
+/** Answers with the `performance.now()` at which the call to the carrier ended. */
 export async function send(
   parts: AttemptParts,
   { phoneNumber: from, serviceId }: Lease,
   attempted: Turn['text'],
-): Promise<void> {
-  const { transact, messaging, pace } = parts;
-  const { businessId, phone, body, attempts, mediaUrls, validFor } = attempted;
+): Promise<number> {
+  const { messaging } = parts;
+  const { phone, body, mediaUrls, validFor } = attempted;
   const answer = await callCarrier(parts, attempted, (options) =>
     messaging.sendMessage(phone, from, body, {
       ...options,
@@ -78,7 +79,18 @@ export async function send(
       serviceId: serviceId ?? undefined,
     }),
   );
+  const endedAt = performance.now();
+  await recordAnswer(parts, attempted, answer);
+  return endedAt;
+}
 
+async function recordAnswer(
+  parts: AttemptParts,
+  attempted: Text,
+  answer: { id: string } | CarrierRefusal | undefined,
+): Promise<void> {
+  const { transact, pace } = parts;
+  const { businessId, phone, attempts } = attempted;
   if (answer === undefined) {
     // Even after the last attempt the carrier is asked once more, so this never fails the text.
     const wait = pace.backoff[attempts - 1] ?? pace.gap;

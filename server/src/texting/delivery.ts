@@ -5,7 +5,7 @@ import type { Tx } from '../database/tx.ts';
 import { decideConsent, lockPhone } from './consent.ts';
 import type { DeliveryStatus, Failure } from './gateway.ts';
 import { followRegistration } from './registration.ts';
-import { changeTexts, type Text } from './texts.ts';
+import { changeTexts, lockText, type Text } from './texts.ts';
 
 export interface TextReference {
   businessId: string;
@@ -75,7 +75,9 @@ export async function recordDelivery(
   if (delivery.cause === 'opted-out') {
     for (const { phone } of await reported.execute()) await lockPhone(tx, phone);
   }
-  const text = await reported.forUpdate().executeTakeFirst();
+  const text = await (reference
+    ? lockText(tx, reference.id)
+    : reported.forUpdate().executeTakeFirst());
   if (!text) return;
   // After a retry, the earlier round matters only if it turns out to have arrived.
   if (reference && reference.round !== text.round && delivery.status !== 'delivered') return;

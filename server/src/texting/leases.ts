@@ -1,5 +1,7 @@
 // Leases and the gap between texts run on the database's own clock, which all processes share.
 import { sql, type RawBuilder } from 'kysely';
+import type pg from 'pg';
+import { prepared } from '../database/prepared.ts';
 import type { Db } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
 
@@ -14,7 +16,7 @@ export interface Lease {
 const MAY_GO = sql`business_id = number.business_id and status = 'queued'
   and (purpose = 'personal' or not number.is_behind)`;
 
-export function inMilliseconds(milliseconds: number): RawBuilder<string> {
+export function inMilliseconds(milliseconds: number | RawBuilder<number>): RawBuilder<string> {
   return sql`clock_timestamp() + ${milliseconds} * interval '1 millisecond'`;
 }
 
@@ -39,27 +41,24 @@ export async function leaseDueNumbers(
   return rows;
 }
 
+const holdNumber = prepared<Lease & { next: string | null; length: number }, object>(
+  'hold number',
+  (db, param) =>
+    db
+      .updateTable('businessNumbers')
+      .set({ lease: param('next'), freeAt: inMilliseconds(param('length')) })
+      .where('businessId', '=', param('businessId'))
+      .where('lease', '=', param('lease'))
+      .returning('businessId'),
+);
+
 /** Starts the lease's time anew. False if it ran out and another process took the number. */
-export async function renewLease(tx: Tx, { lease }: Lease, length: number): Promise<boolean> {
-  const renewed = await tx.db
-    .updateTable('businessNumbers')
-    .set({ freeAt: inMilliseconds(length) })
-    .where('lease', '=', lease)
-    .executeTakeFirst();
-  return renewed.numUpdatedRows > 0;
+export async function renewLease(tx: Tx, held: Lease, length: number): Promise<boolean> {
+  return (await holdNumber(tx, { next: held.lease, length, ...held })).length > 0;
 }
 
-export async function releaseLease(
-  ownerDb: Db,
-  { businessId, lease }: Lease,
-  rest: number,
-): Promise<void> {
-  await ownerDb
-    .updateTable('businessNumbers')
-    .set({ lease: null, freeAt: inMilliseconds(rest) })
-    .where('businessId', '=', businessId)
-    .where('lease', '=', lease)
-    .execute();
+export async function releaseLease(ownerPool: pg.Pool, held: Lease, rest: number): Promise<void> {
+  await holdNumber({ client: ownerPool }, { next: null, length: rest, ...held });
 }
 
 /** Milliseconds until some number is both free and due, or null if no text is queued. */

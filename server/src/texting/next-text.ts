@@ -1,4 +1,6 @@
 import { addTime, HOUR, textingTimeLeft, whyNotTextable } from '@sbm/contract';
+import { sql } from 'kysely';
+import { prepared } from '../database/prepared.ts';
 import type { Tx } from '../database/tx.ts';
 import { createLinks } from '../pages/links.ts';
 import { readConsent } from './consent.ts';
@@ -9,6 +11,23 @@ import { holdDueTexts } from './waiting-texts.ts';
 // Keeps one transaction short when hundreds of texts must be held or skipped.
 const MAX_PASSED_OVER = 25;
 
+const lockFirst = prepared<{ now: string; personalOnly: boolean }, Text & { urgentId: string }>(
+  'lock first text in line',
+  (db, param) => {
+    const mayGo = sql`status = 'queued' and (purpose = 'personal' or not ${param('personalOnly')})`;
+    const query = sql<Text & { urgentId: string }>`
+      select first.*, urgent.id as urgent_id
+      from (
+        select id, phone from texts where ${mayGo} and due_at <= ${param('now')}
+        order by priority, position limit 1) urgent,
+      lateral (
+        select * from texts
+        where ${mayGo} and phone = urgent.phone and (send_at is null or due_at <= ${param('now')})
+        order by position limit 1 for update) first`;
+    return { compile: () => query.compile(db) };
+  },
+);
+
 /**
  * The most urgent text that is due or, to keep the order within its conversation, one queued before
  * it for the same person. `blocked` means that this earlier one is between retries.
@@ -17,32 +36,12 @@ async function lockFirstInLine(
   tx: Tx,
   personalOnly: boolean,
 ): Promise<Text | 'blocked' | undefined> {
-  const queued = tx.db
-    .selectFrom('texts')
-    .selectAll()
-    .where('status', '=', 'queued')
-    .$if(personalOnly, (query) => query.where('purpose', '=', 'personal'))
-    .limit(1);
-  const urgent = await queued
-    .where('dueAt', '<=', tx.now)
-    .orderBy('priority')
-    .orderBy('position')
-    .executeTakeFirst();
-  if (!urgent) return undefined;
+  const [found] = await lockFirst(tx, { now: tx.now, personalOnly });
+  if (!found) return undefined;
+  const { urgentId, ...first } = found;
+  if (first.dueAt <= tx.now) return first;
 
-  const first = await queued
-    .where('phone', '=', urgent.phone)
-    .where((eb) => eb('sendAt', 'is', null).or('dueAt', '<=', tx.now))
-    .orderBy('position')
-    .forUpdate()
-    .executeTakeFirst();
-  if (!first || first.dueAt <= tx.now) return first;
-
-  await tx.db
-    .updateTable('texts')
-    .set({ dueAt: first.dueAt })
-    .where('id', '=', urgent.id)
-    .execute();
+  await tx.db.updateTable('texts').set({ dueAt: first.dueAt }).where('id', '=', urgentId).execute();
   return 'blocked';
 }
 

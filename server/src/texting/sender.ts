@@ -1,4 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@sbm/contract';
+import type pg from 'pg';
 import type { Clock } from '../core/clock.ts';
 import { startLoop, type Loop } from '../core/loop.ts';
 import type { Db } from '../database/tables.ts';
@@ -16,17 +18,20 @@ import { takeNextText } from './next-text.ts';
 
 const MAX_NUMBERS_AT_ONCE = 200;
 const SHORTEST_SLEEP = 5;
+/** A pick reads every number, so a busy sender picks only this often in the gap between two texts. */
+const PICKS_PER_GAP = 40;
 const SLOW_POLL = 5 * SECOND;
 
 interface SenderParts extends AttemptParts {
   ownerDb: Db;
+  ownerPool: pg.Pool;
   clock: Clock;
   wakeups: Wakeups;
 }
 
 /** Sends one text per turn for each business number, and sleeps until the next is due or it is woken. */
 export function startSender(parts: SenderParts): Loop {
-  const { transact, ownerDb, clock, wakeups, pace, logger } = parts;
+  const { transact, ownerDb, ownerPool, clock, wakeups, pace, logger } = parts;
   const leaseLength = 2 * pace.timeout;
   const turns = new Set<Promise<void>>();
   // No report was taken in before this process started, nor while the database was away.
@@ -41,8 +46,10 @@ export function startSender(parts: SenderParts): Loop {
     );
     // After a stall the call could outlast the lease, and the next holder would send the text too.
     const hasTime = performance.now() - renewedAt + pace.timeout < leaseLength;
-    if (turn && hasTime) await { send, ask }[turn.step](parts, lease, turn.text);
-    await releaseLease(ownerDb, lease, turn?.step === 'send' ? pace.gap : 0);
+    let freeAt = 0;
+    if (hasTime && turn?.step === 'send') freeAt = (await send(parts, lease, turn.text)) + pace.gap;
+    if (hasTime && turn?.step === 'ask') await ask(parts, lease, turn.text);
+    await releaseLease(ownerPool, lease, Math.max(freeAt - performance.now(), 0));
   }
 
   async function startDueTurns(): Promise<number> {
@@ -53,12 +60,8 @@ export function startSender(parts: SenderParts): Loop {
     }
     const room = MAX_NUMBERS_AT_ONCE - turns.size;
     if (room === 0) return SLOW_POLL;
-    for (const lease of await leaseDueNumbers(
-      ownerDb,
-      clock.now().toISOString(),
-      leaseLength,
-      room,
-    )) {
+    const leases = await leaseDueNumbers(ownerDb, clock.now().toISOString(), leaseLength, room);
+    for (const lease of leases) {
       const turn: Promise<void> = takeTurn(lease)
         .catch(report)
         .finally(() => {
@@ -67,6 +70,7 @@ export function startSender(parts: SenderParts): Loop {
         });
       turns.add(turn);
     }
+    if (leases.length > 0) return sleep(pace.gap / PICKS_PER_GAP, 0);
     const wait = (await timeUntilDue(ownerDb, clock.now().toISOString())) ?? SLOW_POLL;
     return Math.min(Math.max(wait, SHORTEST_SLEEP), SLOW_POLL);
   }

@@ -11,6 +11,7 @@ import {
 import type { Generated, Selectable, Updateable } from 'kysely';
 import { invalid, Refusal } from '../core/refusal.ts';
 import { isOneOf } from '../database/entity-table.ts';
+import { prepared } from '../database/prepared.ts';
 import type { Owned } from '../database/tables.ts';
 import { Signal, type Tx } from '../database/tx.ts';
 
@@ -143,8 +144,13 @@ export async function queueTexts(tx: Tx, texts: NewText[], terms: TextTerms): Pr
     .execute();
 }
 
-export function lockText(tx: Tx, id: string): Promise<Text | undefined> {
-  return tx.db.selectFrom('texts').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
+const lockById = prepared<{ id: string }, Text>('lock text', (db, param) =>
+  db.selectFrom('texts').selectAll().where('id', '=', param('id')).forUpdate(),
+);
+
+export async function lockText(tx: Tx, id: string): Promise<Text | undefined> {
+  const [text] = await lockById(tx, { id });
+  return text;
 }
 
 /** The texts must be locked. */

@@ -28,7 +28,10 @@ create table conversations (
 );
 call keep_per_business('conversations');
 create index conversations_by_phone on conversations (business_id, contact_phone);
-create index conversations_by_time on conversations (business_id, status, last_message_at, id);
+create index conversations_by_time on conversations (business_id, status, last_message_at, id)
+  include (assignee_id, is_lead, unread_count, waiting_since);
+create index conversations_by_assignee on conversations (business_id, assignee_id, last_message_at, id)
+  where assignee_id is not null;
 create index conversations_waiting on conversations (business_id, waiting_since, id)
   where waiting_since is not null;
 

@@ -81,6 +81,7 @@ create index jobs_by_time on jobs (business_id, start, "end");
 create index jobs_by_contact on jobs (business_id, contact_id, start);
 -- Every inbound text asks who visits its sender today.
 create index jobs_by_phone on jobs (business_id, contact_phone, "end");
+create index jobs_by_assignee on jobs (business_id, assignee_id, start);
 create index jobs_by_series on jobs (business_id, series_id) where series_id is not null;
 
 -- What is kept of a deleted job that had not started, so that its time can be offered.
@@ -115,6 +116,7 @@ create table slot_offers (
   foreign key (business_id, assignee_id) references members on delete set null (assignee_id)
 );
 call keep_per_business('slot_offers');
+create index slot_offers_by_job on slot_offers (business_id, job_id);
 create index open_slot_offers on slot_offers (business_id) where status = 'open';
 
 create table late_claims (

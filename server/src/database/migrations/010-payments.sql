@@ -39,7 +39,7 @@ call keep_per_business('payment_requests');
 create index requests_by_time on payment_requests (business_id, created_at, id);
 create index requests_outstanding on payment_requests (business_id, created_at, id)
   where status in ('sent', 'failed', 'expired');
-create index requests_by_contact on payment_requests (business_id, contact_id);
+create index requests_by_contact on payment_requests (business_id, contact_id, created_at, id);
 create index requests_by_job on payment_requests (business_id, job_id);
 
 -- One visit to the provider's pay page. Its id is the key of the call that makes it.
@@ -92,7 +92,7 @@ create table payments (
 call keep_per_business('payments');
 create index payments_by_time on payments (business_id, paid_at, id);
 create index payments_with_warning on payments (business_id, paid_at, id) where warning is not null;
-create index payments_by_contact on payments (business_id, contact_id);
+create index payments_by_contact on payments (business_id, contact_id, paid_at, id);
 create index payments_by_job on payments (business_id, job_id);
 
 -- Its id is the key of the call that makes it.
@@ -160,5 +160,6 @@ create table review_invites (
 );
 call keep_per_business('review_invites');
 create index review_invites_by_time on review_invites (business_id, created_at, id);
-create index review_invites_by_contact on review_invites (business_id, contact_id);
+create index review_invites_by_contact on review_invites (business_id, contact_id, created_at, id);
+create index review_invites_sent on review_invites (business_id, sent_at) where sent_at is not null;
 create index review_invites_pending on review_invites (business_id) where status = 'pending';

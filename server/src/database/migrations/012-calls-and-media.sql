@@ -47,7 +47,6 @@ create table calls (
 );
 call keep_per_business('calls');
 
-create extension if not exists btree_gin;
 create extension if not exists unaccent with schema public;
 
 -- In lower case, without accents or punctuation. Written in SQL, it would be planned for every insert.
@@ -71,16 +70,24 @@ declare
   wanted tsquery := (
     select string_agg(quote_literal(word) || ':*', ' & ')
     from unnest(tsvector_to_array(words_of(query))) word);
-  hits bigint[];
+  hits bigint[] := '{}';
+  reached bigint := below;
+  looked int := 0;
+  depth int := 2500;
 begin
   if wanted is null then return '{}'; end if;
   -- A common word fills a page from the newest messages. The index serves a rare one.
-  hits := array(
-    select position from (
-      select position, words from messages where business_id = ours and position < below
-      order by position desc limit 10000) newest
-    where words @@ wanted order by position desc limit most);
-  if cardinality(hits) = most then return hits; end if;
+  while depth <= 60000 loop
+    select hits || array_agg(position order by position desc) filter (where words @@ wanted),
+      min(position), looked + count(*)
+    into hits, reached, looked
+    from (select position, words from messages where business_id = ours and position < reached
+      order by position desc limit depth - looked) newest;
+    if cardinality(hits) >= most or looked < depth then return hits[:most]; end if;
+    exit when cardinality(hits) < 2;
+    -- As deep as a full page should lie, and a little more.
+    depth := looked * (most + 8) / cardinality(hits);
+  end loop;
   return array(
     with indexed as materialized (
       select position from messages where business_id = ours and words @@ (select wanted))
