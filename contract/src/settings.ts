@@ -1,9 +1,25 @@
 import { z } from 'zod';
 import { businessKind } from './business/business.ts';
+import { businessHours } from './business/hours.ts';
 import { showsFirstSteps } from './business/settings.ts';
+import {
+  awayText,
+  missedCallText,
+  sendsAwayReplies,
+  textsMissedCalls,
+  voicemailGreeting,
+} from './calls/calls.ts';
 import { optOutLine } from './campaigns/wording.ts';
 import { answersWith, defineRoute } from './core/route.ts';
-import { textingHours } from './texting/hours.ts';
+import { waitingAlertMinutes } from './inbox/teamwork.ts';
+import { docLinkText } from './live-docs/routes.ts';
+import {
+  businessCurrency,
+  paymentReminders,
+  paymentReminderText,
+  paymentRequestText,
+} from './payments/wording.ts';
+import { reviewAutomation, reviewText } from './reviews/invite.ts';
 import {
   bookedText,
   cancelledText,
@@ -14,23 +30,7 @@ import {
   seriesMovedText,
 } from './schedule/wording.ts';
 import { offerText, slotBookedText, slotTakenText } from './slot-offers/wording.ts';
-import {
-  businessCurrency,
-  paymentReminders,
-  paymentReminderText,
-  paymentRequestText,
-} from './payments/wording.ts';
-import { reviewAutomation, reviewText } from './reviews/invite.ts';
-import { businessHours } from './business/hours.ts';
-import {
-  awayText,
-  missedCallText,
-  sendsAwayReplies,
-  textsMissedCalls,
-  voicemailGreeting,
-} from './calls/calls.ts';
-import { waitingAlertMinutes } from './inbox/teamwork.ts';
-import { docLinkText } from './live-docs/routes.ts';
+import { textingHours } from './texting/hours.ts';
 import { onMyWayText, trackingText } from './tracking/tracking.ts';
 
 /** In the order in which Settings lists them. */

@@ -5,6 +5,7 @@ import type { Login, LoginParts } from './accounts/login.ts';
 import { findSession, liveSessions } from './accounts/sessions.ts';
 import type { PushGateway } from './alerts/gateway.ts';
 import { startPusher } from './alerts/pusher.ts';
+import { receiveCallReport } from './calls/reports.ts';
 import { receiveReport } from './carrier-reports.ts';
 import { startCarrierSweep } from './carrier-sweep.ts';
 import type { Clock } from './core/clock.ts';
@@ -29,6 +30,9 @@ import type { Authenticate } from './http/handler.ts';
 import { createHttp, type HttpSettings } from './http/http.ts';
 import { serveWebApp } from './http/web-app.ts';
 import { openDatabase, type Database } from './open-database.ts';
+import { servePages } from './pages/serve.ts';
+import type { PaymentGateway } from './payments/gateway.ts';
+import { receivePaymentNews } from './payments/reconcile.ts';
 import { startTaskRunner } from './tasks/runner.ts';
 import { withinCountries } from './texting/countries.ts';
 import type { MessagingGateway } from './texting/gateway.ts';
@@ -36,10 +40,6 @@ import { carrierPace, type Pace } from './texting/pace.ts';
 import { startSender } from './texting/sender.ts';
 import type { MapTiles } from './tracking/page.ts';
 import { readVitals, type Vitals } from './vitals.ts';
-import { servePages } from './pages/serve.ts';
-import type { PaymentGateway } from './payments/gateway.ts';
-import { receivePaymentNews } from './payments/reconcile.ts';
-import { receiveCallReport } from './calls/reports.ts';
 
 /** What an entry point hands in. */
 export interface ServerOptions extends HttpSettings {
