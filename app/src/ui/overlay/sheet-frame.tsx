@@ -40,7 +40,7 @@ export function SheetFrame({
 }: SheetFrameProps & { above?: ReactNode; stacked?: boolean }): ReactNode {
   const styles = useStyles();
   const isDesk = useIsDesk();
-  const insets = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   useFocusReturn();
   return (
     <Layer label={title} stacked={stacked} onClose={onClose}>
@@ -55,7 +55,9 @@ export function SheetFrame({
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
-            isDesk ? styles.dialog : { paddingBottom: insets.bottom },
+            isDesk
+              ? styles.dialog
+              : { paddingBottom: bottom, marginLeft: left, marginRight: right },
             isDesk && wide && styles.wide,
             content === 'list' && styles.tall,
           ]}
