@@ -5,6 +5,7 @@ import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { randomUUID } from 'node:crypto';
+import { files } from '@/device/files';
 import { api } from './support/api';
 import { launch, settle } from './support/launch';
 import { account, conversation, message, SESSION_TOKEN } from './support/samples';
@@ -103,4 +104,18 @@ test("a customer's picture is fetched with the session: small in the thread, who
     { source: { uri: `${address}?thumbnail=true`, headers } },
     { source: { uri: `${address}?thumbnail=false`, headers } },
   ]);
+});
+
+test('signing out erases the voicemails and exports that were downloaded', async () => {
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  const { uri } = await files.keep({ body: null }, 'contacts.csv');
+  await launch(account, '/settings');
+  expect(new File(uri).exists).toBe(true);
+
+  await press('Sign out');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await screen.findByLabelText('E-mail');
+  await settle();
+  expect(new File(uri).exists).toBe(false);
 });

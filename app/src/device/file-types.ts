@@ -37,6 +37,6 @@ export interface PictureShelf {
   /** Where it is now, which may differ each time the app starts. */
   find(id: string): Promise<string | undefined>;
   remove(id: string): Promise<void>;
-  /** Erases the copies of the server's pictures that were made to show them. */
+  /** Erases the copies of the server's files that were made to show, play or share them. */
   forgetShown(): Promise<void>;
 }

@@ -1,5 +1,6 @@
-import { File, Paths, UploadType } from 'expo-file-system';
+import { File, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { downloadsFolder } from './downloads-folder';
 import type { DeviceFiles } from './file-types';
 import { newId } from './new-id';
 
@@ -17,7 +18,7 @@ export const files: DeviceFiles = {
     }),
 
   async keep(response, name) {
-    const file = new File(Paths.cache, 'downloads', newId(), name);
+    const file = new File(downloadsFolder(), newId(), name);
     file.create({ intermediates: true });
     await response.body?.pipeTo(file.writableStream());
     return { uri: file.uri, name, mimeType: file.type, size: file.size };

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { downloadsFolder } from './downloads-folder';
 import type { PictureShelf } from './file-types';
 
 // Not in the cache folder, which the system empties when it likes.
@@ -21,5 +22,6 @@ export const pictureShelf: PictureShelf = {
   },
   async forgetShown() {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    if (downloadsFolder().exists) downloadsFolder().delete();
   },
 };
