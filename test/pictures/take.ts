@@ -2,7 +2,7 @@
 import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
 import { conversationPath, jobPath, liveDocPath } from '@sbm/contract';
-import { button, expect, REVIEW_URL, test } from '../journeys/support/index.ts';
+import { expect, REVIEW_URL, test } from '../journeys/support/index.ts';
 
 const FOLDER = new URL('../../docs/pictures/', import.meta.url);
 
@@ -27,9 +27,9 @@ test('the manual’s pictures', async ({ team, morning, open }) => {
   await owner.call('updateBusiness', { reviewUrl: REVIEW_URL });
   await owner.dev('/sample-week', { businessId: business.id });
 
-  const conversations = await owner.call('listConversations', { q: 'Tom Becker' });
+  const conversations = await owner.call('listConversations', { q: 'Aisha Coleman' });
   const inbox = await open(conversationPath(needed(conversations.items[0]).id), desk);
-  await take('inbox', inbox, 'He has one other quote');
+  await take('inbox', inbox, 'Tasha was there last');
 
   await take('schedule', await open('/schedule', desk), 'Helen Prescott');
 
@@ -44,5 +44,7 @@ test('the manual’s pictures', async ({ team, morning, open }) => {
   const trip = needed((await owner.call('listTrackingSessions', {})).items[0]);
   await take('tracking', await open(trip.url), /Location as of/);
 
-  await take('dev-page', await open('/dev', { size: 'desk' }), 'Week added');
+  const workbench = await open('/dev', { size: 'desk' });
+  await workbench.getByLabel('Text as').selectOption({ label: 'Aisha Coleman' });
+  await take('dev-page', workbench, 'All good so far');
 });
