@@ -15,6 +15,8 @@ configure({ asyncUtilTimeout: 5000 });
 /** Lets whatever the app has begun come to rest. */
 export async function settle(): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(500));
+  // What was drawn as that ended has only now set its timers, such as a sheet's turn to open.
+  await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
 /** Starts the app from cold, signed in to the account. Null leaves the phone as it is. */
