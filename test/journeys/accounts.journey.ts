@@ -28,7 +28,7 @@ async function enterCode(page: Page, code: string) {
   await button(page, 'Sign in').click();
 }
 
-test('acceptance check 1: a new user signs in, creates a business and claims a number', async ({
+test('Acceptance 1: a new user signs in, creates a business and claims a number', async ({
   open,
 }) => {
   const page = await open('/', { timezoneId: 'America/Denver' });
@@ -196,7 +196,7 @@ test('someone who signs in while an invite waits is asked whether to join', asyn
   await expect(button(page, 'Invite')).toBeHidden();
 });
 
-test('acceptance check 10: a team of 50 cannot invite another person', async ({ team, open }) => {
+test('Acceptance 10: a team of 50 cannot invite another person', async ({ team, open }) => {
   await team.owner.dev('/full-team', { businessId: team.business.id });
   const page = await open('/settings/team', { as: team.owner });
   await expect(page.getByText(/^50 members/)).toBeVisible();

@@ -13,7 +13,7 @@ import {
   thread,
 } from './support/index.ts';
 
-test('acceptance check 2: a text from a stranger is pushed, and shows as a lead in two windows', async ({
+test('Acceptance 2: a text from a stranger is pushed, and shows as a lead in two windows', async ({
   team,
   open,
 }) => {
@@ -57,10 +57,7 @@ test('acceptance check 2: a text from a stranger is pushed, and shows as a lead 
   expect(await topOf('Lead')).toBe(await topOf('Call'));
 });
 
-test('acceptance check 3: a reply goes from queued to sent to delivered', async ({
-  team,
-  open,
-}) => {
+test('Acceptance 3: a reply goes from queued to sent to delivered', async ({ team, open }) => {
   const { contactPhone } = await team.newLead();
   const page = await open('/', { as: team.owner });
   await inboxRows(page).click();

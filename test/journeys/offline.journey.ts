@@ -10,7 +10,7 @@ import {
   thread,
 } from './support/index.ts';
 
-test('acceptance check 11: a text written offline is queued with a banner, and goes on reconnecting', async ({
+test('Acceptance 11: a text written offline is queued with a banner, and goes on reconnecting', async ({
   team,
   open,
 }) => {
