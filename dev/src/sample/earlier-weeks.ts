@@ -126,8 +126,13 @@ async function playLead(week: SampleWeek, lead: Lead, index: number): Promise<vo
 
   if (!size || LEADS.some((other) => other[4] === name)) return;
   await week.step(`${name} is served`, new Date(end), async (tx) => {
-    const begun = await saveJob(tx, await jobs.get(tx, jobId), { status: 'in_progress' }, start);
-    await saveJob(tx, begun, { status: 'completed' }, end);
+    const begun = await saveJob(
+      tx,
+      await jobs.get(tx, jobId),
+      { status: 'in_progress' },
+      { doneAt: start },
+    );
+    await saveJob(tx, begun, { status: 'completed' }, { doneAt: end });
   });
   await playBill(week, name, {
     ...{ customer: name, job: name, by },

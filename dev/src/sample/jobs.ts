@@ -12,8 +12,8 @@ import type { SampleWeek } from './week.ts';
 /** Takes a job as far as the clock says it has come. */
 async function workOn(tx: Tx, job: Job): Promise<void> {
   if (job.start > tx.now) return;
-  const begun = await saveJob(tx, job, { status: 'in_progress' }, job.start);
-  if (job.end <= tx.now) await saveJob(tx, begun, { status: 'completed' }, job.end);
+  const begun = await saveJob(tx, job, { status: 'in_progress' }, { doneAt: job.start });
+  if (job.end <= tx.now) await saveJob(tx, begun, { status: 'completed' }, { doneAt: job.end });
 }
 
 // Not `createJob`, which would alert the team of each one.

@@ -96,7 +96,8 @@ async function changeOne(
   await check(tx, { ...before, ...changes });
   refuseIfOvertaken(before, input);
   refuseIfStale(jobKind, before, { seen: changes.status ? seen : input.seen, changes });
-  return { before, job: await saveJob(tx, before, changes, actor.doneAt) };
+  const cause = { doneAt: actor.doneAt, memberId: actor.id };
+  return { before, job: await saveJob(tx, before, changes, cause) };
 }
 
 /** Carries a job's change on to the visits after it, where that is asked for. */

@@ -13,10 +13,15 @@ export interface JobChange {
   job: Job;
 }
 
-export interface SavedJobChange extends JobChange {
+interface Cause {
   /** Earlier than now for a change that waited offline. */
   doneAt: string;
+  memberId?: string;
+  /** Who said "On my way", which need not be the assignee. */
+  travellerId?: string;
 }
+
+export type SavedJobChange = JobChange & Cause;
 
 export const jobsChanged = new Signal<SavedJobChange[]>();
 /** Announced while their rows still exist. */
@@ -49,12 +54,12 @@ export async function saveJob(
   tx: Tx,
   before: Job,
   changes: Partial<Job>,
-  doneAt = tx.now,
+  cause: Cause = { doneAt: tx.now },
 ): Promise<Job> {
-  const { answer, startedAt, completedAt } = changedJob(before, changes, doneAt);
+  const { answer, startedAt, completedAt } = changedJob(before, changes, cause.doneAt);
   const job = await jobs.update(tx, before.id, { ...changes, answer, startedAt, completedAt });
   if (job.status === 'completed') await markAsCustomers(tx, [job.contactId]);
-  await tx.announce(jobsChanged, [{ before, job, doneAt }]);
+  await tx.announce(jobsChanged, [{ before, job, ...cause }]);
   return job;
 }
 

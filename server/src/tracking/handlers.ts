@@ -5,13 +5,7 @@ import { isOneOf } from '../database/entity-table.ts';
 import { readPage } from '../database/paging.ts';
 import type { Handlers } from '../http/handler.ts';
 import { lockJobAhead, ON_MY_WAY_TOPIC, setEnRoute, textOnMyWay } from './on-my-way.ts';
-import {
-  endEarlierTrip,
-  endSessions,
-  reportPoint,
-  startTracking,
-  trackingSessions,
-} from './sessions.ts';
+import { endSessions, reportPoint, startTracking, trackingSessions } from './sessions.ts';
 
 export const trackingHandlers: Handlers<typeof trackingRoutes> = {
   listTrackingSessions: (tx, _actor, page) =>
@@ -42,7 +36,6 @@ export const trackingHandlers: Handlers<typeof trackingRoutes> = {
     if (before.status === 'en_route') return before;
     refuseIfStale(jobKind, before, { seen, changes: { status: 'en_route' } });
     const job = await setEnRoute(tx, actor, before);
-    await endEarlierTrip(tx, actor.id, job, actor.doneAt);
     await textOnMyWay(tx, actor, job, { template: onMyWayText, topic: ON_MY_WAY_TOPIC });
     return job;
   },

@@ -33,7 +33,8 @@ export async function lockJobAhead(tx: Tx, jobId: string): Promise<Job> {
 }
 
 export async function setEnRoute(tx: Tx, actor: Actor, job: Job): Promise<Job> {
-  return job.status === 'en_route' ? job : saveJob(tx, job, { status: 'en_route' }, actor.doneAt);
+  if (job.status === 'en_route') return job;
+  return saveJob(tx, job, { status: 'en_route' }, { doneAt: actor.doneAt, travellerId: actor.id });
 }
 
 export async function textOnMyWay(

@@ -136,30 +136,34 @@ export async function endTripsTo(tx: Tx, over: Job[]): Promise<void> {
   await withdrawTexts(tx, isAbout(idsOf(over), ON_MY_WAY_TOPIC), 'Nobody is on the way any more.');
 }
 
-/** A write that waited offline leaves alone a trip that began after it was made. */
-export function endEarlierTrip(
-  tx: Tx,
-  memberId: string | null,
-  next: Job,
-  doneAt: string,
-): Promise<void> {
-  return endSessions(tx, (eb) =>
-    eb('memberId', '=', memberId)
-      .and('jobId', '<>', next.id)
-      .and('expiresAt', '<=', trackingEnd(doneAt)),
+/**
+ * A trip ends when its member sets off for another job, or starts one: no customer may watch that.
+ * A write that waited offline leaves alone a trip that began after it was made.
+ */
+async function endEarlierTrips(tx: Tx, change: SavedJobChange): Promise<void> {
+  const { job, doneAt, memberId } = change;
+  const trip = await trackingSessions
+    .select(tx)
+    .where((eb) => eb.and({ jobId: job.id, active: true }))
+    .executeTakeFirst();
+  const travellerId = change.travellerId ?? trip?.memberId ?? job.assigneeId;
+  await endSessions(tx, (eb) =>
+    eb.and([
+      eb('memberId', '=', travellerId).or('memberId', '=', memberId ?? null),
+      eb('jobId', '<>', job.id),
+      eb('expiresAt', '<=', trackingEnd(doneAt)),
+    ]),
   );
 }
 
-/** A trip also ends when its member sets off for another job, or starts one: no customer may watch that. */
 export async function endFinishedTrips(tx: Tx, changes: SavedJobChange[]): Promise<void> {
-  for (const { before, job, doneAt } of changes) {
+  for (const change of changes) {
+    const { before, job } = change;
     if (!before) continue;
-    const hasMovedOn = job.status !== before.status;
-    const isOver = !isAhead(job) || (hasMovedOn && job.status === 'scheduled');
+    const newStatus = job.status === before.status ? undefined : job.status;
+    if (newStatus === 'en_route' || newStatus === 'in_progress') await endEarlierTrips(tx, change);
+    const isOver = !isAhead(job) || newStatus === 'scheduled';
     if (isOver || job.assigneeId !== before.assigneeId) await endTripsTo(tx, [job]);
-    if (hasMovedOn && (job.status === 'en_route' || job.status === 'in_progress')) {
-      await endEarlierTrip(tx, job.assigneeId, job, doneAt);
-    }
   }
 }
 

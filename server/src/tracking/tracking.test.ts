@@ -117,6 +117,8 @@ test.each(
       luis.call('setOffWithoutMap', { jobId: (await office.book()).id }),
     'starting another job': async ({ office, book }) =>
       office.change(await book(), { status: 'in_progress' }),
+    'starting a job that is not theirs': async ({ luis, office }) =>
+      luis.call('updateJob', { jobId: (await office.book()).id, status: 'in_progress' }),
     '3 hours': () => server.moveClockBy(3 * HOUR),
   }),
 )('a session ends at %s, and its point is erased', async (_cause, end) => {
@@ -132,6 +134,14 @@ test.each(
   await office.settle();
   expect((await office.owner.call('listTrackingSessions')).items).not.toContainEqual(session);
   expect(await server.tablesHolding('30.999888')).toEqual([]);
+});
+
+test('a trip goes on when a colleague covers its member’s next job', async () => {
+  const { office, book, report } = await aTrip();
+  const jobId = (await book()).id;
+  await office.owner.call('startTracking', { jobId, onMyWay: true });
+  await office.owner.call('updateJob', { jobId, status: 'in_progress' });
+  expect((await report()).status).toBe(200);
 });
 
 test('nothing starts for a job that is under way, or a customer who opted out', async () => {
