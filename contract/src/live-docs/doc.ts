@@ -3,6 +3,7 @@ import { defineKind, type EntityOf } from '../core/entity.ts';
 import * as field from '../core/fields.ts';
 import { toStorable } from '../core/text.ts';
 import { jobKind } from '../schedule/job.ts';
+import { memberName } from '../team/member.ts';
 
 export const MAX_BLOCKS = 500;
 export const MAX_BLOCK_LENGTH = 10_000;
@@ -55,8 +56,12 @@ export function unwrittenDoc(jobId: string, version: number, blocks: Block[] = [
   return { id: jobId, version, jobId, content: { blocks }, ...untouched };
 }
 
+/** A deleted item that comes back keeps its tick. Left out, a tick is the writer's own. */
+const earlierTick = { checkedByName: memberName.optional(), checkedAt: block.shape.checkedAt };
+
 const newBlock = block
-  .omit({ checkedByName: true, checkedAt: true, merged: true })
+  .omit({ merged: true })
+  .extend(earlierTick)
   .refine(
     ({ kind, mediaId }) => (kind === 'photo') === !!mediaId,
     'A photo needs a picture, and no other block can have one.',
@@ -78,7 +83,7 @@ export const docOp = z.discriminatedUnion('op', [
     op: z.literal('edit'),
     base: block
       .pick({ id: true, text: true, checked: true })
-      .extend({ kind: wordKind })
+      .extend({ kind: wordKind, ...earlierTick })
       .describe('The block as its editor saw it. A photo’s caption counts as text.'),
     text: blockText,
     afterId,

@@ -49,7 +49,9 @@ function applyOp(blocks: Block[], op: DocOp, edit: DocEdit, index: number): Bloc
   if (op.op === 'edit') return editText(blocks, op, `${edit.id}-${index}`);
   if (op.op === 'add') {
     if (blocks.some(({ id }) => id === op.block.id)) return blocks;
-    const ticked = op.block.kind === 'item' && tick(op.block.checked ?? false, edit);
+    const { kind, checked = false, checkedByName, checkedAt } = op.block;
+    const keepsTick = checked && checkedByName && checkedAt;
+    const ticked = kind === 'item' && !keepsTick && tick(checked, edit);
     return insert(blocks, namedFields({ ...op.block, ...ticked }), op.afterId);
   }
 

@@ -127,6 +127,26 @@ test('a line that a colleague deletes stays under the cursor, and typing brings 
   });
 });
 
+test('a deleted item that comes back, by Undo or by typing, keeps who ticked it and when', async () => {
+  const jobId = await newDoc(['Drain']);
+  await edit(jobId, { op: 'check', blockId: 'b0', checked: true });
+  const [{ checkedAt }] = await onServer(jobId);
+  const tick = { checked: true, checkedByName: 'Dana Whitfield', checkedAt };
+  const luis = await (await Person.signIn(members[1])).open(jobId);
+
+  const undo = luis.editor.remove(luis.blocks[0]);
+  await luis.finish();
+  undo();
+  await luis.finish();
+  expect(await onServer(jobId)).toMatchObject([tick]);
+
+  const [seen] = luis.blocks;
+  await edit(jobId, { op: 'remove', blockId: 'b0' });
+  luis.editor.type(seen, 'Drain twice');
+  await luis.finish();
+  expect(await onServer(jobId)).toMatchObject([{ ...tick, text: 'Drain twice' }]);
+});
+
 test('too long a text is kept, even through a restart, and goes once it is split', async () => {
   const { jobId, luis } = await editing('Log');
   const [first, second] = ['a'.repeat(6000), 'b'.repeat(6000)];

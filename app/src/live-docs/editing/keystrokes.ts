@@ -28,7 +28,8 @@ function wordKind({ kind }: Block): 'item' | 'text' {
 }
 
 export function rewrite(blocks: Block[], block: Block, text: string): DocOp[] {
-  const base = { id: block.id, kind: wordKind(block), text: block.text, checked: block.checked };
+  const { id, checked, checkedByName, checkedAt } = block;
+  const base = { id, kind: wordKind(block), text: block.text, checked, checkedByName, checkedAt };
   return text === base.text ? [] : [{ op: 'edit', base, text, afterId: idAbove(blocks, block) }];
 }
 
