@@ -29,6 +29,18 @@ function roundTime(seconds: number): string {
   return hours < 48 ? `${hours}h` : `${Math.round(hours / 24)}d`;
 }
 
+/** On a Monday morning nobody has been answered yet, so the latest week with an answer speaks. */
+function latestReplyTime(weeks: OverviewWeek[]): Pick<Chart, 'figure' | 'unit'> | undefined {
+  const times = weeks.map(({ firstReplySeconds }) => firstReplySeconds).reverse();
+  const seconds = times.find((time) => time !== null);
+  if (seconds === undefined) return undefined;
+  const weeksAgo = times.indexOf(seconds);
+  return {
+    figure: formatSpan(seconds * SECOND),
+    unit: ['this week', 'last week'][weeksAgo] ?? `${weeksAgo} weeks ago`,
+  };
+}
+
 export function chartsOf(weeks: OverviewWeek[]): Chart[] {
   const sum = (name: Count): number => weeks.reduce((total, week) => total + week[name], 0);
   const total = (name: Count): string => sum(name).toLocaleString('en-US');
@@ -37,7 +49,6 @@ export function chartsOf(weeks: OverviewWeek[]): Chart[] {
   const counted = (name: Count): Bar[] =>
     bars((week) => ({ value: week[name], label: String(week[name]) }));
   const unit = `in ${weeks.length} weeks`;
-  const replyTime = weeks.at(-1)?.firstReplySeconds ?? null;
 
   return [
     {
@@ -55,8 +66,7 @@ export function chartsOf(weeks: OverviewWeek[]): Chart[] {
     },
     {
       title: 'Time to first reply',
-      figure: replyTime === null ? '–' : formatSpan(replyTime * SECOND),
-      unit: 'this week',
+      ...(latestReplyTime(weeks) ?? { figure: 'None', unit }),
       meaning: `The median wait of a new lead for a person’s text or call, nights included. Left out, because nobody answered them: ${total('leadsUnanswered')} of ${total('leads')}.`,
       bars: bars(({ firstReplySeconds: value }) =>
         value === null

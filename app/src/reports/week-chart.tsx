@@ -17,6 +17,9 @@ const TALLEST = 96;
 /** So that a week with a single one does not look like a record. */
 const SMALLEST_SCALE = 4;
 
+/** Any larger, and the figures of neighbouring weeks run together on a phone. */
+const lettering = { variant: 'caption', align: 'center', maxFontSizeMultiplier: 1.2 } as const;
+
 function formatMonday(monday: string, format: string): string {
   return DateTime.fromISO(monday, { locale: 'en-US' }).toFormat(format);
 }
@@ -35,7 +38,7 @@ export function WeekChart({ bars }: { bars: Bar[] }): ReactNode {
         return (
           <Column key={monday} grow gap="xs" role="img" aria-label={`${week}: ${spoken}`}>
             <Column gap="xxs" align="center" justify="flex-end" style={styles.plot}>
-              <Text variant="caption" color={value ? 'text' : 'muted'} align="center">
+              <Text {...lettering} color={value ? 'text' : 'muted'}>
                 {label}
               </Text>
               <View
@@ -46,7 +49,7 @@ export function WeekChart({ bars }: { bars: Bar[] }): ReactNode {
                 />
               </View>
             </Column>
-            <Text variant="caption" color={isRunning ? 'accent' : 'muted'} align="center">
+            <Text {...lettering} color={isRunning ? 'accent' : 'muted'}>
               {isRunning ? 'So\nfar' : formatMonday(monday, 'LLL\nd')}
             </Text>
           </Column>
