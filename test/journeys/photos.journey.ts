@@ -52,6 +52,16 @@ async function hand(
   );
 }
 
+async function swipeLeft(page: Page) {
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', x: number) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y: 400 }] });
+  await touch('touchStart', 380);
+  for (const x of [300, 200, 100, 5]) await touch('touchMove', x);
+  await touch('touchEnd', 5);
+  await expect(dialog(page, 'Picture').locator('img').first()).not.toBeInViewport();
+}
+
 /** By their true widths, which are 0 for a picture that has not loaded. */
 function expectPictures(within: Locator, widths: number[]) {
   const widthsOf = (images: HTMLImageElement[]) => images.map((image) => image.naturalWidth);
@@ -80,9 +90,15 @@ test('a photo each way, from a phone without a signal and from a desk', async ({
     await expectPictures(thread(phone), [480, 480]);
 
     await button(phone, 'Open picture 1 of 2').click();
+    const view = dialog(phone, 'Picture');
+    await expectPictures(view, [1200, 1200]);
+    await swipeLeft(phone);
+    await expect(view).toContainText('2 of 2');
+    await button(phone, 'Zoom in').click();
     await button(phone, 'Next picture').click();
-    await expect(dialog(phone, 'Picture')).toContainText('2 of 2');
-    await expectPictures(dialog(phone, 'Picture'), [1200]);
+    await expect(view).toContainText('1 of 2');
+    await phone.keyboard.press('ArrowRight');
+    await expect(view).toContainText('2 of 2');
     await expectAccessible(phone);
     await button(dialog(phone, 'Picture'), 'Close').click();
 

@@ -5,8 +5,8 @@ import Download from 'lucide-react-native/icons/download';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
+import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
+import { ActivityIndicator, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFiles } from '@/sync/use-files';
 import {
@@ -21,6 +21,7 @@ import {
   useColors,
 } from '@/ui';
 import { useFocusReturn } from '@/ui/screen/page';
+import { Pager, type PagerHandle } from './pager';
 import { Picture } from './picture';
 import { useUploadProgress } from './use-picture';
 import { Zoom } from './zoom';
@@ -28,23 +29,26 @@ import { Zoom } from './zoom';
 /** Enough to read a model number. */
 const ZOOMED = 3;
 
-function WholePicture({ id, isZoomed }: { id: string; isZoomed: boolean }): ReactNode {
+const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
+
+function WholePicture({ id }: { id: string }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const [isLoaded, setIsLoaded] = useState(false);
   const failure = (
-    <View style={[StyleSheet.absoluteFill, styles.stage]}>
-      <Text color="onRail" align="center">
-        This picture could not be loaded. Check your signal and open it again.
-      </Text>
-    </View>
+    <Text color="onRail" align="center" style={styles.failure}>
+      The full picture could not be loaded. Check your signal and open it again.
+    </Text>
   );
   return (
     <View style={styles.stage}>
-      {!isLoaded && <ActivityIndicator aria-label="Loading" color={colors.onRail} />}
-      <Zoom scale={isZoomed ? ZOOMED : 1}>
-        <Picture whole id={id} fallback={failure} onLoad={() => setIsLoaded(true)} />
-      </Zoom>
+      {!isLoaded && (
+        <>
+          <Picture contained id={id} fallback={null} />
+          <ActivityIndicator aria-label="Loading" color={colors.onRail} />
+        </>
+      )}
+      <Picture whole id={id} fallback={failure} onLoad={() => setIsLoaded(true)} />
     </View>
   );
 }
@@ -61,12 +65,23 @@ export function FullView({ ids, firstId, onClose }: FullViewProps): ReactNode {
   const files = useFiles();
   const saving = useAction();
   const [id, setId] = useState(firstId);
-  const [zoomedId, setZoomedId] = useState<string>();
-  const isZoomed = zoomedId === id;
+  const [isZoomed, setIsZoomed] = useState(false);
   const isUploaded = useUploadProgress(id) === undefined;
   const place = ids.indexOf(id);
-  const turn = (step: number): void => setId(ids.at((place + step) % ids.length) ?? id);
+  const pager = useRef<PagerHandle>(null);
   useFocusReturn();
+
+  function turn(step: number): void {
+    setIsZoomed(false);
+    pager.current?.turnTo((place + step + ids.length) % ids.length);
+  }
+
+  function onKeyDown(event: KeyboardEvent): void {
+    const step = KEY_STEPS[event.key];
+    if (!step || isZoomed) return;
+    event.preventDefault();
+    turn(step);
+  }
 
   return (
     <Modal
@@ -79,6 +94,7 @@ export function FullView({ ids, firstId, onClose }: FullViewProps): ReactNode {
       <StatusBar style="light" />
       <View
         onAccessibilityEscape={onClose}
+        {...Platform.select({ web: { onKeyDown } })}
         style={[styles.ground, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <Inline gap="xs" style={styles.bar}>
@@ -88,7 +104,7 @@ export function FullView({ ids, firstId, onClose }: FullViewProps): ReactNode {
             label={isZoomed ? 'Zoom out' : 'Zoom in'}
             icon={isZoomed ? ZoomOut : ZoomIn}
             variant="onGraphite"
-            onPress={() => setZoomedId(isZoomed ? undefined : id)}
+            onPress={() => setIsZoomed(!isZoomed)}
           />
           {isUploaded && (
             <IconButton
@@ -105,7 +121,16 @@ export function FullView({ ids, firstId, onClose }: FullViewProps): ReactNode {
             {saving.failure}
           </Text>
         )}
-        <WholePicture key={id} id={id} isZoomed={isZoomed} />
+        <Column grow>
+          <Pager ref={pager} ids={ids} place={place} onTurn={setId}>
+            {(pageId) => <WholePicture id={pageId} />}
+          </Pager>
+          {isZoomed && (
+            <Zoom scale={ZOOMED}>
+              <WholePicture id={id} />
+            </Zoom>
+          )}
+        </Column>
         <Inline justify="center" gap="xl" style={styles.bar}>
           {ids.length > 1 && (
             <>
@@ -135,6 +160,7 @@ export function FullView({ ids, firstId, onClose }: FullViewProps): ReactNode {
 const useStyles = makeStyles((colors) => ({
   ground: { flex: 1, backgroundColor: colors.rail },
   bar: { minHeight: sizes.header, paddingHorizontal: space.sm },
+  failure: { position: 'absolute', padding: space.lg, backgroundColor: colors.rail },
   stage: {
     flex: 1,
     alignItems: 'center',

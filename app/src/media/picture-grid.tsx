@@ -26,10 +26,12 @@ function tileSize(count: number, { width, height }: Omit<ShownPicture, 'id'>): V
 interface PictureGridProps {
   pictures: ShownPicture[];
   justify?: ViewStyle['justifyContent'];
+  /** All that the full view turns through, where that is more than these. */
+  album?: () => string[];
 }
 
 /** Thumbnails that open the full view. */
-export function PictureGrid({ pictures, justify }: PictureGridProps): ReactNode {
+export function PictureGrid({ pictures, justify, album }: PictureGridProps): ReactNode {
   const [openId, setOpenId] = useState<string>();
   const ids = pictures.map(({ id }) => id);
   const size = tileSize(ids.length, useKeptPicture(ids[0] ?? '') ?? pictures[0] ?? {});
@@ -49,7 +51,7 @@ export function PictureGrid({ pictures, justify }: PictureGridProps): ReactNode 
         </Pressable>
       ))}
       {!!openId && ids.includes(openId) && (
-        <FullView ids={ids} firstId={openId} onClose={() => setOpenId(undefined)} />
+        <FullView ids={album?.() ?? ids} firstId={openId} onClose={() => setOpenId(undefined)} />
       )}
     </Inline>
   );

@@ -8,15 +8,23 @@ import { usePictureSource, useUploadProgress } from './use-picture';
 
 interface PictureProps {
   id: string;
-  /** The whole of it at full size, instead of a thumbnail that fills the frame. */
+  /** At full size, instead of its thumbnail. */
   whole?: boolean;
+  /** Fits inside the frame, instead of being cropped to fill it. */
+  contained?: boolean;
   /** Shown in its place when it cannot be loaded. */
   fallback: ReactNode;
   onLoad?: () => void;
 }
 
 /** Fills its parent. One that failed to load is tried again when the connection changes. */
-export function Picture({ id, whole = false, fallback, onLoad }: PictureProps): ReactNode {
+export function Picture({
+  id,
+  whole = false,
+  contained = whole,
+  fallback,
+  onLoad,
+}: PictureProps): ReactNode {
   const source = usePictureSource(id, !whole);
   const attempt = `${source.uri} ${useConnection()}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
@@ -26,7 +34,7 @@ export function Picture({ id, whole = false, fallback, onLoad }: PictureProps): 
       source={source}
       recyclingKey={id}
       accessibilityLabel=""
-      contentFit={whole ? 'contain' : 'cover'}
+      contentFit={contained ? 'contain' : 'cover'}
       onLoad={onLoad}
       onError={() => setFailedAttempt(attempt)}
       style={StyleSheet.absoluteFill}

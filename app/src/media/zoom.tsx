@@ -16,8 +16,8 @@ export function Zoom({ scale, children }: { scale: number; children: ReactNode }
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
-      <ScrollView ref={down} scrollEnabled={scale > 1}>
-        <ScrollView ref={across} horizontal scrollEnabled={scale > 1} onContentSizeChange={centre}>
+      <ScrollView ref={down}>
+        <ScrollView ref={across} horizontal tabIndex={0} onContentSizeChange={centre}>
           <View style={{ width, height }}>{children}</View>
         </ScrollView>
       </ScrollView>

@@ -36,7 +36,10 @@ export const BlockRow = memo(function BlockRow(props: BlockRowProps): ReactNode 
       <Column grow style={[styles.words, block.kind !== 'item' && styles.indented]}>
         {!!block.mediaId && (
           <View style={styles.photo}>
-            <PictureGrid pictures={[{ id: block.mediaId }]} />
+            <PictureGrid
+              pictures={[{ id: block.mediaId }]}
+              album={() => editor.getView().blocks.flatMap(({ mediaId }) => mediaId ?? [])}
+            />
           </View>
         )}
         <BlockField editor={editor} block={block} cursor={cursor} />
