@@ -209,3 +209,25 @@ test('Acceptance 10: a team of 50 cannot invite another person', async ({ team, 
   await expectAccessible(page);
   expect((await team.owner.call('listInvites')).items).toEqual([]);
 });
+
+test('a member deletes their account, and the owner takes the data and deletes the business', async ({
+  team,
+  open,
+}) => {
+  const member = await open('/settings/profile', { as: await team.addMember() });
+  await button(member, 'Delete your account').click();
+  await button(member, 'Delete account').click();
+  await expect(member.getByText('Your account was deleted')).toBeVisible();
+  await expect(member).toHaveURL('/sign-in');
+
+  const owner = await open('/settings/data', { as: team.owner });
+  const download = owner.waitForEvent('download');
+  await button(owner, 'Download everything').click();
+  expect((await download).suggestedFilename()).toMatch(/^archive-.*\.zip$/);
+  await button(owner, 'Delete this business').click();
+  await expectAccessible(owner);
+  await owner.getByRole('textbox').fill(team.business.name);
+  await owner.keyboard.press('Enter');
+  await expect(owner.getByText(`${team.business.name} was deleted`)).toBeVisible();
+  await expect(owner).toHaveURL('/sign-in');
+});

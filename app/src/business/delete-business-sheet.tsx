@@ -1,14 +1,18 @@
 import { formatPhone, routes } from '@sbm/contract';
 import type { ReactNode } from 'react';
 import { useBusiness, useSync } from '@/sync';
-import { Button, FormError, FormText, Sheet, Text, useForm, useSubmit } from '@/ui';
+import { Button, FormError, FormText, Sheet, Text, useForm, useSubmit, useToast } from '@/ui';
 import { NeedsConnection } from './needs-connection';
 
 export function DeleteBusinessSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { name, phoneNumber } = useBusiness();
   const { call } = useSync();
+  const toast = useToast();
   const form = useForm(routes.deleteBusiness.input, { name: '' });
-  const { submit, busy } = useSubmit(form, (typed) => call('deleteBusiness', typed));
+  const { submit, busy } = useSubmit(form, async (typed) => {
+    await call('deleteBusiness', typed);
+    toast(`${name} was deleted`);
+  });
 
   return (
     <Sheet
@@ -26,7 +30,13 @@ export function DeleteBusinessSheet({ onClose }: { onClose: () => void }): React
           delete.
         </Text>
       )}
-      <FormText form={form} name="name" label={`Type “${name}” to confirm`} autoCorrect={false} />
+      <FormText
+        form={form}
+        name="name"
+        label={`Type “${name}” to confirm`}
+        autoCorrect={false}
+        onSubmitEditing={submit}
+      />
       <FormError form={form} />
       <NeedsConnection to="delete the business" />
     </Sheet>
