@@ -36,6 +36,22 @@ async function bookVisit({ owner }, { member }, at, { name = 'Priya Nair', ...de
   });
 }
 
+/** The second tap falls on whatever has just taken the button's place. */
+async function doubleTap(control) {
+  await control.click({ trial: true });
+  await control.evaluate(async (element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const label = element.ariaLabel;
+    element.click();
+    while (element.isConnected && element.ariaLabel === label)
+      await new Promise(requestAnimationFrame);
+    document
+      .elementFromPoint(x + width / 2, y + height / 2)
+      ?.closest('button')
+      ?.click();
+  });
+}
+
 const sessionsOf = async (team) => (await team.owner.call('listTrackingSessions')).items;
 
 test('Acceptance 8: with location denied, Share location explains and links to Settings, and no session is created', async ({
@@ -137,7 +153,7 @@ test('from a conversation, Share location offers Book, takes the one job, or ask
   await button(page, 'Share location').click();
   await button(dialog(page, 'Which job are you going to?'), /^Water heater/).click();
   await button(dialog(page, 'This job is assigned to Luis Ortega'), 'I’m going').click();
-  await expect(page.getByText('Location updated just now')).toBeVisible();
+  await expect.poll(async () => (await team.owner.call('listLastPoints')).items).toHaveLength(1);
   const [{ jobId, url }] = await sessionsOf(team);
   expect(jobId).toBe(second.id);
 
@@ -175,9 +191,9 @@ test('a whole visit offline: jobs that were never opened are worked, and each th
 
   await page.goto('/schedule');
   await button(page, /Priya Nair/).click();
-  await button(page, 'On my way').click();
+  await doubleTap(button(page, 'On my way'));
   await expect(page.getByText(/No signal\. Your text goes without a map/)).toBeVisible();
-  await button(page, 'Start job').click();
+  await doubleTap(button(page, 'Start job'));
   await button(page, /^Live doc/).click();
   await page.getByRole('checkbox', { name: 'Clear the trap' }).click();
   await button(page, 'Add note').click();
@@ -191,7 +207,7 @@ test('a whole visit offline: jobs that were never opened are worked, and each th
   await expect(page.getByText('12 Pecan Street, Austin')).toBeVisible();
 
   await page.goto(jobPath(today.id));
-  await button(page, 'Complete job').click();
+  await doubleTap(button(page, 'Complete job'));
   await page.getByText('Cash, cheque or other').click();
   await button(page, 'Record payment').click();
   await expect(page.getByText('Paid in full')).toBeVisible();

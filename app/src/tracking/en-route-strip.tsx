@@ -1,4 +1,4 @@
-import { isAhead, travellerName, type Job } from '@sbm/contract';
+import { isAhead, shorten, travellerName, type Job } from '@sbm/contract';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -18,7 +18,7 @@ function Traveller({ job }: { job: Job }): ReactNode {
       <Icon icon={Truck} color={freshness.isStale ? 'warning' : 'accent'} />
       <Column>
         <Text variant="label">
-          {travellerName(traveller)} to {customerOf(job)}
+          {travellerName(traveller)} to {shorten(customerOf(job), 24)}
         </Text>
         <Text variant="caption" color={freshness.isStale ? 'warning' : 'muted'}>
           {freshness.words}

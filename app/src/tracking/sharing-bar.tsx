@@ -28,15 +28,16 @@ function Bar({ session, job }: { session: TrackingSession; job: Job | undefined 
   const isReporting = useIsReporting(session.id);
   const { words, isStale } = useFreshness(session.id);
   const customer = job ? firstName(job.contactName, customerOf(job)) : 'a customer';
-  const isWell = isReporting && !isStale;
+  const sharing = `Sharing location with ${customer}`;
+  const trouble = isReporting ? isStale && words : `${words}. This device is not sending it.`;
   return (
     <>
       <Notice
         banner
-        tone={isWell ? 'success' : 'warning'}
-        icon={isWell ? Navigation : MapPinOff}
-        title={`Sharing location with ${customer}`}
-        message={isReporting ? words : `${words}. This device is not sending it.`}
+        tone={trouble ? 'warning' : 'success'}
+        icon={trouble ? MapPinOff : Navigation}
+        title={trouble ? sharing : undefined}
+        message={trouble || sharing}
       >
         {!isReporting && (
           <Button

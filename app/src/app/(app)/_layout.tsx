@@ -91,9 +91,9 @@ function Banners(): ReactNode {
   return (
     <>
       <OfflineBanner />
+      <SharingBar />
       <RefusedEdits />
       <RegistrationBanner />
-      <SharingBar />
       {refused.map((write) => (
         <RefusedWrite key={write.id} write={write} />
       ))}

@@ -1,8 +1,9 @@
-import { isAhead, nextStatus, type Job, type JobStatus } from '@sbm/contract';
+import { isAhead, nextStatus, SECOND, type Job, type JobStatus } from '@sbm/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSync } from '@/sync';
 import {
   Button,
@@ -16,6 +17,7 @@ import {
   ScrollScreen,
   Section,
   useAttempt,
+  useDebounced,
   useGoBack,
   useToast,
 } from '@/ui';
@@ -31,7 +33,7 @@ import { RefusedChanges } from './refused-changes';
 
 /** Where later features plug in. A toast that a reaction shows replaces the screen's own. */
 export interface JobSlots {
-  /** Stand under the notes. */
+  /** Stand under the notes, or beside them at a desk. */
   sections?: (job: Job) => ReactNode;
   /** Replaces the large button while the next status is en route. See `StatusButton`. */
   onMyWay?: (job: Job) => ReactNode;
@@ -43,6 +45,9 @@ export interface JobSlots {
   /** Runs once the server has deleted the job, and its screen has been left. */
   onDeleted?: (job: Job) => void;
 }
+
+/** Each step's button takes the place of the last, so it waits this long for a second tap to pass. */
+const DOUBLE_TAP = 0.6 * SECOND;
 
 const stepLabels: Partial<Record<JobStatus, string>> = {
   en_route: 'On my way',
@@ -72,13 +77,14 @@ function OpenJob({ job, ...slots }: JobSlots & { job: Job }): ReactNode {
   const [sheet, setSheet] = useState<'menu' | 'edit' | Decision>();
   const close = (): void => setSheet(undefined);
   const next = nextStatus(job);
+  const hasJustMovedOn = useDebounced(job.status, DOUBLE_TAP) !== job.status;
   const overlaps = useOverlaps(isAhead(job) ? [job] : []);
 
   async function change(changes: JobChanges): Promise<void> {
     close();
     const isSaved = await attempt(enqueue('updateJob', toChange(job, changes)));
-    if (isSaved && changes.status === 'completed')
-      slots.onCompleted?.({ ...job, status: 'completed' });
+    if (!isSaved || changes.status !== 'completed') return;
+    setTimeout(() => slots.onCompleted?.({ ...job, status: 'completed' }), DOUBLE_TAP);
   }
 
   function afterDecision(decided: Job): void {
@@ -88,10 +94,12 @@ function OpenJob({ job, ...slots }: JobSlots & { job: Job }): ReactNode {
     slots.onDeleted?.(decided);
   }
 
-  const step =
-    next === 'en_route' && slots.onMyWay
-      ? slots.onMyWay(job)
-      : next && <StatusButton status={next} onPress={() => change({ status: next })} />;
+  function stepTo(status: JobStatus): ReactNode {
+    if (status === 'en_route' && slots.onMyWay) return slots.onMyWay(job);
+    return <StatusButton status={status} onPress={() => change({ status })} />;
+  }
+
+  const step = next ? stepTo(next) : slots.lastStep?.(job);
 
   return (
     <>
@@ -111,7 +119,23 @@ function OpenJob({ job, ...slots }: JobSlots & { job: Job }): ReactNode {
             <IconButton label="More actions" icon={Ellipsis} onPress={() => setSheet('menu')} />
           </>
         }
-        footer={step ?? slots.lastStep?.(job)}
+        aside={
+          <>
+            {slots.sections?.(job)}
+            <JobDetails job={job} />
+            {isAhead(job) && (
+              <Section>
+                <Row
+                  danger
+                  icon={statusMarks.cancelled.icon}
+                  title="Cancel job"
+                  onPress={() => setSheet('Cancel')}
+                />
+              </Section>
+            )}
+          </>
+        }
+        footer={step && <View style={hasJustMovedOn && styles.untouchable}>{step}</View>}
       >
         <RefusedChanges job={job} />
         {job.answer === 'may_want_to_cancel' && isAhead(job) && (
@@ -137,18 +161,6 @@ function OpenJob({ job, ...slots }: JobSlots & { job: Job }): ReactNode {
         )}
         <JobFacts job={job} />
         <OverlapNotice overlaps={overlaps} />
-        {slots.sections?.(job)}
-        <JobDetails job={job} />
-        {isAhead(job) && (
-          <Section>
-            <Row
-              danger
-              icon={statusMarks.cancelled.icon}
-              title="Cancel job"
-              onPress={() => setSheet('Cancel')}
-            />
-          </Section>
-        )}
       </ScrollScreen>
       {sheet === 'menu' && (
         <JobMenu
@@ -192,3 +204,5 @@ export function JobScreen({ id, ...slots }: JobSlots & { id: string }): ReactNod
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

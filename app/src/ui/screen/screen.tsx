@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { hairline, makeStyles, sizes, space } from '../theme';
+import { hairline, makeStyles, sizes, space, useIsDesk } from '../theme';
 import { useOpenEdges } from './edges';
 import { Header, type HeaderProps } from './header';
 import { KeyboardScrollView } from './keyboard';
@@ -28,17 +28,24 @@ export function Screen({ headless, sunken, children, ...header }: ScreenProps): 
   );
 }
 
+interface ScrollScreenProps extends ScreenProps {
+  footer?: ReactNode;
+  /** A second column at a desk. On a phone it follows the children. */
+  aside?: ReactNode;
+}
+
 /** A screen of fields or sections. It spaces its children, and `footer` stays under the thumb. */
-export function ScrollScreen({
-  children,
-  footer,
-  ...screen
-}: ScreenProps & { footer?: ReactNode }): ReactNode {
+export function ScrollScreen({ children, footer, aside, ...screen }: ScrollScreenProps): ReactNode {
   const styles = useStyles();
+  const hasColumns = useIsDesk() && !!aside;
+  const column = [styles.column, hasColumns && styles.half];
   return (
     <Screen {...screen}>
       <KeyboardScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.readable, styles.content]}>{children}</View>
+        <View style={[styles.readable, styles.content, hasColumns && styles.columns]}>
+          <View style={column}>{children}</View>
+          {aside && <View style={column}>{aside}</View>}
+        </View>
       </KeyboardScrollView>
       {footer && (
         <View style={styles.footer}>
@@ -60,6 +67,9 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.lg,
   },
   content: { gap: space.xl, paddingVertical: space.xl },
+  columns: { maxWidth: 2 * sizes.readable, flexDirection: 'row', paddingHorizontal: space.xl },
+  column: { gap: space.xl },
+  half: { flex: 1 },
   footer: {
     paddingVertical: space.md,
     borderTopWidth: hairline,
