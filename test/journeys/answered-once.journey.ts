@@ -152,7 +152,8 @@ test('a search opens a long thread at an old text, and its number can be blocked
   const page = await open('/inbox', { as: team.owner, size: 'desk' });
   const text = (words) => thread(page).getByText(words, { exact: true });
   await page.getByRole('searchbox').fill('Gate cod');
-  await inboxRows(page).filter({ hasText: '4418' }).click();
+  await expect(inboxRows(page)).toHaveText([/4418/]);
+  for (const key of ['ArrowDown', 'Enter']) await page.keyboard.press(key);
   for (const words of ['Text 399', 'The gate code is 4418', 'Text 401'])
     await expect(text(words)).toBeInViewport();
   await expectAccessible(page);
@@ -177,4 +178,6 @@ test('a search opens a long thread at an old text, and its number can be blocked
   await button(page, 'Unblock number').click();
   await reply(page, 'Wrong button');
   await expect.poll(() => textsOnPhone(team, contactPhone)).toEqual(['Wrong button']);
+  await composer(page).press('Escape');
+  await expect(page.getByLabel('Conversations', { exact: true })).toBeFocused();
 });

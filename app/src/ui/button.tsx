@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { tooltip } from './screen/page';
 import { Text } from './text';
 import { floatingShadow, radius, sizes, space, useColors, type ColorName } from './theme';
 import { Touchable } from './touchable';
@@ -53,6 +54,7 @@ function BaseButton({
   const ink = disabled ? 'outline' : look.ink;
   return (
     <Touchable
+      ref={iconOnly ? tooltip(label) : undefined}
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled}

@@ -1,6 +1,6 @@
 import { PRODUCT_NAME } from '@sbm/contract';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type RefCallback, type RefObject } from 'react';
 import { useColors } from '../theme';
 import './page.css';
 
@@ -56,6 +56,31 @@ export function useFocusReturn(): void {
     },
     [opener],
   );
+}
+
+/** Escape in either pane, and the down arrow in the search field, lead back to the list's rows. */
+export function useWayToList(listPane: RefObject<unknown>): void {
+  useEffect(() => {
+    function onKeyDown(event: KeyboardEvent): void {
+      const { key, target, isComposing } = event;
+      const pane = listPane.current;
+      if (!(pane instanceof HTMLElement && target instanceof HTMLElement) || isComposing) return;
+      const leavesSearch = key === 'ArrowDown' && target.role === 'searchbox';
+      if ((key !== 'Escape' && !leavesSearch) || !pane.parentElement?.contains(target)) return;
+      event.preventDefault();
+      pane.querySelector<HTMLElement>('[data-list]')?.focus();
+    }
+    // Text fields keep their keys from bubbling.
+    document.addEventListener('keydown', onKeyDown, { capture: true });
+    return () => document.removeEventListener('keydown', onKeyDown, { capture: true });
+  }, [listPane]);
+}
+
+/** A ref that names its element under the mouse pointer. */
+export function tooltip(title: string): RefCallback<unknown> {
+  return (element) => {
+    if (element instanceof HTMLElement) element.title = title;
+  };
 }
 
 /** Only a reload asks again for a part of the app that failed to load. */

@@ -1,7 +1,8 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { hairline, makeStyles, useIsDesk } from '../theme';
+import { useWayToList } from './page';
 import { sceneLayout, stackOptions } from './scene';
 
 /** The navigator of a folder's screens, which draw their own headers. */
@@ -20,9 +21,15 @@ export function ScreenStack({ children }: { children?: ReactNode }): ReactNode {
 export function Split({ list }: { list: ReactNode }): ReactNode {
   const styles = useStyles();
   const isDesk = useIsDesk();
+  const listPane = useRef<View>(null);
+  useWayToList(listPane);
   return (
     <View style={styles.split}>
-      {isDesk && <View style={styles.list}>{list}</View>}
+      {isDesk && (
+        <View ref={listPane} style={styles.list}>
+          {list}
+        </View>
+      )}
       <View style={styles.detail}>
         <ScreenStack />
       </View>
