@@ -1,5 +1,5 @@
 import { useSync } from '@/sync';
-import { useAttempt, useConfirm } from '@/ui';
+import { useAttempt, useConfirm, useToast } from '@/ui';
 
 const AS_MEMBER =
   'You leave the business, and your e-mail address and phone number are erased. The business keeps your work, with your name on it.';
@@ -9,6 +9,7 @@ export function useDeleteAccount(): () => Promise<void> {
   const { call, memberId, signOut } = useSync();
   const confirm = useConfirm();
   const attempt = useAttempt();
+  const toast = useToast();
   return async () => {
     const agreed = await confirm({
       title: 'Delete your account?',
@@ -16,6 +17,7 @@ export function useDeleteAccount(): () => Promise<void> {
       confirmLabel: 'Delete account',
       danger: true,
     });
-    if (agreed) await attempt(call('deleteAccount', {}).then(signOut));
+    const isDeleted = agreed && (await attempt(call('deleteAccount', {}).then(signOut)));
+    if (isDeleted) toast('Your account was deleted');
   };
 }
