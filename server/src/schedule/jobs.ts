@@ -70,7 +70,10 @@ export async function createJob(
 ): Promise<RouteOutput<'createJob'>> {
   const booked = await bookJob(tx, booking);
   const first = repeat ? await startSeries(tx, booked, repeat) : booked;
-  const job = status === first.status ? first : await saveJob(tx, first, { status }, actor.doneAt);
+  const job =
+    status === first.status
+      ? first
+      : await saveJob(tx, first, { status }, { doneAt: actor.doneAt });
   await spreadNews(tx, actor, [{ job }], { textCustomer });
   return { ...job, overlappingJobIds: await findOverlaps(tx, job, true) };
 }
