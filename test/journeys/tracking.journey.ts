@@ -214,7 +214,7 @@ test('a whole visit offline: jobs that were never opened are worked, and each th
   await expectAccessible(page);
 
   await page.goto(jobPath(tomorrow.id));
-  for (const step of ['On my way', 'Start job', 'Complete job', 'Send request'])
+  for (const step of ['On my way', 'I’m going', 'Start job', 'Complete job', 'Send request'])
     await button(page, step).click();
   await expect(dialog(page, 'Request payment')).toBeHidden();
   await page.close();

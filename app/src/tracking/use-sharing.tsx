@@ -1,9 +1,17 @@
-import { travellerName, type Job, type TrackingSession } from '@sbm/contract';
+import {
+  formatAppointment,
+  HOUR,
+  TRACKING_HOURS,
+  travellerName,
+  type Job,
+  type TrackingSession,
+} from '@sbm/contract';
 import { useState, type ReactNode } from 'react';
 import { gps } from '@/device/gps';
 import type { Obstacle } from '@/device/gps-types';
+import { dateOf } from '@/schedule/days';
 import { customerOf } from '@/schedule/names';
-import { useList, useMe, useSync } from '@/sync';
+import { useList, useMe, useSync, useTimeView } from '@/sync';
 import { useAction, useAttempt, useConfirm } from '@/ui';
 import { PermissionSheet } from './permission-sheet';
 import { startReporting } from './reporter';
@@ -11,7 +19,7 @@ import { startReporting } from './reporter';
 interface Sharing {
   /** Runs the work once the location can be had, and otherwise explains why it cannot. */
   withLocation: (work: () => Promise<unknown>) => Promise<unknown>;
-  /** Asks first about a colleague's job, since the text and the map would be this member's. */
+  /** Asks first about a colleague's job, or another day's, since the customer is texted at once. */
   isMeGoing: (job: Job) => Promise<boolean>;
   reportOn: (open: () => Promise<TrackingSession>) => Promise<void>;
   share: (job: Job) => Promise<void>;
@@ -22,6 +30,7 @@ interface Sharing {
 export function useSharing(goWithoutMap?: () => Promise<unknown>): Sharing {
   const sync = useSync();
   const me = useMe();
+  const { now, timeZone } = useTimeView();
   const members = useList('listMembers', {}).items;
   const attempt = useAttempt();
   const confirm = useConfirm();
@@ -34,12 +43,22 @@ export function useSharing(goWithoutMap?: () => Promise<unknown>): Sharing {
     if (!found) await work();
   }
 
+  function doubtAbout({ assigneeId, start }: Job): string | undefined {
+    if (assigneeId && assigneeId !== me.id) {
+      const assignee = members.find(({ id }) => id === assigneeId);
+      return `This job is assigned to ${assignee?.name ?? 'a colleague'}`;
+    }
+    const isNear = Date.parse(start) < now + TRACKING_HOURS * HOUR;
+    const isAnotherDay = !isNear && dateOf(start, timeZone) > dateOf(now, timeZone);
+    return isAnotherDay ? `This job is on ${formatAppointment(start, timeZone)}` : undefined;
+  }
+
   async function isMeGoing(job: Job): Promise<boolean> {
-    if (!job.assigneeId || job.assigneeId === me.id) return true;
-    const assignee = members.find(({ id }) => id === job.assigneeId);
+    const title = doubtAbout(job);
+    if (!title) return true;
     return confirm({
-      title: `This job is assigned to ${assignee?.name ?? 'a colleague'}`,
-      message: `${customerOf(job)} would get a text that ${travellerName(me)} is on the way. Are you the one going?`,
+      title,
+      message: `${customerOf(job)} would get a text that ${travellerName(me)} is on the way. Are you going there now?`,
       confirmLabel: 'I’m going',
     });
   }
