@@ -101,6 +101,7 @@ test('a missed call becomes a lead, a voicemail and a text back', async ({
   await expectAccessible(app);
   await button(app, 'Business hours').click();
   await button(app, 'Set business hours').click();
+  await expect(button(app, /^Business profile/)).toHaveAttribute('aria-current', 'false');
   await expect(app.getByText('Open now')).toBeVisible();
   await expectAccessible(app);
   await moveClock(server, morning.set({ hour: 19 }));

@@ -90,6 +90,15 @@ test('Acceptance 12: a tick on one device shows on the other, and two can type i
     }
   });
 
+  await test.step('deleting a line by keyboard leaves the cursor in the one above', async () => {
+    await button(desk, 'Delete').press('Enter');
+    await expect(line(desk, 2)).toBeFocused();
+    await button(desk, 'Undo').click();
+    await expect
+      .poll(async () => (await lines(desk)).slice(2))
+      .toEqual(['Fit the 60 / 50 gallon', 'Test it']);
+  });
+
   await test.step('too long a text is refused and kept', async () => {
     const long = 'word '.repeat(2001);
     await line(desk, 3).fill(long);

@@ -44,7 +44,7 @@ export function SettingsMenu({ notice, top, sections, bottom }: SettingsMenuProp
                   key={path}
                   {...screen}
                   chevron={!isDesk}
-                  selected={isDesk && pathname.startsWith(path)}
+                  selected={isDesk && `${pathname}/`.startsWith(`${path}/`)}
                   onPress={() => open(path)}
                 />
               ),

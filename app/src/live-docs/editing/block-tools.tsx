@@ -8,9 +8,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import Type from 'lucide-react-native/icons/type';
 import { useSyncExternalStore, type MouseEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { IconButton, Inline, useToast } from '@/ui';
+import { IconButton, Inline, useIsDesk, useToast } from '@/ui';
 import type { DocEditor } from './doc-editor';
-import { moving } from './keystrokes';
+import { endOf, moving, neighbour } from './keystrokes';
 
 /** A tool leaves the cursor, and with it the keyboard, where they are. */
 const keepsFocus = Platform.select({
@@ -19,12 +19,16 @@ const keepsFocus = Platform.select({
 
 export function BlockTools({ editor, block }: { editor: DocEditor; block: Block }): ReactNode {
   const { blocks } = useSyncExternalStore(editor.subscribe, editor.getView);
+  const isDesk = useIsDesk();
   const toast = useToast();
   const { id: blockId, kind, teamOnly } = block;
   const isItem = kind === 'item';
 
   function remove(): void {
+    const beside = neighbour(blocks, block, -1) ?? neighbour(blocks, block, 1);
     const action = { label: 'Undo', onPress: editor.remove(block) };
+    // On a phone this would leave Delete under the thumb, for another line.
+    if (isDesk && beside) editor.take({ ops: [], cursor: endOf(beside) });
     if (block.text || kind === 'photo') toast('Deleted', { action });
   }
 
