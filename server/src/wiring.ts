@@ -5,6 +5,7 @@ import { campaignStopped } from './campaigns/campaigns.ts';
 import { countCampaignTexts, skipDeletedRecipients } from './campaigns/progress.ts';
 import {
   contactsChanged,
+  numberChanged,
   showConsentOnContacts,
   staffChangedConsent,
 } from './contacts/contacts.ts';
@@ -19,7 +20,7 @@ import {
 import { noteStaffConsent } from './inbox/notes.ts';
 import { showTextsInThreads } from './inbox/outgoing.ts';
 import { replanNudges } from './inbox/waiting.ts';
-import { copyChecklists, withdrawDocLinks } from './live-docs/docs.ts';
+import { copyChecklists, unshareDocsOf, withdrawDocLinks } from './live-docs/docs.ts';
 import {
   anonymizePayments,
   detachPayments,
@@ -47,6 +48,7 @@ import {
   unassignJobs,
 } from './schedule/rows.ts';
 import { endFilledOffers, stopOffer, unassignOffers } from './slot-offers/offers.ts';
+import { endOffersTo } from './slot-offers/promote.ts';
 import { keepFreedSlots } from './slot-offers/slots.ts';
 import { revokeInvitesSentBy } from './team/invites.ts';
 import { hideAlertTextForHealthcare, memberLeaving, ownerDemoted } from './team/members.ts';
@@ -54,7 +56,12 @@ import { consentChanged } from './texting/consent.ts';
 import { textsChanged } from './texting/texts.ts';
 import { rescheduleHeldTexts } from './texting/waiting-texts.ts';
 import { tellOfDroppedTexts } from './tracking/on-my-way.ts';
-import { endFinishedTrips, endTripsTo, stopSharingOf } from './tracking/sessions.ts';
+import {
+  endFinishedTrips,
+  endTripsShownTo,
+  endTripsTo,
+  stopSharingOf,
+} from './tracking/sessions.ts';
 
 /** What an earlier feature causes in later ones. Reactions run in order, in the same transaction. */
 export const wiring: Wire[] = [
@@ -89,6 +96,7 @@ export const wiring: Wire[] = [
     showContactsOnRequests,
     showContactsOnPayments,
   ),
+  numberChanged.causes(endOffersTo, endTripsShownTo, unshareDocsOf),
   staffChangedConsent.causes(noteStaffConsent),
   deletionStarting.causes(lockSchedule),
   contactsLeaving.causes(

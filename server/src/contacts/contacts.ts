@@ -23,6 +23,9 @@ import { blankContact, contactRow, contacts, type ContactFields } from './table.
 /** Announced with the ids of contacts whose name, number or consent may have changed. */
 export const contactsChanged = new Signal<string[]>();
 
+/** Announced with a contact's id. The old number may have been a stranger's all along. */
+export const numberChanged = new Signal<string>();
+
 /** Announced when a member opts someone out, or lifts that. */
 export const staffChangedConsent = new Signal<{ actor: Actor; contact: Contact }>();
 
@@ -116,7 +119,10 @@ export async function updateContact(
   const contact = await contacts.update(tx, contactId, { ...row, ...moved });
   await tx.announce(contactsChanged, [contactId]);
   // Only now is the conversation locked, so that no text to the old number can follow.
-  if (moved) await withdrawTexts(tx, isOneOf('phone', [before.phone]), 'Their number was changed.');
+  if (moved) {
+    await withdrawTexts(tx, isOneOf('phone', [before.phone]), 'Their number was changed.');
+    await tx.announce(numberChanged, contactId);
+  }
   // Staff opted out the person, so a new number must not start the texts again.
   const staysOut = contact.optedOut || before.consent === 'opted_out_by_staff';
   return setOptedOut(tx, actor, contact, typed.optedOut ?? staysOut);

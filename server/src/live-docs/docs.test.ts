@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addTime, BLOCK_TOO_LONG, DONE_AT_HEADER, HOUR, TOO_MANY_BLOCKS } from '@sbm/contract';
-import { createOffice, PIXEL, startTestServer } from '@sbm/test';
+import { createOffice, newPhone, PIXEL, startTestServer } from '@sbm/test';
 import { expect, test } from 'vitest';
 
 const server = await startTestServer();
@@ -144,6 +144,18 @@ test('the customer’s page and its data hold nothing that is the team’s', asy
   const others = docOf(await office.book());
   await expect(others.edit([add('a', { kind: 'photo', mediaId: shown })])).rejects.toThrow('404');
   await expect(others.edit([add('a', { kind: 'photo' })])).rejects.toThrow('needs a picture');
+});
+
+test('what went to a wrong number ends when the number is corrected', async () => {
+  const { job, share } = await newDoc([add('valve')]);
+  const [link, trip] = [await share(), await owner.call('startTracking', { jobId: job.id })];
+  await owner.call('updateContact', { contactId: job.contactId, phone: newPhone() });
+
+  expect(await statuses(link, ['', '/data'])).toEqual([404, 404]);
+  expect(await statuses(trip.url, [''])).toEqual([404]);
+  const { items } = await owner.call('listTrackingSessions');
+  expect(items.filter(({ id, active }) => active && id === trip.id)).toEqual([]);
+  expect(await statuses(await share(), [''])).toEqual([200]);
 });
 
 test.each(['unshareLiveDoc', 'deleteJob', 'deleteContact'])('%s ends the link', async (route) => {

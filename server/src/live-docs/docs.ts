@@ -21,7 +21,7 @@ import type { Actor } from '../http/handler.ts';
 import { refuseUnlessTextable, textPersonally } from '../inbox/outgoing.ts';
 import { conversations } from '../inbox/tables.ts';
 import { claimPictures } from '../media/media.ts';
-import { createLink } from '../pages/links.ts';
+import { createLink, endLinks } from '../pages/links.ts';
 import type { JobChange } from '../schedule/rows.ts';
 import { getJob, lockJob } from '../schedule/visits.ts';
 import { isAbout, withdrawTexts } from '../texting/waiting-texts.ts';
@@ -120,6 +120,11 @@ export async function withdrawDocLinks(tx: Tx, jobs: Job[]): Promise<void> {
     .where(isOneOf('subjectId', idsOf(jobs)))
     .execute();
   await withdrawTexts(tx, isAbout(idsOf(jobs), DOC_TOPIC), 'The link was withdrawn.');
+}
+
+export async function unshareDocsOf(tx: Tx, contactId: string): Promise<void> {
+  const jobIds = await endLinks(tx, DOC_PAGE, contactId);
+  await liveDocs.updateWhere(tx, isOneOf('id', jobIds), { linkUrl: null });
 }
 
 export async function unshareLiveDoc(tx: Tx, _actor: Actor, { jobId }: AJob): Promise<LiveDoc> {

@@ -38,3 +38,14 @@ export async function createLinks(tx: Tx, wanted: NewLink[]): Promise<string[]> 
 export async function createLink(tx: Tx, link: NewLink): Promise<string> {
   return (await createLinks(tx, [link])).join();
 }
+
+/** Ends a contact's links to one kind of page, and answers with the ids of what they showed. */
+export async function endLinks(tx: Tx, page: string, contactId: string): Promise<string[]> {
+  const ended = await tx.db
+    .updateTable('links')
+    .set({ expiresAt: tx.now })
+    .where((eb) => eb.and({ page, contactId, expiresAt: null }))
+    .returning('subjectId')
+    .execute();
+  return ended.map(({ subjectId }) => subjectId);
+}

@@ -23,7 +23,7 @@ import { invalid } from '../core/refusal.ts';
 import { idsOf, isOneOf } from '../database/entity-table.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
-import { createLinks, linkUrl, TOKEN_LENGTH } from '../pages/links.ts';
+import { createLinks, endLinks, linkUrl, TOKEN_LENGTH } from '../pages/links.ts';
 import { jobsDuring } from '../schedule/range.ts';
 import { lockSchedule } from '../schedule/rows.ts';
 import { offeredTo, openOffer, slotOffers } from './offers.ts';
@@ -116,4 +116,8 @@ export async function promoteSlot(
   const campaign = await startCampaign(tx, actor, { ...input, id }, { ...plan, valuesFor });
   await openOffer(tx, { id, ...plan.offer });
   return campaign;
+}
+
+export function endOffersTo(tx: Tx, contactId: string): Promise<unknown> {
+  return endLinks(tx, SLOT_PAGE, contactId);
 }

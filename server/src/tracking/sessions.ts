@@ -19,7 +19,7 @@ import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
 import { refuseUnlessTextable } from '../inbox/outgoing.ts';
 import { conversations } from '../inbox/tables.ts';
-import { createLink } from '../pages/links.ts';
+import { createLink, endLinks } from '../pages/links.ts';
 import type { SavedJobChange } from '../schedule/rows.ts';
 import { Task } from '../tasks/task.ts';
 import { isAbout, withdrawTexts } from '../texting/waiting-texts.ts';
@@ -169,6 +169,10 @@ export async function endFinishedTrips(tx: Tx, changes: SavedJobChange[]): Promi
 
 export function stopSharingOf(tx: Tx, member: Pick<Member, 'id'>): Promise<void> {
   return endSessions(tx, isOneOf('memberId', [member.id]));
+}
+
+export async function endTripsShownTo(tx: Tx, contactId: string): Promise<void> {
+  await endSessions(tx, isOneOf('id', await endLinks(tx, TRACKING_PAGE, contactId)));
 }
 
 export const endExpiredSession = endInTime.runs((tx, { sessionId }) =>
