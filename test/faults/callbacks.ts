@@ -1,5 +1,5 @@
-import { request } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { exchange } from './exchange.ts';
 import type { Weather } from './weather.ts';
 
 const TRIES = 3;
@@ -33,11 +33,11 @@ export class Callbacks {
   }
 
   private post(path: string, body: object): Promise<boolean> {
-    const options = { method: 'POST', headers: { 'content-type': 'application/json' } };
-    return new Promise((resolve) =>
-      request(this.url + path, options, (answer) => resolve(answer.resume().statusCode === 200))
-        .on('error', () => resolve(false))
-        .end(JSON.stringify(body)),
+    const headers = { 'content-type': 'application/json' };
+    const asked = { url: this.url + path, method: 'POST', headers, body: JSON.stringify(body) };
+    return exchange(this.weather, asked).then(
+      ({ status }) => status === 200,
+      () => false,
     );
   }
 }

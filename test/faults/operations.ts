@@ -2,14 +2,16 @@ import { MINUTE, type DocOp, type Job, type LiveDoc } from '@sbm/contract';
 import { withDeadline } from '../../app/src/sync/pacing.ts';
 import { toRead } from '../../app/src/sync/reads.ts';
 import { selectEntity } from '../../app/src/sync/views.ts';
-import { press } from '../support/billing.ts';
 import type { Carrier } from './carrier.ts';
 import type { Dice } from './dice.ts';
+import { exchange } from './exchange.ts';
 import { PEOPLE, TAGS, type Firm } from './firm.ts';
 import type { Phone } from './phone.ts';
 import type { Provider } from './provider.ts';
+import type { Weather } from './weather.ts';
 
 export interface Scene {
+  weather: Weather;
   dice: Dice;
   firm: Firm;
   phone: Phone;
@@ -63,9 +65,10 @@ const onCardPayment = on(({ phone }) =>
 );
 const onPayLink = on(({ firm }) => firm.links.pay?.slice(-3) ?? []);
 
-/** A customer whose page fails gives up. */
-function tap(link: string): Promise<string> {
-  return press(link).catch(() => '');
+/** Presses a page's button, and answers with where that leads. If it fails, the customer gives up. */
+async function tap({ weather }: Scene, url: string): Promise<string> {
+  const answer = await exchange(weather, { url, method: 'POST' }).catch(() => undefined);
+  return answer?.location ?? '';
 }
 
 function docEdit({ dice, words }: Scene, doc?: LiveDoc): DocOp {
@@ -94,13 +97,16 @@ const operations: Record<string, [weight: number, Operation]> = {
   'a customer texts YES': [6, (scene) => textIn(scene, 'Yes')],
   'customers race for a slot': [
     2,
-    ({ firm: { links } }) => links.slot && Promise.all(links.slot.slice(-3).map(tap)),
+    (scene) => {
+      const links = scene.firm.links.slot?.slice(-3);
+      return links && Promise.all(links.map((link) => tap(scene, link)));
+    },
   ],
   'a customer pays': [
     5,
-    onPayLink(async (link, { dice, provider }) => {
-      const [, id] = (await tap(link)).split('/checkout/');
-      if (id) await provider.pay(id, dice.oneIn(8) ? 'failed' : 'paid');
+    onPayLink(async (link, scene) => {
+      const [, id] = (await tap(scene, link)).split('/checkout/');
+      if (id) await scene.provider.pay(id, scene.dice.oneIn(8) ? 'failed' : 'paid');
     }),
   ],
   'open a thread': [

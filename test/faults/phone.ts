@@ -7,6 +7,7 @@ import type { SyncParts } from '../../app/src/sync/parts.ts';
 import { isList, toRead, type Read } from '../../app/src/sync/reads.ts';
 import { TestDevice, type TestApp } from '../../app/src/sync/test-device.ts';
 import { selectEntity, selectIsOutdated } from '../../app/src/sync/views.ts';
+import { exchange } from './exchange.ts';
 import type { Weather } from './weather.ts';
 
 type ItemOf<Name extends ListName> =
@@ -36,12 +37,16 @@ export class Phone {
       newId: randomUUID,
       WebSocket: OverheardSocket as unknown as SyncParts['WebSocket'],
     });
-    this.device.relay = (_request, forward) =>
+    this.device.relay = (request) =>
       weather.carry('a server', async () => {
-        const answer = await forward();
-        const text = await answer.text();
+        const { text, status } = await exchange(weather, {
+          url: request.url,
+          method: request.method,
+          headers: Object.fromEntries(request.headers),
+          body: await request.text(),
+        });
         overhear(text);
-        return new Response(text, { status: answer.status });
+        return new Response(text, { status });
       });
   }
 
@@ -60,6 +65,14 @@ export class Phone {
   sees<Name extends ListName>(name: Name): ItemOf<Name>[] {
     const read = this.screens.get(name)?.read;
     return (read ? this.app.list(name, read.input) : []) as ItemOf<Name>[];
+  }
+
+  /** Presses Retry on each screen that shows nothing but an error. */
+  retryFailedLoads(): void {
+    const state = this.app.store.getState();
+    for (const read of this.unloaded())
+      if (state.client.outcomes[read.key]?.failure && !selectIsOutdated(state, read))
+        void this.app.load(read);
   }
 
   /** What is on screen, and still shows a spinner, an error or an old copy. */

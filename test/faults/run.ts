@@ -103,7 +103,7 @@ export function runFaults(plan: Plan): Promise<Outcome> {
       'All work ended, and no server failed by itself': [
         ...unanswered,
         ...unfinished,
-        ...world.servers.surprises,
+        ...world.weather.surprises,
       ],
     };
     return { counts: await countOutcomes(world), problems };

@@ -31,8 +31,6 @@ interface ServerParts extends Outside {
 
 /** The run's server processes. It harms no others, and no connection to another database. */
 export class Servers {
-  /** Crashes, and logged errors that no fault of the run explains. */
-  readonly surprises: string[] = [];
   private readonly running = new Map<Name, { child: ChildProcess; port?: number }>();
   private readonly folder: string;
 
@@ -57,7 +55,7 @@ export class Servers {
     };
     const child = fork(`${this.folder}/server-process.js`, {
       env: { ...process.env, PGAPPNAME: name, FAULT_RUN: JSON.stringify(settings) },
-      execArgv: [],
+      execArgv: ['--min-semi-space-size=16'],
       serialization: 'advanced',
       stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     });
@@ -68,7 +66,7 @@ export class Servers {
       child.on('exit', (code) => {
         if (child.killed) return;
         this.forget(name);
-        this.surprises.push(`The ${name} server ended by itself, with code ${code}`);
+        weather.surprises.push(`The ${name} server ended by itself, with code ${code}`);
         reject(new Error(`The ${name} server ended while starting`));
       });
       child.on('message', (message: FromServer) => {
@@ -132,7 +130,7 @@ export class Servers {
     const { msg, err, route, task } = JSON.parse(line) as Record<string, string> & {
       err?: LoggedError;
     };
-    this.surprises.push([msg, route, task, err?.message].filter(Boolean).join(': '));
+    this.parts.weather.surprises.push([msg, route, task, err?.message].filter(Boolean).join(': '));
   }
 }
 

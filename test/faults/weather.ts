@@ -16,6 +16,8 @@ export class Weather {
     .startOf('week')
     .plus({ days: 9, hours: 10 })
     .diffNow().milliseconds;
+  /** Crashes, hangs and logged errors that no fault of the run explains. */
+  readonly surprises: string[] = [];
   readonly counts = new Map<string, number>();
 
   constructor(readonly dice: Dice) {}
