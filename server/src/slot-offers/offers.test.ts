@@ -102,6 +102,21 @@ test('a slot that is not free, or has passed, is refused', async () => {
   await expect(send()).rejects.toThrow('This slot has passed');
 });
 
+test('an unassigned slot that changed hands twice is not offered again from an earlier job', async () => {
+  const { office, job, ann, bob, send } = await freeSlot();
+  await office.change(job, { assigneeId: null });
+  async function passOn({ id: jobId }, { phone }) {
+    await send({ jobId });
+    await open(/http\S+/.exec((await office.textsTo(phone)).at(-1))[0], 'POST');
+    return (await liveJobs(office))[0];
+  }
+  const anns = await passOn(job, ann);
+  await office.change(anns, { status: 'cancelled' });
+  expect(await passOn(anns, bob)).toMatchObject({ contactId: bob.id });
+
+  await expect(send()).rejects.toThrow('Another job already fills this time.');
+});
+
 test('Link preview', async () => {
   const { office, ann, linkOf } = await sendOffer();
   const { seq } = await office.owner.call('getAccount');

@@ -1,5 +1,7 @@
 import { addTime, DAY, type Job, type RouteOutput, type SlotOffer } from '@sbm/contract';
+import { sql } from 'kysely';
 import { invalid, Refusal } from '../core/refusal.ts';
+import { idsOf } from '../database/entity-table.ts';
 import type { Owned } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
 import { jobsDuring } from '../schedule/range.ts';
@@ -53,12 +55,23 @@ async function findSlot(tx: Tx, jobId: string): Promise<Slot> {
   throw new Refusal(409, 'not_cancelled', 'Cancel this job before you promote its slot.');
 }
 
+/** A job that was claimed can be cancelled and offered in its turn, and all of them share one slot. */
+async function holdersOfSlot(tx: Tx, jobId: string): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    with recursive holders (id) as (
+      select ${jobId}::uuid
+      union select unnest(array[job_id, booked_job_id]) from slot_offers
+      join holders on holders.id in (job_id, booked_job_id) where booked_job_id is not null)
+    select id from holders
+  `.execute(tx.db);
+  return idsOf(rows);
+}
+
 /** Refuses a slot that cannot be offered. */
 export async function getOpenSlot(tx: Tx, jobId: string): Promise<Slot> {
   const slot = await findSlot(tx, jobId);
   if (slot.start <= tx.now) throw invalid('This slot has passed, so it cannot be promoted.');
-  const earlier = tx.db.selectFrom('slotOffers').select('bookedJobId').where('jobId', '=', jobId);
-  const claimed = (await earlier.execute()).map(({ bookedJobId }) => bookedJobId);
+  const claimed = await holdersOfSlot(tx, jobId);
   const isFilled = (await rivalsFor(tx, slot)).some(
     ({ id, assigneeId }) => claimed.includes(id) || (assigneeId && assigneeId === slot.assigneeId),
   );
