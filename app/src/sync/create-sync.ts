@@ -65,6 +65,8 @@ export function createSync(parts: SyncParts): Sync {
   const membership = (): Membership | undefined => sessions.current()?.membership;
   // Whoever has no business has no events either, and so has to ask what is new.
   const askForAccount = persistently(sessions.refreshAccount, life.signal);
+  // An old copy stays on screen with no error, so nobody would know to try again.
+  const loadOutdated = persistently(loader.loadOutdated, life.signal);
 
   function asMember(): Membership {
     const open = membership();
@@ -75,7 +77,7 @@ export function createSync(parts: SyncParts): Sync {
   function emit(event: Frame): void {
     if (event.type === RELOAD_EVENT) resumeWork();
     else refetch.after(event);
-    if (kindOfEvent(event.type)?.mayBeLarge) loader.loadOutdated();
+    if (kindOfEvent(event.type)?.mayBeLarge) void loadOutdated();
     for (const listener of listeners) listener(event);
   }
 
@@ -96,7 +98,11 @@ export function createSync(parts: SyncParts): Sync {
   return {
     store,
     wake,
-    watch: loader.watch,
+    watch(read) {
+      const unwatch = loader.watch(read);
+      if (routeOf(read.name).kind?.mayBeLarge) void loadOutdated();
+      return unwatch;
+    },
     load: loader.load,
     signIn: sessions.signIn,
     signOut: sessions.signOut,

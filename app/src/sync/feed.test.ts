@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { RELOAD_EVENT, SECOND } from '@sbm/contract';
-import { createTeam, newPhone, startTestServer } from '@sbm/test';
+import { createTeam, daysAhead, newPhone, startTestServer } from '@sbm/test';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { pageAnswered } from './cache';
@@ -205,4 +205,20 @@ test.each([
   expect(app.stage()).toBe('ready');
   await Promise.all([app.show('listConversations'), app.show('listMessages', thread)]);
   expect(screens()).toEqual(await freshLoad());
+});
+
+test('a doc too large for its event is read again until the answer gets through', async () => {
+  const booking = { contactId: lead.contactId, service: 'Repair', ...daysAhead(3) };
+  const doc = { jobId: (await team.owner.call('createJob', booking)).id };
+  await app.show('getLiveDoc', doc);
+  let lost = 0;
+  device.relay = ({ url }, forward) =>
+    url.endsWith('/live-doc') && lost++ === 0 ? Promise.reject(new Error('Lost')) : forward();
+
+  const ops = ['a', 'b', 'c', 'd'].map((id) => ({
+    op: 'add',
+    block: { id, kind: 'text', text: id.repeat(10_000) },
+  }));
+  const edited = await team.owner.call('editLiveDoc', { ...doc, baseVersion: 1, ops });
+  await expect.poll(() => cache().tables.livedoc[doc.jobId].version).toBe(edited.version);
 });

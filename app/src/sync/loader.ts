@@ -1,6 +1,6 @@
 // Loads what screens are watching, once. From then on, events keep it current.
 import type { Entity, Page } from '@sbm/contract';
-import { failureOf, isRefusal, type Send } from './api';
+import { failureOf, isRefusal, SyncError, type Send } from './api';
 import { pageAnswered, readsShown, type Loaded } from './cache';
 import type { Unsubscribe } from './parts';
 import { isList, isSearch, listOf, type Read } from './reads';
@@ -14,7 +14,8 @@ export interface Loader {
   /** Loads the entity, or the list's next page. A failure goes to the store. */
   load: (read: Read) => Promise<void>;
   loadMissing: () => void;
-  loadOutdated: () => void;
+  /** Rejects if the server gave no answer for one of them. */
+  loadOutdated: () => Promise<void>;
   /** Fetches anew all that is watched, without touching the store. */
   fetchWatched: () => Promise<Loaded[]>;
 }
@@ -102,8 +103,13 @@ export function createLoader(store: SyncStore, send: Send): Loader {
     loadMissing() {
       for (const read of watched().filter(isMissing)) void load(read);
     },
-    loadOutdated() {
-      for (const read of watched()) if (selectIsOutdated(store.getState(), read)) void load(read);
+    async loadOutdated() {
+      const outdated = watched().filter((read) => selectIsOutdated(store.getState(), read));
+      await Promise.all(outdated.map(load));
+      for (const { key } of outdated) {
+        const failure = store.getState().client.outcomes[key]?.failure;
+        if (failure && !isRefusal(failure)) throw new SyncError(failure);
+      }
     },
     fetchWatched: async () => (await Promise.all(watched().map(fetchAnew))).flat(),
   };
