@@ -10,6 +10,8 @@ import { selectEntity, selectIsOutdated } from '../../app/src/sync/views.ts';
 import { exchange } from './exchange.ts';
 import type { Weather } from './weather.ts';
 
+const LONG_OUTBOX = 4;
+
 type ItemOf<Name extends ListName> =
   RouteOutput<Name> extends { items: (infer Item)[] } ? Item : never;
 
@@ -85,12 +87,12 @@ export class Phone {
     return [...this.screens.values()].flatMap(({ read }) => (isLoaded(read) ? [] : read));
   }
 
-  /** Through the outbox. With a signal, it waits for the server's word. */
+  /** Through the outbox. With a signal, it waits while that is long. */
   async write<Name extends RouteName>(name: Name, input: RouteInput<Name>): Promise<void> {
     await this.restarting;
     const id = await this.app.enqueue(name, input);
     this.done.set(id, { name, input });
-    while (this.hasSignal && !this.isOff && this.unsent().includes(id)) await sleep(25);
+    while (this.hasSignal && !this.isOff && this.unsent().length > LONG_OUTBOX) await sleep(25);
   }
 
   /** Presses the button again until the server says yes or no. */

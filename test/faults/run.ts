@@ -6,12 +6,16 @@ import { checkOutbound } from './checks/outbound.ts';
 import { Dice } from './dice.ts';
 import type { Firm } from './firm.ts';
 import { ROUND } from './havoc.ts';
-import { operate } from './operations.ts';
+import { operate, OPERATION_NAMES } from './operations.ts';
 import { settle } from './settle.ts';
 import { Weather } from './weather.ts';
 import { inNewWorld, type World } from './world.ts';
 
-const IN_FLIGHT_PER_BUSINESS = 4;
+const IN_FLIGHT = 24;
+/** Businesses take turns at being busy, so that operations often meet on the same rows. */
+const BUSY_AT_ONCE = 6;
+/** A short run goes on until it has done every kind of operation. */
+const MOST_EXTRA = 10_000;
 
 export interface Plan {
   /** Decides the operations and the faults. How they interleave is up to the machine. */
@@ -36,6 +40,7 @@ async function storm(world: World, plan: Plan, dice: Dice): Promise<string[]> {
   const faults = Array.from({ length: plan.kills }, () => ROUND).flat();
   const stride = plan.operations / (faults.length + 1);
   const failures: string[] = [];
+  const untried = (): string[] => OPERATION_NAMES.filter((name) => !weather.counts.has(name));
   let started = 0;
   let struck = 0;
 
@@ -45,15 +50,20 @@ async function storm(world: World, plan: Plan, dice: Dice): Promise<string[]> {
   }
 
   async function work(): Promise<void> {
-    const mayGoOn = (): boolean => started < (struck + ROUND.length) * stride;
-    while ((await until(mayGoOn)) && started < plan.operations) {
+    const mayGoOn = (): boolean =>
+      struck === faults.length || started < (struck + ROUND.length) * stride;
+    const isEnough = (): boolean =>
+      started >= plan.operations &&
+      (untried().length === 0 || started >= plan.operations + MOST_EXTRA);
+    while ((await until(mayGoOn)) && !isEnough()) {
       const number = ++started;
       if (number % Math.ceil(plan.operations / 20) === 0)
         plan.onProgress?.(
           `${number} operations, ${weather.counts.get('servers killed') ?? 0} kills`,
         );
       const own = dice.for(number);
-      const firm = own.pick(firms) as Firm;
+      const turn = Math.floor((number / plan.operations) * firms.length);
+      const firm = firms[(turn + own.below(BUSY_AT_ONCE)) % firms.length] as Firm;
       const scene = { firm, phone: own.pick(firm.phones), words: `${firm.mark} ${number}` };
       weather.count(await operate({ ...world, ...scene, dice: own }));
     }
@@ -68,12 +78,9 @@ async function storm(world: World, plan: Plan, dice: Dice): Promise<string[]> {
   }
 
   weather.isStormy = true;
-  const running = [
-    strike(),
-    ...Array.from({ length: IN_FLIGHT_PER_BUSINESS * firms.length }, work),
-  ];
+  const running = [strike(), ...Array.from({ length: IN_FLIGHT }, work)];
   await Promise.all(running.map((part) => part.catch((error) => failures.push(String(error)))));
-  return failures;
+  return [...failures, ...untried().map((name) => `"${name}" was never possible`)];
 }
 
 async function countOutcomes({ pool, weather }: World): Promise<Outcome['counts']> {
@@ -92,6 +99,7 @@ export function runFaults(plan: Plan): Promise<Outcome> {
     const unanswered = await storm(world, plan, dice);
     plan.onProgress?.('Waiting for the work to end');
     const unfinished = await settle(world);
+    for (const phone of world.firms.flatMap(({ phones }) => phones)) await phone.discardRefused();
     plan.onProgress?.('Checking');
     const problems = {
       'Every inbound text is stored once': await checkInbound(world),

@@ -29,7 +29,6 @@ function firstDifference({ key }: Read, held: Entity[], fresh: Entity[]): string
 
 /** Of every list and doc that the phone holds, whether or not it is on screen. */
 async function differences(client: Client, phone: Phone): Promise<string[]> {
-  await phone.discardRefused();
   phone.retryFailedLoads();
   const state = phone.app.store.getState();
   const found: string[] = [];
