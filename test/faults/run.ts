@@ -14,7 +14,16 @@ import { inNewWorld, type World } from './world.ts';
 const IN_FLIGHT = 24;
 /** Businesses take turns at being busy, so that operations often meet on the same rows. */
 const BUSY_AT_ONCE = 6;
-/** A short run goes on until it has done every kind of operation. */
+/** A run without these would be clean too, so a short one goes on until all have happened. */
+const MUST_HAPPEN = [
+  ...OPERATION_NAMES,
+  'database connections cut',
+  'connections and sockets dropped',
+  'answers of a server lost',
+  'answers of the carrier lost',
+  'callbacks repeated',
+  'callbacks delayed',
+];
 const MOST_EXTRA = 10_000;
 
 export interface Plan {
@@ -40,7 +49,7 @@ async function storm(world: World, plan: Plan, dice: Dice): Promise<string[]> {
   const faults = Array.from({ length: plan.kills }, () => ROUND).flat();
   const stride = plan.operations / (faults.length + 1);
   const failures: string[] = [];
-  const untried = (): string[] => OPERATION_NAMES.filter((name) => !weather.counts.has(name));
+  const untried = (): string[] => MUST_HAPPEN.filter((name) => !weather.counts.has(name));
   let started = 0;
   let struck = 0;
 
@@ -80,7 +89,7 @@ async function storm(world: World, plan: Plan, dice: Dice): Promise<string[]> {
   weather.isStormy = true;
   const running = [strike(), ...Array.from({ length: IN_FLIGHT }, work)];
   await Promise.all(running.map((part) => part.catch((error) => failures.push(String(error)))));
-  return [...failures, ...untried().map((name) => `"${name}" was never possible`)];
+  return [...failures, ...untried().map((name) => `"${name}" never happened`)];
 }
 
 async function countOutcomes({ pool, weather }: World): Promise<Outcome['counts']> {
