@@ -51,10 +51,15 @@ describe('free times', () => {
     ]);
   });
 
-  test('count an unassigned job and not a cancelled one, and find whoever is free', () => {
+  test('count an unassigned job and not a cancelled one', () => {
     expect(find([job('09:00', 60, { status: 'cancelled' })])[0]).toBe('12 09:15 luis');
     expect(find([job('09:00', 60, { assigneeId: null })])[0]).toBe('12 10:00 luis');
-    expect(find([job('09:00', 60)], { memberIds: ['luis', 'dana'] })[0]).toBe('12 09:15 dana');
+  });
+
+  test('name whoever is free first, of those who do jobs', () => {
+    const team = { memberIds: ['office', 'luis', 'dana'] };
+    const jobs = [job('09:00', 120), job('09:00', 60, { assigneeId: 'dana' })];
+    expect(find(jobs, team)[0]).toBe('12 10:00 dana');
   });
 
   test('are none for a job longer than a working day', () => {

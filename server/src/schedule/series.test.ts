@@ -40,6 +40,19 @@ test('a series that moves a day later keeps its last visit', async () => {
   expect(await days()).toEqual([0, 8, 15, 22]);
 });
 
+test('the customer is told whether a change is to one visit or to all that follow', async () => {
+  const { office, first, on } = await bookSeries(WEEKLY);
+  const all = { following: true, textCustomer: true };
+  await office.change(await on(7), { ...office.at(8), textCustomer: true });
+  await office.change(await on(14), { ...office.at(15), ...all });
+  await office.owner.call('deleteJob', { jobId: (await on(22)).id, ...all });
+  expect(await office.textsTo(first.contactPhone)).toEqual([
+    expect.stringContaining('has moved to Tue'),
+    expect.stringContaining('has a new time, starting Tue'),
+    expect.stringContaining('and so are the regular ones after it'),
+  ]);
+});
+
 test('of several days a week only one moves, past the others but never onto one', async () => {
   const { office, on, days } = await bookSeries({ ...WEEKLY, weekdays: [1, 3, 5] });
   await office.change(await on(4), { ...office.at(1), following: true });

@@ -99,9 +99,9 @@ export function BookSheet({ known, onClose, onBooked }: BookSheetProps): ReactNo
             {!known.contactId && <FormContact form={form} name="contactId" />}
             <MainFields form={form} suggestsTimes={!known.time || overlaps.length > 0} />
             <OverlapNotice overlaps={overlaps} />
+            <TextOffer offer={offer} />
           </>
         }
-        text={<TextOffer offer={offer} />}
         details={<DetailFields form={form} home={home} canRepeat />}
       />
     </Sheet>

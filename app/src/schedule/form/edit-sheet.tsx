@@ -67,9 +67,9 @@ export function EditSheet({ job: shown, onClose }: { job: Job; onClose: () => vo
           <>
             <MainFields form={form} job={job} suggestsTimes={overlaps.length > 0} />
             <OverlapNotice overlaps={overlaps} />
+            <TextOffer offer={offer} />
           </>
         }
-        text={<TextOffer offer={offer} />}
         details={<DetailFields form={form} job={job} canRepeat={canRepeat} />}
       />
     </Sheet>

@@ -149,21 +149,15 @@ export function DetailFields({
 }
 
 /** Side by side at a desk, so that the whole form is in view. */
-export function FormColumns({
-  main,
-  text,
-  details,
-}: Record<'main' | 'text' | 'details', ReactNode>): ReactNode {
+export function FormColumns({ main, details }: Record<'main' | 'details', ReactNode>): ReactNode {
   const isDesk = useIsDesk();
   return (
     <Column gap={isDesk ? 'xl' : 'lg'} style={isDesk && styles.sideBySide}>
       <Column grow={isDesk} gap="md">
         {main}
-        {!isDesk && text}
       </Column>
       <Column grow={isDesk} gap="md">
         {details}
-        {isDesk && text}
       </Column>
     </Column>
   );

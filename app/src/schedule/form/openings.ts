@@ -39,6 +39,9 @@ export function findOpenings({
 }: Search): Opening[] {
   const booked = jobs.filter(({ status }) => status !== 'cancelled');
   const jobsOf = groupBy(booked, ({ assigneeId }) => assigneeId);
+  // Someone with no job at all, while others have some, works the desk or is away.
+  const workingIds = memberIds.filter((id) => jobsOf.has(id));
+  const crewIds = workingIds.length > 0 ? workingIds : memberIds;
   const openings: Opening[] = [];
   let start = new Date(Math.ceil(Date.parse(within.start) / STEP) * STEP).toISOString();
   while (openings.length < most) {
@@ -48,7 +51,7 @@ export function findOpenings({
     if (period.end > within.end) break;
     const workOf = (id: string | null): number =>
       jobsOf.get(id)?.filter((job) => sharesTime(job, period)).length ?? 0;
-    const freeIds = period.end > closes ? [] : memberIds.filter((id) => workOf(id) === 0);
+    const freeIds = period.end > closes ? [] : crewIds.filter((id) => workOf(id) === 0);
     // Each unassigned job will need somebody too.
     const assigneeId = freeIds[workOf(null)];
     if (assigneeId) openings.push({ ...period, assigneeId });
