@@ -1,3 +1,2 @@
 export { FirstStepsBar } from './first-steps-bar';
-export { FirstStepsScreen } from './step-list';
 export { useHasFirstSteps } from './use-first-steps';

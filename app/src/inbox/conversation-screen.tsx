@@ -21,6 +21,7 @@ import {
   useDebounced,
   useGoBack,
   useIsDesk,
+  useIsFirstFrame,
   useToast,
 } from '@/ui';
 import { ActionBar } from './action-bar';
@@ -60,6 +61,7 @@ function OpenConversation({
   const hasPane = useWindowDimensions().width >= PANE_FROM;
   const leave = useGoBack(inbox);
   const assignee = useAssigneeName(conversation, 'you');
+  const isFirstFrame = useIsFirstFrame();
   const thread = useRef<ThreadHandle>(null);
   const showLatest = (): void => thread.current?.showLatest();
   const hitAt = messagePosition.safeParse(useLocalSearchParams().at).data;
@@ -127,7 +129,7 @@ function OpenConversation({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.paneContent}
           >
-            {details(conversation)}
+            {!isFirstFrame && details(conversation)}
           </ScrollView>
         </View>
       ) : (

@@ -25,7 +25,7 @@ function tileSize(count: number, { width, height }: Omit<ShownPicture, 'id'>): V
 
 interface PictureGridProps {
   pictures: ShownPicture[];
-  justify?: ViewStyle['justifyContent'];
+  justify?: 'flex-start' | 'flex-end';
   /** All that the full view turns through, where that is more than these. */
   album?: () => string[];
 }

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { kinds, sortKey, type Entity, type Kind } from '@sbm/contract';
 import { parentId, type Cache, type Row } from './cache';
 import { idInPath, isList, listOf, readOfKey, routeOf, rowsOfList, type Read } from './reads';
@@ -12,6 +13,8 @@ export interface Kept {
   lists: Cache['lists'];
 }
 
+const sizeOf = weakMapMemoize((entity: Entity) => JSON.stringify(entity).length);
+
 /** Chooses what to store: what was last shown, then what last arrived, while there is room. */
 export function chooseWhatToKeep(cache: Cache, memberId: string): Kept {
   const tables = new Map(kinds.map((kind) => [kind, Object.values(cache.tables[kind.name] ?? {})]));
@@ -22,7 +25,7 @@ export function chooseWhatToKeep(cache: Cache, memberId: string): Kept {
   function keep(kind: Kind, entity: Entity): boolean {
     if (rows.has(entity)) return true;
     if (room <= 0) return false;
-    const size = JSON.stringify(entity).length;
+    const size = sizeOf(entity);
     room -= size;
     rows.set(entity, { kind: kind.name, entity, size });
     if (kind.parent) keepById(kind.parent.kind, parentId(kind, entity));
@@ -55,6 +58,8 @@ export function chooseWhatToKeep(cache: Cache, memberId: string): Kept {
     for (const entity of table.slice(-LOOSE_ROWS_PER_KIND).reverse()) keep(kind, entity);
   }
   // In their order of arrival, which the next choice goes by.
-  const kept = [...tables.values()].flat().flatMap((entity) => rows.get(entity) ?? []);
+  const kept = [...tables.values()].flatMap((table) =>
+    table.map((entity) => rows.get(entity)).filter((row) => row !== undefined),
+  );
   return { rows: kept, lists };
 }

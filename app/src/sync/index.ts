@@ -18,6 +18,7 @@ export {
   useDraft,
   useMe,
   useOutbox,
+  useRefusal,
   useSession,
   useSync,
   useTimeView,

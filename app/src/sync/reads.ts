@@ -54,11 +54,17 @@ export function idInPath({ name, input }: Read): string | undefined {
   return parameter && String(input[parameter]);
 }
 
+/** Whose list it is, and how far it is loaded. */
+export interface Reach {
+  memberId: string;
+  boundary: SortKey | null;
+}
+
 /** The rows that belong to a list, in its order, up to and including the boundary. */
 export function rowsOfList(
   read: Read,
   rows: Entity[],
-  { memberId, boundary }: { memberId: string; boundary: SortKey | null },
+  { memberId, boundary }: Reach,
   keyOf = sortKey,
 ): Entity[] {
   const list = listOf(read);

@@ -80,6 +80,11 @@ export function useOutbox(): Write[] {
   return useSelect((state) => state.client.writes);
 }
 
+/** Why the server would not take the write with this id, while it waits for the member. */
+export function useRefusal(writeId: string): Write['refusal'] {
+  return useSelect((state) => state.client.writes.find(({ id }) => id === writeId)?.refusal);
+}
+
 export function useConnection(): 'online' | 'offline' {
   return useSelect((state) => (state.client.isOnline ? 'online' : 'offline'));
 }

@@ -2,18 +2,18 @@
 import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   businessKind,
+  compareKeys,
   memberKind,
   sortKey,
   type Business,
   type Change,
   type Entity,
   type Kind,
-  type ListOrder,
   type Member,
   type SortKey,
 } from '@sbm/contract';
 import { rowKey, type Table } from './cache';
-import { idInPath, listOf, routeOf, rowsOfList, type Read } from './reads';
+import { idInPath, listOf, routeOf, rowsOfList, type Reach, type Read } from './reads';
 import type { State, Write } from './store';
 
 export type Stage = 'starting' | 'signed-out' | 'no-business' | 'no-number' | 'ready';
@@ -28,25 +28,34 @@ const changesOf = weakMapMemoize((write: Write, member: Member): Change[] => {
 
 const applyChange = weakMapMemoize((change: Change, row: Entity | undefined) => change.next(row));
 
+/** The rows that waiting writes change, by id. One that they delete is undefined. */
+type Pending = ReadonlyMap<string, Entity | undefined>;
+
+const NOTHING_PENDING: Pending = new Map();
+
 const applyWrites = weakMapMemoize(
-  (writes: Write[], table: Table | undefined, member: Member, kind: Kind): Table | undefined => {
-    const changes = writes
-      .flatMap((write) => changesOf(write, member))
-      .filter((change) => change.kind === kind);
-    if (changes.length === 0) return table;
-    const shown = { ...table };
-    for (const change of changes) {
-      const row = applyChange(change, shown[change.id]);
-      if (row) shown[change.id] = row;
-      else delete shown[change.id];
+  (writes: Write[], table: Table | undefined, member: Member, kind: Kind): Pending => {
+    const pending = new Map<string, Entity | undefined>();
+    for (const change of writes.flatMap((write) => changesOf(write, member))) {
+      if (change.kind === kind)
+        pending.set(change.id, applyChange(change, shownRow(table, pending, change.id)));
     }
-    return shown;
+    return pending.size > 0 ? pending : NOTHING_PENDING;
   },
 );
 
-function selectTable({ cache, client }: State, kind: Kind): Table | undefined {
+function shownRow(table: Table | undefined, pending: Pending, id: string): Entity | undefined {
+  return pending.has(id) ? pending.get(id) : table?.[id];
+}
+
+function selectRows(
+  { cache, client }: State,
+  kind: Kind,
+  table = cache.tables[kind.name],
+): [Table | undefined, Pending] {
   const member = client.account?.member;
-  return member ? applyWrites(client.writes, cache.tables[kind.name], member, kind) : undefined;
+  if (!member) return [undefined, NOTHING_PENDING];
+  return [table, applyWrites(client.writes, table, member, kind)];
 }
 
 export function selectStored<E extends Entity>(
@@ -54,7 +63,7 @@ export function selectStored<E extends Entity>(
   kind: Kind<E>,
   id: string | null | undefined,
 ): E | undefined {
-  return id ? (selectTable(state, kind)?.[id] as E | undefined) : undefined;
+  return id ? (shownRow(...selectRows(state, kind), id) as E | undefined) : undefined;
 }
 
 const withDerived = weakMapMemoize((table: Table | undefined, derived: Entity[]): Table => ({
@@ -62,16 +71,13 @@ const withDerived = weakMapMemoize((table: Table | undefined, derived: Entity[])
   ...table,
 }));
 
-const rowsOf = weakMapMemoize((table: Table | undefined) => Object.values(table ?? {}));
+const rowsOf = weakMapMemoize((table: Table | undefined, pending: Pending) =>
+  Object.values({ ...table, ...Object.fromEntries(pending) }).filter((row) => row),
+);
 
-export function selectAll<E extends Entity>(
-  { cache, client }: State,
-  kind: Kind<E>,
-  derived: E[],
-): E[] {
-  const member = client.account?.member;
-  const table = withDerived(cache.tables[kind.name], derived);
-  return rowsOf(member ? applyWrites(client.writes, table, member, kind) : undefined) as E[];
+export function selectAll<E extends Entity>(state: State, kind: Kind<E>, derived: E[]): E[] {
+  const table = withDerived(state.cache.tables[kind.name], derived);
+  return rowsOf(...selectRows(state, kind, table)) as E[];
 }
 
 function idOfRead(state: State, read: Read): string {
@@ -96,27 +102,57 @@ export function selectIsGone(state: State, read: Read): boolean {
   return !!kind && rowKey(kind, idOfRead(state, read)) in state.cache.tombstones;
 }
 
-/** Until its first page is in, a list shows every stored row that matches. */
+const SAME_ROWS = {
+  resultEqualityCheck: (a: Entity[], b: Entity[]) =>
+    a.length === b.length && a.every((row, at) => row === b[at]),
+};
+
+/**
+ * Until its first page is in, a list shows every stored row that matches. Waiting rows are merged
+ * into the sorted ones, so that a write shows without sorting thousands again.
+ */
 export function createListSelector(read: Read): (state: State) => Entity[] {
-  const list = lruMemoize(
-    (table: Table | undefined, boundary: SortKey | null, writes: Write[], memberId: string) => {
+  const order = listOf(read).order(read.input);
+  const reachOf = lruMemoize((memberId: string, boundary: SortKey | null) => ({
+    memberId,
+    boundary,
+  }));
+  const storedRows = lruMemoize(
+    (table: Table | undefined, reach: Reach) => rowsOfList(read, Object.values(table ?? {}), reach),
+    SAME_ROWS,
+  );
+
+  const shownRows = lruMemoize(
+    (stored: Entity[], pending: Pending, writes: Write[], reach: Reach) => {
       // Among equals, what waits in the outbox comes last, in the order in which it was made.
-      function keyOf(order: ListOrder, row: Entity): SortKey {
+      function keyOf(row: Entity): SortKey {
         const key = sortKey(order, row);
         const place = row.version === 0 ? writes.findIndex(({ id }) => id === row.id) : -1;
         return place < 0 ? key : [key[0], `~${String(place).padStart(9, '0')}`];
       }
-      return rowsOfList(read, Object.values(table ?? {}), { memberId, boundary }, keyOf);
+
+      if (pending.size === 0) return stored;
+      const shown = stored.filter(({ id }) => !pending.has(id));
+      const waiting = [...pending.values()].filter((row) => row !== undefined);
+      for (const row of rowsOfList(read, waiting, reach, (_, one) => keyOf(one))) {
+        const key = keyOf(row);
+        const next = shown.findIndex((other) => compareKeys(order, key, keyOf(other)) < 0);
+        shown.splice(next < 0 ? shown.length : next, 0, row);
+      }
+      return shown;
     },
-    { resultEqualityCheck: (a, b) => a.length === b.length && a.every((row, at) => row === b[at]) },
+    SAME_ROWS,
   );
-  return (state) =>
-    list(
-      selectTable(state, listOf(read).kind),
-      state.cache.lists[read.key]?.boundary ?? null,
-      state.client.writes,
-      state.client.account?.member?.id ?? '',
+
+  return (state) => {
+    const { cache, client } = state;
+    const [table, pending] = selectRows(state, listOf(read).kind);
+    const reach = reachOf(
+      client.account?.member?.id ?? '',
+      cache.lists[read.key]?.boundary ?? null,
     );
+    return shownRows(storedRows(table, reach), pending, client.writes, reach);
+  };
 }
 
 export function selectMe(state: State): Member | null {

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors, type ColorName } from './theme';
 
@@ -12,11 +12,15 @@ interface IconProps {
   size?: 14 | 16 | 20 | 24 | 32;
 }
 
-export function Icon({ icon: Drawing, color = 'muted', size = 20 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Drawing,
+  color = 'muted',
+  size = 20,
+}: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Drawing color={colors[color]} size={size} />
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typeScale, useColors, type ColorName } from './theme';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { makeStyles, styleEach, typeScale, type ColorName } from './theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -15,11 +15,18 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
-      style={[typeScale[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variants[variant], inks[color], align && aligns[align], style]}
       {...props}
     />
   );
 }
+
+const variants = StyleSheet.create(typeScale);
+const aligns = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useInks = makeStyles((colors) => styleEach(colors, (color) => ({ color })));

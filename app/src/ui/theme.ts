@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { Appearance, StyleSheet, type TextStyle } from 'react-native';
 
 const light = {
   background: '#FFFFFF',
@@ -87,8 +88,12 @@ export const typeScale = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 } satisfies Record<string, TextStyle>;
 
+// Nearly every component asks, so `UiProvider` alone listens to the device.
+export const IsDark = createContext(Appearance.getColorScheme() === 'dark');
+export const IsDesk = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return use(IsDark);
 }
 
 export function useColors(): Colors {
@@ -107,5 +112,15 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 }
 
 export function useIsDesk(): boolean {
-  return useWindowDimensions().width >= sizes.desk;
+  return use(IsDesk);
+}
+
+/** A style for each token. A browser applies those of a sheet far quicker than inline ones. */
+export function styleEach<Name extends string, Value, Style extends TextStyle>(
+  tokens: Record<Name, Value>,
+  toStyle: (value: Value) => Style,
+): Record<Name, Style> {
+  return Object.fromEntries(
+    Object.entries<Value>(tokens).map(([name, value]) => [name, toStyle(value)]),
+  ) as Record<Name, Style>;
 }

@@ -3,18 +3,20 @@ import { useFonts } from 'expo-font';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
+import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
 import { OverlayProvider } from './overlay/overlay-provider';
 import { KeyboardProvider } from './screen/keyboard';
 import { usePageColors } from './screen/page';
-import { HEADING_FONT, useColors, useIsDark } from './theme';
+import { HEADING_FONT, IsDark, IsDesk, sizes, useColors, useIsDark } from './theme';
 
 /** True once headings can be drawn, be it in the system's face because ours failed to load. */
 export function useHeadingFont(): boolean {
   const [loaded, error] = useFonts({ [HEADING_FONT]: BarlowSemiCondensed_600SemiBold });
-  return loaded || error !== null;
+  // A browser draws them anew by itself when the face arrives.
+  return loaded || error !== null || Platform.OS === 'web';
 }
 
-export function UiProvider({ children }: { children: ReactNode }): ReactNode {
+function Providers({ children }: { children: ReactNode }): ReactNode {
   const dark = useIsDark();
   const { accent, background, text, line } = useColors();
   const navigationTheme = useMemo(
@@ -40,5 +42,15 @@ export function UiProvider({ children }: { children: ReactNode }): ReactNode {
         <OverlayProvider>{children}</OverlayProvider>
       </KeyboardProvider>
     </ThemeProvider>
+  );
+}
+
+export function UiProvider({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <IsDark value={useColorScheme() === 'dark'}>
+      <IsDesk value={useWindowDimensions().width >= sizes.desk}>
+        <Providers>{children}</Providers>
+      </IsDesk>
+    </IsDark>
   );
 }

@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { zoneNamed } from './zone.ts';
 
 /** Every time is shown in the business's zone, as seen from `now` (in milliseconds). */
 export interface TimeView {
@@ -7,7 +8,10 @@ export interface TimeView {
 }
 
 export function localTime(instant: string | number, timeZone: string): DateTime {
-  return DateTime.fromMillis(new Date(instant).getTime(), { zone: timeZone, locale: 'en-US' });
+  return DateTime.fromMillis(new Date(instant).getTime(), {
+    zone: zoneNamed(timeZone),
+    locale: 'en-US',
+  });
 }
 
 function dayNumber(time: DateTime): number {

@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { localTime } from './time.ts';
+import { zoneNamed } from './zone.ts';
 
 /** What the calendar and the clock on the business's wall show: `2027-03-14` and `09:00`. */
 export interface WallClock {
@@ -14,7 +15,7 @@ export function toWallClock(instant: string | number, timeZone: string): WallClo
 
 /** A time that a clock change skips moves on by as much. One that comes twice is the first. */
 export function instantAt({ date, time }: WallClock, timeZone: string): string {
-  const local = DateTime.fromISO(`${date}T${time}`, { zone: timeZone });
+  const local = DateTime.fromISO(`${date}T${time}`, { zone: zoneNamed(timeZone) });
   return new Date(Math.min(...local.getPossibleOffsets().map(Number))).toISOString();
 }
 

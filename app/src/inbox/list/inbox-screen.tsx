@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useBusiness, useList, useQuery, useTimeView } from '@/sync';
 import {
   Button,
@@ -27,7 +27,7 @@ import { EmptyInbox } from './empty-inbox';
 import { filterInAddress, filters, withFilter } from './filters';
 import { NewTextSheet } from './new-text-sheet';
 
-function Filters({ filter }: { filter: InboxFilter }): ReactNode {
+const Filters = memo(function Filters({ filter }: { filter: InboxFilter }): ReactNode {
   const counts = useQuery('countConversations', {}).data;
   return (
     <CountedFilters
@@ -41,7 +41,7 @@ function Filters({ filter }: { filter: InboxFilter }): ReactNode {
       }))}
     />
   );
-}
+});
 
 interface InboxScreenProps {
   /** A banner above the list. */

@@ -2,6 +2,7 @@ import type { Message, TimeView } from '@sbm/contract';
 import { Link } from 'expo-router';
 import { memo, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useRefusal } from '@/sync';
 import { Column, makeStyles, radius, space, Text } from '@/ui';
 import { Attachments } from './attachments';
 import { splitAtLinks } from './links';
@@ -11,8 +12,6 @@ import { isAutomatic, TextOrigin } from './text-origin';
 interface BubbleProps {
   message: Message;
   endsGroup: boolean;
-  /** Why the server would not take this text, which is still in the outbox. */
-  refusal: string | undefined;
   Tag: ComponentType<{ message: Message }> | undefined;
   timeView: TimeView;
 }
@@ -20,11 +19,11 @@ interface BubbleProps {
 export const Bubble = memo(function Bubble({
   message,
   endsGroup,
-  refusal,
   Tag,
   timeView,
 }: BubbleProps): ReactNode {
   const styles = useStyles();
+  const refusal = useRefusal(message.id)?.message;
   const isOurs = message.direction === 'out';
   const isHeld = message.status === 'queued' && !!message.sendAt;
   const stuck = !!refusal || isHeld || message.status === 'failed' || message.status === 'skipped';

@@ -14,7 +14,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMe, useOutbox } from '@/sync';
+import { useMe, useRefusal } from '@/sync';
 import { Column, Icon, Inline, Text, type ColorName, type Glyph } from '@/ui';
 import { isScheduled, ScheduledActions } from '../teamwork/scheduled-actions';
 import { RefusedTextActions, RetryButton } from './unsent-actions';
@@ -48,8 +48,7 @@ interface MessageStatusProps {
 /** Who sent a text and when, how far it got, and what can be done if it is stuck. */
 export function MessageStatus({ message, refusal, timeView }: MessageStatusProps): ReactNode {
   const me = useMe();
-  const isHeld =
-    useOutbox().find(({ id }) => id === message.id)?.refusal?.code === COLLEAGUE_REPLIED;
+  const isHeld = useRefusal(message.id)?.code === COLLEAGUE_REPLIED;
   const time = formatTime(message.createdAt, timeView.timeZone);
   if (message.status === 'received') {
     return (

@@ -13,7 +13,7 @@ import {
   type Ref,
 } from 'react';
 import { Platform, View, type NativeScrollEvent } from 'react-native';
-import { useOutbox, useTimeView } from '@/sync';
+import { useTimeView } from '@/sync';
 import {
   Button,
   Column,
@@ -28,6 +28,7 @@ import {
   radius,
   space,
   Text,
+  useDrawDistance,
 } from '@/ui';
 import { NoteCard } from '../teamwork/note-card';
 import { PRESENCE_ROOM } from '../teamwork/presence-line';
@@ -75,7 +76,7 @@ export function Thread({
 }): ReactNode {
   const styles = useStyles();
   const timeView = useTimeView();
-  const outbox = useOutbox();
+  const drawDistance = useDrawDistance();
   const { messages, newer } = useMessages(conversation.id, hitAt);
   const { items, hasMore } = messages;
   const rows = useMemo(() => threadRows(items, hasMore, timeView), [items, hasMore, timeView]);
@@ -106,12 +107,10 @@ export function Thread({
     if (row.message.channel === 'note') return <NoteCard message={row.message} />;
     const { Line = SystemLine, Tag } = topics?.[row.message.topic ?? row.message.channel] ?? {};
     if (row.type === 'system') return <Line key={row.id} message={row.message} />;
-    const refusal = outbox.find(({ id }) => id === row.id)?.refusal?.message;
     return (
       <Bubble
         message={row.message}
         endsGroup={row.endsGroup || row === hit}
-        refusal={refusal}
         Tag={Tag}
         timeView={timeView}
       />
@@ -136,6 +135,7 @@ export function Thread({
         aria-label="Messages"
         tabIndex={0}
         data={rows}
+        drawDistance={drawDistance}
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
         renderItem={({ item }) => (

@@ -1,9 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useId, useRef, type ReactNode } from 'react';
+import { useId, useMemo, useRef, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { Text } from '../text';
 import { hairline, makeStyles, space } from '../theme';
 import { Touchable } from '../touchable';
+import { useDrawDistance } from '../use-first-frame';
 import { useListKeys } from './list-keys';
 import { loadNextPage, NextPage, NoItems, type Paged } from './paging';
 
@@ -50,10 +51,11 @@ export function List<Item extends { id: string }>({
   endRoom,
 }: ListProps<Item>): ReactNode {
   const styles = useStyles();
+  const drawDistance = useDrawDistance();
   const listId = useId();
   const flashList = useRef<FlashListRef<Item>>(null);
   const { activeId, scrollerProps, rowProps } = useListKeys({
-    ids: list.items.map((item) => item.id),
+    ids: useMemo(() => list.items.map((item) => item.id), [list.items]),
     selectedId,
     onMove: (index) => {
       if (flashList.current) reveal(flashList.current, index);
@@ -73,6 +75,7 @@ export function List<Item extends { id: string }>({
       aria-activedescendant={activeId && listId + activeId}
       {...scrollerProps}
       data={list.items}
+      drawDistance={drawDistance}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => (
         <>
