@@ -7,6 +7,7 @@ import { NamePrompt } from '@/contacts';
 import { useEntity } from '@/sync';
 import {
   AboveKeyboard,
+  AfterFirstFrame,
   Column,
   ErrorState,
   hairline,
@@ -18,10 +19,10 @@ import {
   Screen,
   Sheet,
   space,
+  Unhurried,
   useDebounced,
   useGoBack,
   useIsDesk,
-  useIsFirstFrame,
   useToast,
 } from '@/ui';
 import { ActionBar } from './action-bar';
@@ -61,7 +62,6 @@ function OpenConversation({
   const hasPane = useWindowDimensions().width >= PANE_FROM;
   const leave = useGoBack(inbox);
   const assignee = useAssigneeName(conversation, 'you');
-  const isFirstFrame = useIsFirstFrame();
   const thread = useRef<ThreadHandle>(null);
   const showLatest = (): void => thread.current?.showLatest();
   const hitAt = messagePosition.safeParse(useLocalSearchParams().at).data;
@@ -107,10 +107,12 @@ function OpenConversation({
           </Column>
           <View>
             {notices?.(conversation)}
-            <ActionBar>
-              {isTextable(contactPhone) && actions?.(conversation)}
-              <ConversationActions conversation={conversation} />
-            </ActionBar>
+            <Unhurried>
+              <ActionBar>
+                {isTextable(contactPhone) && actions?.(conversation)}
+                <ConversationActions conversation={conversation} />
+              </ActionBar>
+            </Unhurried>
             {mode === 'note' ? (
               <NoteComposer
                 conversationId={conversation.id}
@@ -129,7 +131,9 @@ function OpenConversation({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.paneContent}
           >
-            {!isFirstFrame && details(conversation)}
+            <AfterFirstFrame>
+              <Unhurried>{details(conversation)}</Unhurried>
+            </AfterFirstFrame>
           </ScrollView>
         </View>
       ) : (

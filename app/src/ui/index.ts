@@ -43,4 +43,4 @@ export { useAction } from './use-action';
 export { useAttempt } from './use-attempt';
 export { useCopy } from './use-copy';
 export { useDebounced } from './use-debounced';
-export { useDrawDistance, useIsFirstFrame } from './use-first-frame';
+export { AfterFirstFrame, Unhurried, useDrawDistance } from './unhurried';

@@ -4,7 +4,7 @@ import { Platform, View } from 'react-native';
 import { Text } from '../text';
 import { hairline, makeStyles, space } from '../theme';
 import { Touchable } from '../touchable';
-import { useDrawDistance } from '../use-first-frame';
+import { useDrawDistance } from '../unhurried';
 import { useListKeys } from './list-keys';
 import { loadNextPage, NextPage, NoItems, type Paged } from './paging';
 
