@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   addDays,
   addTime,
@@ -32,10 +33,10 @@ export function periodOfDays(first: string, last: string, timeZone: string): Per
   };
 }
 
-/** Writes a date by one of Luxon's formats. */
-export function formatDate(date: string, format: string): string {
-  return DateTime.fromISO(date, { zone: 'utc', locale: 'en-US' }).toFormat(format);
-}
+/** Writes a date by one of Luxon's formats. Every job on a calendar asks for one of a few. */
+export const formatDate = weakMapMemoize((date: string, format: string): string =>
+  DateTime.fromISO(date, { zone: 'utc', locale: 'en-US' }).toFormat(format),
+);
 
 export function minutesOf({ start, end }: Period): number {
   return Math.round((Date.parse(end) - Date.parse(start)) / MINUTE);

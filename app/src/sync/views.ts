@@ -48,6 +48,10 @@ function shownRow(table: Table | undefined, pending: Pending, id: string): Entit
   return pending.has(id) ? pending.get(id) : table?.[id];
 }
 
+function waitingRows(pending: Pending): Entity[] {
+  return [...pending.values()].filter((row) => row !== undefined);
+}
+
 function selectRows(
   { cache, client }: State,
   kind: Kind,
@@ -71,9 +75,10 @@ const withDerived = weakMapMemoize((table: Table | undefined, derived: Entity[])
   ...table,
 }));
 
-const rowsOf = weakMapMemoize((table: Table | undefined, pending: Pending) =>
-  Object.values({ ...table, ...Object.fromEntries(pending) }).filter((row) => row),
-);
+const rowsOf = weakMapMemoize((table: Table | undefined, pending: Pending) => [
+  ...Object.values(table ?? {}).filter(({ id }) => !pending.has(id)),
+  ...waitingRows(pending),
+]);
 
 export function selectAll<E extends Entity>(state: State, kind: Kind<E>, derived: E[]): E[] {
   const table = withDerived(state.cache.tables[kind.name], derived);
@@ -133,8 +138,7 @@ export function createListSelector(read: Read): (state: State) => Entity[] {
 
       if (pending.size === 0) return stored;
       const shown = stored.filter(({ id }) => !pending.has(id));
-      const waiting = [...pending.values()].filter((row) => row !== undefined);
-      for (const row of rowsOfList(read, waiting, reach, (_, one) => keyOf(one))) {
+      for (const row of rowsOfList(read, waitingRows(pending), reach, (_, one) => keyOf(one))) {
         const key = keyOf(row);
         const next = shown.findIndex((other) => compareKeys(order, key, keyOf(other)) < 0);
         shown.splice(next < 0 ? shown.length : next, 0, row);

@@ -53,9 +53,9 @@ export function TeamWeek({ days, bands, jobs, today, drag }: TeamWeekProps): Rea
       data={bands}
       keyExtractor={({ assignee }) => assignee.id ?? NOBODY}
       renderItem={({ item }) => <MemberWeek band={item} today={today} drag={drag} />}
-      initialNumToRender={5}
+      initialNumToRender={4}
       maxToRenderPerBatch={3}
-      windowSize={5}
+      windowSize={3}
       stickyHeaderIndices={[0]}
       ListHeaderComponent={
         <Inline style={[styles.row, styles.days]}>
