@@ -15,9 +15,12 @@ export type Twilio = Sdk.Twilio;
 
 const PATIENCE = 20 * SECOND;
 
+let loading: Promise<{ default: typeof Sdk }> | undefined;
+
 /** The package takes a third of a second to load, which a start need not wait for. */
 export async function loadSdk(): Promise<typeof Sdk> {
-  return (await import('twilio')).default;
+  loading ??= import('twilio');
+  return (await loading).default;
 }
 
 /**

@@ -140,7 +140,12 @@ test('searches and counts are right whether few match or many', async () => {
     expect(await owner.call('countContacts', filter)).toMatchObject({ count });
     expect(await names(filter)).toHaveLength(Math.min(count, 50));
   }
-  expect((await owner.call('listConversations', { q: 'hill' })).items).toEqual([lead]);
+
+  const { id: conversationId } = await team.newLead('Hi', '+15124000000');
+  const closed = await owner.call('updateConversation', { conversationId, status: 'closed' });
+  const first = await owner.call('listConversations', { q: 'hill', limit: 1 });
+  const rest = await owner.call('listConversations', { q: 'hill', cursor: first.nextCursor });
+  expect([first.items, rest]).toEqual([[closed], { items: [lead], nextCursor: null }]);
 });
 
 test('tags are counted right, and nobody waits, while another change to them is under way', async () => {

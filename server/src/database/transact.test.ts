@@ -42,6 +42,19 @@ test.each([
   expect(rows).toEqual([{ time }]);
 });
 
+test('a plan that is made for a business with no rows still suits a large one', async () => {
+  await server.sql(
+    `insert into messages (business_id, conversation_id, direction, status, created_at, body)
+     select $1, $2, 'in', 'received', now(), '' from generate_series(1, 3000)`,
+    [theirs.business.id, (await theirs.newLead()).id],
+  );
+  await server.sql('analyze messages');
+  const { rows } = await asUs((tx) =>
+    sql`explain select * from messages where id = ${ours.business.id}`.execute(tx.db),
+  );
+  expect(JSON.stringify(rows)).toContain('messages_pkey');
+});
+
 test('an action can neither write for another business nor read sign-in codes', async () => {
   const foreignWrite = asUs((tx) =>
     tx.db.insertInto('writeKeys').values({ businessId: theirs.business.id, key: 'a' }).execute(),

@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import {
   memberKind,
   SECOND,
@@ -45,7 +46,7 @@ function readFrame<Frame>(
   }
 }
 
-function followerFor(socket: WebSocket, memberId: string, after: number): Follower {
+function followerFor(socket: WebSocket, wire: Writable, memberId: string, after: number): Follower {
   return {
     after,
     deliver(json, event) {
@@ -55,13 +56,21 @@ function followerFor(socket: WebSocket, memberId: string, after: number): Follow
       } else if (socket.bufferedAmount > MAX_UNREAD_BYTES) {
         socket.terminate();
       } else {
+        // The events of one read leave in one packet.
+        wire.cork();
         socket.send(json);
+        process.nextTick(() => wire.uncork());
       }
     },
   };
 }
 
-async function greet(parts: SocketParts, socket: WebSocket, data: Buffer): Promise<void> {
+async function greet(
+  parts: SocketParts,
+  socket: WebSocket,
+  wire: Writable,
+  data: Buffer,
+): Promise<void> {
   const hello = readFrame(socket, data, socketHello);
   if (!hello) return;
   const session = await parts.authenticate(hello.token);
@@ -79,7 +88,7 @@ async function greet(parts: SocketParts, socket: WebSocket, data: Buffer): Promi
   }
   socket.once(
     'close',
-    parts.feeds.follow(businessId, followerFor(socket, session.member.id, after)),
+    parts.feeds.follow(businessId, followerFor(socket, wire, session.member.id, after)),
   );
   await parts.watch.add(socket, session.id, businessId);
 }
@@ -91,7 +100,7 @@ function answerPing({ clock }: SocketParts, socket: WebSocket, data: Buffer): vo
 }
 
 export function serveSocket(http: FastifyInstance, parts: SocketParts): void {
-  http.get(SOCKET_PATH, { websocket: true }, (socket) => {
+  http.get(SOCKET_PATH, { websocket: true }, (socket, request) => {
     const silence = setTimeout(
       () => socket.close(socketCloseCodes.badFrame, 'No token came.'),
       HELLO_WITHIN,
@@ -100,7 +109,7 @@ export function serveSocket(http: FastifyInstance, parts: SocketParts): void {
 
     socket.once('message', (hello: Buffer) => {
       clearTimeout(silence);
-      const greeted = greet(parts, socket, hello).catch((err: unknown) => {
+      const greeted = greet(parts, socket, request.socket, hello).catch((err: unknown) => {
         http.log.error({ err }, 'Could not open a socket');
         socket.close(SERVER_ERROR);
       });

@@ -28,7 +28,13 @@ export async function listConversations(
   if (input.q) query = query.where(matchesQuery(input.q));
   const few = await findFewContacts(tx, input.q);
   if (few) query = query.where(isOneOf('contactId', few));
-  return readPage(query, inboxRoutes.listConversations, input);
+  const list = inboxRoutes.listConversations;
+  if (few || filterRule(input, actor.id).status) return readPage(query, list, input);
+
+  // The index keeps each status in order by itself.
+  const oneMore = { ...input, limit: (input.limit ?? list.pageSize) + 1 };
+  const closed = await readPage(query.where('status', '=', 'closed'), list, oneMore);
+  return readPage(query.where('status', '=', 'open'), list, input, closed.items);
 }
 
 export function countConversations(

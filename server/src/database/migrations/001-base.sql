@@ -26,11 +26,13 @@ alter table businesses enable row level security;
 create policy own_business on businesses using (id = current_business_id());
 
 -- Every table of a business's data calls this. Security is never forced: that would empty backups.
+-- The subquery hides the business from the planner. Plans are kept and shared, and one that was
+-- made for a business with no rows would read every row of a large one.
 create procedure keep_per_business(name regclass) language plpgsql as $$
 begin
   execute format('alter table %s alter business_id set default current_business_id()', name);
   execute format('alter table %s enable row level security', name);
-  execute format('create policy own_business on %s using (business_id = current_business_id())', name);
+  execute format('create policy own_business on %s using (business_id = (select current_business_id()))', name);
 end $$;
 
 -- Idempotency keys and carriers' message ids. They hold no content, and are never pruned.

@@ -22,8 +22,6 @@ create table contacts (
   constraint one_contact_per_number unique (business_id, phone)
 );
 call keep_per_business('contacts');
--- As a subquery, the business is worked out once for a search, and not for every row that it reads.
-alter policy own_business on contacts using (business_id = (select current_business_id()));
 create index contacts_by_name on contacts (business_id, sort_name, id);
 
 create extension if not exists btree_gin;

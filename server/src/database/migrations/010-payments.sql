@@ -128,7 +128,7 @@ create table ledger (
 );
 alter table ledger alter business_id set default current_business_id(), enable row level security;
 -- With no policy for an update or a deletion, an action can only append.
-create policy read_own on ledger for select using (business_id = current_business_id());
+create policy read_own on ledger for select using (business_id = (select current_business_id()));
 create policy append_own on ledger for insert with check (business_id = current_business_id());
 create index ledger_by_time on ledger (business_id, at, position)
   include (kind, amount_cents, currency, method);
