@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type ListName, type RouteInput, type RouteName, type RouteOutput } from '@sbm/contract';
 import { WebSocket } from 'ws';
-import { failureOf, isRefusal } from '../../app/src/sync/api.ts';
+import { isRefusal, type SyncError } from '../../app/src/sync/api.ts';
 import type { SyncParts } from '../../app/src/sync/parts.ts';
 import { isList, toRead, type Read } from '../../app/src/sync/reads.ts';
 import { TestDevice, type TestApp } from '../../app/src/sync/test-device.ts';
@@ -103,7 +103,7 @@ export class Phone {
         await this.app.call(name, input, { key });
         return void this.done.set(key, { name, input });
       } catch (error) {
-        if (isRefusal(failureOf(error))) return;
+        if (isRefusal((error as SyncError).failure)) return;
         await sleep(100);
       }
     }
