@@ -106,10 +106,12 @@ export async function receiveText(tx: Tx, text: InboundText): Promise<void> {
   ]);
   if (conversation.consent === 'blocked' || (isReaction(text.body) && !isNewLead)) return;
   if (conversation.consent === 'stopped') await decideConsent(tx, text.from, 'wroteAt', text.at);
-  await countAnswer(tx, lastText, 'replied');
   // A YES that reaches us late may be older than our last question. Carriers count whole seconds.
   const isAnswer = keyword === 'yes' && lastText && lastText.sentAt < addTime(text.at, SECOND);
-  if (isAnswer && (await receiveYes(tx, conversation, lastText))) return;
+  const isHandled = isAnswer && (await receiveYes(tx, conversation, lastText));
+  // After the claim, because texts are locked before their campaign.
+  await countAnswer(tx, lastText, 'replied');
+  if (isHandled) return;
   await (isNewLead
     ? alertOfLead(tx, conversation, team)
     : alertOfText(tx, conversation, { alsoIds: visitorIds, among: team }));

@@ -101,9 +101,10 @@ export const wiring: Wire[] = [
   deletionStarting.causes(lockSchedule),
   contactsLeaving.causes(
     deleteJobsOf,
-    skipDeletedRecipients,
     forgetTextsAtCarrier,
     deleteConversationsWith,
+    // Texts are locked before their campaign, as the sender does.
+    skipDeletedRecipients,
     anonymizePayments,
   ),
   jobsChanged.causes(keepJobTextsTrue, releaseHeldInvites, endFinishedTrips, copyChecklists),

@@ -288,3 +288,28 @@ test('a template that fills past 1,600 characters costs its own text, and not th
     reason: expect.stringContaining('over 1,600 characters'),
   });
 });
+
+test.each([
+  ['a YES', ({ office, ann }) => office.text(ann.phone, 'Yes')],
+  ['a deletion', ({ office, bob }) => office.owner.call('deleteContact', { contactId: bob.id })],
+])(
+  '%s waits for a text that is being sent, and does not hold its campaign meanwhile',
+  async (_what, act) => {
+    const offer = await sendOffer();
+    await server.sql(`update recipients set status = 'queued' where contact_id = $1`, [
+      offer.bob.id,
+    ]);
+    const inBusiness = server.transactAt(server.clock);
+    let acting;
+    await inBusiness({ businessId: offer.office.business.id }, async ({ client }) => {
+      await client.query('select from texts where phone = $1 for update', [offer.bob.phone]);
+      acting = act(offer);
+      const waiting = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
+      await expect.poll(() => server.sql(waiting, [client.processID])).toHaveLength(1);
+      await expect(client.query('select from campaigns for update nowait')).resolves.toMatchObject({
+        rowCount: 1,
+      });
+    });
+    await acting;
+  },
+);
