@@ -102,6 +102,7 @@ test("a customer's picture is fetched with the session: small in the thread, who
   const address = `https://api.example.test/api/media/${picture.id}`;
   expect(screen.UNSAFE_getAllByType(Image).map(({ props }) => props)).toMatchObject([
     { source: { uri: `${address}?thumbnail=true`, headers } },
+    { source: { uri: `${address}?thumbnail=true`, headers }, contentFit: 'contain' },
     { source: { uri: `${address}?thumbnail=false`, headers } },
   ]);
 });

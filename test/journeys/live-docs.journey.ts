@@ -91,6 +91,7 @@ test('Acceptance 12: a tick on one device shows on the other, and two can type i
   });
 
   await test.step('deleting a line by keyboard leaves the cursor in the one above', async () => {
+    await line(desk, 3).focus();
     await button(desk, 'Delete').press('Enter');
     await expect(line(desk, 2)).toBeFocused();
     await button(desk, 'Undo').click();
