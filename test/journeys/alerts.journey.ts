@@ -12,6 +12,8 @@ test('an alert shows as a banner, and its reply takes two taps', async ({ team, 
   await expect(thread(page)).toContainText('Water heater is leaking');
   await expect(page.getByRole('alert')).toBeHidden();
   await expect(composer(page)).toBeFocused();
+  // Night falls while the Inbox is covered.
+  await page.emulateMedia({ colorScheme: 'dark' });
   await page.keyboard.type('On my way');
   await button(page, 'Send').click();
   await expect(thread(page)).toContainText('On my way');
@@ -21,6 +23,10 @@ test('an alert shows as a banner, and its reply takes two taps', async ({ team, 
   await button(page, 'Back').click();
   await expect(inboxRows(page)).toContainText('On my way');
   await expect(inboxRows(page).getByLabel('Unread')).toBeHidden();
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toHaveCSS(
+    'color',
+    'rgb(238, 241, 244)',
+  );
 });
 
 test('a window that is not in front chimes and notifies once, and a clinic’s hides the text', async ({
