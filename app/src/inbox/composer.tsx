@@ -12,7 +12,7 @@ import { TextInput } from 'react-native';
 import { AddPictureButton } from '@/media';
 import { useDraft, useSync } from '@/sync';
 import { SavedReplyButton } from '@/templates/saved-reply-button';
-import { Column, IconButton, Inline, messageOf, Notice, Text, useColors } from '@/ui';
+import { Column, IconButton, Inline, messageOf, Notice, Text, Unhurried, useColors } from '@/ui';
 import { useComposerStyles } from './composer-styles';
 import { ComposerTools, type ComposerMode } from './composer-tools';
 import { PictureTray, useDraftPictures } from './draft-pictures';
@@ -119,29 +119,31 @@ export function Composer({
         </Inline>
       )}
       <LengthCounter length={length} />
-      <ComposerTools
-        mode="text"
-        onMode={onMode}
-        end={
-          canSend ? (
-            <SendLaterButton onChoose={send} />
-          ) : (
-            <EndWaitButton conversation={conversation} />
-          )
-        }
-      >
-        {!blocked && (
-          <>
-            <AddPictureButton input={pictures} />
-            <SavedReplyButton
-              contactName={contactName}
-              text={text}
-              onChange={setText}
-              input={input}
-            />
-          </>
-        )}
-      </ComposerTools>
+      <Unhurried>
+        <ComposerTools
+          mode="text"
+          onMode={onMode}
+          end={
+            canSend ? (
+              <SendLaterButton onChoose={send} />
+            ) : (
+              <EndWaitButton conversation={conversation} />
+            )
+          }
+        >
+          {!blocked && (
+            <>
+              <AddPictureButton input={pictures} />
+              <SavedReplyButton
+                contactName={contactName}
+                text={text}
+                onChange={setText}
+                input={input}
+              />
+            </>
+          )}
+        </ComposerTools>
+      </Unhurried>
     </Column>
   );
 }

@@ -80,17 +80,19 @@ function OpenConversation({
         subtitle={status === 'closed' ? 'Closed' : assignment}
         back={isDesk ? undefined : inbox}
         actions={
-          <Inline gap="xs" style={isDesk && styles.deskActions}>
-            <CloseButton conversation={conversation} onClosed={isDesk ? undefined : leave} />
-            {!hasPane && (
-              <IconButton
-                label="Customer details"
-                icon={Info}
-                onPress={() => setShowsDetails(true)}
-              />
-            )}
-            <ConversationMenu conversation={conversation} leave={leave} />
-          </Inline>
+          <Unhurried>
+            <Inline gap="xs" style={isDesk && styles.deskActions}>
+              <CloseButton conversation={conversation} onClosed={isDesk ? undefined : leave} />
+              {!hasPane && (
+                <IconButton
+                  label="Customer details"
+                  icon={Info}
+                  onPress={() => setShowsDetails(true)}
+                />
+              )}
+              <ConversationMenu conversation={conversation} leave={leave} />
+            </Inline>
+          </Unhurried>
         }
       >
         <NamePrompt contactId={conversation.contactId} />
