@@ -21,7 +21,10 @@ export function useDrawDistance(): number {
   return useIsFirstFrame() ? 0 : 400;
 }
 
-/** Its children follow their parent's changes a moment later. */
+/**
+ * Its children follow their parent's changes a moment later. Never hand a list its items through
+ * it: FlashList takes them in while it renders, and crashes when that render is interrupted.
+ */
 export function Unhurried({ children }: { children: ReactNode }): ReactNode {
   return useDeferredValue(children);
 }

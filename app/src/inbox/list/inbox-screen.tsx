@@ -17,7 +17,6 @@ import {
   Screen,
   SearchField,
   space,
-  Unhurried,
   useIsDesk,
 } from '@/ui';
 import { HitRow } from '../search/hit-row';
@@ -103,27 +102,25 @@ export function InboxScreen({
       </Column>
       <Divider />
       {notice}
-      <Unhurried>
-        <List
-          key={`${filter} ${q}`}
-          label="Conversations"
-          list={listed}
-          selectedId={openHit?.id ?? openId}
-          headingOf={headingOf}
-          onOpen={(item) =>
-            isHit(item) ? open(item.conversationId, String(item.position)) : open(item.id)
-          }
-          renderItem={(item) =>
-            isHit(item) ? (
-              <HitRow hit={item} query={q} timeView={timeView} />
-            ) : (
-              <ConversationRow conversation={item} timeView={timeView} />
-            )
-          }
-          empty={<EmptyInbox filter={filter} searched={!!q} />}
-          endRoom={isDesk ? 0 : FLOATING_BUTTON_ROOM}
-        />
-      </Unhurried>
+      <List
+        key={`${filter} ${q}`}
+        label="Conversations"
+        list={listed}
+        selectedId={openHit?.id ?? openId}
+        headingOf={headingOf}
+        onOpen={(item) =>
+          isHit(item) ? open(item.conversationId, String(item.position)) : open(item.id)
+        }
+        renderItem={(item) =>
+          isHit(item) ? (
+            <HitRow hit={item} query={q} timeView={timeView} />
+          ) : (
+            <ConversationRow conversation={item} timeView={timeView} />
+          )
+        }
+        empty={<EmptyInbox filter={filter} searched={!!q} />}
+        endRoom={isDesk ? 0 : FLOATING_BUTTON_ROOM}
+      />
       {!isDesk && <FloatingButton {...newText} />}
       {writing && <NewTextSheet onOpened={open} onClose={() => setWriting(false)} />}
     </Screen>
