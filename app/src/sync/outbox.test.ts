@@ -65,6 +65,17 @@ test('Order: replies typed offline survive closing the app, and go out as typed'
   expect(shown()).toEqual(bodies);
 });
 
+test('a write that always breaks the server is shown as failed, and lets the next go', async () => {
+  const fault = async () => Response.json({ code: 'fault', message: 'Sorry.' }, { status: 500 });
+  spoilWrites(fault, fault, fault, fault);
+  const [id] = await Promise.all([reply('First'), reply('Second')]);
+  await expect.poll(received).toEqual(['Second']);
+  await expect.poll(app.writes).toMatchObject([{ id, refusal: { message: 'Sorry.' } }]);
+
+  await app.retryWrite(id);
+  await expect.poll(received).toEqual(['Second', 'First']);
+});
+
 test.each([
   ['a 503', () => Response.json({ code: 'busy', message: 'Busy.' }, { status: 503 })],
   ['a 429', () => Response.json({ code: 'slow_down', message: 'Wait.' }, { status: 429 })],

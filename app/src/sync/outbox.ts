@@ -7,7 +7,7 @@ import {
   type RouteInput,
   type RouteName,
 } from '@sbm/contract';
-import { failureOf, isRefusal, notSaved, SyncError } from './api';
+import { failureOf, isRefusal, notSaved, SyncError, type Failure } from './api';
 import { sendAndStore } from './call';
 import { openFolder } from './folder';
 import type { MemberContext } from './membership';
@@ -15,6 +15,8 @@ import { createTurns, ignore, persistently } from './pacing';
 import { routeOf } from './reads';
 import { clientChanged, serverNow, type Write } from './store';
 import { createUploader } from './uploads';
+
+const MAX_SERVER_FAULTS = 4;
 
 export interface Outbox {
   /** Saves the write and answers with its id, which is also the id of what it creates. */
@@ -81,6 +83,7 @@ export function createOutbox(context: MemberContext, options: OutboxOptions): Ou
   const folder = openFolder<Write>(parts.storage, memberId, 'outbox');
   const send = sendAndStore(store, context.send);
   const inTurn = createTurns();
+  const faults = new Map<string, number>();
 
   async function read(): Promise<Write[]> {
     return (await folder.entries())
@@ -116,12 +119,20 @@ export function createOutbox(context: MemberContext, options: OutboxOptions): Ou
     }).catch(notSaved);
   }
 
+  /** A write on which a working server keeps failing must not hold up all the others for good. */
+  async function breaksServer({ id }: Write, { status }: Failure): Promise<boolean> {
+    if (status !== 500) return false;
+    await send('getBusiness', {});
+    faults.set(id, (faults.get(id) ?? 0) + 1);
+    return faults.get(id) === MAX_SERVER_FAULTS && faults.delete(id);
+  }
+
   async function deliver(write: Write): Promise<void> {
     try {
       await send(write.route, write.input, { key: write.id, doneAt: write.doneAt });
     } catch (error) {
       const refusal = failureOf(error);
-      if (!isRefusal(refusal)) throw error;
+      if (!isRefusal(refusal) && !(await breaksServer(write, refusal))) throw error;
       return update(write.id, (stored) => ({ ...stored, refusal }));
     }
     await options.settle(write);
