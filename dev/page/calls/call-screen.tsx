@@ -54,6 +54,7 @@ export function CallScreen({ call, leg, label, title, now }: Props): ReactNode {
             <button
               key={place}
               className={`call-key ${move}`}
+              aria-disabled={isBusy}
               onClick={() => void (isBusy || send({ id: call.id, phone, move }))}
             >
               <span>
