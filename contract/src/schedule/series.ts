@@ -53,10 +53,28 @@ function visitStart({ time, timeZone }: Series, date: string): string {
 
 /** A visit as its series describes it. Version 0 says that it has no row yet. */
 export function visitOn(series: Series, date: string, period = visitPeriod(series, date)): Job {
-  const { rule, anchorDate, time, timeZone, minutes, edition, madeThrough, exceptions, ...shared } =
-    series;
-  const place = { id: visitId(series, date), seriesId: series.id, visitDate: date };
-  return { ...shared, ...untouchedJob, ...period, ...place, version: 0 };
+  // Named one by one, since a rest pattern is many times slower and a busy week has hundreds.
+  return {
+    id: visitId(series, date),
+    version: 0,
+    businessId: series.businessId,
+    contactId: series.contactId,
+    contactName: series.contactName,
+    contactPhone: series.contactPhone,
+    conversationId: series.conversationId,
+    assigneeId: series.assigneeId,
+    service: series.service,
+    address: series.address,
+    priceCents: series.priceCents,
+    notes: series.notes,
+    remind: series.remind,
+    createdAt: series.createdAt,
+    start: period.start,
+    end: period.end,
+    ...untouchedJob,
+    seriesId: series.id,
+    visitDate: date,
+  };
 }
 
 /** The dates, from `first` to `last`, of the visits that have no row. */
