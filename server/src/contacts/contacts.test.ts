@@ -240,6 +240,14 @@ describe('deleting a contact', () => {
     expect(await deletion).toMatchObject({ status: 200 });
   });
 
+  test('works however many texts they have sent', async () => {
+    const { team, owner, names } = await setUp();
+    const { contactId, contactPhone } = await team.newLead();
+    for (let count = 0; count < 15; count++) await team.text(contactPhone, 'One more thing');
+    await owner.call('deleteContact', { contactId });
+    expect(await names()).toEqual([]);
+  });
+
   test('leaves nothing about them in any table', async () => {
     const { team, owner, send } = await setUp();
     // Their name, e-mail, address, notes and texts all hold this word.

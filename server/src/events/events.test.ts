@@ -60,7 +60,8 @@ test('an event whose wake-up was lost arrives by the slow poll', async () => {
   const team = await createTeam(server);
   const { events } = await listen(team.owner);
   await server.sql(
-    `select set_config('app.business_id', '${team.business.id}', true); select append_events('{quiet}', '[{}]', now(), false)`,
+    `select enter_business('${team.business.id}', null, current_user || '_restricted', null);
+     select append_events('{quiet}', '[{}]', now(), false)`,
   );
   await expect.poll(() => events).toMatchObject([{ type: 'quiet' }]);
 });

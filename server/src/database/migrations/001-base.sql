@@ -117,7 +117,8 @@ begin
     json_build_object('businessId', current_business_id(), 'input', input, 'at', at),
     run_at := clock_timestamp() + extract(epoch from at::timestamptz - product_time) * interval '1 second',
     max_attempts := attempts,
-    job_key := concat_ws(' ', name, current_business_id(), input))
+    -- A key holds at most 512 characters.
+    job_key := concat_ws(' ', name, current_business_id(), md5(input::text)))
   from json_to_recordset(runs) as run (input json, at text);
 end $$;
 
