@@ -1,4 +1,4 @@
-import { DAY, type Route } from '@sbm/contract';
+import { DAY, pathParameters, type Route } from '@sbm/contract';
 import fc from 'fast-check';
 import { z } from 'zod';
 
@@ -101,7 +101,8 @@ export function badChanges(route: Route, ids: Values, perField: number): Values[
     // Otherwise every field of a type would get the same values.
     const seed = fc.hash(`${fc.readConfigureGlobal().seed} ${route.summary} ${name}`);
     return [...new Set(fc.sample(values, { numRuns: perField, seed }))].map((value) => ({
-      [name]: value,
+      // An address cannot hold half a character.
+      [name]: pathParameters(route).includes(name) ? String(value).toWellFormed() : value,
     }));
   });
   const combined = fc.shuffledSubarray(single, { maxLength: Math.min(3, single.length) });

@@ -1,5 +1,6 @@
 import type { CarrierRefusal, CarrierReport, Finding } from '@sbm/server';
 import type { Callbacks } from './callbacks.ts';
+import { FICKLE } from './people.ts';
 import { LOST, PACE, type Weather } from './weather.ts';
 
 interface Text {
@@ -46,22 +47,28 @@ export class Carrier {
     });
   }
 
-  send(
+  async send(
     written: Text & { reference: string },
     askedAt: number,
-  ): { id: string } | { refusal: CarrierRefusal['kind'] } {
+  ): Promise<{ id: string } | { refusal: CarrierRefusal['kind'] }> {
     const { weather, callbacks } = this;
     // A gateway promises to send nothing once its caller has stopped waiting.
     if (Date.now() - askedAt > PACE.timeout / 2) throw new Error(LOST);
     if (weather.strikes('texts refused', 50))
       return { refusal: weather.dice.pick(['passing', 'permanent'] as const) };
+    if (FICKLE.includes(written.to) && weather.strikes('texts crossed by a STOP', 3)) {
+      await this.receive({ from: written.to, to: written.from, body: 'STOP' });
+      return { refusal: 'passing' };
+    }
 
     const status = weather.strikes('texts undeliverable', 40) ? 'failed' : 'delivered';
     const text: SentText = { ...written, id: `out-${this.sent.length}`, at: weather.now(), status };
     this.sent.push(text);
     if (status === 'delivered') this.onDelivered?.(text);
+    const unlist = this.list(text.from, { ...text, reference: undefined });
+    if (weather.strikes('texts taken with no answer or callback', 30)) throw new Error(LOST);
     if (weather.dice.oneIn(4)) void callbacks.make('/carrier', { ...text, status: 'sent' });
-    void callbacks.make('/carrier', text, this.list(text.from, { ...text, reference: undefined }));
+    void callbacks.make('/carrier', text, unlist);
     return { id: text.id };
   }
 

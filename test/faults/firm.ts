@@ -1,11 +1,10 @@
 import { addTime, DAY, HOUR, type Period } from '@sbm/contract';
 import { createTeam, newEmail, signIn, type Team } from '../support/team.ts';
+import { PEOPLE } from './people.ts';
 import { Phone } from './phone.ts';
 import { TIME_ZONE, type Weather } from './weather.ts';
 
-/** Every business has the same people as customers, so a text could go astray between them. */
-export const PEOPLE = Array.from({ length: 24 }, (_, index) => `+1512${4_000_000 + index}`);
-/** The others become leads when they first write. */
+/** The other people become leads when they first write. */
 const CONTACTS = 16;
 export const TAGS = ['North', 'East', 'South', 'West'] as const;
 

@@ -19,7 +19,7 @@ type Methods = Record<string, (...args: never[]) => unknown>;
 export type Ask<Service extends Methods> = <Name extends keyof Service & string>(
   method: Name,
   ...args: Parameters<Service[Name]>
-) => Promise<ReturnType<Service[Name]>>;
+) => Promise<Awaited<ReturnType<Service[Name]>>>;
 
 const unused = (): Promise<never> =>
   Promise.reject(new Error('No operation of the run needs this'));

@@ -5,7 +5,8 @@ import { selectAll, selectEntity } from '../../app/src/sync/views.ts';
 import type { Carrier } from './carrier.ts';
 import type { Dice } from './dice.ts';
 import { exchange } from './exchange.ts';
-import { PEOPLE, TAGS, type Firm } from './firm.ts';
+import { TAGS, type Firm } from './firm.ts';
+import { FICKLE, PEOPLE } from './people.ts';
 import type { Phone } from './phone.ts';
 import type { Provider } from './provider.ts';
 import type { Weather } from './weather.ts';
@@ -23,9 +24,6 @@ export interface Scene {
 
 /** One thing that a person does. Undefined if there is nothing yet to do it to. */
 type Operation = (scene: Scene) => Promise<unknown> | undefined;
-
-/** These few change their minds all the time, so that a STOP often meets a waiting text. */
-const FICKLE = PEOPLE.slice(0, 4);
 
 function textIn({ dice, firm, carrier }: Scene, body: string, people = PEOPLE): Promise<void> {
   return carrier.receive({ from: dice.pick(people) as string, to: firm.number, body });
@@ -89,13 +87,21 @@ function docEdit({ dice, words }: Scene, doc?: LiveDoc): DocOp {
   ]);
 }
 
+const LISTS = [
+  'listConversations',
+  'listContacts',
+  'listCampaigns',
+  'listPaymentRequests',
+  'listPayments',
+] as const;
+
 const amount = (dice: Dice): number => 100 + dice.below(20_000);
 
 /** Each with its weight among all operations. */
 const operations: Record<string, [weight: number, Operation]> = {
   'a customer texts': [120, (scene) => textIn(scene, scene.words)],
-  'a customer texts STOP': [4, (scene) => textIn(scene, 'STOP', FICKLE)],
-  'a customer texts START': [3, (scene) => textIn(scene, 'START', FICKLE)],
+  'a customer texts STOP': [3, (scene) => textIn(scene, 'STOP', FICKLE)],
+  'a customer texts START': [5, (scene) => textIn(scene, 'START', FICKLE)],
   'a customer texts YES': [6, (scene) => textIn(scene, 'Yes')],
   'customers race for a slot': [
     2,
@@ -118,6 +124,7 @@ const operations: Record<string, [weight: number, Operation]> = {
       if (messageId) await phone.write('markRead', { conversationId, messageId });
     }),
   ],
+  'look something up': [3, ({ dice, phone }) => phone.call(dice.pick(LISTS), { limit: 5 })],
   'send a text': [
     20,
     onConversation(({ id }, { phone, words }) =>

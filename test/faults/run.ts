@@ -20,7 +20,8 @@ const MUST_HAPPEN = [
   'database connections cut',
   'connections and sockets dropped',
   'answers of a server lost',
-  'answers of the carrier lost',
+  'texts taken with no answer or callback',
+  'texts crossed by a STOP',
   'callbacks repeated',
   'callbacks delayed',
 ];

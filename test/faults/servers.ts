@@ -117,7 +117,7 @@ export class Servers {
       (...args: unknown[]) => unknown
     >;
     return this.parts.weather
-      .carry(`the ${service}`, () => structuredClone(methods[method]?.(...args)))
+      .carry(`the ${service}`, async () => structuredClone(await methods[method]?.(...args)))
       .then(
         (value) => ({ id, value }),
         (error: unknown) => ({ id, error }),

@@ -7,6 +7,8 @@ import type { Phone } from '../phone.ts';
 import { untilNone } from '../settle.ts';
 import type { World } from '../world.ts';
 
+type Fields = Record<string, unknown>;
+
 async function loadAfresh(client: Client, { name, input }: Read, most: number): Promise<Entity[]> {
   const items: Entity[] = [];
   let cursor: string | null = null;
@@ -22,9 +24,13 @@ function firstDifference({ key }: Read, held: Entity[], fresh: Entity[]): string
   const longer = held.length > fresh.length ? held : fresh;
   const at = longer.findIndex((_, index) => !isDeepStrictEqual(held[index], fresh[index]));
   if (at < 0) return [];
-  return [
-    `Row ${at} of ${key} is ${JSON.stringify(held[at])}, and afresh ${JSON.stringify(fresh[at])}`,
-  ];
+  const [ours, theirs] = [{ ...held[at] }, { ...fresh[at] }] as [Fields, Fields];
+  const differing = Object.keys({ ...ours, ...theirs }).filter(
+    (name) => !isDeepStrictEqual(ours[name], theirs[name]),
+  );
+  const show = (row: Fields): string =>
+    JSON.stringify(differing.slice(0, 4).map((name) => [name, row[name]]));
+  return [`Row ${at} of ${key} has ${show(ours)}, and afresh ${show(theirs)}`];
 }
 
 /** Of every list and doc that the phone holds, whether or not it is on screen. */
