@@ -1,11 +1,12 @@
 import { pipeline } from 'node:stream/promises';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { importLimits } from '@sbm/contract';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 import type { Refusal } from '../../core/refusal.ts';
 import { findHeader } from './header.ts';
-import { unreadable } from './refusals.ts';
-import { RowCollector, toRow, type Row } from './rows.ts';
+import { tooManyRows, unreadable } from './refusals.ts';
+import { HEADER_SEARCH_ROWS, RowCollector, toRow, type Row } from './rows.ts';
 
 /** The comma is last, since it is the one that also stands inside names and addresses. */
 const SEPARATORS = ['\t', ';', '|', ','];
@@ -61,6 +62,8 @@ export async function readCsv(text: string): Promise<Row[]> {
       const source = (): string => bytes.toString('utf8', rowStart, info.bytes);
       if (cells.some((cell) => swallowedRows(cell, source))) throw openQuote(number);
       collector.add(number, cells);
+      // The parser is slow on rows of uneven length, so these count even when they are empty.
+      if (info.invalid_field_length > importLimits.rows + HEADER_SEARCH_ROWS) throw tooManyRows();
       rowStart = info.bytes;
       return null;
     },

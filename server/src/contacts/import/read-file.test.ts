@@ -209,6 +209,7 @@ describe('refusals', () => {
     ['Row 3 opens a quotation', 'file', () => `${CSV}"Bo,5125550101\n"Cy",5125550102`],
     ['cut off in card 1', 'file', () => fixture('iphone.vcf').subarray(0, 500)],
     ['more than 100,000 rows', 'file', () => rows(importLimits.rows + 1)],
+    ['more than 100,000 rows', 'file', () => `Name,Phone,Email\n${',\n'.repeat(500_000)}`],
     ['more than 100,000 cards', 'file', () => 'BEGIN:VCARD\nEND:VCARD\n'.repeat(100_001)],
     ['more than 1,000 columns', 'file', () => `${CSV}${'a,'.repeat(1001)}`],
     [
