@@ -1,4 +1,4 @@
-// npm run faults -- [--seed 1] [--operations 100000] [--kills 100] [--businesses 40]
+// npm run faults -- [--seed 1] [--operations 100000] [--kills 100] [--businesses 100]
 import { parseArgs } from 'node:util';
 import { groupBy } from '@sbm/contract';
 import { runFaults } from './run.ts';
@@ -10,7 +10,7 @@ const { values } = parseArgs({
     seed: { type: 'string', default: '1' },
     operations: { type: 'string', default: '100000' },
     kills: { type: 'string', default: '100' },
-    businesses: { type: 'string', default: '40' },
+    businesses: { type: 'string', default: '100' },
   },
 });
 

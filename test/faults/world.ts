@@ -46,7 +46,7 @@ export async function inNewWorld<Result>(
 
   async function run(): Promise<Result> {
     while (firms.length < businesses) firms.push(await foundFirm(url, weather, firms.length));
-    await Promise.all(firms.map(handOutPhones));
+    for (const firm of firms) await handOutPhones(firm);
     return use({ weather, pool, balancer, callbacks, carrier, provider, servers, firms });
   }
 
