@@ -130,6 +130,8 @@ export function Thread({
   return (
     <Column grow onLayout={keepEndInView}>
       <FlashList
+        // The first page may leave fewer rows, and a row measured after that would throw.
+        key={String(messages.status === 'loading')}
         ref={list}
         role="group"
         aria-label="Messages"
