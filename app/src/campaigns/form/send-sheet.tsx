@@ -8,7 +8,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { useTimeView } from '@/sync';
 import { TextPreview } from '@/templates';
-import { Button, Column, Notice, Sheet, sizes, Text, useAction } from '@/ui';
+import { Button, Column, Notice, Sheet, sizes, space, Text, useAction } from '@/ui';
 import { formatPeople } from '../people';
 import { formatSegments } from './recipient-preview';
 
@@ -46,8 +46,13 @@ export function SendSheet({ preview, sendAt, onSend, onClose }: SendSheetProps):
               onPress={() => run('anyway', () => onSend(true))}
             />
           )}
-          {/* Words stand where Send was, so that a double tap answers nothing here. */}
-          <Text variant="small" color="muted" align="center" style={{ minHeight: sizes.touch }}>
+          {/* Words stand where Send was, with room for a browser's aim, so that a double tap answers nothing. */}
+          <Text
+            variant="small"
+            color="muted"
+            align="center"
+            style={{ minHeight: sizes.touch, marginTop: space.lg }}
+          >
             {`${formatSegments(preview)} in all. Sending takes ${formatSendingTime(count)}, and you can stop it on the way.`}
           </Text>
         </Column>
