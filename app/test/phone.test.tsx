@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { conversationPath, jobPath, liveDocPath } from '@sbm/contract';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { randomUUID } from 'node:crypto';
 import { Modal, Platform, TextInput } from 'react-native';
@@ -136,7 +136,7 @@ describe('sheets, of which iOS can change only one at a time', () => {
   test('one that takes a menu’s place waits until the menu has closed', async () => {
     await launch(account, jobPath(job.id));
     await press('More actions');
-    fireEvent.press(screen.getByText('Cancel job'));
+    fireEvent.press(within(shownModals()[0]).getByText('Cancel job'));
     await act(() => jest.advanceTimersByTimeAsync(20));
     expect(shownModals()).toHaveLength(isIos ? 0 : 1);
     await settle();

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Entity, Kind } from './entity.ts';
 import type { Change, WriteContext } from './offline.ts';
+import { toStorable } from './text.ts';
 
 /** Who may call: anyone, someone signed in (with or without a business), a member, an owner. */
 export type Access = 'public' | 'user' | 'member' | 'owner';
@@ -92,7 +93,7 @@ export function toRequest(route: Route, input: object): RouteRequest {
   const rest: Record<string, unknown> = { ...input };
   let url = route.path;
   for (const name of pathParameters(route)) {
-    url = url.replace(`:${name}`, encodeURIComponent(String(rest[name])));
+    url = url.replace(`:${name}`, encodeURIComponent(toStorable(String(rest[name]))));
     delete rest[name];
   }
   if (hasBody(route)) return { method: route.method, url, json: rest };

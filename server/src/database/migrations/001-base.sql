@@ -92,7 +92,7 @@ returns void language plpgsql as $$
 declare
   earlier bigint;
 begin
-  update event_counters set seq = seq + cardinality(types)
+  update event_counters set seq = seq + cardinality(types) where business_id = current_business_id()
   returning seq - cardinality(types) into earlier;
   if not found then
     insert into event_counters as counter (seq) values (cardinality(types))
