@@ -117,7 +117,7 @@ test('in production, a lead becomes a payment and a review invite, through every
   });
 
   await test.step('with no tab of the app open, the push shows a notification', async () => {
-    const script = await page.locator('script[src*=entry]').getAttribute('src');
+    const script = await page.locator('script[src*=_expo]').last().getAttribute('src');
     expect((await page.request.get(url + script)).headers()).toMatchObject({
       'cache-control': 'max-age=31536000, immutable',
       'content-encoding': 'br',
