@@ -1,7 +1,7 @@
 import { formatCount } from '@sbm/contract';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
-import { useOutbox, useSession, useSync, type Write } from '@/sync';
+import { useOutbox, useSync, type Write } from '@/sync';
 import { Row, Section, useAttempt, useConfirm } from '@/ui';
 
 function describeUnsent(writes: Write[]): string {

@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
-import { ActivityIndicator, Modal, Platform, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFiles } from '@/sync/use-files';
 import {
@@ -94,7 +94,7 @@ export function FullView({ ids, firstId, onClose }: FullViewProps): ReactNode {
       <StatusBar style="light" />
       <View
         onAccessibilityEscape={onClose}
-        {...Platform.select({ web: { onKeyDown } })}
+        {...(Platform.OS === 'web' && { onKeyDown })}
         style={[styles.ground, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <Inline gap="xs" style={styles.bar}>

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import type { FileAnswer } from '@sbm/contract';
-import { stringify } from 'csv-stringify';
+import { stringify, type Stringifier } from 'csv-stringify';
 
 /** A number is written as one. Text that a spreadsheet would run gets an apostrophe in front. */
 export type CsvRow = (string | number | null)[];
@@ -10,7 +10,7 @@ export type CsvRow = (string | number | null)[];
  * It starts only when it is read: a stream that failed with nobody listening would end the process.
  */
 export async function* csvStream(rows: AsyncIterable<CsvRow>): AsyncGenerator<Uint8Array> {
-  yield* Readable.from(rows).compose(
+  const lines: AsyncIterable<Uint8Array> = Readable.from(rows).compose<Stringifier>(
     stringify({
       bom: true,
       record_delimiter: 'windows',
@@ -18,6 +18,7 @@ export async function* csvStream(rows: AsyncIterable<CsvRow>): AsyncGenerator<Ui
       cast: { string: (value) => ({ value, escape_formulas: true }) },
     }),
   );
+  for await (const bytes of lines) yield bytes;
 }
 
 export function csvFile(fileName: string, rows: AsyncIterable<CsvRow>): FileAnswer {
