@@ -52,7 +52,9 @@ test("past replies are on the customers' phones at their time, and trouble neith
   await press('/pretend-phones', team);
   const { socket, events } = await listen(team.owner);
   await press('/sample-week', team);
-  await expect.poll(() => events.at(-1)?.type).toBe(RELOAD_EVENT);
+  const { seq } = await team.owner.call('getAccount');
+  await expect.poll(() => events.at(-1)?.seq).toBeGreaterThanOrEqual(seq);
+  expect(events.map(({ type }) => type)).toContain(RELOAD_EVENT);
   socket.close();
   expect(events.map(({ type }) => type)).not.toContain(ALERT_EVENT);
   expect((await server.visitor.dev('/pushes')).items).toEqual([]);
