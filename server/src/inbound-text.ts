@@ -9,9 +9,10 @@ import {
   SECOND,
   type Conversation,
 } from '@sbm/contract';
-import { readListeners } from './alerts/raise.ts';
+import { listeners, type Listener } from './alerts/raise.ts';
 import { replyIfAway } from './calls/auto-replies.ts';
 import { answersCampaign, countAnswer } from './campaigns/progress.ts';
+import { prepared } from './database/prepared.ts';
 import type { Tx } from './database/tx.ts';
 import { alertOfLead, alertOfText } from './inbox/alerts.ts';
 import { forgetIfDeletedSince } from './inbox/carrier-copies.ts';
@@ -22,13 +23,27 @@ import {
   type InboundText,
 } from './inbox/incoming.ts';
 import { noteTextedConsent } from './inbox/notes.ts';
-import { confirmJob, visitingToday, warnOfCancel } from './schedule/answers.ts';
+import { confirmJob, jobsNear, visitingToday, warnOfCancel, type NearbyJob } from './schedule/answers.ts';
 import { lockSchedule } from './schedule/rows.ts';
 import { claimSlot } from './slot-offers/claims.ts';
 import { decideConsent, forgetUnlessOptedOut } from './texting/consent.ts';
-import { isOnlyQuestion, lastTextSentTo, type SentText } from './texting/sent-texts.ts';
+import { isOnlyQuestion, lastSentTo, lastTextSentTo, type SentText } from './texting/sent-texts.ts';
 
 const HAPPENINGS = { stop: 'stoppedAt', start: 'startedAt' } as const;
+
+interface Background {
+  lastText: SentText | null;
+  jobs: NearbyJob[];
+  team: Listener[];
+}
+
+const readBackground = prepared<{ phone: string; now: string }, Background>('read background of text', (db, param) =>
+  db.selectNoFrom([
+    lastSentTo(param('phone')).as('lastText'),
+    jobsNear(param('phone'), param('now')).as('jobs'),
+    listeners.as('team'),
+  ]),
+);
 
 /** A STOP can arrive after a text that they wrote later, which lets personal replies through again. */
 async function recordLaterText(tx: Tx, conversationId: string, stop: InboundText): Promise<void> {
@@ -97,14 +112,14 @@ export async function receiveText(tx: Tx, text: InboundText): Promise<void> {
   const request = isFromPerson && readConsentRequest(text.body);
   if (request) return receiveConsentRequest(tx, text, request);
 
-  const needsAnswer = isFromPerson && !isReaction(text.body);
-  const [{ conversation, isNewLead }, lastText, visitorIds, team] = await Promise.all([
+  const isOnlyReaction = isReaction(text.body);
+  const needsAnswer = isFromPerson && !isOnlyReaction;
+  const [{ conversation, isNewLead }, [background]] = await Promise.all([
     addInboundMessage(tx, text, { mayBeLead: isFromPerson, needsAnswer }),
-    lastTextSentTo(tx, text.from),
-    visitingToday(tx, text.from),
-    readListeners(tx),
+    readBackground(tx, { phone: text.from, now: tx.now }),
   ]);
-  if (conversation.consent === 'blocked' || (isReaction(text.body) && !isNewLead)) return;
+  const { lastText, jobs, team } = background as Background;
+  if (conversation.consent === 'blocked' || (isOnlyReaction && !isNewLead)) return;
   if (conversation.consent === 'stopped') await decideConsent(tx, text.from, 'wroteAt', text.at);
   // A YES that reaches us late may be older than our last question. Carriers count whole seconds.
   const isAnswer = keyword === 'yes' && lastText && lastText.sentAt < addTime(text.at, SECOND);
@@ -114,6 +129,6 @@ export async function receiveText(tx: Tx, text: InboundText): Promise<void> {
   if (isHandled) return;
   await (isNewLead
     ? alertOfLead(tx, conversation, team)
-    : alertOfText(tx, conversation, { alsoIds: visitorIds, among: team }));
+    : alertOfText(tx, conversation, { alsoIds: visitingToday(tx, jobs), among: team }));
   if (needsAnswer) await replyIfAway(tx, conversation, text.at);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ALERT_EVENT, type Alert } from '@sbm/contract';
 import { sql } from 'kysely';
+import { allAsJson } from '../database/json.ts';
 import { prepared } from '../database/prepared.ts';
 import type { Tx } from '../database/tx.ts';
 import { queuePushes } from './pushes.ts';
@@ -17,20 +18,19 @@ export interface Audience {
 
 export type Listener = Record<Wish | 'hasDevice', boolean> & { id: string };
 
-const findListeners = prepared<object, Listener>('find listeners', (db) =>
-  db
-    .selectFrom('members')
-    .select([
-      'id',
-      'leadAlerts',
-      'unassignedAlerts',
-      sql<boolean>`role = 'owner'`.as('ownerAlerts'),
-      sql<boolean>`exists (select from devices where member_id = members.id)`.as('hasDevice'),
-    ]),
+export const listeners = sql<Listener[]>`(
+  select ${allAsJson<Listener>(['id', 'leadAlerts', 'unassignedAlerts', 'ownerAlerts', 'hasDevice'])}
+  from (
+    select *, role = 'owner' as owner_alerts,
+      exists (select from devices where member_id = members.id) as has_device
+    from members) team)`;
+
+const findListeners = prepared<object, { team: Listener[] }>('find listeners', (db) =>
+  db.selectNoFrom(listeners.as('team')),
 );
 
-export function readListeners(tx: Tx): Promise<Listener[]> {
-  return findListeners(tx, {});
+async function readListeners(tx: Tx): Promise<Listener[]> {
+  return (await findListeners(tx, {})).flatMap(({ team }) => team);
 }
 
 /** Reaches running apps through the log, and the audience's devices by push. */
@@ -39,16 +39,16 @@ export async function raiseAlert(
   { memberIds, wanting, among }: Audience,
   content: Omit<Alert, 'id' | 'memberIds' | 'createdAt'>,
 ): Promise<void> {
-  const listeners = (among ?? (await readListeners(tx))).filter(
+  const alerted = (among ?? (await readListeners(tx))).filter(
     (listener) => memberIds?.includes(listener.id) || (wanting && listener[wanting]),
   );
-  if (listeners.length === 0) return;
+  if (alerted.length === 0) return;
   const alert: Alert = {
     id: randomUUID(),
-    memberIds: listeners.map(({ id }) => id),
+    memberIds: alerted.map(({ id }) => id),
     createdAt: tx.now,
     ...content,
   };
   tx.emit(ALERT_EVENT, alert);
-  if (listeners.some(({ hasDevice }) => hasDevice)) queuePushes(tx, alert);
+  if (alerted.some(({ hasDevice }) => hasDevice)) queuePushes(tx, alert);
 }

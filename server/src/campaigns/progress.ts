@@ -78,7 +78,7 @@ export async function countCampaignTexts(tx: Tx, { texts, changes }: TextsChange
 }
 
 /** A customer's text counts for the campaign whose text was the last that they got. */
-export function answersCampaign(tx: Tx, lastText: SentText | undefined): boolean {
+export function answersCampaign(tx: Tx, lastText: SentText | null): boolean {
   return (
     lastText?.topic === CAMPAIGN_TOPIC && addTime(lastText.sentAt, ANSWERS_COUNT_FOR) >= tx.now
   );
@@ -86,7 +86,7 @@ export function answersCampaign(tx: Tx, lastText: SentText | undefined): boolean
 
 export async function countAnswer(
   tx: Tx,
-  lastText: SentText | undefined,
+  lastText: SentText | null,
   answer: 'replied' | 'optedOut',
 ): Promise<void> {
   if (!lastText || !answersCampaign(tx, lastText)) return;

@@ -1,6 +1,9 @@
 import type { Entity, Kind } from '@sbm/contract';
 import {
+  isExpression,
   sql,
+  type AliasedRawBuilder,
+  type Compilable,
   type Expression,
   type ExpressionBuilder,
   type Insertable,
@@ -10,8 +13,9 @@ import {
   type UpdateObject,
 } from 'kysely';
 import { notFound } from '../core/refusal.ts';
-import { prepared } from './prepared.ts';
-import type { Tables } from './tables.ts';
+import { asJson } from './json.ts';
+import { prepared, preparedWrite } from './prepared.ts';
+import type { Db, Tables } from './tables.ts';
 import type { Tx } from './tx.ts';
 
 export type Where<Name extends keyof Tables> = (
@@ -22,6 +26,8 @@ export type Where<Name extends keyof Tables> = (
 export interface EntityTable<Name extends keyof Tables, E extends Entity> {
   kind: Kind<E>;
   columns: (keyof E & keyof Tables[Name] & string)[];
+  /** The whole entity as one column, named `entity`. */
+  whole: AliasedRawBuilder<E, 'entity'>;
   select(tx: Tx): SelectQueryBuilder<Tables, Name, E>;
   find(tx: Tx, id: string): Promise<E | undefined>;
   /** Refuses with a 404 if there is none. */
@@ -51,6 +57,12 @@ const LARGE_EVENT = 32_000;
 
 export const nextVersion = sql<number>`version + 1`;
 
+/** False if any of them is SQL, or a function that builds some. */
+function arePlain(values: object): values is Record<string, unknown> {
+  const isSql = (value: unknown): boolean => typeof value === 'function' || isExpression(value);
+  return !isSql(values) && !Object.values(values).some(isSql);
+}
+
 export function entityTable<Name extends keyof Tables, E extends Entity>(
   name: Name,
   kind: Kind<E>,
@@ -79,34 +91,57 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
     return untyped(tx).selectFrom(table).select(kind.fields) as never;
   }
 
-  const readById = prepared<{ id: string }, E>(`read from ${table}`, (db, param) =>
-    select({ db }).where(hasId(param('id'))),
+  const whole = asJson<object>(kind.fields).as('entity');
+  type Whole = { entity: object };
+  type ReturnsWhole = Compilable<Whole> & { execute(): Promise<Whole[]> };
+  const entitiesOf = (rows: Whole[]): E[] => rows.map(({ entity }) => entity as E);
+
+  const readById = prepared<{ id: string }, Whole>(`read from ${table}`, (db, param) =>
+    untyped({ db }).selectFrom(table).select(whole).where(hasId(param('id'))),
   );
-  const lockById = prepared<{ id: string }, E>(`lock in ${table}`, (db, param) =>
-    select({ db })
-      .where(hasId(param('id')))
-      .forNoKeyUpdate(),
+  const lockById = prepared<{ id: string }, Whole>(`lock in ${table}`, (db, param) =>
+    untyped({ db }).selectFrom(table).select(whole).where(hasId(param('id'))).forNoKeyUpdate(),
   );
 
-  async function insert(tx: Tx, values: object[], skipExisting: boolean): Promise<E[]> {
-    if (values.length === 0) return [];
-    const rows = await untyped(tx)
-      .insertInto(table)
-      .values(values)
-      .$if(skipExisting, (query) => query.onConflict((conflict) => conflict.doNothing()))
-      .returning(kind.fields)
-      .execute();
-    return announced(tx, kind.events.created, rows);
+  function inserter(skipExisting: boolean): (tx: Tx, rows: object[]) => Promise<E[]> {
+    const query = (db: Db, values: object): ReturnsWhole =>
+      untyped({ db })
+        .insertInto(table)
+        .values(values)
+        .$if(skipExisting, (insert) => insert.onConflict((conflict) => conflict.doNothing()))
+        .returning(whole);
+    const insertOne = preparedWrite(`insert ${skipExisting ? 'new ' : ''}into ${table}`, query);
+
+    return async (tx, rows) => {
+      const [first] = rows;
+      if (!first) return [];
+      const isOne = rows.length === 1 && arePlain(first);
+      const added = await (isOne ? insertOne(tx, first, {}) : query(tx.db, rows).execute());
+      return announced(tx, kind.events.created, entitiesOf(added));
+    };
   }
+  const [insertAll, insertNew] = [inserter(false), inserter(true)];
 
-  async function updateWhere(tx: Tx, where: Where<Name>, changes: object): Promise<E[]> {
-    const rows = await untyped(tx)
+  function updating(db: Db, where: Where<Name>, changes: object): ReturnsWhole {
+    return untyped({ db })
       .updateTable(table)
       .set({ ...changes, version: nextVersion })
       .where(where as never)
-      .returning(kind.fields)
-      .execute();
-    return announced(tx, kind.events.updated, rows);
+      .returning(whole);
+  }
+  const updateById = preparedWrite<{ id: string }, Whole>(`update ${table}`, (db, changes, param) =>
+    updating(db, hasId(param('id')), changes),
+  );
+
+  async function updateWhere(tx: Tx, where: Where<Name>, changes: object): Promise<E[]> {
+    const rows = await updating(tx.db, where, changes).execute();
+    return announced(tx, kind.events.updated, entitiesOf(rows));
+  }
+
+  async function update(tx: Tx, id: string, changes: object): Promise<E> {
+    if (!arePlain(changes)) return only(await updateWhere(tx, hasId(id), changes));
+    const rows = await updateById(tx, changes, { id });
+    return only(announced(tx, kind.events.updated, entitiesOf(rows)));
   }
 
   async function deleteWhere(tx: Tx, where: Where<Name>): Promise<E[]> {
@@ -122,14 +157,15 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
   return {
     kind,
     columns: kind.fields as EntityTable<Name, E>['columns'],
+    whole: whole as AliasedRawBuilder<E, 'entity'>,
     select,
-    find: async (tx, id) => (await readById(tx, { id }))[0],
-    get: async (tx, id) => only(await readById(tx, { id })),
-    lock: async (tx, id) => only(await lockById(tx, { id })),
-    insert: async (tx, values) => only(await insert(tx, [values], false)),
-    insertAll: (tx, values) => insert(tx, values, false),
-    insertNew: (tx, values) => insert(tx, values, true),
-    update: async (tx, id, changes) => only(await updateWhere(tx, hasId(id), changes)),
+    find: async (tx, id) => entitiesOf(await readById(tx, { id }))[0],
+    get: async (tx, id) => only(entitiesOf(await readById(tx, { id }))),
+    lock: async (tx, id) => only(entitiesOf(await lockById(tx, { id }))),
+    insert: async (tx, values) => only(await insertAll(tx, [values])),
+    insertAll,
+    insertNew,
+    update,
     updateWhere,
     delete: async (tx, id) => only(await deleteWhere(tx, hasId(id))),
     deleteWhere,

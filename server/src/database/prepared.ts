@@ -9,7 +9,7 @@ class Placeholder<Params> {
   constructor(readonly name: keyof Params) {}
 }
 
-type Param<Params> = <Name extends keyof Params>(name: Name) => RawBuilder<Params[Name]>;
+export type Param<Params> = <Name extends keyof Params>(name: Name) => RawBuilder<Params[Name]>;
 
 const compilerOnly = createDb({
   connect: () => Promise.reject(new Error('This query builder only compiles')),
@@ -17,9 +17,13 @@ const compilerOnly = createDb({
 });
 
 /** Queries that are sent together fail together. The first one's error, say a deadlock, must win. */
-async function failAfterCause(error: unknown): Promise<never> {
+async function failAfterCause(error: Error): Promise<never> {
   if (followsFailure(error)) await setImmediate();
   throw error;
+}
+
+function toCamelCase(name: string): string {
+  return name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 }
 
 /** A transaction, or the owning login's pool. */
@@ -27,36 +31,67 @@ export interface Connected {
   client: Pick<pg.Pool, 'query'>;
 }
 
+export type Prepared<Params, Row> = (on: Connected, params: Params) => Promise<Row[]>;
+
+type Build<Params, Row> = (db: Db, param: Param<Params>) => Compilable<Row> | RawBuilder<Row>;
+
 /**
  * For the queries behind every request and every text: built once, and planned once per connection.
- * `name` must be unique.
+ * It is sent as it is called, so those of one tick share a round trip. `name` must be unique.
  */
 export function prepared<Params, Row>(
   name: string,
-  build: (db: Db, param: Param<Params>) => Compilable<Row>,
-): (on: Connected, params: Params) => Promise<Row[]> {
-  const query = build(compilerOnly, (key) => sql`${new Placeholder<Params>(key)}`).compile();
-  let fieldNames: string[] | undefined;
+  build: Build<Params, Row>,
+): Prepared<Params, Row> {
+  const built = build(compilerOnly, (key) => sql`${new Placeholder<Params>(key)}`);
+  const { sql: text, parameters } = built.compile(compilerOnly);
+  // The driver copies a query's own properties, slowly, on every call. Inherited ones cost nothing.
+  const statement = Object.create({ name, text, rowMode: 'array' }) as pg.QueryArrayConfig;
+  let fields: string[] | undefined;
 
-  return async ({ client }, params) => {
-    const values = query.parameters.map((value) =>
-      value instanceof Placeholder ? params[value.name as keyof Params] : value,
-    );
-    const result = await client
-      .query<unknown[]>({
-        name,
-        text: query.sql,
-        values,
-        rowMode: 'array',
-      })
-      .catch(failAfterCause);
-    const fields = (fieldNames ??= result.fields.map((column) =>
-      column.name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()),
-    ));
+  function toRows(result: pg.QueryArrayResult<unknown[]>): Row[] {
+    const names = (fields ??= result.fields.map((column) => toCamelCase(column.name)));
     return result.rows.map((columns) => {
       const row: Record<string, unknown> = {};
-      fields.forEach((field, index) => (row[field] = columns[index]));
+      names.forEach((field, index) => (row[field] = columns[index]));
       return row as Row;
     });
+  }
+
+  return ({ client }, params) => {
+    const values = parameters.map((value) =>
+      value instanceof Placeholder ? params[value.name as keyof Params] : value,
+    );
+    return client.query<unknown[]>(statement, values).then(toRows, failAfterCause);
+  };
+}
+
+type Values = Record<string, unknown>;
+
+/** An insert or an update that is prepared once for each set of columns that it is given. */
+export function preparedWrite<Params extends object, Row>(
+  name: string,
+  build: (db: Db, values: Record<string, RawBuilder<unknown>>, param: Param<Params>) => Compilable<Row>,
+): (on: Connected, values: Values, params: Params) => Promise<Row[]> {
+  const statements = new Map<string, Prepared<Values, Row>>();
+  const paramKey = (key: PropertyKey): string => `$${String(key)}`;
+
+  return (on, values, params) => {
+    const columns = Object.keys(values).filter((column) => values[column] !== undefined);
+    const key = columns.join();
+    let statement = statements.get(key);
+    if (!statement) {
+      statement = prepared<Values, Row>(`${name} ${statements.size}`, (db, param) =>
+        build(
+          db,
+          Object.fromEntries(columns.map((column) => [column, param(column)])),
+          (other) => param(paramKey(other)) as never,
+        ),
+      );
+      statements.set(key, statement);
+    }
+    const all = { ...values };
+    for (const [other, value] of Object.entries(params)) all[paramKey(other)] = value;
+    return statement(on, all);
   };
 }

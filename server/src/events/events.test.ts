@@ -60,8 +60,9 @@ test('an event whose wake-up was lost arrives by the slow poll', async () => {
   const team = await createTeam(server);
   const { events } = await listen(team.owner);
   await server.sql(
-    `select enter_business('${team.business.id}', null, current_user || '_restricted', null);
-     select append_events('{quiet}', '[{}]', now(), false)`,
+    `with counter as (update event_counters set seq = seq + 1 where business_id = $1 returning seq)
+     insert into events select $1, seq, 'quiet', '{}', now() from counter`,
+    [team.business.id],
   );
   await expect.poll(() => events).toMatchObject([{ type: 'quiet' }]);
 });

@@ -49,7 +49,7 @@ function unlessBlocked<Value>(column: string, value: RawBuilder<unknown>): RawBu
   return sql`case consent when 'blocked' then ${sql.ref(column)} else ${value} end`;
 }
 
-const addToThread = prepared<News, Conversation & { position: number }>(
+const addToThread = prepared<News, { entity: Conversation; position: number }>(
   'add to thread',
   (db, param) =>
     db
@@ -71,7 +71,7 @@ const addToThread = prepared<News, Conversation & { position: number }>(
             lastInboundId: param('id'),
           })
           .where('contactPhone', '=', param('phone'))
-          .returning(conversations.columns),
+          .returning(['id', conversations.whole]),
       )
       .with('added', (query) => {
         const columns = [
@@ -92,7 +92,7 @@ const addToThread = prepared<News, Conversation & { position: number }>(
           .returning('position');
       })
       .selectFrom(['thread', 'added'])
-      .selectAll(),
+      .select(['entity', 'position']),
 );
 
 /** Adds a customer's text or call to their thread, and opens it. Only an unknown number becomes a lead. */
@@ -129,12 +129,14 @@ export async function addInboundMessage(
   if (!added) {
     const { contact, isNew } = await ensureContact(tx, phone);
     isNewLead = isNew && mayBeLead && contact.consent !== 'blocked';
-    await addMissingConversations(tx, [contact]);
-    [added] = await addToThread(tx, { ...news, leadAt: isNewLead ? tx.now : null });
+    [, [added]] = await Promise.all([
+      addMissingConversations(tx, [contact]),
+      addToThread(tx, { ...news, leadAt: isNewLead ? tx.now : null }),
+    ]);
   }
   if (!added) throw new Error('The conversation of a locked contact is missing');
 
-  const { position, ...conversation } = added;
+  const { position, entity: conversation } = added;
   const message: Message = { conversationId: conversation.id, position, ...content };
   tx.emit(conversationKind.events.updated, conversation);
   tx.emit(messageKind.events.created, message);

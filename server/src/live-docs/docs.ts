@@ -111,19 +111,12 @@ export async function shareLiveDoc(tx: Tx, actor: Actor, { jobId }: AJob): Promi
 /** Ends the links to these jobs' docs, and takes back the texts that still wait to bring them. */
 export async function withdrawDocLinks(tx: Tx, jobs: Job[]): Promise<void> {
   const contactIds = jobs.map(({ contactId }) => contactId);
-  await tx.db
-    .updateTable('links')
-    .set({ expiresAt: tx.now })
-    .where('expiresAt', 'is', null)
-    .where('page', '=', DOC_PAGE)
-    .where(isOneOf('contactId', contactIds))
-    .where(isOneOf('subjectId', idsOf(jobs)))
-    .execute();
+  await endLinks(tx, DOC_PAGE, contactIds, idsOf(jobs));
   await withdrawTexts(tx, isAbout(idsOf(jobs), DOC_TOPIC), 'The link was withdrawn.');
 }
 
 export async function unshareDocsOf(tx: Tx, contactId: string): Promise<void> {
-  const jobIds = await endLinks(tx, DOC_PAGE, contactId);
+  const jobIds = await endLinks(tx, DOC_PAGE, [contactId]);
   await liveDocs.updateWhere(tx, isOneOf('id', jobIds), { linkUrl: null });
 }
 

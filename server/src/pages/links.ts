@@ -1,5 +1,6 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { randomCode } from '../core/secrets.ts';
+import { isOneOf } from '../database/entity-table.ts';
 import type { Owned, Tables } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
 
@@ -39,12 +40,19 @@ export async function createLink(tx: Tx, link: NewLink): Promise<string> {
   return (await createLinks(tx, [link])).join();
 }
 
-/** Ends a contact's links to one kind of page, and answers with the ids of what they showed. */
-export async function endLinks(tx: Tx, page: string, contactId: string): Promise<string[]> {
+/** Ends these contacts' links to one kind of page, and answers with the ids of what they showed. */
+export async function endLinks(
+  tx: Tx,
+  page: string,
+  contactIds: string[],
+  onlySubjectIds?: string[],
+): Promise<string[]> {
   const ended = await tx.db
     .updateTable('links')
     .set({ expiresAt: tx.now })
-    .where((eb) => eb.and({ page, contactId, expiresAt: null }))
+    .where((eb) => eb.and({ page, expiresAt: null }))
+    .where(isOneOf('contactId', contactIds))
+    .where(onlySubjectIds ? isOneOf('subjectId', onlySubjectIds)() : sql.lit(true))
     .returning('subjectId')
     .execute();
   return ended.map(({ subjectId }) => subjectId);

@@ -4,8 +4,11 @@ import {
   nameOrNumber,
   type CheckedInput,
   type RouteOutput,
+  type Payment,
 } from '@sbm/contract';
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
+import { readInBatches } from '../database/batches.ts';
+import type { Tables } from '../database/tables.ts';
 import type { CsvRow } from '../core/csv.ts';
 import type { InBusiness, Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
@@ -77,44 +80,42 @@ const HEADER = [
   'Reference',
 ];
 
+type Entry = Selectable<Tables['ledger']> &
+  Pick<Payment, 'contactName' | 'contactPhone' | 'description'>;
+
 export async function* ledgerRows(
   inBusiness: InBusiness,
   { from, to }: Period,
 ): AsyncGenerator<CsvRow> {
+  const timeZone = await inBusiness((tx) => Promise.resolve(tx.business.timeZone));
+  const entries = readInBatches<Entry>(inBusiness, ({ db }, last) =>
+    db
+      .selectFrom('ledger')
+      .innerJoin('payments', 'payments.id', 'paymentId')
+      .selectAll('ledger')
+      .select(['contactName', 'contactPhone', 'description'])
+      .where(sql<boolean>`(at, position) > (${last?.at ?? from}, ${last?.position ?? 0})`)
+      .where('at', '<', to)
+      .orderBy('at')
+      .orderBy('position')
+      .limit(1000)
+      .execute(),
+  );
   yield HEADER;
-  let after = { at: from, position: 0 };
-  for (;;) {
-    const { entries, timeZone } = await inBusiness(async (tx) => ({
-      timeZone: tx.business.timeZone,
-      entries: await tx.db
-        .selectFrom('ledger')
-        .innerJoin('payments', 'payments.id', 'paymentId')
-        .selectAll('ledger')
-        .select(['contactName', 'contactPhone', 'description'])
-        .where(sql<boolean>`(at, position) > (${after.at}, ${after.position})`)
-        .where('at', '<', to)
-        .orderBy('at')
-        .orderBy('position')
-        .limit(1000)
-        .execute(),
-    }));
-    if (entries.length === 0) return;
-    for (const entry of entries) {
-      const { date, time } = toWallClock(entry.at, timeZone);
-      const customer = nameOrNumber(entry.contactName, entry.contactPhone) || 'Deleted contact';
-      yield [
-        date,
-        time,
-        KINDS[entry.kind],
-        paymentMethodLabels[entry.method],
-        entry.amountCents / 100,
-        entry.currency,
-        customer,
-        entry.description,
-        entry.byName,
-        entry.paymentId,
-      ];
-      after = entry;
-    }
+  for await (const entry of entries) {
+    const { date, time } = toWallClock(entry.at, timeZone);
+    const customer = nameOrNumber(entry.contactName, entry.contactPhone) || 'Deleted contact';
+    yield [
+      date,
+      time,
+      KINDS[entry.kind],
+      paymentMethodLabels[entry.method],
+      entry.amountCents / 100,
+      entry.currency,
+      customer,
+      entry.description,
+      entry.byName,
+      entry.paymentId,
+    ];
   }
 }

@@ -1,15 +1,15 @@
 // What a customer's text means for their jobs.
 import {
   addTime,
-  DAY,
   isAhead,
   REMINDER_TOPIC,
   toWallClock,
   type Conversation,
   type Job,
 } from '@sbm/contract';
+import { sql, type RawBuilder } from 'kysely';
 import { raiseAlert } from '../alerts/raise.ts';
-import { prepared } from '../database/prepared.ts';
+import { allAsJson } from '../database/json.ts';
 import type { Tx } from '../database/tx.ts';
 import { audienceOf } from '../inbox/alerts.ts';
 import { isAbout, withdrawTexts } from '../texting/waiting-texts.ts';
@@ -40,24 +40,20 @@ export async function warnOfCancel(tx: Tx, conversation: Conversation): Promise<
   });
 }
 
-const findNearbyJobs = prepared<
-  { phone: string; from: string; to: string },
-  Pick<Job, 'assigneeId' | 'start' | 'end'>
->('find nearby jobs', (db, param) =>
-  db
-    .selectFrom('jobs')
-    .select(['assigneeId', 'start', 'end'])
-    .where('contactPhone', '=', param('phone'))
-    .where('end', '>', param('from'))
-    .where('start', '<', param('to'))
-    .where('status', '<>', 'cancelled'),
-);
+export type NearbyJob = Pick<Job, 'assigneeId' | 'start' | 'end'>;
 
-/** The members who have a job with this number's owner today. */
-export async function visitingToday(tx: Tx, phone: string): Promise<string[]> {
-  const [from, to] = [addTime(tx.now, -DAY), addTime(tx.now, DAY)];
+/** The jobs of this number's owner within a day of now, which takes in today in any zone. */
+export function jobsNear(phone: RawBuilder<string>, now: RawBuilder<string>): RawBuilder<NearbyJob[]> {
+  return sql`(
+    select ${allAsJson<NearbyJob>(['assigneeId', 'start', 'end'])} from jobs
+    where contact_phone = ${phone} and "end" > ${now}::timestamptz - interval '1 day'
+      and start < ${now}::timestamptz + interval '1 day' and status <> 'cancelled')`;
+}
+
+/** The members who have one of these jobs today. */
+export function visitingToday(tx: Tx, jobs: NearbyJob[]): string[] {
   const dateOf = (instant: string): string => toWallClock(instant, tx.business.timeZone).date;
-  return (await findNearbyJobs(tx, { phone, from, to }))
+  return jobs
     .filter(({ start, end }) => dateOf(start) <= dateOf(tx.now) && dateOf(tx.now) <= dateOf(end))
     .flatMap(({ assigneeId }) => assigneeId ?? []);
 }

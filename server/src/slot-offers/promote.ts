@@ -119,5 +119,5 @@ export async function promoteSlot(
 }
 
 export function endOffersTo(tx: Tx, contactId: string): Promise<unknown> {
-  return endLinks(tx, SLOT_PAGE, contactId);
+  return endLinks(tx, SLOT_PAGE, [contactId]);
 }

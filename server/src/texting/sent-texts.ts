@@ -1,5 +1,5 @@
-import type { NotNull } from 'kysely';
-import { prepared } from '../database/prepared.ts';
+import { sql, type RawBuilder } from 'kysely';
+import { asJson } from '../database/json.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Text } from './texts.ts';
 
@@ -10,21 +10,16 @@ export type SentText = Pick<
   sentAt: string;
 };
 
-const findLastSent = prepared<{ phone: string }, SentText>('find last text sent', (db, param) =>
-  db
-    .selectFrom('texts')
-    .select(['id', 'topic', 'subjectId', 'asks', 'withdrawn', 'expiresAt', 'sentAt'])
-    .where('phone', '=', param('phone'))
-    .where('sentAt', 'is not', null)
-    .orderBy('sentAt', 'desc')
-    .limit((eb) => eb.lit(1))
-    .$narrowType<{ sentAt: NotNull }>(),
-);
-
 /** The newest text of ours that this number has, or may have. */
-export async function lastTextSentTo(tx: Tx, phone: string): Promise<SentText | undefined> {
-  const [last] = await findLastSent(tx, { phone });
-  return last;
+export function lastSentTo(phone: RawBuilder<string>): RawBuilder<SentText | null> {
+  return sql`(
+    select ${asJson<SentText>(['id', 'topic', 'subjectId', 'asks', 'withdrawn', 'expiresAt', 'sentAt'])}
+    from texts where phone = ${phone} and sent_at is not null order by sent_at desc limit 1)`;
+}
+
+export async function lastTextSentTo(tx: Tx, phone: string): Promise<SentText | null> {
+  const query = tx.db.selectNoFrom(lastSentTo(sql.val(phone)).as('text'));
+  return (await query.executeTakeFirstOrThrow()).text;
 }
 
 /** True when a lone YES from this number could answer nothing but this text. */

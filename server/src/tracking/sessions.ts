@@ -172,7 +172,7 @@ export function stopSharingOf(tx: Tx, member: Pick<Member, 'id'>): Promise<void>
 }
 
 export async function endTripsShownTo(tx: Tx, contactId: string): Promise<void> {
-  await endSessions(tx, isOneOf('id', await endLinks(tx, TRACKING_PAGE, contactId)));
+  await endSessions(tx, isOneOf('id', await endLinks(tx, TRACKING_PAGE, [contactId])));
 }
 
 export const endExpiredSession = endInTime.runs((tx, { sessionId }) =>

@@ -8,7 +8,7 @@ import { liveDocs } from '../../live-docs/docs.ts';
 import { ledgerRows } from '../../payments/books.ts';
 import { members } from '../../team/members.ts';
 import { savedReplies } from '../../templates/saved-replies.ts';
-import { readById } from './batches.ts';
+import { readById } from '../../database/batches.ts';
 import * as sheets from './sheets.ts';
 
 interface ArchivedFile {

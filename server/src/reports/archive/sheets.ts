@@ -13,7 +13,7 @@ import type { CsvRow } from '../../core/csv.ts';
 import type { InBusiness } from '../../database/tx.ts';
 import { paymentRequests } from '../../payments/tables.ts';
 import { allSeries, jobs } from '../../schedule/tables.ts';
-import { NO_ID, readById, readInBatches } from './batches.ts';
+import { NO_ID, readById, readInBatches } from '../../database/batches.ts';
 
 export interface Source {
   inBusiness: InBusiness;

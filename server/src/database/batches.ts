@@ -1,4 +1,4 @@
-import type { InBusiness, Tx } from '../../database/tx.ts';
+import type { InBusiness, Tx } from './tx.ts';
 
 /** Sorts before every id. */
 export const NO_ID = '00000000-0000-0000-0000-000000000000';
