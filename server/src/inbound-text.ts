@@ -1,29 +1,34 @@
 import {
   addTime,
-  asKeyword,
-  isBareStop,
-  isReaction,
   isTextable,
-  readConsentRequest,
+  readMeaning,
   REMINDER_TOPIC,
   SECOND,
   type Conversation,
+  type TextMeaning,
 } from '@sbm/contract';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { listeners, type Listener } from './alerts/raise.ts';
 import { replyIfAway } from './calls/auto-replies.ts';
 import { answersCampaign, countAnswer } from './campaigns/progress.ts';
-import { prepared } from './database/prepared.ts';
 import type { Tx } from './database/tx.ts';
 import { alertOfLead, alertOfText } from './inbox/alerts.ts';
 import { forgetIfDeletedSince } from './inbox/carrier-copies.ts';
 import {
   addInboundMessage,
+  inboundAdder,
   markHandled,
   textsReceivedAfter,
   type InboundText,
 } from './inbox/incoming.ts';
 import { noteTextedConsent } from './inbox/notes.ts';
-import { confirmJob, jobsNear, visitingToday, warnOfCancel, type NearbyJob } from './schedule/answers.ts';
+import {
+  confirmJob,
+  jobsNear,
+  visitingToday,
+  warnOfCancel,
+  type NearbyJob,
+} from './schedule/answers.ts';
 import { lockSchedule } from './schedule/rows.ts';
 import { claimSlot } from './slot-offers/claims.ts';
 import { decideConsent, forgetUnlessOptedOut } from './texting/consent.ts';
@@ -37,18 +42,17 @@ interface Background {
   team: Listener[];
 }
 
-const readBackground = prepared<{ phone: string; now: string }, Background>('read background of text', (db, param) =>
-  db.selectNoFrom([
-    lastSentTo(param('phone')).as('lastText'),
-    jobsNear(param('phone'), param('now')).as('jobs'),
-    listeners.as('team'),
-  ]),
+const addText = inboundAdder<Background>('add text', (phone, now) =>
+  jsonBuildObject({ lastText: lastSentTo(phone), jobs: jobsNear(phone, now), team: listeners }),
 );
 
 /** A STOP can arrive after a text that they wrote later, which lets personal replies through again. */
 async function recordLaterText(tx: Tx, conversationId: string, stop: InboundText): Promise<void> {
   const later = await textsReceivedAfter(tx, conversationId, stop.at);
-  const wrote = later.find(({ body }) => !readConsentRequest(body) && !isReaction(body));
+  const wrote = later.find(({ body }) => {
+    const { request, isReaction } = readMeaning(body);
+    return !request && !isReaction;
+  });
   if (wrote) await decideConsent(tx, stop.from, 'wroteAt', wrote.createdAt);
 }
 
@@ -56,6 +60,7 @@ async function receiveConsentRequest(
   tx: Tx,
   text: InboundText,
   request: 'stop' | 'start',
+  { keyword, isBareStop }: TextMeaning,
 ): Promise<void> {
   const changedTo = await decideConsent(tx, text.from, HAPPENINGS[request], text.at);
   const { conversation } = await addInboundMessage(tx, text, {
@@ -68,15 +73,14 @@ async function receiveConsentRequest(
   const lastText = await lastTextSentTo(tx, text.from);
   await countAnswer(tx, lastText, 'optedOut');
   if (conversation.consent === 'blocked') return;
-  if (asKeyword(text.body) === 'cancel') await warnOfCancel(tx, conversation);
+  if (keyword === 'cancel') await warnOfCancel(tx, conversation);
   // "Stop texting me and call" wants a person. A campaign counts its own opt-outs.
-  if (!isBareStop(text.body) && !answersCampaign(tx, lastText))
-    await alertOfText(tx, conversation, {});
+  if (!isBareStop && !answersCampaign(tx, lastText)) await alertOfText(tx, conversation, {});
 }
 
 /** Of a deleted contact's text, only what it means for their opt-out is kept. */
 async function keepOnlyConsent(tx: Tx, { from, body, at }: InboundText): Promise<void> {
-  const request = isTextable(from) && readConsentRequest(body);
+  const request = isTextable(from) && readMeaning(body).request;
   if (!request) return;
   await decideConsent(tx, from, HAPPENINGS[request], at);
   await forgetUnlessOptedOut(tx, [from]);
@@ -104,22 +108,20 @@ async function receiveYes(tx: Tx, conversation: Conversation, asked: SentText): 
 export async function receiveText(tx: Tx, text: InboundText): Promise<void> {
   if (text.at < tx.now && (await forgetIfDeletedSince(tx, text))) return keepOnlyConsent(tx, text);
 
-  const keyword = text.files?.length ? '' : asKeyword(text.body);
+  const meaning = readMeaning(text.body);
+  const keyword = text.files?.length ? '' : meaning.keyword;
   // These may change a job, and the schedule's lock comes before the conversation's.
   if (keyword === 'yes' || keyword === 'cancel') await lockSchedule(tx);
 
   const isFromPerson = isTextable(text.from);
-  const request = isFromPerson && readConsentRequest(text.body);
-  if (request) return receiveConsentRequest(tx, text, request);
+  if (isFromPerson && meaning.request)
+    return receiveConsentRequest(tx, text, meaning.request, meaning);
 
-  const isOnlyReaction = isReaction(text.body);
-  const needsAnswer = isFromPerson && !isOnlyReaction;
-  const [{ conversation, isNewLead }, [background]] = await Promise.all([
-    addInboundMessage(tx, text, { mayBeLead: isFromPerson, needsAnswer }),
-    readBackground(tx, { phone: text.from, now: tx.now }),
-  ]);
-  const { lastText, jobs, team } = background as Background;
-  if (conversation.consent === 'blocked' || (isOnlyReaction && !isNewLead)) return;
+  const needsAnswer = isFromPerson && !meaning.isReaction;
+  const arrival = await addText(tx, text, { mayBeLead: isFromPerson, needsAnswer });
+  const { conversation, isNewLead } = arrival;
+  const { lastText, jobs, team } = arrival.background;
+  if (conversation.consent === 'blocked' || (meaning.isReaction && !isNewLead)) return;
   if (conversation.consent === 'stopped') await decideConsent(tx, text.from, 'wroteAt', text.at);
   // A YES that reaches us late may be older than our last question. Carriers count whole seconds.
   const isAnswer = keyword === 'yes' && lastText && lastText.sentAt < addTime(text.at, SECOND);

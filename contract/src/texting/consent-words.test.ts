@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readConsentRequest } from './consent-words.ts';
+import { readMeaning } from './consent-words.ts';
 
-const misread = (bodies, meaning) => bodies.filter((body) => readConsentRequest(body) !== meaning);
+const misread = (bodies, meaning) => bodies.filter((body) => readMeaning(body).request !== meaning);
 
 test('a keyword counts in any letter case, with any signs around it', () => {
   const stops = [
@@ -21,7 +21,7 @@ test('a keyword counts in any letter case, with any signs around it', () => {
   const word = fc.mixedCase(fc.constantFrom(...stops, 'start', 'unstop'));
   fc.assert(
     fc.property(signs, word, signs, (before, typed, after) => {
-      expect(readConsentRequest(before + typed + after)).toBe(
+      expect(readMeaning(before + typed + after).request).toBe(
         stops.includes(typed.toLowerCase()) ? 'stop' : 'start',
       );
     }),

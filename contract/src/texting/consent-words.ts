@@ -4,15 +4,6 @@ import { foldText } from '../core/text.ts';
 const REACTION =
   /^(?:(?:Liked|Loved|Disliked|Laughed at|Emphasi[sz]ed|Questioned|Reacted .{1,16} to|Removed .{1,24} from)\s(?:[“"][^]*[”"]|an? (?:image|attachment|movie))|[^\p{L}\p{N}]{1,24}to\s[“"][^]*[”"])$/u;
 
-export function isReaction(body: string): boolean {
-  return REACTION.test(body.replace(/\p{Cf}/gu, '').trim());
-}
-
-/** The text as one word, if it is one: without case, spaces or punctuation. */
-export function asKeyword(body: string): string {
-  return foldText(body).replace(/ /g, '');
-}
-
 const STOP_WORDS = ['stop', 'stopall', 'unsubscribe', 'cancel', 'end', 'quit', 'revoke', 'optout'];
 const START_WORDS = ['start', 'unstop'];
 
@@ -55,30 +46,46 @@ const LIMITED = new RegExp(
     '(?:before|after|until|till|during|while|when|if|at|on|so|about|today|tonight|tomorrow|the|my|him|her)\\b',
 );
 
-function asksToStop(folded: string): boolean {
-  return [...folded.matchAll(PLAIN_REQUESTS)].some(
+function asksToStop(sentence: string): boolean {
+  // `matchAll` compiles its own copy of the pattern, which most texts can be spared.
+  if (sentence.search(PLAIN_REQUESTS) < 0) return false;
+  return [...sentence.matchAll(PLAIN_REQUESTS)].some(
     ({ 0: request, index }) =>
-      !TAKEN_BACK.test(folded.slice(0, index)) &&
-      !LIMITED.test(folded.slice(index + request.length)),
+      !TAKEN_BACK.test(sentence.slice(0, index)) &&
+      !LIMITED.test(sentence.slice(index + request.length)),
   );
 }
 
 function isSureStop(sentence: string): boolean {
-  return SURE_STOP.test(asKeyword(foldText(sentence).replace(PADDING, '')));
+  return SURE_STOP.test(sentence.replace(PADDING, '').replace(/ /g, ''));
 }
 
-/** An opt-out that says nothing else. */
-export function isBareStop(body: string): boolean {
-  return STOP_WORDS.includes(asKeyword(body)) || isSureStop(body);
-}
-
-/** Whether a customer's text asks us to stop texting them, or to start again. */
-export function readConsentRequest(body: string): 'stop' | 'start' | null {
-  if (START_WORDS.includes(asKeyword(body))) return 'start';
-  if (isBareStop(body)) return 'stop';
-  if (isReaction(body)) return null;
-  const sentences = body.split(/[.!?\n]+/).filter((sentence) => /\p{L}/u.test(sentence));
+function holdsStop(body: string): boolean {
+  const sentences = body
+    .split(/[.!?\n]+/)
+    .filter((sentence) => /\p{L}/u.test(sentence))
+    .map(foldText);
   // "Wrong number. STOP" ends with it; "Stop! That's the wrong house" does not.
-  if (isSureStop(sentences.at(-1) ?? '')) return 'stop';
-  return sentences.map(foldText).some(asksToStop) ? 'stop' : null;
+  return isSureStop(sentences.at(-1) ?? '') || sentences.some(asksToStop);
+}
+
+export interface TextMeaning {
+  /** The text as one word, if it is one: without case, spaces or punctuation. */
+  keyword: string;
+  isReaction: boolean;
+  /** It asks us to stop texting them, or to start again. */
+  request: 'stop' | 'start' | null;
+  /** An opt-out that says nothing else. */
+  isBareStop: boolean;
+}
+
+/** What a customer's text says by its words alone. */
+export function readMeaning(body: string): TextMeaning {
+  const folded = foldText(body);
+  const keyword = folded.replace(/ /g, '');
+  const isReaction = REACTION.test(body.replace(/\p{Cf}/gu, '').trim());
+  const isBareStop = STOP_WORDS.includes(keyword) || isSureStop(folded);
+  const isStop = isBareStop || (!isReaction && holdsStop(body));
+  const request = START_WORDS.includes(keyword) ? 'start' : isStop ? 'stop' : null;
+  return { keyword, isReaction, request, isBareStop };
 }

@@ -41,7 +41,7 @@ export async function openCall(
   call: Partial<Selectable<Tables['calls']>> & { id: string },
 ): Promise<void> {
   await tx.db.insertInto('calls').values(call).execute();
-  await closeCall.enqueue(tx, { callId: call.id }, addTime(tx.now, LONGEST_RING));
+  closeCall.enqueue(tx, { callId: call.id }, addTime(tx.now, LONGEST_RING));
 }
 
 /** The lock of its conversation guards a call. */

@@ -81,6 +81,6 @@ export const closeForgottenCall = closeCall.runs(async (tx, { callId }) => {
   const call = await lockCall(tx, 'id', callId);
   await endUnanswered(tx, call);
   const surelyOverAt = addTime(call.entry.createdAt, LONGEST_CALL);
-  if (surelyOverAt > tx.now) await closeCall.enqueue(tx, { callId }, surelyOverAt);
+  if (surelyOverAt > tx.now) closeCall.enqueue(tx, { callId }, surelyOverAt);
   else await tx.db.deleteFrom('calls').where('id', '=', callId).execute();
 });

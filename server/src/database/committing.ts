@@ -33,7 +33,10 @@ function eventsToLog({ events, forgetsEarlierEvents }: Unwritten): LoggedEvent[]
 }
 
 // The counter's lock lasts until the commit, so the log has no gaps.
-const appendEvents = prepared<{ count: number; types: string[]; payloads: string; at: string }, object>(
+const appendEvents = prepared<
+  { count: number; types: string[]; payloads: string; at: string },
+  object
+>(
   'append events',
   (_db, param) => sql<object>`
     with counter as (update event_counters set seq = seq + ${param('count')} returning seq)
@@ -48,8 +51,6 @@ const keepOnlyLastEvents = prepared<{ count: number }, object>(
     delete from events where seq <= (select seq from event_counters) - ${param('count')}`,
 );
 
-const commitNow = prepared<object, object>('commit', () => sql<object>`commit`);
-
 /** All is sent before this returns, so the lock on the event counter never waits for this process. */
 export function commit(tx: Tx, unwritten: Unwritten): Promise<unknown> {
   const sent = unwritten.lastWrites.map((write) => write());
@@ -61,5 +62,5 @@ export function commit(tx: Tx, unwritten: Unwritten): Promise<unknown> {
     sent.push(appendEvents(tx, { count, types, payloads, at: tx.now }));
     if (unwritten.forgetsEarlierEvents) sent.push(keepOnlyLastEvents(tx, { count }));
   }
-  return Promise.all([...sent, commitNow(tx, {})]);
+  return Promise.all([...sent, tx.client.query('commit')]);
 }

@@ -1,6 +1,6 @@
 // How every action starts: find the business, take the key, give up the owning login's rights.
 import { businessKind, type Business } from '@sbm/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { asJson } from './json.ts';
 import { prepared, type Connected, type Prepared } from './prepared.ts';
 import type { Scope } from './tx.ts';
@@ -18,12 +18,12 @@ export interface Entered {
 
 function entering(by: 'id' | 'phoneNumber', withKey: boolean): Prepared<Wanted, Entered> {
   return prepared<Wanted, Entered>(`enter by ${by}${withKey ? ' and key' : ''}`, (_db, param) => {
-    const takeKey = sql`, taken as (
+    const takeKey = (): RawBuilder<unknown> => sql`, taken as (
       insert into write_keys (business_id, key) select id, ${param('key')} from found
       on conflict do nothing returning key)`;
     return sql<Entered>`
       with found as (select * from businesses where ${sql.ref(by)} = ${param('value')})
-      ${withKey ? takeKey : sql``}
+      ${withKey ? takeKey() : sql``}
       select ${asJson(businessKind.fields)} as business,
         ${withKey ? sql`not exists (table taken)` : sql`false`} as is_repeat,
         set_config('app.business_id', id::text, true) || set_config('role', ${param('role')}, true)

@@ -97,10 +97,17 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
   const entitiesOf = (rows: Whole[]): E[] => rows.map(({ entity }) => entity as E);
 
   const readById = prepared<{ id: string }, Whole>(`read from ${table}`, (db, param) =>
-    untyped({ db }).selectFrom(table).select(whole).where(hasId(param('id'))),
+    untyped({ db })
+      .selectFrom(table)
+      .select(whole)
+      .where(hasId(param('id'))),
   );
   const lockById = prepared<{ id: string }, Whole>(`lock in ${table}`, (db, param) =>
-    untyped({ db }).selectFrom(table).select(whole).where(hasId(param('id'))).forNoKeyUpdate(),
+    untyped({ db })
+      .selectFrom(table)
+      .select(whole)
+      .where(hasId(param('id')))
+      .forNoKeyUpdate(),
   );
 
   function inserter(skipExisting: boolean): (tx: Tx, rows: object[]) => Promise<E[]> {

@@ -5,10 +5,6 @@ import { createDb } from './connection.ts';
 import { followsFailure } from './errors.ts';
 import type { Db } from './tables.ts';
 
-class Placeholder<Params> {
-  constructor(readonly name: keyof Params) {}
-}
-
 export type Param<Params> = <Name extends keyof Params>(name: Name) => RawBuilder<Params[Name]>;
 
 const compilerOnly = createDb({
@@ -43,25 +39,29 @@ export function prepared<Params, Row>(
   name: string,
   build: Build<Params, Row>,
 ): Prepared<Params, Row> {
-  const built = build(compilerOnly, (key) => sql`${new Placeholder<Params>(key)}`);
-  const { sql: text, parameters } = built.compile(compilerOnly);
+  const names: (keyof Params)[] = [];
+  const param: Param<Params> = (key) => {
+    if (!names.includes(key)) names.push(key);
+    return sql.raw(`$${names.indexOf(key) + 1}`);
+  };
+  const { sql: text, parameters } = build(compilerOnly, param).compile(compilerOnly);
+  if (parameters.length > 0)
+    throw new Error(`"${name}" has a value that is no parameter or literal`);
   // The driver copies a query's own properties, slowly, on every call. Inherited ones cost nothing.
   const statement = Object.create({ name, text, rowMode: 'array' }) as pg.QueryArrayConfig;
   let fields: string[] | undefined;
 
   function toRows(result: pg.QueryArrayResult<unknown[]>): Row[] {
-    const names = (fields ??= result.fields.map((column) => toCamelCase(column.name)));
+    const keys = (fields ??= result.fields.map((column) => toCamelCase(column.name)));
     return result.rows.map((columns) => {
       const row: Record<string, unknown> = {};
-      names.forEach((field, index) => (row[field] = columns[index]));
+      keys.forEach((field, index) => (row[field] = columns[index]));
       return row as Row;
     });
   }
 
   return ({ client }, params) => {
-    const values = parameters.map((value) =>
-      value instanceof Placeholder ? params[value.name as keyof Params] : value,
-    );
+    const values = names.map((key) => params[key]);
     return client.query<unknown[]>(statement, values).then(toRows, failAfterCause);
   };
 }
@@ -71,7 +71,11 @@ type Values = Record<string, unknown>;
 /** An insert or an update that is prepared once for each set of columns that it is given. */
 export function preparedWrite<Params extends object, Row>(
   name: string,
-  build: (db: Db, values: Record<string, RawBuilder<unknown>>, param: Param<Params>) => Compilable<Row>,
+  build: (
+    db: Db,
+    values: Record<string, RawBuilder<unknown>>,
+    param: Param<Params>,
+  ) => Compilable<Row>,
 ): (on: Connected, values: Values, params: Params) => Promise<Row[]> {
   const statements = new Map<string, Prepared<Values, Row>>();
   const paramKey = (key: PropertyKey): string => `$${String(key)}`;

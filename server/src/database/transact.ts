@@ -13,6 +13,7 @@ import type { WakeTopic, Wakeups } from './wakeups.ts';
 
 const DEADLOCK_RETRIES = 3;
 
+// The driver corks its socket only for a prepared query, and that is what gathers a packet.
 const begin = prepared<object, object>('begin', () => sql<object>`begin`);
 
 export interface TransactParts {

@@ -33,7 +33,7 @@ export async function fetchAttachments(
   for (const {
     attachment: { id },
   } of files) {
-    if (admitted.includes(id)) await fetchLater.enqueue(tx, { messageId, mediaId: id });
+    if (admitted.includes(id)) fetchLater.enqueue(tx, { messageId, mediaId: id });
     else await changeAttachment(tx, messageId, { id, state: 'over_quota' });
   }
 }

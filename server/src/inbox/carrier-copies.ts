@@ -40,7 +40,7 @@ export async function forgetTextsAtCarrier(tx: Tx, contactIds: string[]): Promis
     .where('providerId', 'is not', null)
     .groupBy('conversationId')
     .execute();
-  await forgetLater.enqueueAll(
+  forgetLater.enqueueAll(
     tx,
     // Spread out, so that deleting thousands keeps no alert waiting.
     received.map((input, index) => ({ input, at: addTime(tx.now, index * SECOND) })),
@@ -56,7 +56,7 @@ export async function forgetIfDeletedSince(tx: Tx, text: InboundText): Promise<b
     // A carrier's times can be whole seconds, and a text that followed the deletion must arrive.
     .where('deletedAt', '>=', addTime(text.at, SECOND))
     .executeTakeFirst();
-  if (deletion) await forgetLater.enqueue(tx, { providerIds: [text.providerId] });
+  if (deletion) forgetLater.enqueue(tx, { providerIds: [text.providerId] });
   return !!deletion;
 }
 

@@ -48,7 +48,7 @@ export async function resumeWait(tx: Tx, conversationId: string): Promise<void> 
         and send_at is null and messages.status not in ('failed', 'skipped'))`,
     { waitingSince: sql`replied_to_wait` },
   );
-  if (resumed) await planNudge(tx, resumed);
+  if (resumed) planNudge(tx, resumed);
 }
 
 function nudgeTime(
@@ -62,9 +62,9 @@ function nudgeTime(
   return addOpenTime(hours, business.timeZone, waitingSince, (sent + 1) * minutes * MINUTE);
 }
 
-export async function planNudge(tx: Tx, conversation: Conversation, sent = 0): Promise<void> {
+export function planNudge(tx: Tx, conversation: Conversation, sent = 0): void {
   const at = nudgeTime(tx.business, conversation, sent);
-  if (at) await nudge.enqueue(tx, { conversationId: conversation.id }, at);
+  if (at) nudge.enqueue(tx, { conversationId: conversation.id }, at);
 }
 
 /** For what makes a customer wait other than their text, such as a missed call. */
@@ -75,7 +75,7 @@ export async function startWait(tx: Tx, id: string, changes: Changes = {}): Prom
     status: 'open',
     waitingSince,
   });
-  await planNudge(tx, conversation);
+  planNudge(tx, conversation);
   return conversation;
 }
 
@@ -93,7 +93,7 @@ export async function replanNudges(tx: Tx, before: Business): Promise<void> {
     const last = nudgeTime(tx.business, conversation, NUDGES - 1);
     return at && last && last > tx.now ? { input: { conversationId: conversation.id }, at } : [];
   });
-  await nudge.enqueueAll(tx, runs);
+  nudge.enqueueAll(tx, runs);
 }
 
 export const nudgeAboutWait = nudge.runs(async (tx, { conversationId }) => {
@@ -118,5 +118,5 @@ export const nudgeAboutWait = nudge.runs(async (tx, { conversationId }) => {
     conversation,
     nudges < NUDGES ? audienceOf(conversation) : { wanting: 'ownerAlerts' },
   );
-  await planNudge(tx, conversation, nudges);
+  planNudge(tx, conversation, nudges);
 });

@@ -23,7 +23,7 @@ async function ensureCheckout(
     .returningAll()
     .executeTakeFirstOrThrow();
   if (request.status === 'failed') await paymentRequests.update(tx, requestId, { status: 'sent' });
-  await followUp.enqueue(tx, { checkoutId: checkout.id });
+  followUp.enqueue(tx, { checkoutId: checkout.id });
   return { request, checkout };
 }
 

@@ -18,7 +18,7 @@ export async function startSweeping(tx: Tx): Promise<void> {
     .onConflict((conflict) => conflict.doNothing())
     .returning('sweptAt')
     .executeTakeFirst();
-  if (isFirst) await sweep.enqueue(tx, {}, addTime(tx.now, SWEEP_EVERY));
+  if (isFirst) sweep.enqueue(tx, {}, addTime(tx.now, SWEEP_EVERY));
 }
 
 export function liveCheckout(tx: Tx, requestId: string): Promise<Checkout | undefined> {
@@ -37,5 +37,5 @@ export async function isClearing(tx: Tx, requestId: string): Promise<boolean> {
 
 export async function followUpOnRequest(tx: Tx, requestId: string): Promise<void> {
   const live = await liveCheckout(tx, requestId);
-  if (live) await followUp.enqueue(tx, { checkoutId: live.id });
+  if (live) followUp.enqueue(tx, { checkoutId: live.id });
 }

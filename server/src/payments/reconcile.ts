@@ -42,7 +42,7 @@ async function findOpenWork(tx: Tx, checkoutId: string): Promise<OpenWork> {
     const isBeingPaid =
       ['creating', 'open'].includes(checkout.status) && tx.now < addTime(checkout.createdAt, DAY);
     const wait = isBeingPaid || unsentRefunds.length > 0 ? MINUTE : HOUR;
-    await followUp.enqueue(tx, { checkoutId }, addTime(tx.now, wait));
+    followUp.enqueue(tx, { checkoutId }, addTime(tx.now, wait));
   }
   const isWanted =
     request && isPayable(request, tx.now) && tx.now < addTime(checkout.createdAt, CHECKOUT_LIFE);

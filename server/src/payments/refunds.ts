@@ -64,7 +64,7 @@ export async function startRefund(
   byName: string | null,
 ): Promise<void> {
   const refund = await addRefund(tx, { paymentId, amountCents, byName });
-  if (method === 'card') await followUp.enqueue(tx, { checkoutId: paymentId });
+  if (method === 'card') followUp.enqueue(tx, { checkoutId: paymentId });
   else await advance(tx, refund, 'succeeded');
 }
 

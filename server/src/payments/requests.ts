@@ -78,13 +78,10 @@ function textAbout(
   };
 }
 
-export async function bookDeadlines(
-  tx: Tx,
-  { id: requestId, expiresAt }: PaymentRequest,
-): Promise<void> {
+export function bookDeadlines(tx: Tx, { id: requestId, expiresAt }: PaymentRequest): void {
   const sentAt = addTime(expiresAt, -LINK_DAYS * DAY);
-  await expire.enqueue(tx, { requestId }, expiresAt);
-  await remind.enqueue(tx, { requestId }, addTime(sentAt, PAYMENT_REMINDER_DAYS * DAY));
+  expire.enqueue(tx, { requestId }, expiresAt);
+  remind.enqueue(tx, { requestId }, addTime(sentAt, PAYMENT_REMINDER_DAYS * DAY));
 }
 
 async function sendLink(tx: Tx, actor: Actor, request: PaymentRequest): Promise<void> {
@@ -92,7 +89,7 @@ async function sendLink(tx: Tx, actor: Actor, request: PaymentRequest): Promise<
   if (!conversationId) throw notFound('contact');
   refuseUnlessTextable(await conversations.lock(tx, conversationId));
   await textPersonally(tx, actor, conversationId, textAbout(tx, request, paymentRequestText));
-  await bookDeadlines(tx, request);
+  bookDeadlines(tx, request);
   await startSweeping(tx);
 }
 

@@ -43,7 +43,7 @@ export async function sweepPaymentsNow(
   inBusiness: InBusiness,
 ): Promise<void> {
   const { businessId, sweptAt, account, now } = await inBusiness(async (tx) => {
-    await sweep.enqueue(tx, {}, addTime(tx.now, SWEEP_EVERY));
+    sweep.enqueue(tx, {}, addTime(tx.now, SWEEP_EVERY));
     const last = await tx.db.selectFrom('paymentSweeps').selectAll().executeTakeFirstOrThrow();
     return { ...last, ...(await readAccount(tx)), now: tx.now };
   });

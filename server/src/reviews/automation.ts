@@ -65,7 +65,7 @@ export async function sendOrPlan(tx: Tx, where: Where<'reviewInvites'>): Promise
     const sendAt = isOnTime ? due : firstTextingTime(tx.business, due);
     if (sendAt > tx.now) {
       await changeInvites(tx, self, { sendAt });
-      await sendLater.enqueue(tx, { inviteId: id }, sendAt);
+      sendLater.enqueue(tx, { inviteId: id }, sendAt);
       continue;
     }
 

@@ -43,11 +43,14 @@ export async function warnOfCancel(tx: Tx, conversation: Conversation): Promise<
 export type NearbyJob = Pick<Job, 'assigneeId' | 'start' | 'end'>;
 
 /** The jobs of this number's owner within a day of now, which takes in today in any zone. */
-export function jobsNear(phone: RawBuilder<string>, now: RawBuilder<string>): RawBuilder<NearbyJob[]> {
+export function jobsNear(
+  phone: RawBuilder<string>,
+  now: RawBuilder<string>,
+): RawBuilder<NearbyJob[]> {
   return sql`(
     select ${allAsJson<NearbyJob>(['assigneeId', 'start', 'end'])} from jobs
-    where contact_phone = ${phone} and "end" > ${now}::timestamptz - interval '1 day'
-      and start < ${now}::timestamptz + interval '1 day' and status <> 'cancelled')`;
+    where contact_phone = ${phone} and "end" > ${now} - interval '1 day'
+      and start < ${now} + interval '1 day' and status <> 'cancelled')`;
 }
 
 /** The members who have one of these jobs today. */

@@ -54,12 +54,12 @@ function reminderTime(business: Business, job: Job): string | null {
 }
 
 /** A job that was booked or moved after its reminder's time gets none: they have only just heard. */
-export function planReminders(tx: Tx, coming: Job[], { evenIfLate = false } = {}): Promise<void> {
+export function planReminders(tx: Tx, coming: Job[], { evenIfLate = false } = {}): void {
   const runs = coming.flatMap((job) => {
     const at = reminderTime(tx.business, job);
     return at && (evenIfLate ? job.start : at) > tx.now ? { input: { jobId: job.id }, at } : [];
   });
-  return remind.enqueueAll(tx, runs);
+  remind.enqueueAll(tx, runs);
 }
 
 async function markReminded(tx: Tx, jobId: string, remindedFor: string | null): Promise<boolean> {
@@ -84,7 +84,7 @@ export async function keepJobTextsTrue(tx: Tx, changes: JobChange[]): Promise<vo
       await withdrawTexts(tx, isAbout([job.id], REMINDER_TOPIC), 'No reminder is needed.');
     }
   }
-  await planReminders(
+  planReminders(
     tx,
     changes.map(({ job }) => job),
   );

@@ -81,7 +81,7 @@ export async function makeNearVisits(tx: Tx, locked: Series): Promise<void> {
   const inAYear = addDays(near, 366);
   const [date = inAYear] = unmadeDates(series, near, inAYear);
   const comesNear = addTime(instantAt({ date, time: '04:00' }, timeZone), -NEAR_DAYS * DAY);
-  await makeVisitsLater.enqueue(tx, { seriesId }, comesNear);
+  makeVisitsLater.enqueue(tx, { seriesId }, comesNear);
 }
 
 export const keepMakingVisits = makeVisitsLater.runs(async (tx, { seriesId }) => {
@@ -93,5 +93,5 @@ export const keepMakingVisits = makeVisitsLater.runs(async (tx, { seriesId }) =>
     .select(tx)
     .where('seriesId', '=', seriesId)
     .where('visitDate', '>', series.madeThrough);
-  await planReminders(tx, await made.execute(), { evenIfLate: true });
+  planReminders(tx, await made.execute(), { evenIfLate: true });
 });

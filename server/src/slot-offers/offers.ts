@@ -34,7 +34,7 @@ export async function openOffer(
 ): Promise<void> {
   const knownJobIds = idsOf(await jobsDuring(tx, offer));
   await slotOffers.insert(tx, { ...offer, knownJobIds, createdAt: tx.now });
-  await endAtStart.enqueue(tx, { offerId: offer.id }, offer.start);
+  endAtStart.enqueue(tx, { offerId: offer.id }, offer.start);
 }
 
 /** The contacts who have, or are about to get, one of these offers. */

@@ -18,7 +18,7 @@ const enqueueTasks = prepared<{ name: string; runs: string; now: string }, objec
   'enqueue tasks',
   (db, param) =>
     db.selectNoFrom(
-      sql`enqueue_tasks(${param('name')}, ${param('runs')}, ${param('now')}, ${MAX_ATTEMPTS})`.as(
+      sql`enqueue_tasks(${param('name')}, ${param('runs')}, ${param('now')}, ${sql.lit(MAX_ATTEMPTS)})`.as(
         'done',
       ),
     ),
@@ -34,13 +34,14 @@ export class Task<Input> {
   ) {}
 
   /** It takes the place of one with the same input that is still waiting. */
-  enqueue(tx: Tx, input: Input, at: string = tx.now): Promise<void> {
-    return this.enqueueAll(tx, [{ input, at }]);
+  enqueue(tx: Tx, input: Input, at: string = tx.now): void {
+    this.enqueueAll(tx, [{ input, at }]);
   }
 
-  async enqueueAll(tx: Tx, runs: { input: Input; at: string }[]): Promise<void> {
+  enqueueAll(tx: Tx, runs: { input: Input; at: string }[]): void {
     if (runs.length === 0) return;
-    await enqueueTasks(tx, { name: this.name, runs: JSON.stringify(runs), now: tx.now });
+    const wanted = { name: this.name, runs: JSON.stringify(runs), now: tx.now };
+    tx.withCommit(() => enqueueTasks(tx, wanted));
   }
 
   /** For a task that is one action. */

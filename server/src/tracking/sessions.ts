@@ -91,7 +91,7 @@ export async function startTracking(
     url: await createLink(tx, { page: TRACKING_PAGE, subjectId: id, contactId: job.contactId }),
     expiresAt: trackingEnd(tx.now),
   });
-  await endInTime.enqueue(tx, { sessionId: id }, session.expiresAt);
+  endInTime.enqueue(tx, { sessionId: id }, session.expiresAt);
   await textOnMyWay(tx, actor, job, {
     template: trackingText,
     topic: TRACKING_TOPIC,
