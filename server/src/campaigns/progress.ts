@@ -10,6 +10,7 @@ import {
 } from '@sbm/contract';
 import { sql, type RawBuilder, type Updateable } from 'kysely';
 import { isOneOf, type Where } from '../database/entity-table.ts';
+import { preparedWrite } from '../database/prepared-write.ts';
 import { prepared } from '../database/prepared.ts';
 import type { Tables } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
@@ -30,19 +31,18 @@ const IN_GROUP: Record<RecipientGroup, RawBuilder<boolean>> = {
   optedOut: sql`recipients.opted_out`,
 };
 
-const writeCounts = prepared<{ campaignId: string; now: string }, Campaign>(
+const writeCounts = prepared<{ campaignId: string; now: string }, { entity: Campaign }>(
   'recount campaign',
-  (db, param) => {
+  (_db, param) => {
     const groups = recipientGroup.options;
-    const query = sql<Campaign>`
+    return sql<{ entity: Campaign }>`
       update campaigns set version = version + 1,
         (${sql.join(groups.map((group) => sql.ref(`${group}Count`)))}, waits_until) = (
           select ${sql.join(groups.map((group) => sql`count(*) filter (where ${IN_GROUP[group]})`))},
             min(send_at) filter (where send_at > ${param('now')} and ${IN_GROUP.queued})
           from recipients where campaign_id = campaigns.id)
       where id = ${param('campaignId')}
-      returning ${sql.join(campaigns.columns.map((column) => sql.ref(column)))}`;
-    return { compile: () => query.compile(db) };
+      returning ${campaigns.whole}`;
   },
 );
 
@@ -52,7 +52,11 @@ async function recount(tx: Tx, campaignId: string): Promise<void> {
     campaigns.lock(tx, campaignId),
     writeCounts(tx, { campaignId, now: tx.now }),
   ]);
-  for (const campaign of counted) tx.emit(campaigns.kind.events.updated, campaign);
+  for (const { entity } of counted) tx.emit(campaigns.kind.events.updated, entity);
+}
+
+async function recountAll(tx: Tx, changed: { campaignId: string }[]): Promise<void> {
+  for (const id of new Set(changed.map(({ campaignId }) => campaignId))) await recount(tx, id);
 }
 
 async function changeRecipients(
@@ -60,21 +64,27 @@ async function changeRecipients(
   where: Where<'recipients'>,
   changes: Updateable<Tables['recipients']>,
 ): Promise<void> {
-  const changed = await tx.db
-    .updateTable('recipients')
-    .set(changes)
-    .where(where)
-    .returning('campaignId')
-    .execute();
-  for (const id of new Set(changed.map(({ campaignId }) => campaignId))) await recount(tx, id);
+  const query = tx.db.updateTable('recipients').set(changes).where(where).returning('campaignId');
+  await recountAll(tx, await query.execute());
 }
+
+const updateRecipientOfText = preparedWrite<{ whereTextId: string }, { campaignId: string }>(
+  'update recipient of text',
+  (db, changes, param) =>
+    db
+      .updateTable('recipients')
+      .set(changes)
+      .where('textId', '=', param('whereTextId'))
+      .returning('campaignId'),
+);
 
 export async function countCampaignTexts(tx: Tx, { texts, changes }: TextsChange): Promise<void> {
   const ids = texts.flatMap(({ id, topic }) => (topic === CAMPAIGN_TOPIC ? id : []));
-  const { status, reason, sendAt } = changes;
-  if (ids.length > 0) {
-    await changeRecipients(tx, isOneOf('textId', ids), { status, reason, sendAt });
-  }
+  const [textId] = ids;
+  if (!textId) return;
+  const shown = { status: changes.status, reason: changes.reason, sendAt: changes.sendAt };
+  if (ids.length > 1) return changeRecipients(tx, isOneOf('textId', ids), shown);
+  await recountAll(tx, await updateRecipientOfText(tx, shown, { whereTextId: textId }));
 }
 
 /** A customer's text counts for the campaign whose text was the last that they got. */

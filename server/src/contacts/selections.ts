@@ -71,7 +71,7 @@ export async function tagContacts(
       ? sql`${sql.ref(list)}[:${place} - 1] || ${sql.ref(list)}[${place} + 1:]`
       : sql`array_append(${sql.ref(list)}, ${added})`;
   const ids = idsOf(changing);
-  await contacts.updateWhere(tx, isOneOf('id', ids), {
+  await contacts.updateAll(tx, ids, {
     tags: changed('tags', tag),
     tagKeys: changed('tagKeys', key),
   });

@@ -14,7 +14,8 @@ import {
 } from 'kysely';
 import { notFound } from '../core/refusal.ts';
 import { asJson } from './json.ts';
-import { prepared, preparedWrite } from './prepared.ts';
+import { preparedWrite } from './prepared-write.ts';
+import { prepared } from './prepared.ts';
 import type { Db, Tables } from './tables.ts';
 import type { Tx } from './tx.ts';
 
@@ -39,6 +40,8 @@ export interface EntityTable<Name extends keyof Tables, E extends Entity> {
   /** Leaves out the rows that a unique key already holds. */
   insertNew(tx: Tx, values: Insertable<Tables[Name]>[]): Promise<E[]>;
   update(tx: Tx, id: string, changes: UpdateObject<Tables, Name>): Promise<E>;
+  /** Passes over the ids that are gone. */
+  updateAll(tx: Tx, ids: string[], changes: UpdateObject<Tables, Name>): Promise<E[]>;
   updateWhere(tx: Tx, where: Where<Name>, changes: UpdateObject<Tables, Name>): Promise<E[]>;
   delete(tx: Tx, id: string): Promise<E>;
   deleteWhere(tx: Tx, where: Where<Name>): Promise<E[]>;
@@ -136,8 +139,9 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
       .where(where as never)
       .returning(whole);
   }
-  const updateById = preparedWrite<{ id: string }, Whole>(`update ${table}`, (db, changes, param) =>
-    updating(db, hasId(param('id')), changes),
+  const updateById = preparedWrite<{ whereId: string }, Whole>(
+    `update ${table}`,
+    (db, changes, param) => updating(db, hasId(param('whereId')), changes),
   );
 
   async function updateWhere(tx: Tx, where: Where<Name>, changes: object): Promise<E[]> {
@@ -145,10 +149,15 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
     return announced(tx, kind.events.updated, entitiesOf(rows));
   }
 
-  async function update(tx: Tx, id: string, changes: object): Promise<E> {
-    if (!arePlain(changes)) return only(await updateWhere(tx, hasId(id), changes));
-    const rows = await updateById(tx, changes, { id });
-    return only(announced(tx, kind.events.updated, entitiesOf(rows)));
+  async function updateAll(tx: Tx, ids: string[], changes: object): Promise<E[]> {
+    const [id] = ids;
+    if (id === undefined) return [];
+    if (ids.length > 1 || !arePlain(changes)) return updateWhere(tx, isOneOf('id', ids), changes);
+    return announced(
+      tx,
+      kind.events.updated,
+      entitiesOf(await updateById(tx, changes, { whereId: id })),
+    );
   }
 
   async function deleteWhere(tx: Tx, where: Where<Name>): Promise<E[]> {
@@ -172,7 +181,8 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
     insert: async (tx, values) => only(await insertAll(tx, [values])),
     insertAll,
     insertNew,
-    update,
+    update: async (tx, id, changes) => only(await updateAll(tx, [id], changes)),
+    updateAll,
     updateWhere,
     delete: async (tx, id) => only(await deleteWhere(tx, hasId(id))),
     deleteWhere,

@@ -34,9 +34,10 @@ type Build<Params, Row> = (db: Db, param: Param<Params>) => Compilable<Row> | Ra
 /**
  * For the queries behind every request and every text: built once, and planned once per connection.
  * It is sent as it is called, so those of one tick share a round trip. `name` must be unique.
+ * Without one, the database keeps no plan.
  */
 export function prepared<Params, Row>(
-  name: string,
+  name: string | undefined,
   build: Build<Params, Row>,
 ): Prepared<Params, Row> {
   const names: (keyof Params)[] = [];
@@ -63,39 +64,5 @@ export function prepared<Params, Row>(
   return ({ client }, params) => {
     const values = names.map((key) => params[key]);
     return client.query<unknown[]>(statement, values).then(toRows, failAfterCause);
-  };
-}
-
-type Values = Record<string, unknown>;
-
-/** An insert or an update that is prepared once for each set of columns that it is given. */
-export function preparedWrite<Params extends object, Row>(
-  name: string,
-  build: (
-    db: Db,
-    values: Record<string, RawBuilder<unknown>>,
-    param: Param<Params>,
-  ) => Compilable<Row>,
-): (on: Connected, values: Values, params: Params) => Promise<Row[]> {
-  const statements = new Map<string, Prepared<Values, Row>>();
-  const paramKey = (key: PropertyKey): string => `$${String(key)}`;
-
-  return (on, values, params) => {
-    const columns = Object.keys(values).filter((column) => values[column] !== undefined);
-    const key = columns.join();
-    let statement = statements.get(key);
-    if (!statement) {
-      statement = prepared<Values, Row>(`${name} ${statements.size}`, (db, param) =>
-        build(
-          db,
-          Object.fromEntries(columns.map((column) => [column, param(column)])),
-          (other) => param(paramKey(other)) as never,
-        ),
-      );
-      statements.set(key, statement);
-    }
-    const all = { ...values };
-    for (const [other, value] of Object.entries(params)) all[paramKey(other)] = value;
-    return statement(on, all);
   };
 }

@@ -2,7 +2,9 @@ import { readSettings, startDevServer } from '@sbm/dev';
 import { createDatabase, createTeam, startTestServer } from '@sbm/test';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { contacts } from '../contacts/table.ts';
 import { conversations } from '../inbox/tables.ts';
+import { asJson } from './json.ts';
 
 const server = await startTestServer();
 const [ours, theirs] = [await createTeam(server), await createTeam(server)];
@@ -40,6 +42,66 @@ test.each([
 ])('the time %s is read as %s', async (stored, time) => {
   const { rows } = await asUs((tx) => sql`select ${stored}::timestamptz as time`.execute(tx.db));
   expect(rows).toEqual([{ time }]);
+});
+
+test('a row that is read as JSON equals the row', async () => {
+  const row = sql`(select '2027-03-14 09:00:00.05-05'::timestamptz as some_time,
+    null::timestamptz as no_time, '2027-03-14T09:00:00+00:00' as looks_like_time,
+    9007199254740991 as big, array['{"a_b": 1}'::jsonb] as list) one`;
+  const columns = ['someTime', 'noTime', 'looksLikeTime', 'big', 'list'];
+  const { rows } = await asUs((tx) =>
+    sql`select *, ${asJson(columns)} as whole from ${row}`.execute(tx.db),
+  );
+  const { whole, ...plain } = rows[0];
+  expect(whole).toEqual(plain);
+  expect(whole.someTime).toBe('2027-03-14T14:00:00.050Z');
+});
+
+test('updates of ever new sets of columns work, and leave few plans behind', async () => {
+  const { contactId } = await ours.newLead();
+  const columns = ['name', 'email', 'address', 'notes', 'sortName', 'searchText'];
+  const plans = await asUs(async (tx) => {
+    for (let set = 1; set < 2 ** columns.length; set++) {
+      const chosen = columns.filter((_, index) => set & (2 ** index));
+      const changes = Object.fromEntries(chosen.map((column) => [column, `${column} ${set}`]));
+      await contacts.update(tx, contactId, changes);
+      const stored = tx.db.selectFrom('contacts').select(chosen).where('id', '=', contactId);
+      expect(await stored.execute()).toEqual([changes]);
+    }
+    return sql`select from pg_prepared_statements where name like 'update contacts%'`.execute(
+      tx.db,
+    );
+  });
+  expect(plans.rows.length).toBeLessThanOrEqual(20);
+});
+
+test('where actions queue for a connection, a failed commit undoes its own work alone', async () => {
+  const teams = [await createTeam(server), await createTeam(server)];
+  const numbers = Array.from({ length: 120 }, (_, number) => number);
+  const fails = (number) => number % 3 === 0;
+  const outcomes = await Promise.allSettled(
+    numbers.map((number) => {
+      const scope = { businessId: teams[number % 2].business.id, key: `queued ${number}` };
+      return server.transactAt(server.clock)(scope, async (tx) => {
+        tx.emit('queued', { number });
+        if (fails(number))
+          tx.withCommit(() => tx.client.query({ name: 'fail', text: 'select 1 / 0' }));
+        return tx.business.id;
+      });
+    }),
+  );
+
+  const kept = numbers.filter((number) => !fails(number));
+  const expected = kept.map((number) => ({ number, id: teams[number % 2].business.id }));
+  expect(outcomes.flatMap(({ value }) => value ?? [])).toEqual(expected.map(({ id }) => id));
+  expect(
+    await server.sql(`select (data ->> 'number')::int as number, business_id as id
+      from events where type = 'queued' order by 1`),
+  ).toEqual(expected);
+  expect(
+    await server.sql(`select substr(key, 8)::int as number, business_id as id
+      from write_keys where key like 'queued %' order by 1`),
+  ).toEqual(expected);
 });
 
 test('a plan that is made for a business with no rows still suits a large one', async () => {

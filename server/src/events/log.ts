@@ -1,5 +1,7 @@
 import { addTime, DAY, RELOAD_EVENT, type eventRoutes, type LogEvent } from '@sbm/contract';
+import { sql } from 'kysely';
 import type { Clock } from '../core/clock.ts';
+import { allAsJson } from '../database/json.ts';
 import { prepared } from '../database/prepared.ts';
 import type { Db, Owned } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
@@ -19,15 +21,14 @@ const readCounter = prepared<object, { seq: number }>('read event counter', (db)
   db.selectFrom('eventCounters').select('seq'),
 );
 
-const readEvents = prepared<{ after: number; limit: number }, LogEvent>(
+const readEvents = prepared<{ after: number; limit: number }, { seq: number; events: LogEvent[] }>(
   'read events',
-  (db, param) =>
-    db
-      .selectFrom('events')
-      .select(['seq', 'type', 'data'])
-      .where('seq', '>', param('after'))
-      .orderBy('seq')
-      .limit(param('limit')),
+  (_db, param) => sql<{ seq: number; events: LogEvent[] }>`
+    select seq, (
+      select ${allAsJson(['seq', 'type', 'data'])} from (
+        select * from events where seq > ${param('after')} order by seq limit ${param('limit')}) page
+      ) as events
+    from event_counters`,
 );
 
 export async function latestSeq(tx: Tx): Promise<number> {
@@ -41,8 +42,7 @@ export function reloadAt(seq: number): LogEvent {
 
 /** The events after `after`. If the log cannot continue from there, they start with a reload. */
 export async function readLog(tx: Tx, after: number, limit: number): Promise<LogEvent[]> {
-  // In this order: an event committed between the two reads is then found by the second.
-  const [latest, events] = await Promise.all([latestSeq(tx), readEvents(tx, { after, limit })]);
+  const [{ seq: latest, events } = { seq: 0, events: [] }] = await readEvents(tx, { after, limit });
   const continuesFrom = events[0] ? events[0].seq - 1 : latest;
   return continuesFrom === after ? events : [reloadAt(continuesFrom), ...events].slice(0, limit);
 }

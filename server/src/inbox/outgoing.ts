@@ -132,7 +132,7 @@ export async function showTextsInThreads(tx: Tx, { texts, changes }: TextsChange
     const written = purpose === 'personal' && wasHeldUntil && (await messages.find(tx, id));
     if (written) await replyLate(tx, written, asLatestReply({ ...written, createdAt: tx.now }));
   }
-  const shown = await messages.updateWhere(tx, isOneOf('id', ids), {
+  const shown = await messages.updateAll(tx, ids, {
     status,
     reason,
     sendAt,

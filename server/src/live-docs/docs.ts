@@ -117,7 +117,7 @@ export async function withdrawDocLinks(tx: Tx, jobs: Job[]): Promise<void> {
 
 export async function unshareDocsOf(tx: Tx, contactId: string): Promise<void> {
   const jobIds = await endLinks(tx, DOC_PAGE, [contactId]);
-  await liveDocs.updateWhere(tx, isOneOf('id', jobIds), { linkUrl: null });
+  await liveDocs.updateAll(tx, jobIds, { linkUrl: null });
 }
 
 export async function unshareLiveDoc(tx: Tx, _actor: Actor, { jobId }: AJob): Promise<LiveDoc> {

@@ -63,21 +63,24 @@ async function applyDelivery(tx: Tx, text: Text, delivery: Delivery): Promise<vo
   }
 }
 
+async function lockReported(tx: Tx, delivery: Delivery, id?: string): Promise<Text | undefined> {
+  const isOptOut = delivery.cause === 'opted-out';
+  if (id && !isOptOut) return lockText(tx, id);
+  const reported = tx.db
+    .selectFrom('texts')
+    .selectAll()
+    .where((eb) => eb.and(id ? { id } : { providerId: delivery.id }));
+  // A number is locked before its texts.
+  for (const { phone } of isOptOut ? await reported.execute() : []) await lockPhone(tx, phone);
+  return reported.forUpdate().executeTakeFirst();
+}
+
 export async function recordDelivery(
   tx: Tx,
   delivery: Delivery,
   reference?: TextReference,
 ): Promise<void> {
-  const reported = tx.db
-    .selectFrom('texts')
-    .selectAll()
-    .where((eb) => eb.and(reference ? { id: reference.id } : { providerId: delivery.id }));
-  if (delivery.cause === 'opted-out') {
-    for (const { phone } of await reported.execute()) await lockPhone(tx, phone);
-  }
-  const text = await (reference
-    ? lockText(tx, reference.id)
-    : reported.forUpdate().executeTakeFirst());
+  const text = await lockReported(tx, delivery, reference?.id);
   if (!text) return;
   // After a retry, the earlier round matters only if it turns out to have arrived.
   if (reference && reference.round !== text.round && delivery.status !== 'delivered') return;

@@ -13,9 +13,9 @@ const MAX_PASSED_OVER = 25;
 
 const lockFirst = prepared<{ now: string; personalOnly: boolean }, Text & { urgentId: string }>(
   'lock first text in line',
-  (db, param) => {
+  (_db, param) => {
     const mayGo = sql`status = 'queued' and (purpose = 'personal' or not ${param('personalOnly')})`;
-    const query = sql<Text & { urgentId: string }>`
+    return sql<Text & { urgentId: string }>`
       select first.*, urgent.id as urgent_id
       from (
         select id, phone from texts where ${mayGo} and due_at <= ${param('now')}
@@ -24,7 +24,6 @@ const lockFirst = prepared<{ now: string; personalOnly: boolean }, Text & { urge
         select * from texts
         where ${mayGo} and phone = urgent.phone and (send_at is null or due_at <= ${param('now')})
         order by position limit 1 for update) first`;
-    return { compile: () => query.compile(db) };
   },
 );
 

@@ -11,6 +11,7 @@ import {
 import type { Generated, Selectable, Updateable } from 'kysely';
 import { invalid, Refusal } from '../core/refusal.ts';
 import { isOneOf } from '../database/entity-table.ts';
+import { preparedWrite } from '../database/prepared-write.ts';
 import { prepared } from '../database/prepared.ts';
 import type { Owned } from '../database/tables.ts';
 import { Signal, type Tx } from '../database/tx.ts';
@@ -153,6 +154,10 @@ export async function lockText(tx: Tx, id: string): Promise<Text | undefined> {
   return text;
 }
 
+const updateById = preparedWrite<{ whereId: string }, object>('update text', (db, changes, param) =>
+  db.updateTable('texts').set(changes).where('id', '=', param('whereId')),
+);
+
 /** The texts must be locked. */
 export async function changeTexts(
   tx: Tx,
@@ -160,7 +165,9 @@ export async function changeTexts(
   changes: Updateable<TextsTable>,
 ): Promise<void> {
   const ids = before.map(({ id }) => id);
-  await tx.db.updateTable('texts').set(changes).where(isOneOf('id', ids)).execute();
+  await (ids.length === 1
+    ? updateById(tx, changes, { whereId: ids[0] as string })
+    : tx.db.updateTable('texts').set(changes).where(isOneOf('id', ids)).execute());
   const texts = before.filter((text) =>
     VISIBLE.some((field) => changes[field] !== undefined && changes[field] !== text[field]),
   );
