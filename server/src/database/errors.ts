@@ -17,7 +17,10 @@ export function isDuplicate(error: unknown): boolean {
 }
 
 export function isMissingReference(error: unknown): boolean {
-  return sqlState(error) === '23503';
+  // The log names no foreign key. An event finds no number once its business has been deleted.
+  const hasNoCounter =
+    sqlState(error) === '23502' && (error as pg.DatabaseError).table === 'events';
+  return hasNoCounter || sqlState(error) === '23503';
 }
 
 export function isBadValue(error: unknown): boolean {

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { contacts } from '../contacts/table.ts';
 import { conversations } from '../inbox/tables.ts';
+import { isMissingReference } from './errors.ts';
 import { asJson } from './json.ts';
 
 const server = await startTestServer();
@@ -102,6 +103,15 @@ test('where actions queue for a connection, a failed commit undoes its own work 
     await server.sql(`select substr(key, 8)::int as number, business_id as id
       from write_keys where key like 'queued %' order by 1`),
   ).toEqual(expected);
+});
+
+test('an action whose business is deleted under it fails as a missing reference', async () => {
+  const { business } = await createTeam(server);
+  const late = server.transactAt(server.clock)({ businessId: business.id }, async (tx) => {
+    await server.sql('delete from businesses where id = $1', [business.id]);
+    tx.emit('late', {});
+  });
+  await expect(late).rejects.toSatisfy(isMissingReference);
 });
 
 test('a plan that is made for a business with no rows still suits a large one', async () => {
