@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { localTime } from './time.ts';
+import { MINUTE } from './time.ts';
 import { zoneNamed } from './zone.ts';
 
 /** What the calendar and the clock on the business's wall show: `2027-03-14` and `09:00`. */
@@ -9,8 +9,10 @@ export interface WallClock {
 }
 
 export function toWallClock(instant: string | number, timeZone: string): WallClock {
-  const local = localTime(instant, timeZone);
-  return { date: local.toFormat('yyyy-MM-dd'), time: local.toFormat('HH:mm') };
+  // An export asks this for a million rows, and a `DateTime` takes far longer.
+  const time = new Date(instant).getTime();
+  const local = new Date(time + zoneNamed(timeZone).offset(time) * MINUTE).toISOString();
+  return { date: local.slice(0, -14), time: local.slice(-13, -8) };
 }
 
 /** A time that a clock change skips moves on by as much. One that comes twice is the first. */

@@ -1,4 +1,6 @@
 import { EventEmitter, once } from 'node:events';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { csvFile, csvStream } from '../core/csv.ts';
@@ -19,6 +21,16 @@ test('a sheet that fails while it waits its turn in an archive fails its reader,
   await setImmediate();
   await expect(chunks.next()).rejects.toThrow('Gone');
 });
+
+test.each([1, 500, 501, 1200])(
+  'a sheet of %i rows has one byte order mark, and every row once',
+  async (length) => {
+    const numbers = Array.from({ length }, (_, number) => number);
+    const rows = Readable.from(numbers.map((number) => [number, '=1']));
+    const bytes = await buffer(csvStream(rows));
+    expect(bytes.toString()).toBe(`\uFEFF${numbers.map((number) => `${number},'=1\r\n`).join('')}`);
+  },
+);
 
 test('a download that fails half way is cut off and logged', async () => {
   const lines = [];

@@ -1,9 +1,26 @@
-import { startTestServer } from '@sbm/test';
+import { addTime, DAY } from '@sbm/contract';
+import { createTeam, startTestServer } from '@sbm/test';
 import { expect, test } from 'vitest';
+import { z } from 'zod';
+import { Task } from './task.ts';
 
 const server = await startTestServer();
 const tasksLeft = (name) =>
   server.sql('select from graphile_worker.jobs where task_identifier = $1', [name]);
+
+test('of the runs with one input, the last that was booked stands', async () => {
+  const { business } = await createTeam(server);
+  const task = new Task('far-off', z.object({ name: z.string() }));
+  await server.transactAt(server.clock)({ businessId: business.id }, async (tx) => {
+    const run = (name, days) => ({ input: { name }, at: addTime(tx.now, days * DAY) });
+    task.enqueueAll(tx, [run('a', 1), run('b', 2), run('a', 3), run('c', 4)]);
+    task.enqueueAll(tx, [run('c', 5)]);
+  });
+  const waiting = await server.sql(`
+    select round(extract(epoch from run_at - now()) / 86400)::int as days
+    from graphile_worker.jobs where task_identifier = 'far-off' order by 1`);
+  expect(waiting.map(({ days }) => days)).toEqual([2, 3, 5]);
+});
 
 test('a task that fails is run again', async () => {
   await server.sql(`

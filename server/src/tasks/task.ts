@@ -40,7 +40,8 @@ export class Task<Input> {
 
   enqueueAll(tx: Tx, runs: { input: Input; at: string }[]): void {
     if (runs.length === 0) return;
-    const wanted = { name: this.name, runs: JSON.stringify(runs), now: tx.now };
+    const lastOfEach = new Map(runs.map((run) => [JSON.stringify(run.input), run]));
+    const wanted = { name: this.name, runs: JSON.stringify([...lastOfEach.values()]), now: tx.now };
     tx.withCommit(() => enqueueTasks(tx, wanted));
   }
 

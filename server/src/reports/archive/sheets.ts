@@ -10,7 +10,7 @@ import {
 } from '@sbm/contract';
 import { sql } from 'kysely';
 import type { CsvRow } from '../../core/csv.ts';
-import type { InBusiness } from '../../database/tx.ts';
+import type { InBusiness, Tx } from '../../database/tx.ts';
 import { paymentRequests } from '../../payments/tables.ts';
 import { allSeries, jobs } from '../../schedule/tables.ts';
 import { NO_ID, readById, readInBatches } from '../../database/batches.ts';
@@ -67,22 +67,45 @@ export function teamSheet({ team }: Source): Sheet {
   });
 }
 
+const LINE_FIELDS = [
+  'conversationId',
+  'position',
+  'createdAt',
+  'channel',
+  'direction',
+  'sentByName',
+  'body',
+  'status',
+  'callOutcome',
+  'callDurationSec',
+  'attachments',
+] as const;
+
+type ThreadLine = Pick<Message, (typeof LINE_FIELDS)[number]> & Customer;
+
+function readThreads(
+  { db }: Tx,
+  last?: Pick<Message, 'conversationId' | 'position'>,
+): Promise<ThreadLine[]> {
+  const [conversationId, position] = [last?.conversationId ?? NO_ID, last?.position ?? 0];
+  return db
+    .selectFrom('messages')
+    .innerJoin('conversations', 'conversations.id', 'conversationId')
+    .select([
+      ...LINE_FIELDS.map((field) => `messages.${field}` as const),
+      'contactName',
+      'contactPhone',
+    ])
+    .where('conversations.id', '>=', conversationId)
+    .where(sql<boolean>`(conversation_id, position) > (${conversationId}, ${position})`)
+    .orderBy('conversationId')
+    .orderBy('position')
+    .limit(1000)
+    .execute();
+}
+
 export function threadSheet(source: Source): Sheet {
-  const messages = readInBatches<Message & Customer>(source.inBusiness, ({ db }, last) =>
-    db
-      .selectFrom('messages')
-      .innerJoin('conversations', 'conversations.id', 'conversationId')
-      .selectAll('messages')
-      .select(['contactName', 'contactPhone'])
-      .where('conversations.id', '>=', last?.conversationId ?? NO_ID)
-      .where(
-        sql<boolean>`(conversation_id, position) > (${last?.conversationId ?? NO_ID}, ${last?.position ?? 0})`,
-      )
-      .orderBy('conversationId')
-      .orderBy('position')
-      .limit(1000)
-      .execute(),
-  );
+  const messages = readInBatches<ThreadLine>(source.inBusiness, readThreads);
   return sheet(messages, {
     ...customerColumns,
     Time: (message) => timeCell(source, message.createdAt),
