@@ -59,8 +59,7 @@ async function recordLaterText(tx: Tx, conversationId: string, stop: InboundText
 async function receiveConsentRequest(
   tx: Tx,
   text: InboundText,
-  request: 'stop' | 'start',
-  { keyword, isBareStop }: TextMeaning,
+  { request, keyword, isBareStop }: TextMeaning & { request: 'stop' | 'start' },
 ): Promise<void> {
   const changedTo = await decideConsent(tx, text.from, HAPPENINGS[request], text.at);
   const { conversation } = await addInboundMessage(tx, text, {
@@ -114,8 +113,8 @@ export async function receiveText(tx: Tx, text: InboundText): Promise<void> {
   if (keyword === 'yes' || keyword === 'cancel') await lockSchedule(tx);
 
   const isFromPerson = isTextable(text.from);
-  if (isFromPerson && meaning.request)
-    return receiveConsentRequest(tx, text, meaning.request, meaning);
+  const request = isFromPerson && meaning.request;
+  if (request) return receiveConsentRequest(tx, text, { ...meaning, request });
 
   const needsAnswer = isFromPerson && !meaning.isReaction;
   const arrival = await addText(tx, text, { mayBeLead: isFromPerson, needsAnswer });

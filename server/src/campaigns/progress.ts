@@ -10,7 +10,7 @@ import {
 } from '@sbm/contract';
 import { sql, type RawBuilder, type Updateable } from 'kysely';
 import { isOneOf, type Where } from '../database/entity-table.ts';
-import { preparedWrite } from '../database/prepared-write.ts';
+import { preparedUpdate } from '../database/prepared-write.ts';
 import { prepared } from '../database/prepared.ts';
 import type { Tables } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
@@ -68,23 +68,14 @@ async function changeRecipients(
   await recountAll(tx, await query.execute());
 }
 
-const updateRecipientOfText = preparedWrite<{ whereTextId: string }, { campaignId: string }>(
-  'update recipient of text',
-  (db, changes, param) =>
-    db
-      .updateTable('recipients')
-      .set(changes)
-      .where('textId', '=', param('whereTextId'))
-      .returning('campaignId'),
+const updateByTextIds = preparedUpdate('update recipients', 'textId', (db, changes, where) =>
+  db.updateTable('recipients').set(changes).where(where).returning('campaignId'),
 );
 
 export async function countCampaignTexts(tx: Tx, { texts, changes }: TextsChange): Promise<void> {
   const ids = texts.flatMap(({ id, topic }) => (topic === CAMPAIGN_TOPIC ? id : []));
-  const [textId] = ids;
-  if (!textId) return;
-  const shown = { status: changes.status, reason: changes.reason, sendAt: changes.sendAt };
-  if (ids.length > 1) return changeRecipients(tx, isOneOf('textId', ids), shown);
-  await recountAll(tx, await updateRecipientOfText(tx, shown, { whereTextId: textId }));
+  const { status, reason, sendAt } = changes;
+  await recountAll(tx, await updateByTextIds(tx, ids, { status, reason, sendAt }));
 }
 
 /** A customer's text counts for the campaign whose text was the last that they got. */

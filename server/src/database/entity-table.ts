@@ -1,9 +1,7 @@
 import type { Entity, Kind } from '@sbm/contract';
 import {
-  isExpression,
   sql,
   type AliasedRawBuilder,
-  type Compilable,
   type Expression,
   type ExpressionBuilder,
   type Insertable,
@@ -14,7 +12,7 @@ import {
 } from 'kysely';
 import { notFound } from '../core/refusal.ts';
 import { asJson } from './json.ts';
-import { preparedWrite } from './prepared-write.ts';
+import { preparedInsert, preparedUpdate, type Write } from './prepared-write.ts';
 import { prepared } from './prepared.ts';
 import type { Db, Tables } from './tables.ts';
 import type { Tx } from './tx.ts';
@@ -60,12 +58,6 @@ const LARGE_EVENT = 32_000;
 
 export const nextVersion = sql<number>`version + 1`;
 
-/** False if any of them is SQL, or a function that builds some. */
-function arePlain(values: object): values is Record<string, unknown> {
-  const isSql = (value: unknown): boolean => typeof value === 'function' || isExpression(value);
-  return !isSql(values) && !Object.values(values).some(isSql);
-}
-
 export function entityTable<Name extends keyof Tables, E extends Entity>(
   name: Name,
   kind: Kind<E>,
@@ -96,7 +88,6 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
 
   const whole = asJson<object>(kind.fields).as('entity');
   type Whole = { entity: object };
-  type ReturnsWhole = Compilable<Whole> & { execute(): Promise<Whole[]> };
   const entitiesOf = (rows: Whole[]): E[] => rows.map(({ entity }) => entity as E);
 
   const readById = prepared<{ id: string }, Whole>(`read from ${table}`, (db, param) =>
@@ -114,50 +105,39 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
   );
 
   function inserter(skipExisting: boolean): (tx: Tx, rows: object[]) => Promise<E[]> {
-    const query = (db: Db, values: object): ReturnsWhole =>
+    const insert = preparedInsert(`insert ${skipExisting ? 'new ' : ''}into ${table}`, (db, rows) =>
       untyped({ db })
         .insertInto(table)
-        .values(values)
-        .$if(skipExisting, (insert) => insert.onConflict((conflict) => conflict.doNothing()))
-        .returning(whole);
-    const insertOne = preparedWrite(`insert ${skipExisting ? 'new ' : ''}into ${table}`, query);
-
-    return async (tx, rows) => {
-      const [first] = rows;
-      if (!first) return [];
-      const isOne = rows.length === 1 && arePlain(first);
-      const added = await (isOne ? insertOne(tx, first, {}) : query(tx.db, rows).execute());
-      return announced(tx, kind.events.created, entitiesOf(added));
-    };
+        .values(rows)
+        .$if(skipExisting, (query) => query.onConflict((conflict) => conflict.doNothing()))
+        .returning(whole),
+    );
+    return async (tx, rows) =>
+      announced(tx, kind.events.created, entitiesOf(await insert(tx, rows)));
   }
   const [insertAll, insertNew] = [inserter(false), inserter(true)];
 
-  function updating(db: Db, where: Where<Name>, changes: object): ReturnsWhole {
+  function updating(
+    db: Db,
+    changes: object,
+    where: Where<Name> | Expression<SqlBool>,
+  ): Write<Whole> {
     return untyped({ db })
       .updateTable(table)
       .set({ ...changes, version: nextVersion })
       .where(where as never)
       .returning(whole);
   }
-  const updateById = preparedWrite<{ whereId: string }, Whole>(
-    `update ${table}`,
-    (db, changes, param) => updating(db, hasId(param('whereId')), changes),
-  );
+  const updateByIds = preparedUpdate(`update ${table}`, 'id', updating);
 
   async function updateWhere(tx: Tx, where: Where<Name>, changes: object): Promise<E[]> {
-    const rows = await updating(tx.db, where, changes).execute();
+    const rows = await updating(tx.db, changes, where).execute();
     return announced(tx, kind.events.updated, entitiesOf(rows));
   }
 
   async function updateAll(tx: Tx, ids: string[], changes: object): Promise<E[]> {
-    const [id] = ids;
-    if (id === undefined) return [];
-    if (ids.length > 1 || !arePlain(changes)) return updateWhere(tx, isOneOf('id', ids), changes);
-    return announced(
-      tx,
-      kind.events.updated,
-      entitiesOf(await updateById(tx, changes, { whereId: id })),
-    );
+    const rows = await updateByIds(tx, ids, { ...changes, version: undefined });
+    return announced(tx, kind.events.updated, entitiesOf(rows));
   }
 
   async function deleteWhere(tx: Tx, where: Where<Name>): Promise<E[]> {

@@ -45,14 +45,16 @@ test.each([
   expect(rows).toEqual([{ time }]);
 });
 
-test('a row that is read as JSON equals the row', async () => {
+test('a row that is read as JSON equals the row, whatever the zone of the connection', async () => {
   const row = sql`(select '2027-03-14 09:00:00.05-05'::timestamptz as some_time,
     null::timestamptz as no_time, '2027-03-14T09:00:00+00:00' as looks_like_time,
     9007199254740991 as big, array['{"a_b": 1}'::jsonb] as list) one`;
   const columns = ['someTime', 'noTime', 'looksLikeTime', 'big', 'list'];
-  const { rows } = await asUs((tx) =>
-    sql`select *, ${asJson(columns)} as whole from ${row}`.execute(tx.db),
-  );
+  const { rows } = await asUs(async (tx) => {
+    // Options in the database's address replace ours, the time zone among them.
+    await sql`set local time zone 'America/Chicago'`.execute(tx.db);
+    return sql`select *, ${asJson(columns)} as whole from ${row}`.execute(tx.db);
+  });
   const { whole, ...plain } = rows[0];
   expect(whole).toEqual(plain);
   expect(whole.someTime).toBe('2027-03-14T14:00:00.050Z');
@@ -103,6 +105,29 @@ test('where actions queue for a connection, a failed commit undoes its own work 
     await server.sql(`select substr(key, 8)::int as number, business_id as id
       from write_keys where key like 'queued %' order by 1`),
   ).toEqual(expected);
+});
+
+test('an update raises the version by one, whatever version it is given', async () => {
+  const { id, version } = await ours.newLead();
+  const updated = await asUs((tx) => conversations.update(tx, id, { version: 99, isLead: false }));
+  expect(updated).toMatchObject({ version: version + 1, isLead: false });
+});
+
+test("while a connection is free, no action waits behind another's blocked commit", async () => {
+  const asThem = (work) =>
+    server.transactAt(server.clock)({ businessId: theirs.business.id }, work);
+  const pause = (tx) => tx.client.query('select pg_sleep(0.05)');
+  await Promise.all(Array.from({ length: 8 }, () => asUs(pause)));
+  await asUs(async (holder) => {
+    await holder.db.selectFrom('eventCounters').selectAll().forUpdate().execute();
+    let other;
+    void asUs(async (tx) => {
+      tx.emit('held', {});
+      other = asThem(async ({ business }) => business.id);
+    });
+    await expect.poll(() => other !== undefined).toBe(true);
+    expect(await other).toBe(theirs.business.id);
+  });
 });
 
 test('an action whose business is deleted under it fails as a missing reference', async () => {

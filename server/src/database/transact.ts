@@ -98,9 +98,9 @@ export function createTransact(parts: TransactParts): Transact {
       result = await work(tx);
 
       const committed = commit(tx, tx);
-      // A commit ends the transaction whether or not it succeeds, so whoever waits for a
+      // A commit ends the transaction whether or not it succeeds, so whoever finds no free
       // connection can start behind it, in the same packet.
-      if (pool.waitingCount === 0) await committed;
+      if (pool.waitingCount <= pool.idleCount) await committed;
       isHeld = false;
       client.release();
       await committed;

@@ -22,7 +22,10 @@ export interface Tx {
   forgetEarlierEvents(): void;
   /** Runs what `wiring.ts` connects to the signal, in this transaction. */
   announce<Detail>(signal: Signal<Detail>, detail: Detail): Promise<void>;
-  /** Sends one last write together with the commit, which saves it a round trip. */
+  /**
+   * Sends one last write together with the commit, which saves it a round trip. It must be a
+   * prepared one: the query builder sends a tick later, which would be after the commit.
+   */
   withCommit(write: () => Promise<unknown>): void;
   wakeAfterCommit(topic: WakeTopic): void;
   /** For a call to a gateway whose outcome the caller must hear. Its error undoes nothing. */

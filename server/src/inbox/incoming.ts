@@ -81,10 +81,8 @@ export function inboundAdder<Background>(
     if (!added) {
       const { contact, isNew } = await ensureContact(tx, text.from);
       news.isNewLead = isNew && mayBeLead && contact.consent !== 'blocked';
-      [, [added]] = await Promise.all([
-        addMissingConversations(tx, [contact]),
-        addToThread(tx, news),
-      ]);
+      await addMissingConversations(tx, [contact]);
+      [added] = await addToThread(tx, news);
     }
     if (!added) throw new Error('The conversation of a locked contact is missing');
 

@@ -8,7 +8,7 @@ import {
 } from '@sbm/contract';
 import { sql } from 'kysely';
 import { Refusal } from '../core/refusal.ts';
-import { idsOf, isOneOf } from '../database/entity-table.ts';
+import { idsOf } from '../database/entity-table.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
 import { queueTexts, type TextsChange, type TextTerms } from '../texting/texts.ts';

@@ -10,8 +10,8 @@ import {
 } from '@sbm/contract';
 import type { Generated, Selectable, Updateable } from 'kysely';
 import { invalid, Refusal } from '../core/refusal.ts';
-import { isOneOf } from '../database/entity-table.ts';
-import { preparedWrite } from '../database/prepared-write.ts';
+import { idsOf } from '../database/entity-table.ts';
+import { preparedUpdate } from '../database/prepared-write.ts';
 import { prepared } from '../database/prepared.ts';
 import type { Owned } from '../database/tables.ts';
 import { Signal, type Tx } from '../database/tx.ts';
@@ -154,8 +154,8 @@ export async function lockText(tx: Tx, id: string): Promise<Text | undefined> {
   return text;
 }
 
-const updateById = preparedWrite<{ whereId: string }, object>('update text', (db, changes, param) =>
-  db.updateTable('texts').set(changes).where('id', '=', param('whereId')),
+const updateByIds = preparedUpdate('update texts', 'id', (db, changes, where) =>
+  db.updateTable('texts').set(changes).where(where),
 );
 
 /** The texts must be locked. */
@@ -164,10 +164,7 @@ export async function changeTexts(
   before: Text[],
   changes: Updateable<TextsTable>,
 ): Promise<void> {
-  const ids = before.map(({ id }) => id);
-  await (ids.length === 1
-    ? updateById(tx, changes, { whereId: ids[0] as string })
-    : tx.db.updateTable('texts').set(changes).where(isOneOf('id', ids)).execute());
+  await updateByIds(tx, idsOf(before), changes);
   const texts = before.filter((text) =>
     VISIBLE.some((field) => changes[field] !== undefined && changes[field] !== text[field]),
   );
