@@ -1,4 +1,5 @@
-// The one statement that stores what a customer sent. It finds nothing if they have no thread yet.
+// The one statement that stores what a customer sent. It finds nothing if they have no thread yet,
+// or if their text may change their consent, for which their number must be locked first.
 import { conversationKind, type Conversation, type LastMessage, type Message } from '@sbm/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { asJson } from '../database/json.ts';
@@ -17,6 +18,7 @@ const STORED = [
 interface News extends Pick<Message, (typeof STORED)[number]> {
   phone: string;
   lastMessage: LastMessage;
+  holdsNumber: boolean;
   isNewLead: boolean;
   needsAnswer: boolean;
   now: string;
@@ -51,7 +53,7 @@ export function prepareAddToThread<Background>(
           last_message = ${param('lastMessage')},
           last_message_at = greatest(last_message_at, ${now}),
           last_inbound_id = ${param('id')}
-        where contact_phone = ${param('phone')}
+        where contact_phone = ${param('phone')} and (consent <> 'stopped' or ${param('holdsNumber')})
         returning id, ${asJson(conversationKind.fields)} as conversation)
       insert into messages (conversation_id, direction, status, ${sql.join(STORED.map((column) => sql.ref(column)))})
       select id, 'in', 'received', ${sql.join(STORED.map(param))} from thread

@@ -2,6 +2,7 @@ import { ALERT_EVENT, DAY } from '@sbm/contract';
 import { createTeam, newPhone, startTestServer } from '@sbm/test';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { lockPhone } from '../texting/consent.ts';
 
 const server = await startTestServer();
 
@@ -150,4 +151,23 @@ test('the same customer writing to two businesses reaches each alone', async () 
 
   expect(await plumber.thread(leak)).toMatchObject([{ body: 'A leak' }]);
   expect(await cleaner.thread(windows)).toMatchObject([{ body: 'Windows' }]);
+});
+
+test('a text after a STOP waits for its number before it locks its conversation', async () => {
+  const team = await createTeam(server);
+  const { id, contactPhone } = await team.newLead();
+  await team.text(contactPhone, 'STOP');
+  const waiting = `select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`;
+
+  let arriving;
+  await server.transactAt(server.clock)({ businessId: team.business.id }, async (tx) => {
+    await lockPhone(tx, contactPhone);
+    arriving = team.text(contactPhone, 'Actually, can you come on Friday?');
+    await expect.poll(() => server.sql(waiting)).toHaveLength(1);
+    await tx.client.query('select from conversations where id = $1 for update nowait', [id]);
+  });
+  await arriving;
+
+  const { items } = await team.owner.call('listConversations', { filter: 'all' });
+  expect(items).toMatchObject([{ id, consent: 'stopped_then_wrote', unreadCount: 3 }]);
 });

@@ -71,6 +71,7 @@ export function inboundAdder<Background>(
     const news = {
       phone: text.from,
       lastMessage: asLastMessage(content),
+      holdsNumber: false,
       isNewLead: false,
       needsAnswer,
       now: tx.now,
@@ -80,6 +81,7 @@ export function inboundAdder<Background>(
     let [added] = await addToThread(tx, news);
     if (!added) {
       const { contact, isNew } = await ensureContact(tx, text.from);
+      news.holdsNumber = true;
       news.isNewLead = isNew && mayBeLead && contact.consent !== 'blocked';
       await addMissingConversations(tx, [contact]);
       [added] = await addToThread(tx, news);
