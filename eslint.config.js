@@ -77,6 +77,11 @@ const missingOnPhones = [
   'history',
 ];
 
+function forbidSyntax(files, selector, message) {
+  const rules = { 'no-restricted-syntax': ['error', { selector, message }] };
+  return { files: [files], ignores: tests, rules };
+}
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -120,6 +125,17 @@ export default defineConfig(
     ignores: ['**/*.web.{ts,tsx}', ...tests],
     rules: { 'no-restricted-globals': ['error', ...missingOnPhones] },
   },
+  // Either import would put all of zod into the browser build.
+  forbidSyntax(
+    'contract/src/**',
+    "ImportDeclaration[source.value='zod'][importKind='value'] > ImportSpecifier",
+    "Write `import * as z from 'zod'`.",
+  ),
+  forbidSyntax(
+    'app/src/**',
+    "ImportDeclaration[source.value='zod'][importKind='value']",
+    'Use `shapeOf` from the contract.',
+  ),
   {
     files: [...tests, '*.config.ts'],
     extends: [typescript.configs.disableTypeChecked],

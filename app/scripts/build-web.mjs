@@ -22,9 +22,10 @@ const hash = createHash('sha256').update(settings.sort().join()).digest('hex').s
 const cache = resolve('node_modules/.cache', `web-${hash}`);
 mkdirSync(cache, { recursive: true });
 
+execSync('npm run build -w @sbm/contract', { stdio: 'inherit', cwd: '..' });
 execSync('expo export --platform web', {
   stdio: 'inherit',
-  env: { ...env, TMPDIR: cache, TEMP: cache },
+  env: { ...env, TMPDIR: cache, TEMP: cache, USE_BUNDLED_CONTRACT: '1' },
 });
 
 const { count, size, warnings } = await generateSW({

@@ -1,4 +1,5 @@
 export * as field from './core/fields.ts';
+export * as shapeOf from './core/shape-of.ts';
 export * from './accounts/account.ts';
 export * from './accounts/routes.ts';
 export * from './alerts/alert.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { PRODUCT_NAME } from './accounts/account.ts';
 import { refusalShape } from './core/refusal.ts';
 import { fileAnswer, hasBody, pathParameters, type Route } from './core/route.ts';

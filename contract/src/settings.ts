@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { businessKind } from './business/business.ts';
 import { businessHours } from './business/hours.ts';
 import { showsFirstSteps } from './business/settings.ts';

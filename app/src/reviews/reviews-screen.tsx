@@ -5,11 +5,12 @@ import {
   reviewAutomation,
   reviewDelayMinutes,
   reviewText,
+  shapeOf,
   type Business,
 } from '@sbm/contract';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { NeedsConnection, SettingsScreen } from '@/business';
 import { useBusiness, useMe, useSync } from '@/sync';
 import { TemplateLinks } from '@/templates/template-links';
@@ -31,8 +32,8 @@ import {
 } from '@/ui';
 
 const shape = businessProfile.pick({ reviewUrl: true }).extend({
-  isAutomatic: z.boolean(),
-  reviewDelayMinutes: z
+  isAutomatic: shapeOf.boolean(),
+  reviewDelayMinutes: shapeOf
     .string()
     .trim()
     .regex(/^\d+(,\d{3})*$/, 'Write the delay in whole minutes, like 60.')

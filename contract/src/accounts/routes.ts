@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { businessKind, businessProfile } from '../business/business.ts';
 import * as field from '../core/fields.ts';
 import { answersWith, defineRoute, nothing } from '../core/route.ts';

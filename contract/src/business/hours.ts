@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Business } from './business.ts';
 import { defineSetting, readSetting } from './settings.ts';
 

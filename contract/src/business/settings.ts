@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Business } from './business.ts';
 
 /** Something that owners set for the whole business. Each feature declares its own. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { defineSetting } from '../business/settings.ts';
 import * as field from '../core/fields.ts';
 import { answersWith, defineRoute, nothing } from '../core/route.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { businessKind } from '../business/business.ts';
 import { contactKind } from '../contacts/contact.ts';
 import { tag } from '../contacts/tags.ts';

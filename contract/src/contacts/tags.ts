@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import * as field from '../core/fields.ts';
 
 export const tagLimits = { length: 60, perContact: 50 };

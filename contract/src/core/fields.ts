@@ -1,6 +1,6 @@
 // Each input's rule and message, declared once for forms and server.
 import { IANAZone } from 'luxon';
-import { z } from 'zod';
+import * as z from 'zod';
 import { normalizePhone } from './phone.ts';
 import { formatCount, toStorable } from './text.ts';
 

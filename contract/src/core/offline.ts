@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { namedFields, type Entity, type Kind } from './entity.ts';
 
 export interface WriteContext {

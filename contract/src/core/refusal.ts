@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The body of every 4xx and 503. */
 export const refusalShape = z.object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Entity, Kind } from './entity.ts';
 import type { Change, WriteContext } from './offline.ts';
 import { toStorable } from './text.ts';

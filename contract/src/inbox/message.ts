@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { formatCallLength } from '../core/durations.ts';
 import { defineKind, type EntityOf } from '../core/entity.ts';
 import type { WriteContext } from '../core/offline.ts';

@@ -1,5 +1,5 @@
 // What keeps a customer from being answered by nobody, or by two people.
-import { z } from 'zod';
+import * as z from 'zod';
 import { defineSetting } from '../business/settings.ts';
 import * as field from '../core/fields.ts';
 import { pageOf, paging } from '../core/list.ts';

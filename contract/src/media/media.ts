@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import * as field from '../core/fields.ts';
 import { defineRoute, defineUpload, fileAnswer } from '../core/route.ts';
 import { formatCount } from '../core/text.ts';

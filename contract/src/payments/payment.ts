@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { defineKind, type EntityOf } from '../core/entity.ts';
 import { currency } from '../core/money.ts';
 import type { Job } from '../schedule/job.ts';

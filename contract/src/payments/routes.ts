@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { namedFields } from '../core/entity.ts';
 import * as field from '../core/fields.ts';
 import { defineList } from '../core/list.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { defineSetting } from '../business/settings.ts';
 import { contactKind } from '../contacts/contact.ts';
 import { defineKind, type EntityOf } from '../core/entity.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { fromDayNumber, toDayNumber } from '../core/dates.ts';
 import { DAY } from '../core/time.ts';
 

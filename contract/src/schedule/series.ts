@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { addDays, fromDayNumber, toDayNumber } from '../core/dates.ts';
 import { defineKind, type EntityOf } from '../core/entity.ts';
 import { addTime, MINUTE } from '../core/time.ts';

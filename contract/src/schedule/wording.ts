@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Business } from '../business/business.ts';
 import { defineSetting } from '../business/settings.ts';
 import { formatAppointment } from '../core/time.ts';

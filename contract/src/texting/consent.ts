@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { isTextable, WITHHELD } from '../core/phone.ts';
 import type { TextPurpose } from './text.ts';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { businessKind } from '../business/business.ts';
 import * as field from '../core/fields.ts';
 import { pageOf } from '../core/list.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { toStorable } from '../core/text.ts';
 
 /** In UTF-16 units, as carriers count: most emoji take two. */

@@ -1,10 +1,9 @@
-import { formatCount, tag as tagField } from '@sbm/contract';
+import { formatCount, shapeOf, tag as tagField } from '@sbm/contract';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import { useSync } from '@/sync';
 import {
   Button,
@@ -26,7 +25,7 @@ import { askToDelete } from '../deletion';
 import { TagChips } from '../tag-chips';
 import type { Selection } from './use-selection';
 
-const tagging = z.object({ tag: tagField });
+const tagging = shapeOf.object({ tag: tagField });
 
 interface TagSheetProps {
   selection: Selection;

@@ -1,7 +1,6 @@
-import { checklistDetails, type Checklist } from '@sbm/contract';
+import { checklistDetails, shapeOf, type Checklist } from '@sbm/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import { EntrySheet } from '@/business';
 import { ServiceSuggestions } from '@/schedule/form/service-suggestions';
 import { useSync } from '@/sync';
@@ -11,11 +10,11 @@ import { FormText, useForm } from '@/ui';
 const BULLET = /^\s*(?:(?:[-*•☐]|\d+[.)]|\[ ?\])(?:\s+|$))+/;
 
 const typedChecklist = checklistDetails.extend({
-  items: z.string().transform((typed, context) => {
+  items: shapeOf.string().transform((typed, context) => {
     const lines = typed.split('\n').map((line) => line.replace(BULLET, '').trim());
     const { data, error } = checklistDetails.shape.items.safeParse(lines.filter(Boolean));
     for (const { message } of error?.issues ?? []) context.addIssue(message);
-    return data ?? z.NEVER;
+    return data ?? shapeOf.NEVER;
   }),
 });
 

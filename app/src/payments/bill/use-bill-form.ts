@@ -4,10 +4,11 @@ import {
   paymentAmount,
   paymentDescription,
   paymentRoutes,
+  shapeOf,
   typedMoney,
 } from '@sbm/contract';
 import { useEffect, useState } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { newId } from '@/device';
 import { SyncError, useConnection, useSync } from '@/sync';
 import { useForm, useSubmit, useToast, type Form } from '@/ui';
@@ -16,7 +17,7 @@ import type { Debt } from './use-debt';
 
 const record = paymentRoutes.recordPayment.input
   .pick({ method: true, description: true })
-  .extend({ amountCents: typedMoney.pipe(paymentAmount), isDeposit: z.boolean() });
+  .extend({ amountCents: typedMoney.pipe(paymentAmount), isDeposit: shapeOf.boolean() });
 
 type Typed = z.input<typeof record>;
 type Checked = z.output<typeof record>;

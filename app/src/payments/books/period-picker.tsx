@@ -1,14 +1,16 @@
+import { shapeOf } from '@sbm/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
-import { z } from 'zod';
 import { Button, FormClock, PickerSheet, Sheet, useForm, useSubmit } from '@/ui';
 import { periods, type AskedPeriod, type BookPeriod } from './periods';
 
-const date = z.iso.date('Choose a date.');
-const dates = z.object({ first: date, last: date }).refine(({ first, last }) => first <= last, {
-  path: ['last'],
-  message: 'The last day cannot be before the first.',
-});
+const date = shapeOf.iso.date('Choose a date.');
+const dates = shapeOf
+  .object({ first: date, last: date })
+  .refine(({ first, last }) => first <= last, {
+    path: ['last'],
+    message: 'The last day cannot be before the first.',
+  });
 
 const options = [
   ...Object.entries(periods).map(([value, { label }]) => ({ value, label })),

@@ -2,11 +2,11 @@ import {
   formatMoney,
   paymentRoutes,
   refundableCents,
+  shapeOf,
   typedMoney,
   type Payment,
 } from '@sbm/contract';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 import { NeedsConnection } from '@/business/needs-connection';
 import { useConnection, useSync } from '@/sync';
 import { Button, FormError, FormText, Sheet, useConfirm, useForm, useSubmit, useToast } from '@/ui';
@@ -30,7 +30,7 @@ export function RefundSheet({
   const isOnCard = payment.method === 'card';
   const most = refundableCents(payment);
   const limited = refundAmount.max(most, `You can refund at most ${formatMoney(most)}.`);
-  const form = useForm(z.object({ amountCents: typedMoney.pipe(limited) }), {
+  const form = useForm(shapeOf.object({ amountCents: typedMoney.pipe(limited) }), {
     amountCents: formatMoney(most),
   });
 

@@ -1,6 +1,6 @@
+import { shapeOf } from '@sbm/contract';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback } from 'react';
-import { z } from 'zod';
 import { useMe, useTimeView } from '@/sync';
 import { useIsDesk } from '@/ui';
 import { dateOf } from '../days';
@@ -18,7 +18,7 @@ export interface Place {
 
 /** Also false of the years that a date passes through while it is typed. */
 function isCalendarDate(date: string | undefined): date is string {
-  return z.iso.date().startsWith('2').safeParse(date).success;
+  return shapeOf.iso.date().startsWith('2').safeParse(date).success;
 }
 
 export function usePlace(crew: Crew): {

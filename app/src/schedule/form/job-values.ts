@@ -7,6 +7,7 @@ import {
   jobDetails,
   MINUTE,
   repeatRule,
+  shapeOf,
   toWallClock,
   typedMoney,
   whyNotAPeriod,
@@ -17,7 +18,7 @@ import {
   type TimeView,
   type WallClock,
 } from '@sbm/contract';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Form } from '@/ui';
 import { clockAt, dateOf, minuteOfDay } from '../days';
 
@@ -31,24 +32,24 @@ export interface Known extends Partial<WallClock> {
   assigneeId?: string | null;
 }
 
-const clock = z.object({ date: z.string(), time: z.string() });
+const clock = shapeOf.object({ date: shapeOf.string(), time: shapeOf.string() });
 
 const typedJob = jobDetails
   .pick({ service: true, assigneeId: true, address: true, notes: true, remind: true })
   .extend({
-    contactId: z.string().min(1, 'Choose a contact.'),
+    contactId: shapeOf.string().min(1, 'Choose a contact.'),
     start: clock,
     end: clock,
-    price: z
+    price: shapeOf
       .string()
       .transform((typed) => typed.trim() || null)
       .pipe(typedMoney.nullable())
       .pipe(jobDetails.shape.priceCents),
     /** The last two are monthly. */
-    repeat: z.enum(['never', 'week', 'date', 'weekday']),
-    every: z.string(),
-    weekdays: z.array(z.int()),
-    until: z.string().nullable(),
+    repeat: shapeOf.enum(['never', 'week', 'date', 'weekday']),
+    every: shapeOf.string(),
+    weekdays: shapeOf.array(shapeOf.int()),
+    until: shapeOf.string().nullable(),
   });
 
 export type JobValues = z.input<typeof typedJob>;
@@ -118,7 +119,7 @@ export function jobShape(timeZone: string, job?: Job): z.ZodType<Booking, JobVal
   return typedJob.transform((values, context) => {
     function refuse(name: keyof JobValues, message = 'Give a date and a time.'): never {
       context.addIssue({ code: 'custom', path: [name], message });
-      return z.NEVER;
+      return shapeOf.NEVER;
     }
     const { contactId, price, repeat, every, weekdays, until, ...details } = values;
     const start = instantOf(values.start, timeZone, job?.start);
