@@ -1,7 +1,13 @@
-import { businessHours, formatPhone, readSetting, showsFirstSteps } from '@sbm/contract';
+import {
+  businessHours,
+  formatPhone,
+  readSetting,
+  showsFirstSteps,
+  type Conversation,
+} from '@sbm/contract';
 import { useEffect } from 'react';
 import { useRinging } from '@/calls/use-ringing';
-import { useBusiness, useList, useMe, useQuery, useSync } from '@/sync';
+import { useBusiness, useList, useListHas, useMe, useQuery, useSync } from '@/sync';
 import { useToast } from '@/ui';
 
 export interface Step {
@@ -18,11 +24,15 @@ export function useHasFirstSteps(): boolean {
   return readSetting(useBusiness(), showsFirstSteps) && isOwner;
 }
 
+function hasInboundText({ lastInboundId }: Conversation): boolean {
+  return !!lastInboundId;
+}
+
 /** Each is ticked by the state of the business, whoever brought that about and wherever. */
 function useTickedSteps(): Step[] {
   const business = useBusiness();
-  const open = useList('listConversations', { filter: 'all' }).items;
-  const closed = useList('listConversations', { filter: 'closed' }).items;
+  const isTextedInOpen = useListHas('listConversations', { filter: 'all' }, hasInboundText);
+  const isTextedInClosed = useListHas('listConversations', { filter: 'closed' }, hasInboundText);
   const invites = useList('listInvites', {}).items;
   const ringing = useRinging() ?? [];
   const payouts = useQuery('getPayoutStatus', {}).data;
@@ -30,7 +40,7 @@ function useTickedSteps(): Step[] {
     {
       title: 'Text your number',
       gain: `Text ${formatPhone(business.phoneNumber ?? '')} from your own phone, and watch it arrive.`,
-      isDone: [...open, ...closed].some(({ lastInboundId }) => lastInboundId),
+      isDone: isTextedInOpen || isTextedInClosed,
     },
     {
       title: 'Have calls ring your phone',

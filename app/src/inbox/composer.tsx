@@ -9,16 +9,24 @@ import Ban from 'lucide-react-native/icons/ban';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef, useState, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
-import { AddPictureButton } from '@/media';
 import { useDraft, useSync } from '@/sync';
-import { SavedReplyButton } from '@/templates/saved-reply-button';
-import { Column, IconButton, Inline, messageOf, Notice, Text, Unhurried, useColors } from '@/ui';
+import { insertWords } from '@/templates/insertion';
+import {
+  Column,
+  IconButton,
+  Inline,
+  messageOf,
+  Notice,
+  Text,
+  Unhurried,
+  useColors,
+  useHandler,
+} from '@/ui';
 import { useComposerStyles } from './composer-styles';
-import { ComposerTools, type ComposerMode } from './composer-tools';
+import type { ComposerMode } from './composer-tools';
 import { PictureTray, useDraftPictures } from './draft-pictures';
-import { SendLaterButton } from './teamwork/send-later';
+import { ReplyTools } from './reply-tools';
 import { useSeenReply } from './teamwork/use-seen-reply';
-import { EndWaitButton } from './teamwork/waiting';
 import { useComposerInput } from './use-composer-input';
 import { useReplyFocus } from './use-reply-focus';
 
@@ -87,6 +95,14 @@ export function Composer({
   const platformProps = useComposerInput({ input, text, onSend: () => void send() });
   useReplyFocus(input);
 
+  const sendLater = useHandler(send);
+  const pickPictures = useHandler(pictures.pick);
+  const addSavedReply = useHandler((words: string) => {
+    setText(insertWords(text, words).text);
+    // After the sheet has closed, since it hands the focus back to its button.
+    requestAnimationFrame(() => input.current?.focus());
+  });
+
   return (
     <Column gap="sm" style={styles.composer}>
       {!!blocked && <Notice tone="warning" icon={Ban} message={blocked} />}
@@ -120,29 +136,16 @@ export function Composer({
       )}
       <LengthCounter length={length} />
       <Unhurried>
-        <ComposerTools
-          mode="text"
+        <ReplyTools
+          conversation={conversation}
+          isBlocked={!!blocked}
+          canSend={canSend}
+          isPreparingPictures={pictures.isBusy}
           onMode={onMode}
-          end={
-            canSend ? (
-              <SendLaterButton onChoose={send} />
-            ) : (
-              <EndWaitButton conversation={conversation} />
-            )
-          }
-        >
-          {!blocked && (
-            <>
-              <AddPictureButton input={pictures} />
-              <SavedReplyButton
-                contactName={contactName}
-                text={text}
-                onChange={setText}
-                input={input}
-              />
-            </>
-          )}
-        </ComposerTools>
+          onPickPictures={pickPictures}
+          onSavedReply={addSavedReply}
+          onSendLater={sendLater}
+        />
       </Unhurried>
     </Column>
   );

@@ -34,7 +34,8 @@ import { customerName, useAssigneeName } from './names';
 import { ConversationMenu } from './teamwork/conversation-menu';
 import { NoteComposer } from './teamwork/note-composer';
 import { PresenceLine } from './teamwork/presence-line';
-import { Thread, type ThreadHandle, type TopicViews } from './thread/thread';
+import { Thread, type ThreadHandle } from './thread/thread';
+import type { TopicViews } from './thread/thread-line';
 
 /** In a narrower window, the customer pane would squeeze the thread. */
 const PANE_FROM = 1140;
@@ -105,7 +106,9 @@ function OpenConversation({
               hitAt={hitAt}
               topics={topics}
             />
-            <PresenceLine conversationId={conversation.id} />
+            <AfterFirstFrame>
+              <PresenceLine conversationId={conversation.id} />
+            </AfterFirstFrame>
           </Column>
           <View>
             {notices?.(conversation)}

@@ -1,5 +1,5 @@
 export { ActionButton } from './action-bar';
 export { ConversationScreen } from './conversation-screen';
 export { CustomerDetails } from './customer-details';
-export type { TopicViews } from './thread/thread';
+export type { TopicViews } from './thread/thread-line';
 export type { RefusalWording } from './use-refusal-wording';

@@ -7,7 +7,7 @@ import { Button, IconButton, Row, Sheet, useIsDesk } from '@/ui';
 import type { PictureInput } from './use-picture-input';
 
 interface AddPictureButtonProps {
-  input: PictureInput;
+  input: Pick<PictureInput, 'pick' | 'isBusy'>;
   /** Without one, the button is only an icon. */
   label?: string;
 }

@@ -1,7 +1,7 @@
 // The server's data as this device knows it. Every row, and every list up to its boundary, is at
 // least as new as the event `seq`, so following the log from there keeps all of it current. The
 // exception is a row too large for its events, which is `outdated` until it is read anew.
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, prepareAutoBatched, type PayloadAction } from '@reduxjs/toolkit';
 import {
   compareKeys,
   entityOnly,
@@ -143,8 +143,12 @@ export const cacheSlice = createSlice({
         else if (kind) put(cache, kind, entity);
       }
     },
-    readsShown(cache, { payload: keys }: PayloadAction<string[]>) {
-      cache.recent = [...new Set([...keys, ...cache.recent])].slice(0, MAX_RECENT);
+    readsShown: {
+      // No screen shows it, and one that opens sends several.
+      prepare: prepareAutoBatched<string[]>(),
+      reducer(cache, { payload: keys }: PayloadAction<string[]>) {
+        cache.recent = [...new Set([...keys, ...cache.recent])].slice(0, MAX_RECENT);
+      },
     },
   },
 });

@@ -6,6 +6,7 @@ export {
   useAllStored,
   useEntity,
   useList,
+  useListHas,
   useQuery,
   useStored,
   type EntityView,

@@ -5,7 +5,14 @@ import type { Failure } from './api';
 import { queries } from './queries';
 import { isSearch, readOfKey, toRead, type Read } from './reads';
 import { useSelect, useSync } from './use-sync';
-import { createListSelector, selectAll, selectEntity, selectIsGone, selectStored } from './views';
+import {
+  createListSelector,
+  selectAll,
+  selectEntity,
+  selectIsGone,
+  selectListHas,
+  selectStored,
+} from './views';
 
 const SEARCH_WAIT = 250;
 const NO_ITEMS: Entity[] = [];
@@ -68,6 +75,21 @@ export function useList<Name extends ListName>(
   };
 }
 
+/**
+ * Whether a row of the list passes the test, as the server has it. Unlike `useList`, it sorts
+ * nothing and draws only when the answer changes. Declare the test outside the component.
+ */
+export function useListHas<Name extends ListName>(
+  name: Name,
+  filter: RouteInput<Name>,
+  test: (item: RouteOutput<Name>['items'][number]) => boolean,
+): boolean {
+  const { read } = useWatched(name, filter);
+  return useSelect(
+    (state) => !!read && selectListHas(state, read, test as (row: Entity) => boolean),
+  );
+}
+
 export interface EntityView<E> {
   entity: E | undefined;
   status: 'loading' | 'ready' | 'gone' | 'error';
@@ -115,13 +137,22 @@ export function useQuery<Name extends RouteName>(
   name: Name,
   input: RouteInput<Name> | null,
 ): QueryView<RouteOutput<Name>> {
-  const { currentData, isFetching, isUninitialized, error, refetch } = queries.useAskQuery(
+  const { data, isLoading, isUninitialized, error, refetch } = queries.useAskQuery(
     input ? { name, input } : skipToken,
+    {
+      // Asking again draws nothing, unless the answer differs.
+      selectFromResult: ({ currentData, isFetching, isUninitialized, error }) => ({
+        data: currentData,
+        isLoading: isFetching && currentData === undefined,
+        isUninitialized,
+        error: isFetching ? undefined : error,
+      }),
+    },
   );
   return {
-    data: currentData as RouteOutput<Name> | undefined,
-    isLoading: isFetching && currentData === undefined,
-    error: isFetching ? undefined : (error as Failure | undefined),
+    data: data as RouteOutput<Name> | undefined,
+    isLoading,
+    error: error as Failure | undefined,
     refetch: useCallback(() => void (isUninitialized || refetch()), [isUninitialized, refetch]),
   };
 }

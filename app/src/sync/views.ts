@@ -85,6 +85,22 @@ export function selectAll<E extends Entity>(state: State, kind: Kind<E>, derived
   return rowsOf(...selectRows(state, kind, table)) as E[];
 }
 
+const hasRow = weakMapMemoize(
+  (table: Table | undefined, read: Read, memberId: string, test: (row: Entity) => boolean) =>
+    Object.values(table ?? {}).some(
+      (row) => test(row) && listOf(read).matches(row, read.input, memberId),
+    ),
+);
+
+export function selectListHas(
+  { cache, client }: State,
+  read: Read,
+  test: (row: Entity) => boolean,
+): boolean {
+  const table = cache.tables[listOf(read).kind.name];
+  return hasRow(table, read, client.account?.member?.id ?? '', test);
+}
+
 function idOfRead(state: State, read: Read): string {
   return state.client.outcomes[read.key]?.id ?? idInPath(read) ?? '';
 }

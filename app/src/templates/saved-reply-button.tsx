@@ -1,8 +1,8 @@
 import { commonValues, fillTemplate, matchesSearch, shorten } from '@sbm/contract';
 import { router } from 'expo-router';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { useState, type ReactNode, type RefObject } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useBusiness, useList } from '@/sync';
 import {
   Button,
@@ -15,24 +15,19 @@ import {
   space,
   useIsDesk,
 } from '@/ui';
-import { insertWords } from './insertion';
 import { NoSavedReplies } from './no-saved-replies';
 
 const PREVIEW_LENGTH = 140;
 
 interface SavedReplyButtonProps {
   contactName: string;
-  /** What is typed so far. The reply is added to it, and nothing is sent. */
-  text: string;
-  onChange: (text: string) => void;
-  input: RefObject<TextInput | null>;
+  /** Hears the reply, filled in, as the sheet closes. */
+  onChoose: (words: string) => void;
 }
 
 function SavedReplyChoices({
   contactName,
-  text,
-  onChange,
-  input,
+  onChoose,
   onClose,
 }: SavedReplyButtonProps & { onClose: () => void }): ReactNode {
   const isDesk = useIsDesk();
@@ -45,9 +40,7 @@ function SavedReplyChoices({
 
   function choose({ body }: { body: string }): void {
     onClose();
-    onChange(insertWords(text, body).text);
-    // After the sheet has closed, since it hands the focus back to this button.
-    requestAnimationFrame(() => input.current?.focus());
+    onChoose(body);
   }
 
   function openSettings(): void {

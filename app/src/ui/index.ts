@@ -43,4 +43,5 @@ export { useAction } from './use-action';
 export { useAttempt } from './use-attempt';
 export { useCopy } from './use-copy';
 export { useDebounced } from './use-debounced';
+export { useHandler } from './use-handler';
 export { AfterFirstFrame, Unhurried, useDrawDistance } from './unhurried';

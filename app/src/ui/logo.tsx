@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from './theme';
@@ -7,7 +7,7 @@ const MARK =
   'M12 4h76a12 12 0 0 1 12 12v50a12 12 0 0 1-12 12H42L18 98V78h-6A12 12 0 0 1 0 66V16A12 12 0 0 1 12 4z' +
   'M21 20l17 21-17 21h16l17-21-17-21zM48 20l17 21-17 21h16l17-21-17-21z';
 
-export function Logo({ size = 40 }: { size?: number }): ReactNode {
+export const Logo = memo(function Logo({ size = 40 }: { size?: number }): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
@@ -16,4 +16,4 @@ export function Logo({ size = 40 }: { size?: number }): ReactNode {
       </Svg>
     </View>
   );
-}
+});

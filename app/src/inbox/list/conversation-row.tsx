@@ -20,6 +20,9 @@ import { WaitBadge } from '../teamwork/waiting';
 
 const DOT = 8;
 
+// One element for good, so that typing the draft does not draw it again.
+const DRAFT_BADGE = <Badge label="Draft" tone="warning" />;
+
 function Preview({ conversation }: { conversation: Conversation }): ReactNode {
   const styles = useStyles();
   const { id, lastMessage, unreadCount } = conversation;
@@ -31,7 +34,7 @@ function Preview({ conversation }: { conversation: Conversation }): ReactNode {
   const call = lastMessage?.callOutcome && callMark(lastMessage.direction, lastMessage.callOutcome);
   return (
     <Inline grow gap="xs">
-      {showsDraft && <Badge label="Draft" tone="warning" />}
+      {showsDraft && DRAFT_BADGE}
       {!showsDraft && call && <Icon icon={call.icon} color={tones[call.tone].ink} size={14} />}
       {!showsDraft && !call && lastMessage?.direction === 'out' && !lastMessage.failed && (
         <View role="img" aria-label="Our text:">

@@ -4,26 +4,21 @@ import Archive from 'lucide-react-native/icons/archive';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { memo, useState, type ReactNode } from 'react';
-import { useBusiness, useList, useQuery, useTimeView } from '@/sync';
+import { useBusiness, useQuery } from '@/sync';
 import {
   Button,
   Column,
   CountedFilters,
   Divider,
   EmptyState,
-  FLOATING_BUTTON_ROOM,
   FloatingButton,
-  List,
   Screen,
   SearchField,
   space,
   useIsDesk,
 } from '@/ui';
-import { HitRow } from '../search/hit-row';
-import { isHit, useInboxItems, type InboxItem } from '../search/use-inbox-items';
 import { BusinessNumberButton } from './business-number';
-import { ConversationRow } from './conversation-row';
-import { EmptyInbox } from './empty-inbox';
+import { ConversationList } from './conversation-list';
 import { filterInAddress, filters, withFilter } from './filters';
 import { NewTextSheet } from './new-text-sheet';
 
@@ -61,26 +56,15 @@ export function InboxScreen({
   openAt,
 }: InboxScreenProps): ReactNode {
   const isDesk = useIsDesk();
-  const timeView = useTimeView();
   const [search, setSearch] = useState('');
   const [writing, setWriting] = useState(false);
   const filter = filterInAddress(asked);
   const q = search.trim();
-  const listed = useInboxItems(filter, q);
-  const hits = listed.items.filter(isHit);
-  const openHit = hits.find(({ position }) => String(position) === openAt);
-  // Rows find their assignee's name in the store.
-  useList('listMembers', {});
 
   function open(id: string, at?: string): void {
     const address = withFilter(conversationPath(id), filter, at);
     if (!openId) router.navigate(address);
     else if (id !== openId || at !== openAt) router.replace(address);
-  }
-
-  function headingOf(item: InboxItem): string | undefined {
-    if (item === hits[0]) return 'In texts and notes';
-    return q && item === listed.items[0] ? 'By name or number' : undefined;
   }
 
   const newText = { label: 'New text', icon: SquarePen, onPress: () => setWriting(true) };
@@ -102,25 +86,7 @@ export function InboxScreen({
       </Column>
       <Divider />
       {notice}
-      <List
-        key={`${filter} ${q}`}
-        label="Conversations"
-        list={listed}
-        selectedId={openHit?.id ?? openId}
-        headingOf={headingOf}
-        onOpen={(item) =>
-          isHit(item) ? open(item.conversationId, String(item.position)) : open(item.id)
-        }
-        renderItem={(item) =>
-          isHit(item) ? (
-            <HitRow hit={item} query={q} timeView={timeView} />
-          ) : (
-            <ConversationRow conversation={item} timeView={timeView} />
-          )
-        }
-        empty={<EmptyInbox filter={filter} searched={!!q} />}
-        endRoom={isDesk ? 0 : FLOATING_BUTTON_ROOM}
-      />
+      <ConversationList filter={filter} q={q} openId={openId} openAt={openAt} onOpen={open} />
       {!isDesk && <FloatingButton {...newText} />}
       {writing && <NewTextSheet onOpened={open} onClose={() => setWriting(false)} />}
     </Screen>

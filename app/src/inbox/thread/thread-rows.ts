@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { formatDay, MINUTE, type Message, type TimeView } from '@sbm/contract';
 
 export type ThreadRow =
@@ -20,6 +21,22 @@ function sharesGroup(message: Message, next: Message | undefined): boolean {
   );
 }
 
+// A row keeps its identity until its message changes, so that a new text draws no other again.
+const dayOf = weakMapMemoize((message: Message, timeView: TimeView) =>
+  formatDay(message.createdAt, timeView),
+);
+
+const dayRow = weakMapMemoize(({ id }: Message, day: string): ThreadRow => ({
+  type: 'day',
+  id: `day ${id}`,
+  day,
+}));
+
+const messageRow = weakMapMemoize((message: Message, endsGroup: boolean): ThreadRow => {
+  const type = message.channel === 'call' ? 'system' : message.direction;
+  return { type, id: message.id, message, endsGroup };
+});
+
 /** Oldest first. While older pages wait, the first day has no divider, since it may begin earlier. */
 export function threadRows(
   newestFirst: readonly Message[],
@@ -27,13 +44,12 @@ export function threadRows(
   timeView: TimeView,
 ): ThreadRow[] {
   const messages = [...newestFirst].reverse();
-  const days = messages.map(({ createdAt }) => formatDay(createdAt, timeView));
+  const days = messages.map((message) => dayOf(message, timeView));
   return messages.flatMap((message, index): ThreadRow[] => {
     const day = days[index] ?? '';
     const endsGroup = day !== days[index + 1] || !sharesGroup(message, messages[index + 1]);
-    const type = message.channel === 'call' ? 'system' : message.direction;
-    const row = { type, id: message.id, message, endsGroup };
+    const row = messageRow(message, endsGroup);
     const startsDay = index === 0 ? !hasOlder : day !== days[index - 1];
-    return startsDay ? [{ type: 'day', id: `day ${message.id}`, day }, row] : [row];
+    return startsDay ? [dayRow(message, day), row] : [row];
   });
 }

@@ -1,14 +1,14 @@
-import { formatPhone, type Conversation, type Message } from '@sbm/contract';
+import { formatPhone, type Conversation } from '@sbm/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import {
+  useCallback,
   useImperativeHandle,
   useMemo,
   useRef,
   useState,
-  type ComponentType,
   type ReactNode,
   type Ref,
 } from 'react';
@@ -17,23 +17,18 @@ import { useTimeView } from '@/sync';
 import {
   Button,
   Column,
-  Divider,
   EmptyState,
   floatingShadow,
-  Inline,
   loadNextPage,
   makeStyles,
   NextPage,
   NoItems,
   radius,
   space,
-  Text,
   useDrawDistance,
 } from '@/ui';
-import { NoteCard } from '../teamwork/note-card';
 import { PRESENCE_ROOM } from '../teamwork/presence-line';
-import { Bubble } from './bubble';
-import { SystemLine } from './system-line';
+import { ThreadLine, type TopicViews } from './thread-line';
 import { threadRows, type ThreadRow } from './thread-rows';
 import { useMarkRead } from './use-mark-read';
 import { useMessages } from './use-messages';
@@ -56,11 +51,6 @@ function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScro
 export interface ThreadHandle {
   showLatest: () => void;
 }
-
-type MessageView = ComponentType<{ message: Message }>;
-
-/** By topic, or else by channel: `Line` draws what is no text, and `Tag` stands under a text. */
-export type TopicViews = Record<string, { Line?: MessageView; Tag?: MessageView }>;
 
 export function Thread({
   conversation,
@@ -102,20 +92,12 @@ export function Thread({
   }
   useImperativeHandle(ref, () => ({ showLatest }));
 
-  function renderRow(row: ThreadRow): ReactNode {
-    if (row.type === 'day') return <DayDivider day={row.day} />;
-    if (row.message.channel === 'note') return <NoteCard message={row.message} />;
-    const { Line = SystemLine, Tag } = topics?.[row.message.topic ?? row.message.channel] ?? {};
-    if (row.type === 'system') return <Line key={row.id} message={row.message} />;
-    return (
-      <Bubble
-        message={row.message}
-        endsGroup={row.endsGroup || row === hit}
-        Tag={Tag}
-        timeView={timeView}
-      />
-    );
-  }
+  const renderRow = useCallback(
+    ({ item }: { item: ThreadRow }) => (
+      <ThreadLine row={item} isHit={item === hit} topics={topics} timeView={timeView} />
+    ),
+    [hit, topics, timeView],
+  );
 
   if (rows.length === 0) {
     const empty = (
@@ -140,11 +122,7 @@ export function Thread({
         drawDistance={drawDistance}
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
-        renderItem={({ item }) => (
-          <View aria-current={item === hit} style={[styles.row, item === hit && styles.hit]}>
-            {renderRow(item)}
-          </View>
-        )}
+        renderItem={renderRow}
         maintainVisibleContentPosition={
           hit ? (atEnd ? FOLLOW_END_FROM_HIT : undefined) : FOLLOW_END
         }
@@ -175,26 +153,7 @@ export function Thread({
   );
 }
 
-function DayDivider({ day }: { day: string }): ReactNode {
-  const line = (
-    <Column grow>
-      <Divider />
-    </Column>
-  );
-  return (
-    <Inline gap="md" style={{ paddingVertical: space.md }}>
-      {line}
-      <Text role="heading" aria-level={2} variant="caption" color="muted">
-        {day}
-      </Text>
-      {line}
-    </Inline>
-  );
-}
-
 const useStyles = makeStyles((colors) => ({
-  row: { width: '100%', maxWidth: 800, alignSelf: 'center', paddingHorizontal: space.lg },
-  hit: { paddingTop: space.sm, marginBottom: space.sm, backgroundColor: colors.accentSoft },
   end: { minHeight: PRESENCE_ROOM },
   latest: {
     position: 'absolute',

@@ -1,18 +1,20 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useId, useMemo, useRef, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
-import { Text } from '../text';
-import { hairline, makeStyles, space } from '../theme';
-import { Touchable } from '../touchable';
+import { useCallback, useId, useMemo, useRef, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useDrawDistance } from '../unhurried';
+import { useHandler } from '../use-handler';
 import { useListKeys } from './list-keys';
+import { ListRow } from './list-row';
 import { loadNextPage, NextPage, NoItems, type Paged } from './paging';
 
 interface ListProps<Item> {
   /** Its name for screen readers. */
   label: string;
   list: Paged<Item>;
-  /** The inside of a row. The list makes it a button, so it holds no buttons of its own. */
+  /**
+   * The inside of a row. The list makes it a button, so it holds no buttons of its own. Every row
+   * is drawn again when this function changes, so a busy list keeps it in `useCallback`.
+   */
   renderItem: (item: Item) => ReactNode;
   onOpen: (item: Item) => unknown;
   /** A long press. */
@@ -50,7 +52,6 @@ export function List<Item extends { id: string }>({
   empty,
   endRoom,
 }: ListProps<Item>): ReactNode {
-  const styles = useStyles();
   const drawDistance = useDrawDistance();
   const listId = useId();
   const flashList = useRef<FlashListRef<Item>>(null);
@@ -66,6 +67,37 @@ export function List<Item extends { id: string }>({
     },
   });
 
+  const open = useHandler(onOpen);
+  const renderRow = useCallback(
+    ({ item }: { item: Item }) => (
+      <ListRow
+        id={listId + item.id}
+        item={item}
+        renderItem={renderItem}
+        onOpen={open}
+        onHold={onHold}
+        heading={headingOf?.(item)}
+        description={describeItem?.(item)}
+        isChecked={isChecked?.(item)}
+        isSelected={item.id === selectedId}
+        isActive={item.id === activeId}
+        {...rowProps}
+      />
+    ),
+    [
+      listId,
+      renderItem,
+      open,
+      onHold,
+      headingOf,
+      describeItem,
+      isChecked,
+      selectedId,
+      activeId,
+      rowProps,
+    ],
+  );
+
   if (list.items.length === 0) return <NoItems list={list} empty={empty} />;
   return (
     <FlashList
@@ -77,29 +109,7 @@ export function List<Item extends { id: string }>({
       data={list.items}
       drawDistance={drawDistance}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => (
-        <>
-          {!!headingOf?.(item) && (
-            <Text variant="label" color="muted" style={styles.heading}>
-              {headingOf(item)}
-            </Text>
-          )}
-          <Touchable
-            id={listId + item.id}
-            aria-label={describeItem?.(item)}
-            aria-current={item.id === selectedId}
-            role={isChecked ? 'checkbox' : 'button'}
-            aria-checked={isChecked?.(item)}
-            onPress={() => void onOpen(item)}
-            onLongPress={onHold && (() => onHold(item))}
-            style={[styles.row, item.id === selectedId && styles.selected]}
-            {...rowProps}
-          >
-            {renderItem(item)}
-            {item.id === activeId && <View style={styles.focusRing} />}
-          </Touchable>
-        </>
-      )}
+      renderItem={renderRow}
       // Holding the position would hide a row that arrives on top.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => loadNextPage(list)}
@@ -111,20 +121,3 @@ export function List<Item extends { id: string }>({
     />
   );
 }
-
-const useStyles = makeStyles((colors) => ({
-  row: { borderBottomWidth: hairline, borderColor: colors.line },
-  heading: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
-    backgroundColor: colors.sunken,
-  },
-  selected: { backgroundColor: colors.selected },
-  focusRing: {
-    position: 'absolute',
-    inset: 0,
-    borderWidth: 2,
-    borderColor: colors.accent,
-    pointerEvents: 'none',
-  },
-}));

@@ -1,5 +1,6 @@
+import { useSegments } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from '../icon';
 import { Logo } from '../logo';
@@ -15,6 +16,7 @@ import {
   type ColorName,
 } from '../theme';
 import { Touchable } from '../touchable';
+import { useHandler } from '../use-handler';
 
 export interface Tab {
   /** Its folder among the routes, or the first screen of a folder that has no layout. */
@@ -36,14 +38,20 @@ function folderOf(routeName = ''): string | undefined {
   return routeName.split('/')[0];
 }
 
-function TabButton({
-  tab: { label, icon, unread },
+/** On a phone the tabs show only on a tab's first screen. */
+export function useHasBottomTabs(tabs: Tab[]): boolean {
+  const screen = useSegments().at(-1);
+  return !useIsDesk() && tabs.some((tab) => tab.name === screen);
+}
+
+const TabButton = memo(function TabButton({
+  tab: { name, label, icon, unread },
   chosen,
-  onPress,
+  onOpen,
 }: {
   tab: Tab;
   chosen: boolean;
-  onPress: () => void;
+  onOpen: (name: string) => void;
 }): ReactNode {
   const styles = useStyles();
   const isDesk = useIsDesk();
@@ -55,7 +63,7 @@ function TabButton({
       role="tab"
       aria-selected={chosen}
       aria-label={unread ? `${label}, ${unread} unread` : label}
-      onPress={onPress}
+      onPress={() => onOpen(name)}
       style={[styles.tab, isDesk ? styles.railTab : styles.barTab, isDesk && chosen && styles.lit]}
     >
       <View>
@@ -80,7 +88,7 @@ function TabButton({
       </Text>
     </Touchable>
   );
-}
+});
 
 /** Tabs at the bottom of a phone, and a rail at a desk. */
 export function TabBar({
@@ -91,15 +99,17 @@ export function TabBar({
 }: BottomTabBarProps & { tabs: Tab[] }): ReactNode {
   const styles = useStyles();
   const isDesk = useIsDesk();
+  const hasBottomTabs = useHasBottomTabs(tabs);
   const current = state.routes[state.index]?.name;
 
-  function open(name: string): void {
+  const open = useHandler((name: string) => {
     const target = state.routes.find((route) => route.name === name)?.key;
     // On the chosen tab, this event takes its stack back to the first screen.
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     if (name !== current) navigation.navigate(name);
-  }
+  });
 
+  if (!isDesk && !hasBottomTabs) return null;
   return (
     <View
       role="navigation"
@@ -118,7 +128,7 @@ export function TabBar({
               key={tab.name}
               tab={tab}
               chosen={folderOf(current) === folderOf(tab.name)}
-              onPress={() => open(tab.name)}
+              onOpen={open}
             />
           );
         })}

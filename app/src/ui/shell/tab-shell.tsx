@@ -1,23 +1,46 @@
-import { useSegments } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { OpenEdges } from '../screen/edges';
 import { sceneLayout } from '../screen/scene';
 import { makeStyles, useIsDesk } from '../theme';
-import { TabBar, type Tab } from './tab-bar';
+import { TabBar, useHasBottomTabs, type Tab } from './tab-bar';
 
 const SHELL_EDGES: Edge[] = ['top', 'left', 'right'];
 const ABOVE_TABS: Edge[] = [];
 const WITHOUT_TABS: Edge[] = ['bottom'];
 
-/** The frame of the signed-in app. On a phone the tabs show only on a tab's first screen. */
-export function TabShell({ tabs, banners }: { tabs: Tab[]; banners: ReactNode }): ReactNode {
+/** Memoized, because the frame is drawn again for every change of address. */
+const TabScreens = memo(function TabScreens({ tabs }: { tabs: Tab[] }): ReactNode {
   const styles = useStyles();
   const isDesk = useIsDesk();
-  const screen = useSegments().at(-1);
-  const hasBottomTabs = !isDesk && tabs.some((tab) => tab.name === screen);
+  return (
+    <Tabs
+      backBehavior="history"
+      screenLayout={({ children }) =>
+        sceneLayout({
+          children: (
+            <View role="main" style={styles.shell}>
+              {children}
+            </View>
+          ),
+        })
+      }
+      screenOptions={{ headerShown: false, tabBarPosition: isDesk ? 'left' : 'bottom' }}
+      tabBar={(bar) => <TabBar tabs={tabs} {...bar} />}
+    >
+      {tabs.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+});
+
+/** The frame of the signed-in app. */
+export function TabShell({ tabs, banners }: { tabs: Tab[]; banners: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const hasBottomTabs = useHasBottomTabs(tabs);
   return (
     <SafeAreaView edges={SHELL_EDGES} style={styles.shell}>
       <ScrollView
@@ -29,24 +52,7 @@ export function TabShell({ tabs, banners }: { tabs: Tab[]; banners: ReactNode })
         {banners}
       </ScrollView>
       <OpenEdges value={hasBottomTabs ? ABOVE_TABS : WITHOUT_TABS}>
-        <Tabs
-          backBehavior="history"
-          screenLayout={({ children }) =>
-            sceneLayout({
-              children: (
-                <View role="main" style={styles.shell}>
-                  {children}
-                </View>
-              ),
-            })
-          }
-          screenOptions={{ headerShown: false, tabBarPosition: isDesk ? 'left' : 'bottom' }}
-          tabBar={(bar) => (isDesk || hasBottomTabs) && <TabBar tabs={tabs} {...bar} />}
-        >
-          {tabs.map(({ name }) => (
-            <Tabs.Screen key={name} name={name} />
-          ))}
-        </Tabs>
+        <TabScreens tabs={tabs} />
       </OpenEdges>
     </SafeAreaView>
   );
