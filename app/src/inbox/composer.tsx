@@ -7,7 +7,7 @@ import {
 } from '@sbm/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
 import { useDraft, useSync } from '@/sync';
 import { insertWords } from '@/templates/insertion';
@@ -42,6 +42,13 @@ function LengthCounter({ length }: { length: number }): ReactNode {
     </Text>
   );
 }
+
+const SendButton = memo(function SendButton(props: {
+  disabled: boolean;
+  onPress: () => unknown;
+}): ReactNode {
+  return <IconButton label="Send" icon={SendHorizontal} variant="primary" {...props} />;
+});
 
 export function Composer({
   conversation,
@@ -95,7 +102,7 @@ export function Composer({
   const platformProps = useComposerInput({ input, text, onSend: () => void send() });
   useReplyFocus(input);
 
-  const sendLater = useHandler(send);
+  const onSend = useHandler(send);
   const pickPictures = useHandler(pictures.pick);
   const addSavedReply = useHandler((words: string) => {
     setText(insertWords(text, words).text);
@@ -125,13 +132,7 @@ export function Composer({
             style={styles.input}
             {...platformProps}
           />
-          <IconButton
-            label="Send"
-            icon={SendHorizontal}
-            variant="primary"
-            disabled={!canSend}
-            onPress={send}
-          />
+          <SendButton disabled={!canSend} onPress={onSend} />
         </Inline>
       )}
       <LengthCounter length={length} />
@@ -144,7 +145,7 @@ export function Composer({
           onMode={onMode}
           onPickPictures={pickPictures}
           onSavedReply={addSavedReply}
-          onSendLater={sendLater}
+          onSendLater={onSend}
         />
       </Unhurried>
     </Column>

@@ -81,19 +81,17 @@ function OpenConversation({
         subtitle={status === 'closed' ? 'Closed' : assignment}
         back={isDesk ? undefined : inbox}
         actions={
-          <Unhurried>
-            <Inline gap="xs" style={isDesk && styles.deskActions}>
-              <CloseButton conversation={conversation} onClosed={isDesk ? undefined : leave} />
-              {!hasPane && (
-                <IconButton
-                  label="Customer details"
-                  icon={Info}
-                  onPress={() => setShowsDetails(true)}
-                />
-              )}
-              <ConversationMenu conversation={conversation} leave={leave} />
-            </Inline>
-          </Unhurried>
+          <Inline gap="xs" style={isDesk && styles.deskActions}>
+            <CloseButton conversation={conversation} onClosed={isDesk ? undefined : leave} />
+            {!hasPane && (
+              <IconButton
+                label="Customer details"
+                icon={Info}
+                onPress={() => setShowsDetails(true)}
+              />
+            )}
+            <ConversationMenu conversation={conversation} leave={leave} />
+          </Inline>
         }
       >
         <NamePrompt contactId={conversation.contactId} />
@@ -112,12 +110,12 @@ function OpenConversation({
           </Column>
           <View>
             {notices?.(conversation)}
-            <Unhurried>
-              <ActionBar>
-                {isTextable(contactPhone) && actions?.(conversation)}
-                <ConversationActions conversation={conversation} />
-              </ActionBar>
-            </Unhurried>
+
+            <ActionBar>
+              {isTextable(contactPhone) && actions?.(conversation)}
+              <ConversationActions conversation={conversation} />
+            </ActionBar>
+
             {mode === 'note' ? (
               <NoteComposer
                 conversationId={conversation.id}
@@ -136,9 +134,7 @@ function OpenConversation({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.paneContent}
           >
-            <AfterFirstFrame>
-              <Unhurried>{details(conversation)}</Unhurried>
-            </AfterFirstFrame>
+            <AfterFirstFrame>{details(conversation)}</AfterFirstFrame>
           </ScrollView>
         </View>
       ) : (
@@ -170,7 +166,14 @@ export function ConversationScreen({ id, filter, ...slots }: ConversationScreenP
     leave();
   }, [mustLeave, toast, leave]);
 
-  if (entity) return <OpenConversation key={id} conversation={entity} inbox={inbox} {...slots} />;
+  if (entity) {
+    // The thread reads its texts itself, so a new one is drawn before all that it changes around it.
+    return (
+      <Unhurried key={id}>
+        <OpenConversation conversation={entity} inbox={inbox} {...slots} />
+      </Unhurried>
+    );
+  }
   return (
     <Screen sunken title="Conversation" back={isDesk ? undefined : inbox}>
       {status === 'error' ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />}

@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import type { TextInputProps } from 'react-native';
 import { useIsDesk } from '@/ui';
 import type { ComposerInput } from './use-composer-input';
@@ -16,8 +16,11 @@ function isSendKey(key: unknown): key is KeyboardEvent {
   );
 }
 
-function fitToText(area: unknown): void {
+function fitToText(area: unknown, before: string): void {
   if (!(area instanceof HTMLTextAreaElement)) return;
+  // Starting from one line lays the page out twice more, which most keys do not need.
+  const hasOnlyGrown = !!before && area.value.startsWith(before);
+  if (hasOnlyGrown && area.scrollHeight <= area.clientHeight) return;
   area.style.height = 'auto';
   if (area.value)
     area.style.height = `${area.scrollHeight + area.offsetHeight - area.clientHeight}px`;
@@ -26,7 +29,11 @@ function fitToText(area: unknown): void {
 /** Grows the field with its text. At a desk Enter sends, and Shift+Enter starts a new line. */
 export function useComposerInput({ input, text, onSend }: ComposerInput): TextInputProps {
   const isDesk = useIsDesk();
-  useLayoutEffect(() => fitToText(input.current), [input, text]);
+  const fitted = useRef('');
+  useLayoutEffect(() => {
+    fitToText(input.current, fitted.current);
+    fitted.current = text;
+  }, [input, text]);
   return {
     numberOfLines: 1,
     autoFocus: isDesk,

@@ -44,4 +44,4 @@ export { useAttempt } from './use-attempt';
 export { useCopy } from './use-copy';
 export { useDebounced } from './use-debounced';
 export { useHandler } from './use-handler';
-export { AfterFirstFrame, Unhurried, useDrawDistance } from './unhurried';
+export { AfterFirstFrame, FrameLater, Unhurried, useDrawDistance } from './unhurried';

@@ -1,18 +1,28 @@
 // Ways to let what a press asked for be drawn before what only follows from it.
-import { startTransition, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import {
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactNode,
+} from 'react';
+
+/** Answers with the way to call it off. */
+function afterFrame(work: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  const frame = requestAnimationFrame(() => {
+    timer = setTimeout(work);
+  });
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}
 
 function useIsFirstFrame(): boolean {
   const [isFirst, setIsFirst] = useState(true);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => startTransition(() => setIsFirst(false)));
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, []);
+  useEffect(() => afterFrame(() => startTransition(() => setIsFirst(false))), []);
   return isFirst;
 }
 
@@ -27,6 +37,16 @@ export function useDrawDistance(): number {
  */
 export function Unhurried({ children }: { children: ReactNode }): ReactNode {
   return useDeferredValue(children);
+}
+
+/** Its children follow a frame later, in a render that is never interrupted: the way for a list. */
+export function FrameLater({ children }: { children: ReactNode }): ReactNode {
+  const [shown, setShown] = useState(children);
+  const catchUp = useEffectEvent(() => setShown(children));
+  const isBehind = shown !== children;
+  // Later changes do not put it off, or a stream of them would hold the list still.
+  useEffect(() => (isBehind ? afterFrame(() => catchUp()) : undefined), [isBehind, shown]);
+  return shown;
 }
 
 export function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {

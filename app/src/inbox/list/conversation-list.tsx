@@ -1,7 +1,7 @@
 import type { InboxFilter } from '@sbm/contract';
 import { useCallback, type ReactNode } from 'react';
 import { useList, useTimeView } from '@/sync';
-import { FLOATING_BUTTON_ROOM, List, useIsDesk } from '@/ui';
+import { FLOATING_BUTTON_ROOM, FrameLater, List, useIsDesk } from '@/ui';
 import { HitRow } from '../search/hit-row';
 import { isHit, useInboxItems, type InboxItem } from '../search/use-inbox-items';
 import { ConversationRow } from './conversation-row';
@@ -48,18 +48,20 @@ export function ConversationList({
   );
 
   return (
-    <List
-      key={`${filter} ${q}`}
-      label="Conversations"
-      list={listed}
-      selectedId={openHit?.id ?? openId}
-      headingOf={q ? headingOf : undefined}
-      onOpen={(item) =>
-        isHit(item) ? onOpen(item.conversationId, String(item.position)) : onOpen(item.id)
-      }
-      renderItem={renderItem}
-      empty={<EmptyInbox filter={filter} searched={!!q} />}
-      endRoom={isDesk ? 0 : FLOATING_BUTTON_ROOM}
-    />
+    // The thread that was opened, or the text that was sent, is drawn before its row.
+    <FrameLater key={`${filter} ${q}`}>
+      <List
+        label="Conversations"
+        list={listed}
+        selectedId={openHit?.id ?? openId}
+        headingOf={q ? headingOf : undefined}
+        onOpen={(item) =>
+          isHit(item) ? onOpen(item.conversationId, String(item.position)) : onOpen(item.id)
+        }
+        renderItem={renderItem}
+        empty={<EmptyInbox filter={filter} searched={!!q} />}
+        endRoom={isDesk ? 0 : FLOATING_BUTTON_ROOM}
+      />
+    </FrameLater>
   );
 }

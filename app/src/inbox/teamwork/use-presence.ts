@@ -1,6 +1,6 @@
 import { PRESENCE_FRAME, SECOND, type Presence } from '@sbm/contract';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { useIsInFront } from '@/device';
 import { useConnection, useDraft, useSync } from '@/sync';
 import { useDebounced } from '@/ui';
@@ -15,7 +15,9 @@ export function usePresence(conversationId: string): Presence[] {
   const sync = useSync();
   const isHere = [useIsFocused(), useIsInFront(), useConnection() === 'online'].every(Boolean);
   const [draft] = useDraft(conversationId);
-  const myState = useDebounced(draft, TYPING_PAUSE) !== draft && draft ? 'typing' : 'looking';
+  const isTyping = useDebounced(draft, TYPING_PAUSE) !== draft && !!draft;
+  // Colleagues hear of it once the key or the sent text is drawn.
+  const myState = useDeferredValue(isTyping ? 'typing' : 'looking');
   const [others, setOthers] = useState<(Presence & { heardAt: number })[]>([]);
 
   const tell = useEffectEvent((state: Presence['state'] = myState) => {
