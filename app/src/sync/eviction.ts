@@ -1,7 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { kinds, sortKey, type Entity, type Kind } from '@sbm/contract';
 import { parentId, type Cache, type Row } from './cache';
-import { idInPath, isList, listOf, readOfKey, routeOf, rowsOfList, type Read } from './reads';
+import { idInPath, isList, listOf, readOfKey, routeOf, type Read } from './reads';
+import { rowsOfTable, storedRowsOfList } from './table-rows';
 
 /** In characters. Browsers store about 5 million in all, and Android 6 MB. */
 export const CACHE_SIZE = 1_000_000;
@@ -17,7 +18,7 @@ const sizeOf = weakMapMemoize((entity: Entity) => JSON.stringify(entity).length)
 
 /** Chooses what to store: what was last shown, then what last arrived, while there is room. */
 export function chooseWhatToKeep(cache: Cache, memberId: string): Kept {
-  const tables = new Map(kinds.map((kind) => [kind, Object.values(cache.tables[kind.name] ?? {})]));
+  const tables = new Map(kinds.map((kind) => [kind, rowsOfTable(cache.tables[kind.name])]));
   const rows = new Map<Entity, Kept['rows'][number]>();
   const lists: Cache['lists'] = {};
   let room = CACHE_SIZE;
@@ -42,7 +43,10 @@ export function chooseWhatToKeep(cache: Cache, memberId: string): Kept {
     if (!loaded || room <= 0) return;
     const { kind } = listOf(read);
     const order = listOf(read).order(read.input);
-    const all = rowsOfList(read, tables.get(kind) ?? [], { memberId, boundary: loaded.boundary });
+    const all = storedRowsOfList(read, cache.tables[kind.name], {
+      memberId,
+      boundary: loaded.boundary,
+    });
     const cut = all.findIndex((entity, at) => at === ROWS_PER_LIST || !keep(kind, entity));
     const last = all[cut - 1];
     if (cut < 0) lists[read.key] = loaded;

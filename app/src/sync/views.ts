@@ -15,6 +15,7 @@ import {
 import { rowKey, type Table } from './cache';
 import { idInPath, listOf, routeOf, rowsOfList, type Reach, type Read } from './reads';
 import type { State, Write } from './store';
+import { rowsOfTable, storedRowsOfList } from './table-rows';
 
 export type Stage = 'starting' | 'signed-out' | 'no-business' | 'no-number' | 'ready';
 
@@ -76,7 +77,7 @@ const withDerived = weakMapMemoize((table: Table | undefined, derived: Entity[])
 }));
 
 const rowsOf = weakMapMemoize((table: Table | undefined, pending: Pending) => [
-  ...Object.values(table ?? {}).filter(({ id }) => !pending.has(id)),
+  ...rowsOfTable(table).filter(({ id }) => !pending.has(id)),
   ...waitingRows(pending),
 ]);
 
@@ -87,9 +88,7 @@ export function selectAll<E extends Entity>(state: State, kind: Kind<E>, derived
 
 const hasRow = weakMapMemoize(
   (table: Table | undefined, read: Read, memberId: string, test: (row: Entity) => boolean) =>
-    Object.values(table ?? {}).some(
-      (row) => test(row) && listOf(read).matches(row, read.input, memberId),
-    ),
+    rowsOfTable(table).some((row) => test(row) && listOf(read).matches(row, read.input, memberId)),
 );
 
 export function selectListHas(
@@ -139,7 +138,7 @@ export function createListSelector(read: Read): (state: State) => Entity[] {
     boundary,
   }));
   const storedRows = lruMemoize(
-    (table: Table | undefined, reach: Reach) => rowsOfList(read, Object.values(table ?? {}), reach),
+    (table: Table | undefined, reach: Reach) => storedRowsOfList(read, table, reach),
     SAME_ROWS,
   );
 
