@@ -48,6 +48,7 @@ test('the office books a repeating job on the calendar, drags, undoes, and moves
   // Every time below is the business's, two hours ahead of this browser's.
   const device = { as: team.owner, size: 'desk', timezoneId: 'America/Los_Angeles' };
   const page = await open(dayOf(rainy), device);
+  await expect(page.getByRole('heading', { name: 'Schedule', exact: true })).toBeAttached();
   await expect(block(page, 'Tom Becker')).toContainText('11 – 11:30 AM');
   const [danaAtNine, luisAtEleven] = [
     await middleOf(block(page, 'Maria Alvarez')),

@@ -1,8 +1,9 @@
 import { useBusiness } from '@/sync';
-import { Column, Divider, FloatingButton, Screen, useIsDesk } from '@/ui';
+import { Column, Divider, FloatingButton, Screen, Text, useIsDesk } from '@/ui';
 import { addDays, mondayOf, sharesTime, type Job } from '@sbm/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { canMove } from '../changes';
 import { dateOf, periodOfDays, weekOf } from '../days';
 import { BookSheet } from '../form/book-sheet';
@@ -74,6 +75,9 @@ export function ScheduleScreen({ phoneActions, notices }: ScheduleScreenProps): 
   return (
     <CalendarContext value={actions}>
       <Screen headless title="Schedule">
+        <Text role="heading" style={styles.onlySpoken}>
+          Schedule
+        </Text>
         <Toolbar
           place={place}
           today={today}
@@ -123,3 +127,14 @@ export function ScheduleScreen({ phoneActions, notices }: ScheduleScreenProps): 
     </CalendarContext>
   );
 }
+
+const styles = StyleSheet.create({
+  // The date stands where other screens have their name. VoiceOver skips what has no size.
+  onlySpoken: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+    color: 'transparent',
+  },
+});
