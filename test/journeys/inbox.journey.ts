@@ -78,6 +78,28 @@ test('Acceptance 3: a reply goes from queued to sent to delivered', async ({ tea
   await expectAccessible(page);
 });
 
+test('the reply field follows its text, and a saved reply joins what was last typed', async ({
+  team,
+  open,
+}) => {
+  const { id } = await team.newLead();
+  await team.owner.call('createSavedReply', { title: 'Gate', body: 'Is the gate open?' });
+  const page = await open(conversationPath(id), { as: team.owner });
+  const height = () => composer(page).evaluate((field) => field.offsetHeight);
+  const oneLine = await height();
+
+  await composer(page).pressSequentially('We are on our way. '.repeat(8));
+  await expect.poll(height).toBeGreaterThan(oneLine);
+  await composer(page).fill('We');
+  await expect.poll(height).toBe(oneLine);
+
+  await composer(page).pressSequentially(' are here.');
+  await button(page, 'Saved replies').click();
+  await button(dialog(page, 'Saved replies'), /^Gate/).click();
+  await expect(composer(page)).toHaveValue('We are here. Is the gate open?');
+  await expect(composer(page)).toBeFocused();
+});
+
 test('a failed text gives its reason, and Retry sends it once', async ({ team, open }) => {
   const { id, contactPhone } = await team.newLead();
   const page = await open(conversationPath(id), { as: team.owner, size: 'desk' });
