@@ -47,7 +47,7 @@ const SendButton = memo(function SendButton(props: {
   disabled: boolean;
   onPress: () => unknown;
 }): ReactNode {
-  return <IconButton label="Send" icon={SendHorizontal} variant="primary" {...props} />;
+  return <IconButton keepsCursor label="Send" icon={SendHorizontal} variant="primary" {...props} />;
 });
 
 export function Composer({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type Glyph } from './icon';
-import { tooltip } from './screen/page';
+import { leavesFocusAlone, tooltip } from './screen/page';
 import { Text } from './text';
 import { floatingShadow, radius, sizes, space, useColors, type ColorName } from './theme';
 import { Touchable } from './touchable';
@@ -34,6 +34,8 @@ export interface ButtonProps {
   compact?: boolean;
   /** For screen readers, where the label needs its context: "Remove Dana". */
   spokenLabel?: string;
+  /** A press leaves the cursor in the field that the button serves. */
+  keepsCursor?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -46,6 +48,7 @@ function BaseButton({
   disabled,
   compact,
   spokenLabel,
+  keepsCursor,
   style,
   iconOnly,
 }: ButtonProps & { iconOnly?: boolean }): ReactNode {
@@ -58,6 +61,7 @@ function BaseButton({
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled}
+      {...(keepsCursor && leavesFocusAlone)}
       onPress={() => {
         if (!busy) onPress();
       }}

@@ -23,3 +23,5 @@ export const tooltip: (title: string) => RefCallback<unknown> | undefined = () =
 export function startOver(redraw: () => unknown): void {
   redraw();
 }
+
+export const leavesFocusAlone: object = {};

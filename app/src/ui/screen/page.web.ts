@@ -83,6 +83,11 @@ export function tooltip(title: string): RefCallback<unknown> {
   };
 }
 
+/** A browser moves the focus to whatever is pressed, unless it has these props. */
+export const leavesFocusAlone: object = {
+  onMouseDown: (event: MouseEvent) => event.preventDefault(),
+};
+
 /** Only a reload asks again for a part of the app that failed to load. */
 export function startOver(): void {
   window.location.reload();
