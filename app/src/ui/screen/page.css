@@ -26,3 +26,9 @@ button:focus-visible {
 [data-list]:focus-visible {
   outline: none;
 }
+
+/* A spinner waits at the far end of every long list. Out of sight, it need not turn. */
+[role='progressbar']:not([aria-valuenow]) {
+  content-visibility: auto;
+  contain-intrinsic-size: auto 20px;
+}
