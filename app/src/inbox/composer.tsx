@@ -59,7 +59,7 @@ export function Composer({
   onMode: (mode: ComposerMode) => void;
   onSent: () => void;
 }): ReactNode {
-  const { id, contactName, contactPhone, consent } = conversation;
+  const { id, contactPhone, consent } = conversation;
   const styles = useComposerStyles();
   const colors = useColors();
   const sync = useSync();
