@@ -100,6 +100,23 @@ test('the reply field follows its text, and a saved reply joins what was last ty
   await expect(composer(page)).toBeFocused();
 });
 
+test('the cursor is in the reply field after a double click on Send, and after its own row', async ({
+  team,
+  open,
+}) => {
+  const { id } = await team.newLead();
+  const page = await open(conversationPath(id), { as: team.owner, size: 'desk' });
+  await composer(page).fill('On our way');
+  await button(page, 'Send').dblclick({ delay: 100 });
+  await page.keyboard.type('Ten');
+  await expect(composer(page)).toHaveValue('Ten');
+
+  await page.getByLabel('Conversations').getByText('Draft').click();
+  await expect(composer(page)).toBeFocused();
+  await page.keyboard.type(' minutes');
+  await expect(composer(page)).toHaveValue('Ten minutes');
+});
+
 test('a failed text gives its reason, and Retry sends it once', async ({ team, open }) => {
   const { id, contactPhone } = await team.newLead();
   const page = await open(conversationPath(id), { as: team.owner, size: 'desk' });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { leavesFocusAlone, tooltip } from './screen/page';
 import { Text } from './text';
@@ -55,13 +55,12 @@ function BaseButton({
   const colors = useColors();
   const look: Look = variants[variant];
   const ink = disabled ? 'outline' : look.ink;
-  return (
+  const button = (
     <Touchable
       ref={iconOnly ? tooltip(label) : undefined}
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled}
-      {...(keepsCursor && leavesFocusAlone)}
       onPress={() => {
         if (!busy) onPress();
       }}
@@ -70,6 +69,7 @@ function BaseButton({
         !iconOnly && (compact ? styles.compact : styles.roomy),
         look.ground && { backgroundColor: colors[disabled ? 'selected' : look.ground] },
         look.edge && { borderWidth: 1, borderColor: colors[disabled ? 'line' : look.edge] },
+        keepsCursor && disabled && styles.untouchable,
         style,
       ]}
     >
@@ -87,6 +87,8 @@ function BaseButton({
       )}
     </Touchable>
   );
+  // A disabled button hears no press, so the second of a double click must reach what is around it.
+  return keepsCursor ? <View {...leavesFocusAlone}>{button}</View> : button;
 }
 
 export function Button(props: ButtonProps): ReactNode {
@@ -106,6 +108,7 @@ export function FloatingButton(props: ButtonProps): ReactNode {
 export const FLOATING_BUTTON_ROOM = 84;
 
 const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
   button: {
     minHeight: sizes.touch,
     minWidth: sizes.touch,

@@ -65,6 +65,7 @@ export function InboxScreen({
     const address = withFilter(conversationPath(id), filter, at);
     if (!openId) router.navigate(address);
     else if (id !== openId || at !== openAt) router.replace(address);
+    else router.setParams({ reply: 'yes' });
   }
 
   const newText = { label: 'New text', icon: SquarePen, onPress: () => setWriting(true) };
