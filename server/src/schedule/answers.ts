@@ -49,8 +49,8 @@ export function jobsNear(
 ): RawBuilder<NearbyJob[]> {
   return sql`(
     select ${allAsJson<NearbyJob>(['assigneeId', 'start', 'end'])} from jobs
-    where contact_phone = ${phone} and "end" > ${now} - interval '1 day'
-      and start < ${now} + interval '1 day' and status <> 'cancelled')`;
+    where contact_phone = ${phone} and "end" > ${now} - interval '24 hours'
+      and start < ${now} + interval '24 hours' and status <> 'cancelled')`;
 }
 
 /** The members who have one of these jobs today. */
