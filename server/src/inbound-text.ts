@@ -15,7 +15,6 @@ import type { Tx } from './database/tx.ts';
 import { alertOfLead, alertOfText } from './inbox/alerts.ts';
 import { forgetIfDeletedSince } from './inbox/carrier-copies.ts';
 import {
-  addInboundMessage,
   inboundAdder,
   markHandled,
   textsReceivedAfter,
@@ -32,7 +31,7 @@ import {
 import { lockSchedule } from './schedule/rows.ts';
 import { claimSlot } from './slot-offers/claims.ts';
 import { decideConsent, forgetUnlessOptedOut } from './texting/consent.ts';
-import { isOnlyQuestion, lastSentTo, lastTextSentTo, type SentText } from './texting/sent-texts.ts';
+import { isOnlyQuestion, lastSentTo, type SentText } from './texting/sent-texts.ts';
 
 const HAPPENINGS = { stop: 'stoppedAt', start: 'startedAt' } as const;
 
@@ -62,19 +61,20 @@ async function receiveConsentRequest(
   { request, keyword, isBareStop }: TextMeaning & { request: 'stop' | 'start' },
 ): Promise<void> {
   const changedTo = await decideConsent(tx, text.from, HAPPENINGS[request], text.at);
-  const { conversation } = await addInboundMessage(tx, text, {
+  const { conversation, background } = await addText(tx, text, {
     mayBeLead: false,
     needsAnswer: false,
   });
   if (changedTo) await noteTextedConsent(tx, conversation.id, changedTo);
   if (request === 'start') return;
   await recordLaterText(tx, conversation.id, text);
-  const lastText = await lastTextSentTo(tx, text.from);
+  const { lastText, team } = background;
   await countAnswer(tx, lastText, 'optedOut');
   if (conversation.consent === 'blocked') return;
   if (keyword === 'cancel') await warnOfCancel(tx, conversation);
   // "Stop texting me and call" wants a person. A campaign counts its own opt-outs.
-  if (!isBareStop && !answersCampaign(tx, lastText)) await alertOfText(tx, conversation, {});
+  if (!isBareStop && !answersCampaign(tx, lastText))
+    await alertOfText(tx, conversation, { among: team });
 }
 
 /** Of a deleted contact's text, only what it means for their opt-out is kept. */

@@ -10,9 +10,9 @@ import {
 } from '@sbm/contract';
 import { sql, type RawBuilder, type Updateable } from 'kysely';
 import { isOneOf, type Where } from '../database/entity-table.ts';
-import { preparedUpdate } from '../database/prepared-write.ts';
+import { preparedUpdate, type Write } from '../database/prepared-write.ts';
 import { prepared } from '../database/prepared.ts';
-import type { Tables } from '../database/tables.ts';
+import type { Db, Tables } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
 import type { SentText } from '../texting/sent-texts.ts';
@@ -59,17 +59,24 @@ async function recountAll(tx: Tx, changed: { campaignId: string }[]): Promise<vo
   for (const id of new Set(changed.map(({ campaignId }) => campaignId))) await recount(tx, id);
 }
 
+function updatingRecipients(
+  db: Db,
+  changes: Updateable<Tables['recipients']>,
+  where: Where<'recipients'>,
+): Write<{ campaignId: string }> {
+  return db.updateTable('recipients').set(changes).where(where).returning('campaignId');
+}
+
 async function changeRecipients(
   tx: Tx,
   where: Where<'recipients'>,
   changes: Updateable<Tables['recipients']>,
 ): Promise<void> {
-  const query = tx.db.updateTable('recipients').set(changes).where(where).returning('campaignId');
-  await recountAll(tx, await query.execute());
+  await recountAll(tx, await updatingRecipients(tx.db, changes, where).execute());
 }
 
 const updateByTextIds = preparedUpdate('update recipients', 'textId', (db, changes, where) =>
-  db.updateTable('recipients').set(changes).where(where).returning('campaignId'),
+  updatingRecipients(db, changes, () => where),
 );
 
 export async function countCampaignTexts(tx: Tx, { texts, changes }: TextsChange): Promise<void> {

@@ -52,15 +52,15 @@ const keepOnlyLastEvents = prepared<{ count: number }, object>(
 );
 
 /** All is sent before this returns, so the lock on the event counter never waits for this process. */
-export function commit(tx: Tx, unwritten: Unwritten): Promise<unknown> {
-  const sent = unwritten.lastWrites.map((write) => write());
-  const events = eventsToLog(unwritten);
+export function commit(tx: Tx & Unwritten): Promise<unknown> {
+  const sent = tx.lastWrites.map((write) => write());
+  const events = eventsToLog(tx);
   const count = events.length;
   if (count > 0) {
     const types = events.map(({ type }) => type);
     const payloads = JSON.stringify(events.map(({ data }) => data));
     sent.push(appendEvents(tx, { count, types, payloads, at: tx.now }));
-    if (unwritten.forgetsEarlierEvents) sent.push(keepOnlyLastEvents(tx, { count }));
+    if (tx.forgetsEarlierEvents) sent.push(keepOnlyLastEvents(tx, { count }));
   }
   return Promise.all([...sent, tx.client.query('commit')]);
 }

@@ -9,6 +9,7 @@ export function asJson<Row>(columns: readonly string[]): RawBuilder<Row> {
   return sql`json_build_object(${sql.join(pairs)})`;
 }
 
-export function allAsJson<Row>(columns: readonly string[]): RawBuilder<Row[]> {
-  return sql`coalesce(json_agg(${asJson(columns)}), '[]')`;
+export function allAsJson<Row>(columns: readonly string[], orderBy?: string): RawBuilder<Row[]> {
+  const order = orderBy ? sql`order by ${sql.ref(orderBy)}` : sql``;
+  return sql`coalesce(json_agg(${asJson(columns)} ${order}), '[]')`;
 }

@@ -97,7 +97,7 @@ export function createTransact(parts: TransactParts): Transact {
       tx = new Transaction(client, entered, now, publicUrl, reactions);
       result = await work(tx);
 
-      const committed = commit(tx, tx);
+      const committed = commit(tx);
       // A commit ends the transaction whether or not it succeeds, so whoever finds no free
       // connection can start behind it, in the same packet.
       if (pool.waitingCount <= pool.idleCount) await committed;

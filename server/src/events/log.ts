@@ -1,7 +1,7 @@
 import { addTime, DAY, RELOAD_EVENT, type eventRoutes, type LogEvent } from '@sbm/contract';
 import { sql } from 'kysely';
 import type { Clock } from '../core/clock.ts';
-import { asJson } from '../database/json.ts';
+import { allAsJson } from '../database/json.ts';
 import { prepared } from '../database/prepared.ts';
 import type { Db, Owned } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
@@ -25,7 +25,7 @@ const readEvents = prepared<{ after: number; limit: number }, { seq: number; eve
   'read events',
   (_db, param) => sql<{ seq: number; events: LogEvent[] }>`
     select seq, (
-      select coalesce(json_agg(${asJson(['seq', 'type', 'data'])} order by seq), '[]') from (
+      select ${allAsJson(['seq', 'type', 'data'], 'seq')} from (
         select * from events where seq > ${param('after')} order by seq limit ${param('limit')}) page
       ) as events
     from event_counters`,
