@@ -18,10 +18,13 @@ export function receiveReport(transact: Transact, report: CarrierReport): Promis
   if (status !== 'received') {
     const reference = readReference(report.reference);
     const scope = reference ? { businessId: reference.businessId } : { businessNumber: from };
-    return transact(scope, (tx) => recordDelivery(tx, { id, status, reason, cause }, reference));
+    return transact({ sharesAs: from, ...scope }, (tx) =>
+      recordDelivery(tx, { id, status, reason, cause }, reference),
+    );
   }
 
-  return transact({ businessNumber: readAddress(report.to), key: inboundKey(id) }, async (tx) => {
+  const to = readAddress(report.to);
+  return transact({ businessNumber: to, key: inboundKey(id), sharesAs: to }, async (tx) => {
     if (tx.isRepeat) return;
     const reportedAt = report.at?.toISOString() ?? tx.now;
     const at = reportedAt < tx.now ? reportedAt : tx.now;

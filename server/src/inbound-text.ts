@@ -41,7 +41,7 @@ interface Background {
   team: Listener[];
 }
 
-const addText = inboundAdder<Background>('add text', (phone, now) =>
+const addText = inboundAdder<Background>((phone, now) =>
   jsonBuildObject({ lastText: lastSentTo(phone), jobs: jobsNear(phone, now), team: listeners }),
 );
 

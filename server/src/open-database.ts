@@ -1,7 +1,7 @@
-import type pg from 'pg';
 import type { Clock } from './core/clock.ts';
 import type { Logger } from './core/logger.ts';
 import { createActionPool, createDb } from './database/connection.ts';
+import { lineOnPool, type Line } from './database/line.ts';
 import { prepareDatabase } from './database/migrate.ts';
 import type { Db } from './database/tables.ts';
 import { createTransact } from './database/transact.ts';
@@ -12,7 +12,7 @@ import { wiring } from './wiring.ts';
 export interface Database {
   /** Sees every business. */
   ownerDb: Db;
-  ownerPool: pg.Pool;
+  ownerLine: Line;
   wakeups: Wakeups;
   /** Runs actions at the time that `clock` tells. */
   transactAt: (clock: Clock) => Transact;
@@ -37,9 +37,10 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
   const wakeups = startWakeups(databaseUrl, logger);
   return {
     ownerDb,
-    ownerPool: pool,
+    ownerLine: lineOnPool(pool),
     wakeups,
-    transactAt: (clock) => createTransact({ pool, role, wakeups, wiring, publicUrl, clock }),
+    transactAt: (clock) =>
+      createTransact({ pool, role, wakeups, wiring, publicUrl, logger, clock }),
     async close() {
       await wakeups.stop();
       await pool.end();

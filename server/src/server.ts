@@ -106,13 +106,13 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const { transact, ownerDb, wakeups, messaging } = parts;
 
   const tasks = startTaskRunner(databaseUrl, taskHandlers(parts), parts);
-  const sender = startSender({ ...parts, ownerPool: database.ownerPool, pace });
+  const sender = startSender({ ...parts, ownerLine: database.ownerLine, pace });
   const pusher = startPusher(parts);
   const feeds = startFeeds({ transact, ownerDb, wakeups, logger });
   const watch = startSocketWatch((ids) => liveSessions(ownerDb, ids), wakeups, logger);
 
   const http = await createHttp(logger, options);
-  const authenticate: Authenticate = (token) => findSession(database.ownerPool, token);
+  const authenticate: Authenticate = (token) => findSession(database.ownerLine, token);
   serveHealth(http, ownerDb);
   serveApi(http, { handlers: routeHandlers(parts), authenticate, transact, getEntity, clock });
   http.get('/api/openapi.json', () => openApiDocument());

@@ -2,6 +2,7 @@ import { notFound, type Clock } from '@sbm/server';
 import { findSession, startSession } from '@sbm/server/accounts/sessions.ts';
 import { registerDevice } from '@sbm/server/alerts/devices.ts';
 import { createDb } from '@sbm/server/database/connection.ts';
+import { lineOnPool } from '@sbm/server/database/line.ts';
 import type { FastifyInstance } from 'fastify';
 import type pg from 'pg';
 import { aboutBusiness, checked } from '../stand-ins/dev-routes.ts';
@@ -21,7 +22,7 @@ async function handOutPhones(pool: pg.Pool, clock: Clock, businessId: string): P
 
   for (const { id, userId, email } of team.filter(({ pushToken }) => !pushToken)) {
     const token = await startSession(ownerDb, { sub: userId, email }, clock.now().toISOString());
-    const session = await findSession(pool, token);
+    const session = await findSession(lineOnPool(pool), token);
     if (!session?.member) continue;
     await registerDevice(
       ownerDb,

@@ -37,7 +37,7 @@ export function recordKeeper(pool: pg.Pool): KeepRecord {
       id,
       number,
       at,
-      report: JSON.stringify({ ...report, status, reference: undefined }),
+      report: JSON.stringify({ status, ...report, reference: undefined }),
     });
     return (nextWrite ??= sleep(GATHER_MS).then(write));
   };

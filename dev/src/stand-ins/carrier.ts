@@ -76,7 +76,7 @@ function addTextRoutes(
 
   dev.post('/texts', { bodyLimit: held.TEXT_BODY_LIMIT }, async (request) => {
     const { missed, files, ...text } = checked(reportShape, request.body);
-    const report = { ...text, files: files && (await held.holdFiles(pool, text.id, files)) };
+    const report = { files: files && (await held.holdFiles(pool, text.id, files)), ...text };
     if (report.status && report.status !== 'received')
       report.reference ??= await referenceOf(report.id);
     await Promise.all([keepRecord(report, clock.now()), missed || receive(report)]);

@@ -1,7 +1,7 @@
 import type { Member } from '@sbm/contract';
 import { sql, type Generated } from 'kysely';
-import type pg from 'pg';
 import { randomToken, sha256 } from '../core/secrets.ts';
+import type { Line } from '../database/line.ts';
 import { prepared } from '../database/prepared.ts';
 import type { Db } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
@@ -38,15 +38,15 @@ const memberOfSession = sql<Session['member']>`(
   select json_build_object('id', id, 'businessId', business_id, 'name', name, 'role', role)
   from members where user_id = sessions.user_id)`;
 
-const findByHash = prepared<{ hash: string }, Session>('find session', (db, param) =>
+const findByHash = prepared<{ hash: string }, Session>((db, param) =>
   db
     .selectFrom('sessions')
     .select(['id', 'userId', 'email', memberOfSession.as('member')])
     .where('tokenHash', '=', param('hash')),
 );
 
-export async function findSession(ownerPool: pg.Pool, token: string): Promise<Session | undefined> {
-  const [session] = await findByHash({ client: ownerPool }, { hash: sha256(token) });
+export async function findSession(ownerLine: Line, token: string): Promise<Session | undefined> {
+  const [session] = await findByHash(ownerLine, { hash: sha256(token) });
   return session;
 }
 

@@ -19,16 +19,14 @@ declare module '../database/tables.ts' {
   }
 }
 
-const addPushes = prepared<{ alert: Alert; memberIds: string[] }, object>(
-  'add pushes',
-  (db, param) =>
-    db
-      .insertInto('pushes')
-      .columns(['pushToken', 'memberId', 'alert'])
-      .expression(
-        sql`select push_token, member_id, ${param('alert')} from devices
+const addPushes = prepared<{ alert: Alert; memberIds: string[] }, object>((db, param) =>
+  db
+    .insertInto('pushes')
+    .columns(['pushToken', 'memberId', 'alert'])
+    .expression(
+      sql`select push_token, member_id, ${param('alert')} from devices
           where member_id = any(${param('memberIds')})`,
-      ),
+    ),
 );
 
 export function queuePushes(tx: Tx, alert: Alert): void {

@@ -25,7 +25,7 @@ export const listeners = sql<Listener[]>`(
       exists (select from devices where member_id = members.id) as has_device
     from members) team)`;
 
-const findListeners = prepared<object, { team: Listener[] }>('find listeners', (db) =>
+const findListeners = prepared<object, { team: Listener[] }>((db) =>
   db.selectNoFrom(listeners.as('team')),
 );
 

@@ -32,7 +32,6 @@ const IN_GROUP: Record<RecipientGroup, RawBuilder<boolean>> = {
 };
 
 const writeCounts = prepared<{ campaignId: string; now: string }, { entity: Campaign }>(
-  'recount campaign',
   (_db, param) => {
     const groups = recipientGroup.options;
     return sql<{ entity: Campaign }>`
@@ -75,7 +74,7 @@ async function changeRecipients(
   await recountAll(tx, await updatingRecipients(tx.db, changes, where).execute());
 }
 
-const updateByTextIds = preparedUpdate('update recipients', 'textId', (db, changes, where) =>
+const updateByTextIds = preparedUpdate('textId', (db, changes, where) =>
   updatingRecipients(db, changes, () => where),
 );
 

@@ -31,7 +31,6 @@ export function matchesFilter({ q, tag }: ContactFilter): Where<'contacts'> {
 }
 
 const findFew = prepared<{ terms: string[]; keys: string[] }, { ids: string[] | null }>(
-  'find few contacts',
   (db, param) =>
     db.selectNoFrom(
       sql<string[] | null>`find_few_contacts(${param('terms')}, ${param('keys')})`.as('ids'),

@@ -1,8 +1,9 @@
-// How every action ends: its last writes, its events and the commit, in one round trip.
+// How every transaction ends: its last writes, its events and the commit, in one round trip.
 import { kindOfEvent, RELOAD_EVENT } from '@sbm/contract';
 import { sql } from 'kysely';
-import { prepared } from './prepared.ts';
-import type { Tx } from './tx.ts';
+import type { Line } from './line.ts';
+import { keptStatement } from './packet.ts';
+import { listOf, prepared } from './prepared.ts';
 
 /** After a bulk change of more than this, loading afresh is quicker than following it. */
 const MAX_EVENTS = 1500;
@@ -12,8 +13,9 @@ interface LoggedEvent {
   data: { id?: string };
 }
 
-/** What a transaction has saved up for its commit. */
+/** What an action has saved up for the commit. */
 export interface Unwritten {
+  businessId: string;
   events: LoggedEvent[];
   forgetsEarlierEvents: boolean;
   lastWrites: (() => Promise<unknown>)[];
@@ -32,35 +34,72 @@ function eventsToLog({ events, forgetsEarlierEvents }: Unwritten): LoggedEvent[]
   return forgetsEarlierEvents ? lastOfEachEntity(events) : events;
 }
 
-// The counter's lock lasts until the commit, so the log has no gaps.
-const appendEvents = prepared<
-  { count: number; types: string[]; payloads: string; at: string },
-  object
->(
-  'append events',
+/** Each list has one entry for each event. */
+interface Appended {
+  businessIds: string[];
+  /** How many of the business's events follow this one. */
+  followers: number[];
+  types: string[];
+  payloads: string;
+  at: string;
+}
+
+// A counter's lock lasts until the commit, so the log has no gaps. An insert takes them in order.
+const appendEvents = prepared<Appended, object>((_db, param) => {
+  const businessIds = sql`unnest(${listOf(param('businessIds'), 'uuid')})`;
+  return sql<object>`
+    with counters as (
+      insert into event_counters select id, count(*) from ${businessIds} id group by id order by id
+      on conflict (business_id) do update set seq = event_counters.seq + excluded.seq
+      returning *)
+    insert into events (business_id, seq, type, data, at)
+    select business_id, seq - followers, type, payload, ${param('at')}
+    from counters join rows from (
+      ${businessIds},
+      unnest(${listOf(param('followers'), 'int')}),
+      unnest(${listOf(param('types'), 'text')}),
+      json_array_elements(${param('payloads')})
+    ) as event (business_id, followers, type, payload) using (business_id)`;
+});
+
+const keepOnlyLastEvents = prepared<{ businessId: string; count: number }, object>(
   (_db, param) => sql<object>`
-    with counter as (update event_counters set seq = seq + ${param('count')} returning seq)
-    insert into events (seq, type, data, at)
-    select (table counter) - ${param('count')} + number, (${param('types')}::text[])[number], payload, ${param('at')}
-    from json_array_elements(${param('payloads')}) with ordinality as event (payload, number)`,
+    delete from events where business_id = ${param('businessId')}
+      and seq <= (select seq from event_counters where business_id = ${param('businessId')}) - ${param('count')}`,
 );
 
-const keepOnlyLastEvents = prepared<{ count: number }, object>(
-  'keep only last events',
-  (_db, param) => sql<object>`
-    delete from events where seq <= (select seq from event_counters) - ${param('count')}`,
-);
+const becomeOwner = keptStatement('set local role none');
+const end = keptStatement('commit');
 
-/** All is sent before this returns, so the lock on the event counter never waits for this process. */
-export function commit(tx: Tx & Unwritten): Promise<unknown> {
-  const sent = tx.lastWrites.map((write) => write());
-  const events = eventsToLog(tx);
-  const count = events.length;
-  if (count > 0) {
-    const types = events.map(({ type }) => type);
-    const payloads = JSON.stringify(events.map(({ data }) => data));
-    sent.push(appendEvents(tx, { count, types, payloads, at: tx.now }));
-    if (tx.forgetsEarlierEvents) sent.push(keepOnlyLastEvents(tx, { count }));
-  }
-  return Promise.all([...sent, tx.client.query('commit')]);
+/** As the owning login, because the logs may be those of several businesses. */
+function writeLogs(line: Line, actions: Unwritten[], at: string): Promise<unknown>[] {
+  const logs = actions
+    .map((action) => ({ action, events: eventsToLog(action) }))
+    .filter(({ events }) => events.length > 0);
+  const all = logs.flatMap(({ events }) => events);
+  if (all.length === 0) return [];
+  return [
+    line.ask(becomeOwner),
+    appendEvents(line, {
+      businessIds: logs.flatMap(({ action, events }) => events.map(() => action.businessId)),
+      followers: logs.flatMap(({ events }) => events.map((_, index) => events.length - 1 - index)),
+      types: all.map(({ type }) => type),
+      payloads: JSON.stringify(all.map(({ data }) => data)),
+      at,
+    }),
+    ...logs
+      .filter(({ action }) => action.forgetsEarlierEvents)
+      .map(({ action: { businessId }, events }) =>
+        keepOnlyLastEvents(line, { businessId, count: events.length }),
+      ),
+  ];
+}
+
+/** All is asked before this returns, so the lock on an event counter never waits for this process. */
+export async function commit(line: Line, actions: Unwritten[], at: string): Promise<void> {
+  const lastWrites = actions.flatMap((action) => action.lastWrites.map((write) => write()));
+  const logs = writeLogs(line, actions, at);
+  const [{ command }] = await Promise.all([line.ask(end), ...lastWrites, ...logs]);
+  // After an error that an action swallowed, the database rolls back and calls that no error.
+  if (command !== 'COMMIT') throw new Error('The transaction was rolled back');
 }

@@ -1,8 +1,14 @@
 import { SECOND } from '@sbm/contract';
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
 import pg from 'pg';
 import type { Logger } from '../core/logger.ts';
-import { GatheringSocket } from './gathering-socket.ts';
+import type { Line } from './line.ts';
 import type { Db, Tables } from './tables.ts';
 
 const UTC_TIME = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)\.?(\d{0,3})\d*\+00$/;
@@ -37,8 +43,6 @@ export function createActionPool(connectionString: string, logger: Logger): pg.P
       max: 16,
       // Compiling a query, or starting workers for it, takes longer than any of ours runs.
       options: '-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0',
-      pipeline: true,
-      stream: () => new GatheringSocket(),
       types: apiTypes(),
     },
     logger,
@@ -52,15 +56,11 @@ export function createDb(pool: PostgresPool): Db {
   });
 }
 
-const dbOfClient = new WeakMap<pg.PoolClient, Db>();
-
-/** A query builder that stays on one connection, and so inside its transaction. */
-export function dbOn(client: pg.PoolClient): Db {
-  let db = dbOfClient.get(client);
-  if (!db) {
-    const held = { query: client.query.bind(client), release: (): void => undefined };
-    db = createDb({ connect: () => Promise.resolve(held), end: () => Promise.resolve() });
-    dbOfClient.set(client, db);
-  }
-  return db;
+/** A query builder that stays on one line, and so inside its transaction. */
+export function dbOn(line: Line): Db {
+  const held = {
+    query: (text: string, values: readonly unknown[]) => line.ask({ text }, values),
+    release: (): void => undefined,
+  } as PostgresPoolClient;
+  return createDb({ connect: () => Promise.resolve(held), end: () => Promise.resolve() });
 }

@@ -1,13 +1,15 @@
-// How every action starts: find the business, take the key, give up the owning login's rights.
+// How every transaction starts: find the businesses, take the keys, give up the owning login's rights.
 import { businessKind, type Business } from '@sbm/contract';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { asJson } from './json.ts';
-import { prepared, type Connected, type Prepared } from './prepared.ts';
+import type { Line } from './line.ts';
+import { listOf, prepared, type Prepared } from './prepared.ts';
 import type { Scope } from './tx.ts';
 
 interface Wanted {
-  value: string;
-  key?: string;
+  ids: (string | null)[];
+  numbers: (string | null)[];
+  keys: (string | undefined)[];
   role: string;
 }
 
@@ -16,28 +18,37 @@ export interface Entered {
   isRepeat: boolean;
 }
 
-function entering(by: 'id' | 'phoneNumber', withKey: boolean): Prepared<Wanted, Entered> {
-  return prepared<Wanted, Entered>(`enter by ${by}${withKey ? ' and key' : ''}`, (_db, param) => {
-    const takeKey = (): RawBuilder<unknown> => sql`, taken as (
-      insert into write_keys (business_id, key) select id, ${param('key')} from found
-      on conflict do nothing returning key)`;
-    return sql<Entered>`
-      with found as (select * from businesses where ${sql.ref(by)} = ${param('value')})
-      ${withKey ? takeKey() : sql``}
+const takeKeys = sql`, taken as (
+  insert into write_keys (business_id, key) select id, key from found where key is not null
+  on conflict do nothing returning business_id)`;
+
+function entering(withKeys: boolean): Prepared<Wanted, Entered> {
+  return prepared<Wanted, Entered>(
+    (_db, param) => sql<Entered>`
+      with found as (
+        select business.*, key, place
+        from unnest(${listOf(param('ids'), 'uuid')}, ${listOf(param('numbers'), 'text')}, ${listOf(param('keys'), 'text')})
+          with ordinality as scope (id, number, key, place),
+        lateral (
+          select * from businesses where id = scope.id
+          union all select * from businesses where phone_number = scope.number limit 1) business)
+      ${withKeys ? takeKeys : sql``}
       select ${asJson(businessKind.fields)} as business,
-        ${withKey ? sql`not exists (table taken)` : sql`false`} as is_repeat,
+        ${withKeys ? sql`key is not null and id not in (table taken)` : sql`false`} as is_repeat,
         set_config('app.business_id', id::text, true) || set_config('role', ${param('role')}, true)
-      from found`;
-  });
+      from found order by place`,
+  );
 }
 
-const byId = { plain: entering('id', false), withKey: entering('id', true) };
-const byNumber = { plain: entering('phoneNumber', false), withKey: entering('phoneNumber', true) };
+const [enter, enterWithKeys] = [entering(false), entering(true)];
 
-/** Answers with no row for an unknown business. */
-export function enterBusiness(on: Connected, scope: Scope, role: string): Promise<Entered[]> {
-  const { key } = scope;
-  const [by, value] =
-    'businessId' in scope ? [byId, scope.businessId] : [byNumber, scope.businessNumber];
-  return (key === undefined ? by.plain : by.withKey)(on, { value, key, role });
+/** Answers in the order of the scopes, and with no row for an unknown business. */
+export function enterBusinesses(line: Line, scopes: Scope[], role: string): Promise<Entered[]> {
+  const keys = scopes.map(({ key }) => key);
+  return (keys.some((key) => key !== undefined) ? enterWithKeys : enter)(line, {
+    ids: scopes.map((scope) => ('businessId' in scope ? scope.businessId : null)),
+    numbers: scopes.map((scope) => ('businessNumber' in scope ? scope.businessNumber : null)),
+    keys,
+    role,
+  });
 }

@@ -90,13 +90,13 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
   type Whole = { entity: object };
   const entitiesOf = (rows: Whole[]): E[] => rows.map(({ entity }) => entity as E);
 
-  const readById = prepared<{ id: string }, Whole>(`read from ${table}`, (db, param) =>
+  const readById = prepared<{ id: string }, Whole>((db, param) =>
     untyped({ db })
       .selectFrom(table)
       .select(whole)
       .where(hasId(param('id'))),
   );
-  const lockById = prepared<{ id: string }, Whole>(`lock in ${table}`, (db, param) =>
+  const lockById = prepared<{ id: string }, Whole>((db, param) =>
     untyped({ db })
       .selectFrom(table)
       .select(whole)
@@ -105,7 +105,7 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
   );
 
   function inserter(skipExisting: boolean): (tx: Tx, rows: object[]) => Promise<E[]> {
-    const insert = preparedInsert(`insert ${skipExisting ? 'new ' : ''}into ${table}`, (db, rows) =>
+    const insert = preparedInsert((db, rows) =>
       untyped({ db })
         .insertInto(table)
         .values(rows)
@@ -128,7 +128,7 @@ export function entityTable<Name extends keyof Tables, E extends Entity>(
       .where(where as never)
       .returning(whole);
   }
-  const updateByIds = preparedUpdate(`update ${table}`, 'id', updating);
+  const updateByIds = preparedUpdate('id', updating);
 
   async function updateWhere(tx: Tx, where: Where<Name>, changes: object): Promise<E[]> {
     const rows = await updating(tx.db, changes, where).execute();

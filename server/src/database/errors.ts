@@ -8,19 +8,12 @@ export function isDeadlock(error: unknown): boolean {
   return sqlState(error) === '40P01';
 }
 
-export function followsFailure(error: unknown): boolean {
-  return sqlState(error) === '25P02';
-}
-
 export function isDuplicate(error: unknown): boolean {
   return sqlState(error) === '23505' || sqlState(error) === '42710';
 }
 
 export function isMissingReference(error: unknown): boolean {
-  // The log names no foreign key. An event finds no number once its business has been deleted.
-  const hasNoCounter =
-    sqlState(error) === '23502' && (error as pg.DatabaseError).table === 'events';
-  return hasNoCounter || sqlState(error) === '23503';
+  return sqlState(error) === '23503';
 }
 
 export function isBadValue(error: unknown): boolean {

@@ -19,17 +19,18 @@ function arePlain(values: object): values is Values {
 }
 
 function preparedByColumns<Row>(
-  name: string,
   build: (db: Db, values: object, param: Param<Values>) => Compilable<Row>,
 ): (tx: Tx, values: Values, key?: string) => Promise<Row[]> {
   const kept = new Map<string, Prepared<Values, Row>>();
 
   function prepare(columns: string[]): Prepared<Values, Row> {
-    const keptName = kept.size < MOST_KEPT ? `${name} ${kept.size}` : undefined;
-    const statement = prepared<Values, Row>(keptName, (db, param) =>
-      build(db, Object.fromEntries(columns.map((column) => [column, param(column)])), param),
+    const keepsPlan = kept.size < MOST_KEPT;
+    const statement = prepared<Values, Row>(
+      (db, param) =>
+        build(db, Object.fromEntries(columns.map((column) => [column, param(column)])), param),
+      { keepsPlan },
     );
-    if (keptName) kept.set(columns.join(), statement);
+    if (keepsPlan) kept.set(columns.join(), statement);
     return statement;
   }
 
@@ -40,10 +41,9 @@ function preparedByColumns<Row>(
 }
 
 export function preparedInsert<Row>(
-  name: string,
   build: (db: Db, rows: object) => Write<Row>,
 ): (tx: Tx, rows: object[]) => Promise<Row[]> {
-  const insertOne = preparedByColumns(name, build);
+  const insertOne = preparedByColumns(build);
   return async (tx, rows) => {
     const [first] = rows;
     if (!first) return [];
@@ -55,11 +55,10 @@ export function preparedInsert<Row>(
 
 /** Changes the rows that have one of the given keys in `column`. */
 export function preparedUpdate<Row>(
-  name: string,
   column: string,
   build: (db: Db, changes: object, where: RawBuilder<boolean>) => Write<Row>,
 ): (tx: Tx, keys: string[], changes: object) => Promise<Row[]> {
-  const updateOne = preparedByColumns(name, (db, changes, param) =>
+  const updateOne = preparedByColumns((db, changes, param) =>
     build(db, changes, sql`${sql.ref(column)} = ${param(KEY)}`),
   );
   return async (tx, keys, changes) => {

@@ -1,20 +1,23 @@
-import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Clock } from '../core/clock.ts';
-import { noteBusiness } from '../core/logger.ts';
+import { noteBusiness, type Logger } from '../core/logger.ts';
 import { notFound } from '../core/refusal.ts';
-import { commit, type Unwritten } from './committing.ts';
-import { dbOn } from './connection.ts';
-import { enterBusiness, type Entered } from './entering.ts';
+import { ActionTx } from './action-tx.ts';
+import { businessLines } from './business-lines.ts';
+import { commit } from './committing.ts';
+import { enterBusinesses, type Entered } from './entering.ts';
 import { isDeadlock } from './errors.ts';
-import { prepared } from './prepared.ts';
-import type { Reaction, Scope, Signal, Transact, Tx, Wire } from './tx.ts';
-import type { WakeTopic, Wakeups } from './wakeups.ts';
+import { lineOn, type Line } from './line.ts';
+import { keptStatement } from './packet.ts';
+import { createSharing, PATIENCE_MS } from './sharing.ts';
+import type { Scope, Transact, Tx, Wire } from './tx.ts';
+import type { Wakeups } from './wakeups.ts';
 
 const DEADLOCK_RETRIES = 3;
 
-// The driver corks its socket only for a prepared query, and that is what gathers a packet.
-const begin = prepared<object, object>('begin', () => sql<object>`begin`);
+const begin = keptStatement('begin');
+const limitWaits = keptStatement(`set local lock_timeout = ${PATIENCE_MS}`);
+const rollback = keptStatement('rollback');
 
 export interface TransactParts {
   pool: pg.Pool;
@@ -23,111 +26,108 @@ export interface TransactParts {
   wakeups: Wakeups;
   wiring: Wire[];
   publicUrl: string;
+  logger: Logger;
 }
 
-class Transaction implements Tx, Unwritten {
-  readonly db: Tx['db'];
-  business: Tx['business'];
-  readonly isRepeat: boolean;
+interface Action {
+  scope: Scope;
+  work: (tx: Tx) => Promise<unknown>;
+}
 
-  readonly events: Unwritten['events'] = [];
-  readonly lastWrites: Unwritten['lastWrites'] = [];
-  forgetsEarlierEvents = false;
-  readonly frames: string[] = [];
-  readonly wakes = new Set<WakeTopic>();
-  readonly steps: (() => Promise<void>)[] = [];
-
-  constructor(
-    readonly client: pg.PoolClient,
-    { business, isRepeat }: Entered,
-    readonly now: string,
-    readonly publicUrl: string,
-    private readonly reactions: Map<object, Reaction<unknown>[]>,
-  ) {
-    this.db = dbOn(client);
-    this.business = business;
-    this.isRepeat = isRepeat;
-  }
-
-  emit(type: string, data: object): void {
-    this.events.push({ type, data });
-    this.wakes.add('events');
-  }
-
-  broadcast(type: string, data: object): void {
-    this.frames.push(JSON.stringify({ type, data }));
-  }
-
-  forgetEarlierEvents(): void {
-    this.forgetsEarlierEvents = true;
-  }
-
-  async announce<Detail>(signal: Signal<Detail>, detail: Detail): Promise<void> {
-    for (const react of this.reactions.get(signal) ?? []) await react(this, detail);
-  }
-
-  withCommit(write: () => Promise<unknown>): void {
-    this.lastWrites.push(write);
-  }
-
-  wakeAfterCommit(topic: WakeTopic): void {
-    this.wakes.add(topic);
-  }
-
-  afterCommit(step: () => Promise<void>): void {
-    this.steps.push(step);
-  }
+interface Done {
+  tx: ActionTx;
+  result: unknown;
 }
 
 export function createTransact(parts: TransactParts): Transact {
-  const { pool, role, clock, wakeups, wiring, publicUrl } = parts;
-  const reactions = new Map(wiring);
+  const { pool, role, clock, wakeups, wiring, publicUrl, logger } = parts;
+  const surroundings = { publicUrl, reactions: new Map(wiring) };
 
-  async function runOnce<Result>(scope: Scope, work: (tx: Tx) => Promise<Result>): Promise<Result> {
-    const client = await pool.connect();
-    let isHeld = true;
-    let tx: Transaction | undefined;
-    let result: Result;
-    try {
-      const on = { client };
-      const [, [entered]] = await Promise.all([begin(on, {}), enterBusiness(on, scope, role)]);
-      if (!entered) throw notFound('business');
-      const time = clock.now().toISOString();
-      const now = scope.notBefore && scope.notBefore > time ? scope.notBefore : time;
-      tx = new Transaction(client, entered, now, publicUrl, reactions);
-      result = await work(tx);
-
-      const committed = commit(tx);
-      // A commit ends the transaction whether or not it succeeds, so whoever finds no free
-      // connection can start behind it, in the same packet.
-      if (pool.waitingCount <= pool.idleCount) await committed;
-      isHeld = false;
-      client.release();
-      await committed;
-    } catch (error) {
-      if (isHeld) {
-        await client.query('rollback').then(
-          () => client.release(),
-          (broken: Error) => client.release(broken),
-        );
-      }
-      noteBusiness(error, tx?.business.id);
-      throw error;
-    }
-
-    for (const topic of tx.wakes) wakeups.send(topic, tx.business.id);
-    for (const frame of tx.frames) wakeups.send('frames', tx.business.id, frame);
-    for (const step of tx.steps) await step();
-    return result;
+  async function start(line: Line, scopes: Scope[]): Promise<Entered[]> {
+    const [, , entered] = await Promise.all([
+      line.ask(begin),
+      scopes.length > 1 && line.ask(limitWaits),
+      enterBusinesses(line, scopes, role),
+    ]);
+    if (entered.length < scopes.length) throw notFound('business');
+    if (new Set(entered.map(({ business }) => business.id)).size < scopes.length)
+      throw new Error('Two actions of one business cannot share a transaction');
+    return entered;
   }
 
-  return async (scope, work) => {
+  async function workAndCommit(line: Line, actions: Action[]): Promise<Done[]> {
+    const entered = await start(
+      line,
+      actions.map(({ scope }) => scope),
+    );
+    const onlyId = entered.length === 1 ? entered[0]?.business.id : undefined;
+    const lines = businessLines(line, onlyId);
+    const time = clock.now().toISOString();
+    try {
+      const done = await Promise.all(
+        actions.map(async ({ scope: { notBefore = time }, work }, index) => {
+          const own = entered[index] as Entered;
+          const now = notBefore > time ? notBefore : time;
+          const tx = new ActionTx(lines.lineOf(own.business.id), own, now, surroundings);
+          return { tx, result: await work(tx) };
+        }),
+      );
+      const committed = commit(
+        line,
+        done.map(({ tx }) => tx),
+        time,
+      );
+      lines.close();
+      await committed;
+      return done;
+    } catch (error) {
+      lines.close();
+      noteBusiness(error, onlyId);
+      throw error;
+    }
+  }
+
+  async function runOnce(actions: Action[]): Promise<Done[]> {
+    const client = await pool.connect();
+    const line = lineOn(client);
+    try {
+      const done = await workAndCommit(line, actions);
+      client.release();
+      return done;
+    } catch (error) {
+      await line.ask(rollback).then(
+        () => client.release(),
+        (broken: Error) => client.release(broken),
+      );
+      throw error;
+    }
+  }
+
+  async function alone(action: Action): Promise<Done> {
     for (let retries = 0; ; retries++) {
       try {
-        return await runOnce(scope, work);
+        return (await runOnce([action]))[0] as Done;
       } catch (error) {
         if (!isDeadlock(error) || retries === DEADLOCK_RETRIES) throw error;
       }
     }
+  }
+
+  function together(actions: Action[]): Promise<Done[]> {
+    return runOnce(actions).catch((err: unknown) => {
+      logger.debug({ err }, 'A shared transaction failed, so its actions run alone');
+      throw err;
+    });
+  }
+
+  const share = createSharing({ together, alone });
+
+  return async <Result>(scope: Scope, work: (tx: Tx) => Promise<Result>) => {
+    const action = { scope, work };
+    const { tx, result } = await (scope.sharesAs ? share(scope.sharesAs, action) : alone(action));
+    for (const topic of tx.wakes) wakeups.send(topic, tx.businessId);
+    for (const frame of tx.frames) wakeups.send('frames', tx.businessId, frame);
+    for (const step of tx.steps) await step();
+    return result as Result;
   };
 }

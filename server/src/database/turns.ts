@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { prepared } from './prepared.ts';
 import type { Tx } from './tx.ts';
 
-const lock = prepared<{ name: string }, object>('take turn', (db, param) =>
+const lock = prepared<{ name: string }, object>((db, param) =>
   db.selectNoFrom(sql`pg_advisory_xact_lock(hashtextextended(${param('name')}, 0))`.as('taken')),
 );
 

@@ -1,12 +1,11 @@
 import type { Business } from '@sbm/contract';
-import type pg from 'pg';
+import type { Line } from './line.ts';
 import type { Db } from './tables.ts';
 import type { WakeTopic } from './wakeups.ts';
 
 /** One transaction, which can see one business. Every action takes it first. */
-export interface Tx {
+export interface Tx extends Line {
   db: Db;
-  client: pg.ClientBase;
   business: Business;
   /** The product's time at the start of the transaction. */
   now: string;
@@ -24,7 +23,7 @@ export interface Tx {
   announce<Detail>(signal: Signal<Detail>, detail: Detail): Promise<void>;
   /**
    * Sends one last write together with the commit, which saves it a round trip. It must be a
-   * prepared one: the query builder sends a tick later, which would be after the commit.
+   * prepared one: the query builder sends a tick later, which is too late.
    */
   withCommit(write: () => Promise<unknown>): void;
   wakeAfterCommit(topic: WakeTopic): void;
@@ -48,6 +47,11 @@ export type Scope = ({ businessId: string } | { businessNumber: string }) & {
   key?: string;
   /** The earliest that its time can be. */
   notBefore?: string;
+  /**
+   * The business's number, for a short action that is safe to run again even after its commit.
+   * Under load, it then shares a transaction with such actions of other businesses.
+   */
+  sharesAs?: string;
 };
 
 /** Runs `work`, again if it meets a deadlock. An unknown business is a 404 refusal. */

@@ -17,12 +17,11 @@ declare module '../database/tables.ts' {
 
 const KEPT_FOR = 7 * DAY;
 
-const readCounter = prepared<object, { seq: number }>('read event counter', (db) =>
+const readCounter = prepared<object, { seq: number }>((db) =>
   db.selectFrom('eventCounters').select('seq'),
 );
 
 const readEvents = prepared<{ after: number; limit: number }, { seq: number; events: LogEvent[] }>(
-  'read events',
   (_db, param) => sql<{ seq: number; events: LogEvent[] }>`
     select seq, (
       select ${allAsJson(['seq', 'type', 'data'], 'seq')} from (

@@ -36,10 +36,9 @@ export type ReadBackground<Background> = (
 ) => RawBuilder<Background>;
 
 export function prepareAddToThread<Background>(
-  name: string,
   readBackground: ReadBackground<Background>,
 ): Prepared<News, Added<Background>> {
-  return prepared<News, Added<Background>>(name, (_db, param) => {
+  return prepared<News, Added<Background>>((_db, param) => {
     const now = sql<string>`${param('now')}::timestamptz`;
     return sql<Added<Background>>`
       with thread as (

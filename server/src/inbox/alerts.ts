@@ -10,10 +10,10 @@ function alertAbout(
   titles: (who: string) => { title: string; discreetTitle: string },
 ): Promise<void> {
   return raiseAlert(tx, audience, {
-    ...titles(nameOrNumber(conversation.contactName, conversation.contactPhone)),
     body: conversation.lastMessage?.preview ?? '',
     path: conversationPath(conversation.id),
     conversationId: conversation.id,
+    ...titles(nameOrNumber(conversation.contactName, conversation.contactPhone)),
   });
 }
 
@@ -42,7 +42,7 @@ export function alertOfText(
   conversation: Conversation,
   { alsoIds, among, discreetTitle = 'New text' }: TextAlertOptions,
 ): Promise<void> {
-  return alertAbout(tx, conversation, { ...audienceOf(conversation, alsoIds), among }, (who) => ({
+  return alertAbout(tx, conversation, { among, ...audienceOf(conversation, alsoIds) }, (who) => ({
     title: who,
     discreetTitle,
   }));

@@ -164,7 +164,7 @@ test('a text after a STOP waits for its number before it locks its conversation'
     await lockPhone(tx, contactPhone);
     arriving = team.text(contactPhone, 'Actually, can you come on Friday?');
     await expect.poll(() => server.sql(waiting)).toHaveLength(1);
-    await tx.client.query('select from conversations where id = $1 for update nowait', [id]);
+    await tx.ask({ text: 'select from conversations where id = $1 for update nowait' }, [id]);
   });
   await arriving;
 

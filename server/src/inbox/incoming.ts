@@ -44,8 +44,9 @@ type Content = Omit<Message, 'conversationId' | 'position'>;
 
 function contentOf(text: InboundText, files: AnnouncedFile[]): Content {
   return {
-    ...blankMessage,
+    // Node 20 is many times slower with an object that starts with a spread and then grows.
     id: randomUUID(),
+    ...blankMessage,
     version: 1,
     direction: 'in',
     channel: text.callOutcome ? 'call' : 'sms',
@@ -60,10 +61,9 @@ function contentOf(text: InboundText, files: AnnouncedFile[]): Content {
 
 /** `addInboundMessage`, which also reads what its caller needs next, in the same statement. */
 export function inboundAdder<Background>(
-  name: string,
   readBackground: ReadBackground<Background>,
 ): (tx: Tx, text: InboundText, terms: Terms) => Promise<Arrival & { background: Background }> {
-  const addToThread = prepareAddToThread(name, readBackground);
+  const addToThread = prepareAddToThread(readBackground);
 
   return async (tx, text, { mayBeLead, needsAnswer }) => {
     const files = text.files?.map(announceFile) ?? [];
@@ -99,7 +99,7 @@ export function inboundAdder<Background>(
 }
 
 /** Adds a customer's text or call to their thread, and opens it. Only an unknown number becomes a lead. */
-export const addInboundMessage = inboundAdder<null>('add to thread', () => sql`null`);
+export const addInboundMessage = inboundAdder<null>(() => sql`null`);
 
 /** For the text just added, once the product has dealt with it: nobody needs to read or answer it. */
 export async function markHandled(tx: Tx, conversation: Conversation): Promise<void> {

@@ -301,12 +301,15 @@ test.each([
     ]);
     const inBusiness = server.transactAt(server.clock);
     let acting;
-    await inBusiness({ businessId: offer.office.business.id }, async ({ client }) => {
-      await client.query('select from texts where phone = $1 for update', [offer.bob.phone]);
+    await inBusiness({ businessId: offer.office.business.id }, async (tx) => {
+      const text = 'select pg_backend_pid() as pid from texts where phone = $1 for update';
+      const { rows } = await tx.ask({ text }, [offer.bob.phone]);
       acting = act(offer);
       const waiting = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
-      await expect.poll(() => server.sql(waiting, [client.processID])).toHaveLength(1);
-      await expect(client.query('select from campaigns for update nowait')).resolves.toMatchObject({
+      await expect.poll(() => server.sql(waiting, [rows[0].pid])).toHaveLength(1);
+      await expect(
+        tx.ask({ text: 'select from campaigns for update nowait' }),
+      ).resolves.toMatchObject({
         rowCount: 1,
       });
     });

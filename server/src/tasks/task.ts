@@ -14,14 +14,12 @@ export interface TaskHandler {
   run(payload: unknown, transact: Transact): Promise<void>;
 }
 
-const enqueueTasks = prepared<{ name: string; runs: string; now: string }, object>(
-  'enqueue tasks',
-  (db, param) =>
-    db.selectNoFrom(
-      sql`enqueue_tasks(${param('name')}, ${param('runs')}, ${param('now')}, ${sql.lit(MAX_ATTEMPTS)})`.as(
-        'done',
-      ),
+const enqueueTasks = prepared<{ name: string; runs: string; now: string }, object>((db, param) =>
+  db.selectNoFrom(
+    sql`enqueue_tasks(${param('name')}, ${param('runs')}, ${param('now')}, ${sql.lit(MAX_ATTEMPTS)})`.as(
+      'done',
     ),
+  ),
 );
 
 const storedTask = z.object({ businessId: z.guid(), input: z.unknown(), at: z.iso.datetime() });

@@ -31,7 +31,7 @@ export interface ConsentChange {
 
 export const consentChanged = new Signal<ConsentChange>();
 
-const findConsent = prepared<{ phone: string }, { consent: Consent }>('find consent', (db, param) =>
+const findConsent = prepared<{ phone: string }, { consent: Consent }>((db, param) =>
   db.selectFrom('consents').select('consent').where('phone', '=', param('phone')),
 );
 

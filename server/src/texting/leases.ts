@@ -1,6 +1,6 @@
 // Leases and the gap between texts run on the database's own clock, which all processes share.
 import { sql, type RawBuilder } from 'kysely';
-import type pg from 'pg';
+import type { Line } from '../database/line.ts';
 import { prepared } from '../database/prepared.ts';
 import type { Db } from '../database/tables.ts';
 import type { Tx } from '../database/tx.ts';
@@ -41,15 +41,13 @@ export async function leaseDueNumbers(
   return rows;
 }
 
-const holdNumber = prepared<Lease & { next: string | null; length: number }, object>(
-  'hold number',
-  (db, param) =>
-    db
-      .updateTable('businessNumbers')
-      .set({ lease: param('next'), freeAt: inMilliseconds(param('length')) })
-      .where('businessId', '=', param('businessId'))
-      .where('lease', '=', param('lease'))
-      .returning('businessId'),
+const holdNumber = prepared<Lease & { next: string | null; length: number }, object>((db, param) =>
+  db
+    .updateTable('businessNumbers')
+    .set({ lease: param('next'), freeAt: inMilliseconds(param('length')) })
+    .where('businessId', '=', param('businessId'))
+    .where('lease', '=', param('lease'))
+    .returning('businessId'),
 );
 
 /** Starts the lease's time anew. False if it ran out and another process took the number. */
@@ -57,8 +55,8 @@ export async function renewLease(tx: Tx, held: Lease, length: number): Promise<b
   return (await holdNumber(tx, { next: held.lease, length, ...held })).length > 0;
 }
 
-export async function releaseLease(ownerPool: pg.Pool, held: Lease, rest: number): Promise<void> {
-  await holdNumber({ client: ownerPool }, { next: null, length: rest, ...held });
+export async function releaseLease(ownerLine: Line, held: Lease, rest: number): Promise<void> {
+  await holdNumber(ownerLine, { next: null, length: rest, ...held });
 }
 
 /** Milliseconds until some number is both free and due, or null if no text is queued. */

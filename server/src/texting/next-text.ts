@@ -12,7 +12,6 @@ import { holdDueTexts } from './waiting-texts.ts';
 const MAX_PASSED_OVER = 25;
 
 const lockFirst = prepared<{ now: string; personalOnly: boolean }, Text & { urgentId: string }>(
-  'lock first text in line',
   (_db, param) => {
     const mayGo = sql`status = 'queued' and (purpose = 'personal' or not ${param('personalOnly')})`;
     return sql<Text & { urgentId: string }>`

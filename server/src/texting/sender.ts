@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@sbm/contract';
-import type pg from 'pg';
 import type { Clock } from '../core/clock.ts';
 import { startLoop, type Loop } from '../core/loop.ts';
+import type { Line } from '../database/line.ts';
 import type { Db } from '../database/tables.ts';
 import type { Wakeups } from '../database/wakeups.ts';
 import { ask, send, type AttemptParts } from './attempt.ts';
@@ -24,14 +24,14 @@ const SLOW_POLL = 5 * SECOND;
 
 interface SenderParts extends AttemptParts {
   ownerDb: Db;
-  ownerPool: pg.Pool;
+  ownerLine: Line;
   clock: Clock;
   wakeups: Wakeups;
 }
 
 /** Sends one text per turn for each business number, and sleeps until the next is due or it is woken. */
 export function startSender(parts: SenderParts): Loop {
-  const { transact, ownerDb, ownerPool, clock, wakeups, pace, logger } = parts;
+  const { transact, ownerDb, ownerLine, clock, wakeups, pace, logger } = parts;
   const leaseLength = 2 * pace.timeout;
   const turns = new Set<Promise<void>>();
   // No report was taken in before this process started, nor while the database was away.
@@ -49,7 +49,7 @@ export function startSender(parts: SenderParts): Loop {
     let freeAt = 0;
     if (hasTime && turn?.step === 'send') freeAt = (await send(parts, lease, turn.text)) + pace.gap;
     if (hasTime && turn?.step === 'ask') await ask(parts, lease, turn.text);
-    await releaseLease(ownerPool, lease, Math.max(freeAt - performance.now(), 0));
+    await releaseLease(ownerLine, lease, Math.max(freeAt - performance.now(), 0));
   }
 
   async function startDueTurns(): Promise<number> {

@@ -145,7 +145,7 @@ export async function queueTexts(tx: Tx, texts: NewText[], terms: TextTerms): Pr
     .execute();
 }
 
-const lockById = prepared<{ id: string }, Text>('lock text', (db, param) =>
+const lockById = prepared<{ id: string }, Text>((db, param) =>
   db.selectFrom('texts').selectAll().where('id', '=', param('id')).forUpdate(),
 );
 
@@ -154,7 +154,7 @@ export async function lockText(tx: Tx, id: string): Promise<Text | undefined> {
   return text;
 }
 
-const updateByIds = preparedUpdate('update texts', 'id', (db, changes, where) =>
+const updateByIds = preparedUpdate('id', (db, changes, where) =>
   db.updateTable('texts').set(changes).where(where),
 );
 
