@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { toStorable } from '@sbm/contract';
 import type { CarrierReport } from '@sbm/server';
+import { lineOnPool } from '@sbm/server/database/line.ts';
+import { keptStatement } from '@sbm/server/database/packet.ts';
 import { readAddress } from '@sbm/server/texting/addresses.ts';
 import type pg from 'pg';
 
@@ -8,11 +10,16 @@ export type KeepRecord = (report: CarrierReport, now: Date) => Promise<unknown>;
 
 const GATHER_MS = 3;
 
+const keepRecords = keptStatement(`insert into dev.carrier_records (id, number, report, at)
+  select * from json_to_recordset($1) as record (id text, number text, report text, at timestamptz)
+  on conflict (id) do update set report = excluded.report`);
+
 /**
  * Keeps the carrier's own record of a customer's text, or of the latest status of one of ours.
  * A real carrier costs our server nothing for that, so those that come together share one insert.
  */
 export function recordKeeper(pool: pg.Pool): KeepRecord {
+  const line = lineOnPool(pool);
   const unwritten = new Map<string, object>();
   let nextWrite: Promise<unknown> | undefined;
 
@@ -20,13 +27,7 @@ export function recordKeeper(pool: pg.Pool): KeepRecord {
     const records = JSON.stringify([...unwritten.values()]);
     unwritten.clear();
     nextWrite = undefined;
-    return pool.query({
-      name: 'keep records',
-      text: `insert into dev.carrier_records (id, number, report, at)
-        select * from json_to_recordset($1) as record (id text, number text, report text, at timestamptz)
-        on conflict (id) do update set report = excluded.report`,
-      values: [records],
-    });
+    return line.ask(keepRecords, [records]);
   }
 
   return (report, now) => {

@@ -30,7 +30,7 @@ export interface Question {
 
 interface Column {
   name: string;
-  parse(text: string): unknown;
+  parse: (text: string) => unknown;
 }
 
 /** The columns of each statement that a connection has prepared. */

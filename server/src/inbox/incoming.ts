@@ -83,8 +83,10 @@ export function inboundAdder<Background>(
       const { contact, isNew } = await ensureContact(tx, text.from);
       news.holdsNumber = true;
       news.isNewLead = isNew && mayBeLead && contact.consent !== 'blocked';
-      await addMissingConversations(tx, [contact]);
-      [added] = await addToThread(tx, news);
+      [, [added]] = await Promise.all([
+        addMissingConversations(tx, [contact]),
+        addToThread(tx, news),
+      ]);
     }
     if (!added) throw new Error('The conversation of a locked contact is missing');
 
