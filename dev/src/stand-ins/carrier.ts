@@ -17,7 +17,7 @@ import { addCallRoutes, keepCall } from './calls/routes.ts';
 import { callBackLater } from './callbacks.ts';
 import * as held from './carrier-files.ts';
 import { buyNumber, freeNumbers, giveNumberBack, requireNumber } from './carrier-numbers.ts';
-import { forgetRecord, recordKeeper, recordsSince } from './carrier-records.ts';
+import { CarrierRecords } from './carrier-records.ts';
 import { addDevRoutes, checked } from './dev-routes.ts';
 import { readFaults, type Faults } from './faults.ts';
 
@@ -61,6 +61,7 @@ function addTextRoutes(
   dev: FastifyInstance,
   pool: pg.Pool,
   clock: Clock,
+  records: CarrierRecords,
   receive: ReceiveReport,
 ): void {
   async function referenceOf(id: string): Promise<string | undefined> {
@@ -71,7 +72,7 @@ function addTextRoutes(
     return rows[0]?.reference;
   }
 
-  const keepRecord = recordKeeper(pool);
+  dev.addHook('onClose', () => records.flush());
   held.addFileRoutes(dev, pool);
 
   dev.post('/texts', { bodyLimit: held.TEXT_BODY_LIMIT }, async (request) => {
@@ -79,7 +80,8 @@ function addTextRoutes(
     const report = { files: files && (await held.holdFiles(pool, text.id, files)), ...text };
     if (report.status && report.status !== 'received')
       report.reference ??= await referenceOf(report.id);
-    await Promise.all([keepRecord(report, clock.now()), missed || receive(report)]);
+    records.keep(report, clock.now());
+    await (missed ? records.flush() : receive(report));
     return {};
   });
 
@@ -95,6 +97,7 @@ function addTextRoutes(
 }
 
 export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
+  const records = new CarrierRecords(pool);
   let served: FastifyInstance | undefined;
 
   async function reach(): Promise<Faults['carrier']> {
@@ -109,8 +112,8 @@ export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
     claimNumber: (number) => reach().then(() => buyNumber(pool, number)),
     attachNumber: (number) => reach().then(() => requireNumber(pool, number)),
     releaseNumber: (number) => reach().then(() => giveNumberBack(pool, number)),
-    listReports: (number, since) => reach().then(() => recordsSince(pool, number, since)),
-    forgetMessage: (id) => reach().then(() => forgetRecord(pool, id)),
+    listReports: (number, since) => reach().then(() => records.since(number, since)),
+    forgetMessage: (id) => reach().then(() => records.forget(id)),
 
     async sendMessage(to, from, body, { reference, signal, mediaUrls = [] }) {
       let fault = await reach();
@@ -164,7 +167,7 @@ export function standInCarrier(pool: pg.Pool, clock: Clock): MessagingGateway {
     addCallbackRoutes: (http, receive, receiveCall) =>
       addDevRoutes(http, (dev) => {
         served = dev;
-        addTextRoutes(dev, pool, clock, receive);
+        addTextRoutes(dev, pool, clock, records, receive);
         addCallRoutes(dev, { pool, clock, receiveCall });
       }),
   };
