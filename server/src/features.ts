@@ -25,7 +25,6 @@ import { fetchInboundMedia } from './inbox/attachments.ts';
 import { deleteCarrierCopies } from './inbox/carrier-copies.ts';
 import { inboxHandlers } from './inbox/handlers.ts';
 import { conversations, messages } from './inbox/tables.ts';
-import { nudgeAboutWait } from './inbox/waiting.ts';
 import { checklists } from './live-docs/checklists.ts';
 import { liveDocs } from './live-docs/docs.ts';
 import { liveDocHandlers } from './live-docs/handlers.ts';
@@ -115,7 +114,6 @@ export function taskHandlers(parts: FeatureParts): TaskHandler[] {
     pruneCodes(ownerDb, clock),
     fetchInboundMedia(parts.messaging),
     deleteCarrierCopies(parts.messaging),
-    nudgeAboutWait,
     closeForgottenCall,
     keepMakingVisits,
     sendReminder,

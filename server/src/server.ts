@@ -29,6 +29,7 @@ import { serveApi } from './http/api.ts';
 import type { Authenticate } from './http/handler.ts';
 import { createHttp, type HttpSettings } from './http/http.ts';
 import { serveWebApp } from './http/web-app.ts';
+import { startNudger } from './inbox/nudges.ts';
 import { openDatabase, type Database } from './open-database.ts';
 import { servePages } from './pages/serve.ts';
 import type { PaymentGateway } from './payments/gateway.ts';
@@ -108,6 +109,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const tasks = startTaskRunner(databaseUrl, taskHandlers(parts), parts);
   const sender = startSender({ ...parts, ownerLine: database.ownerLine, pace });
   const pusher = startPusher(parts);
+  const nudger = startNudger(parts);
   const feeds = startFeeds({ transact, ownerDb, wakeups, logger });
   const watch = startSocketWatch((ids) => liveSessions(ownerDb, ids), wakeups, logger);
 
@@ -133,7 +135,9 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   });
   http.addHook('onClose', async () => {
     await sweep?.stop();
-    await Promise.all([sender, pusher, tasks, feeds, watch].map((running) => running.stop()));
+    await Promise.all(
+      [sender, pusher, nudger, tasks, feeds, watch].map((running) => running.stop()),
+    );
     await database.close();
   });
   return {

@@ -19,7 +19,7 @@ import {
 } from './inbox/conversations.ts';
 import { noteStaffConsent } from './inbox/notes.ts';
 import { showTextsInThreads } from './inbox/outgoing.ts';
-import { replanNudges } from './inbox/waiting.ts';
+import { replanNudges } from './inbox/nudges.ts';
 import { copyChecklists, unshareDocsOf, withdrawDocLinks } from './live-docs/docs.ts';
 import {
   anonymizePayments,

@@ -70,9 +70,10 @@ export class Office extends Team {
     return (await this.owner.call('listJobs', this.days(first, count))).items;
   }
 
-  /** Waits until the tasks that are due have run, and this business's texts that are due have gone. */
+  /** Waits until the tasks that are due have run, and this business's due texts and nudges have gone. */
   async settle(): Promise<void> {
     const pending = `select from graphile_worker.jobs where run_at <= now()
+      union all select from conversations where business_id = $1 and nudge_at <= $2
       union all select from texts where business_id = $1 and status = 'queued' and (send_at is null or send_at <= $2)`;
     await vi.waitUntil(
       async () =>

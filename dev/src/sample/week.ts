@@ -46,7 +46,14 @@ export class SampleWeek {
   async step(name: string, at: Date, act: (tx: Tx) => Promise<unknown>): Promise<void> {
     const transact = this.tools.server.transactAt({ now: () => at });
     await transact({ businessId: this.business.id, key: `sample ${name}` }, async (tx) => {
-      if (!tx.isRepeat) await act(tx);
+      if (tx.isRepeat) return;
+      await act(tx);
+      // A backdated wait would alert the team at once, even if a later step answers it.
+      await tx.db
+        .updateTable('conversations')
+        .set({ nudgeAt: null })
+        .where('waitingSince', '=', tx.now)
+        .execute();
     });
   }
 }

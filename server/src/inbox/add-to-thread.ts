@@ -21,6 +21,8 @@ interface News extends Pick<Message, (typeof STORED)[number]> {
   holdsNumber: boolean;
   isNewLead: boolean;
   needsAnswer: boolean;
+  /** For the wait that it may start. */
+  nudgeAt: string | null;
   now: string;
 }
 
@@ -47,6 +49,7 @@ export function prepareAddToThread<Background>(
           unread_count = unread_count + (consent <> 'blocked')::int,
           waiting_since = coalesce(waiting_since,
             case when ${param('needsAnswer')} and consent <> 'blocked' then ${now} end),
+          nudge_at = case when waiting_since is null then ${param('nudgeAt')} else nudge_at end,
           is_lead = is_lead or ${param('isNewLead')},
           lead_at = coalesce(lead_at, case when ${param('isNewLead')} then ${now} end),
           last_message = ${param('lastMessage')},

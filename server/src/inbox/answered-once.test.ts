@@ -1,4 +1,12 @@
-import { addTime, DONE_AT_HEADER, HOUR, MINUTE, offerText, PRESENCE_FRAME } from '@sbm/contract';
+import {
+  addTime,
+  DONE_AT_HEADER,
+  formatPhone,
+  HOUR,
+  MINUTE,
+  offerText,
+  PRESENCE_FRAME,
+} from '@sbm/contract';
 import { createOffice, listen, newPhone, startTestServer } from '@sbm/test';
 import { describe, expect, test } from 'vitest';
 import { CarrierRefusal } from '../texting/gateway.ts';
@@ -111,6 +119,25 @@ describe('a wait', () => {
     await dana.call('updateSettings', { waitingAlertMinutes: 5, businessHours: null });
     await office.newLead();
     expect(await nudgesAt(7, '15:00')).toEqual([2, 1]);
+  });
+
+  test('alerts again when hours are set during it, or when it resumes after a failed reply', async () => {
+    const office = await createOffice(server);
+    await office.goTo(1, '09:00');
+    await office.newLead('Overdue before there were hours');
+    await office.goTo(1, '10:00');
+    const { dana, about, phone } = await withLead(office);
+    await dana.call('updateSettings', { businessHours: WEEKDAYS });
+    const nudges = async () =>
+      (await office.alertsOf(dana)).filter((title) => title.endsWith('is still waiting'));
+    await office.goTo(1, '10:16');
+    const nudge = `${formatPhone(phone)} is still waiting`;
+    expect(await nudges()).toEqual([nudge]);
+
+    server.carrier.scripts.set(phone, () => Promise.reject(new CarrierRefusal('No.', 'permanent')));
+    await dana.call('sendMessage', { ...about, body: 'Sorry!' });
+    await office.settle();
+    expect(await nudges()).toEqual([nudge, nudge]);
   });
 });
 

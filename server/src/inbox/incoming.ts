@@ -15,8 +15,8 @@ import type { CarrierFile } from '../texting/gateway.ts';
 import { prepareAddToThread, type ReadBackground } from './add-to-thread.ts';
 import { fetchAttachments } from './attachments.ts';
 import { addMissingConversations } from './conversations.ts';
+import { nudgeTime } from './nudges.ts';
 import { conversations, messages } from './tables.ts';
-import { planNudge } from './waiting.ts';
 
 export interface InboundText {
   providerId: string;
@@ -74,6 +74,7 @@ export function inboundAdder<Background>(
       holdsNumber: false,
       isNewLead: false,
       needsAnswer,
+      nudgeAt: needsAnswer ? nudgeTime(tx.business, tx.now) : null,
       now: tx.now,
       ...content,
     };
@@ -95,7 +96,6 @@ export function inboundAdder<Background>(
     tx.emit(conversationKind.events.updated, conversation);
     tx.emit(messageKind.events.created, message);
     await fetchAttachments(tx, { messageId: message.id, contactId: conversation.contactId }, files);
-    if (conversation.waitingSince === tx.now) planNudge(tx, conversation);
     return { conversation, message, isNewLead: news.isNewLead, background };
   };
 }

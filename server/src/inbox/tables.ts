@@ -9,6 +9,7 @@ declare module '../database/tables.ts' {
       searchText: string;
       /** How often this wait has been alerted again. */
       nudges: Generated<number>;
+      nudgeAt: string | null;
       /** When the wait began that a text ended, in case that text fails. */
       repliedToWait: string | null;
       leadAt: string | null;

@@ -1,0 +1,110 @@
+// Alerts about a customer who is still waiting. A conversation's `nudgeAt` only says when to look
+// at it: whether one is due is worked out then, so a time that is too early does no harm.
+import { isDeepStrictEqual } from 'node:util';
+import {
+  addOpenTime,
+  businessHours,
+  MINUTE,
+  readSetting,
+  SECOND,
+  waitingAlertMinutes,
+  type Business,
+} from '@sbm/contract';
+import { sql } from 'kysely';
+import type { Clock } from '../core/clock.ts';
+import type { Logger } from '../core/logger.ts';
+import { startLoop, type Loop } from '../core/loop.ts';
+import { unlessDeleted } from '../core/refusal.ts';
+import type { Db } from '../database/tables.ts';
+import type { Transact, Tx } from '../database/tx.ts';
+import { alertOfWait, audienceOf } from './alerts.ts';
+import { conversations } from './tables.ts';
+
+/** First the assignee, then the owners. */
+const NUDGES = 2;
+const POLL = 2 * SECOND;
+const MOST_PER_POLL = 500;
+
+/** When the next is due, after `sent` of them. Null if there will be none. */
+export function nudgeTime(
+  business: Business,
+  waitingSince: string | null,
+  sent = 0,
+): string | null {
+  const hours = readSetting(business, businessHours);
+  const minutes = readSetting(business, waitingAlertMinutes);
+  if (!waitingSince || !hours || minutes === 0 || sent >= NUDGES) return null;
+  return addOpenTime(hours, business.timeZone, waitingSince, (sent + 1) * minutes * MINUTE);
+}
+
+/** A wait that is already overdue under the new hours is in plain sight, and floods nobody. */
+export async function replanNudges(tx: Tx, before: Business): Promise<void> {
+  const rules = (business: Business): unknown => [
+    business.timeZone,
+    readSetting(business, businessHours),
+    readSetting(business, waitingAlertMinutes),
+  ];
+  if (isDeepStrictEqual(rules(before), rules(tx.business))) return;
+  const waiting = await tx.db
+    .selectFrom('conversations')
+    .select(['id', 'waitingSince', 'nudges'])
+    .where('waitingSince', 'is not', null)
+    .execute();
+  const plans = waiting.flatMap(({ id, waitingSince, nudges }) => {
+    const last = nudgeTime(tx.business, waitingSince, NUDGES - 1);
+    return last && last > tx.now ? { id, at: nudgeTime(tx.business, waitingSince, nudges) } : [];
+  });
+  await sql`
+    update conversations set nudge_at = least(nudge_at, plan.at)
+    from json_to_recordset(${JSON.stringify(plans)}) as plan (id uuid, at timestamptz)
+    where conversations.id = plan.id`.execute(tx.db);
+}
+
+async function nudgeIfDue(tx: Tx, id: string): Promise<void> {
+  const conversation = await conversations
+    .select(tx)
+    .select('nudges')
+    .where('id', '=', id)
+    .where('nudgeAt', '<=', tx.now)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!conversation) return;
+
+  const dueAt = nudgeTime(tx.business, conversation.waitingSince, conversation.nudges);
+  const isDue = dueAt !== null && dueAt <= tx.now;
+  const nudges = conversation.nudges + (isDue ? 1 : 0);
+  const nudgeAt = nudgeTime(tx.business, conversation.waitingSince, nudges);
+  await tx.db.updateTable('conversations').set({ nudges, nudgeAt }).where('id', '=', id).execute();
+  if (!isDue) return;
+  await alertOfWait(
+    tx,
+    conversation,
+    nudges < NUDGES ? audienceOf(conversation) : { wanting: 'ownerAlerts' },
+  );
+}
+
+interface NudgerParts {
+  transact: Transact;
+  ownerDb: Db;
+  clock: Clock;
+  logger: Logger;
+}
+
+export function startNudger({ transact, ownerDb, clock, logger }: NudgerParts): Loop {
+  const report = (err: unknown): void => logger.error({ err }, 'Could not alert of a wait');
+  return startLoop(async () => {
+    const due = await ownerDb
+      .selectFrom('conversations')
+      .select(['businessId', 'id'])
+      .where('nudgeAt', '<=', clock.now().toISOString())
+      .orderBy('nudgeAt')
+      .limit(MOST_PER_POLL)
+      .execute();
+    for (const { businessId, id } of due) {
+      await transact({ businessId }, (tx) => nudgeIfDue(tx, id))
+        .catch(unlessDeleted)
+        .catch(report);
+    }
+    return POLL;
+  }, report);
+}
