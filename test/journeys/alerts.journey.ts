@@ -29,6 +29,31 @@ test('an alert shows as a banner, and its reply takes two taps', async ({ team, 
   );
 });
 
+test('several alerts leave the Inbox usable', async ({ team, open }) => {
+  const desk = await open('/', { as: team.owner, size: 'desk' });
+  const phone = await open('/', { as: team.owner });
+  for (const page of [desk, phone]) {
+    await expect(page.getByText('No conversations yet')).toBeVisible();
+    // Banners stay while the window is not in front.
+    await page.evaluate(() => {
+      document.hasFocus = () => false;
+      window.dispatchEvent(new Event('blur'));
+    });
+  }
+  const bodies = ['No hot water', 'Blocked drain', 'Dripping tap'];
+  for (const body of bodies) await team.newLead(body);
+
+  await expect(desk.getByRole('alert')).toHaveCount(3);
+  await inboxRows(desk).first().click();
+  await button(desk, 'Close conversation').click({ trial: true });
+
+  await expect(phone.getByRole('alert')).toContainText('2 more');
+  for (const body of bodies) {
+    await expect(phone.getByRole('alert')).toContainText(body);
+    await button(phone.getByRole('alert'), 'Dismiss').click();
+  }
+});
+
 test('a window that is not in front chimes and notifies once, and a clinic’s hides the text', async ({
   server,
   open,

@@ -19,27 +19,35 @@ import {
 import type { ShownAlert } from './notifier-types';
 import { openAlert } from './open-alert';
 
-const SHOWN_FOR = 8 * SECOND;
+const SHOWN_FOR = { alone: 8 * SECOND, beforeOthers: 4 * SECOND };
 
 interface AlertBannerProps {
   alert: ShownAlert;
+  /** How many wait for its place. */
+  waiting: number;
   onDismiss: (path: string) => void;
 }
 
 export function AlertBanner({
   alert: { title, body, path },
+  waiting,
   onDismiss,
 }: AlertBannerProps): ReactNode {
   const styles = useBannerStyles();
   const isInFront = useIsInFront();
 
+  const shownFor = waiting > 0 ? SHOWN_FOR.beforeOthers : SHOWN_FOR.alone;
+
+  useEffect(() => {
+    if (isInFront) AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
+  }, [isInFront, title, body]);
+
   // Its time runs only while someone can see it.
   useEffect(() => {
     if (!isInFront) return undefined;
-    AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
-    const timer = setTimeout(() => onDismiss(path), SHOWN_FOR);
+    const timer = setTimeout(() => onDismiss(path), shownFor);
     return () => clearTimeout(timer);
-  }, [isInFront, onDismiss, title, body, path]);
+  }, [isInFront, onDismiss, path, shownFor]);
 
   return (
     <Inline role="alert" style={styles.banner}>
@@ -53,6 +61,11 @@ export function AlertBanner({
             {body}
           </Text>
         </Column>
+        {waiting > 0 && (
+          <Text variant="small" color="onGraphite">
+            {waiting} more
+          </Text>
+        )}
       </Touchable>
       <IconButton
         compact

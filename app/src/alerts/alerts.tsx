@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, space, useIsDesk } from '@/ui';
+import { Column, sizes, space, useIsDesk } from '@/ui';
 import { AlertBanner } from './alert-banner';
 import { MOST_AT_ONCE } from './alert-gate';
 import type { ShownAlert } from './notifier-types';
@@ -26,10 +26,13 @@ export function Alerts(): ReactNode {
   if (banners.some(({ path }) => path === pathname)) dismiss(pathname);
   if (banners.length === 0) return null;
 
+  // A phone has room for one, so there they take turns.
+  const shown = isDesk ? banners : banners.slice(0, 1);
+  const waiting = banners.length - shown.length;
   return (
-    <Column gap="sm" style={[styles.layer, isDesk ? styles.desk : styles.phone, { top }]}>
-      {banners.map((alert) => (
-        <AlertBanner key={alert.id} alert={alert} onDismiss={dismiss} />
+    <Column gap="sm" style={[styles.layer, isDesk ? styles.desk : [styles.phone, { top }]]}>
+      {shown.map((alert) => (
+        <AlertBanner key={alert.id} alert={alert} waiting={waiting} onDismiss={dismiss} />
       ))}
       <PermissionPrompt />
     </Column>
@@ -41,7 +44,8 @@ function without(banners: ShownAlert[], path: string): ShownAlert[] {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', right: 0, zIndex: 1, pointerEvents: 'box-none' },
-  phone: { left: 0, padding: space.sm },
-  desk: { width: 420, padding: space.lg },
+  layer: { position: 'absolute', padding: space.sm, zIndex: 1, pointerEvents: 'box-none' },
+  phone: { left: 0, right: 0 },
+  // Over the end of the list, clear of the thread's actions. New ones stack upward.
+  desk: { left: sizes.rail, bottom: 0, width: 360, flexDirection: 'column-reverse' },
 });

@@ -9,7 +9,7 @@ import { askPermission, usePermission } from './use-permission';
 
 const ANSWERED_KEY = 'notification-prompt-answered';
 
-/** Stands under a banner, when its use is plain to see, until it has been answered once. */
+/** Stands beside a banner, when its use is plain to see, until it has been answered once. */
 export function PermissionPrompt(): ReactNode {
   const styles = useBannerStyles();
   const permission = usePermission();

@@ -71,7 +71,7 @@ export type Tone = keyof typeof tones;
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 };
 export const radius = { badge: 4, control: 6, bubble: 12 };
-export const sizes = { touch: 44, header: 60, readable: 640, desk: 900 };
+export const sizes = { touch: 44, header: 60, rail: 76, readable: 640, desk: 900 };
 export const hairline = StyleSheet.hairlineWidth;
 export const floatingShadow = '0 4px 16px rgba(0, 0, 0, 0.24)';
 

@@ -141,7 +141,7 @@ const useStyles = makeStyles((colors) => ({
   bar: { borderTopWidth: hairline, borderColor: colors.line, backgroundColor: colors.background },
   barTabs: { flexDirection: 'row' },
   barTab: { flex: 1 },
-  rail: { width: 76, backgroundColor: colors.rail },
+  rail: { width: sizes.rail, backgroundColor: colors.rail },
   railTabs: { gap: space.xs, padding: space.xs },
   railTab: { minHeight: 64, borderRadius: radius.control },
   lit: { backgroundColor: colors.hover },
