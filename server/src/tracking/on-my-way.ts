@@ -53,6 +53,18 @@ export async function textOnMyWay(
   });
 }
 
+/** Who last told the customer that they were on the way without a map. */
+export async function whoSetOff(tx: Tx, job: Job): Promise<string | null | undefined> {
+  const told = await messages
+    .select(tx)
+    .where((eb) =>
+      eb.and({ conversationId: job.conversationId, subjectId: job.id, topic: ON_MY_WAY_TOPIC }),
+    )
+    .orderBy('position', 'desc')
+    .executeTakeFirst();
+  return told?.sentById;
+}
+
 /** Whoever is driving does not watch the thread, so they hear of a text that did not go. */
 export async function tellOfDroppedTexts(tx: Tx, { texts, changes }: TextsChange): Promise<void> {
   if (changes.status !== 'skipped' && changes.status !== 'failed') return;

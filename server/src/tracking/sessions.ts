@@ -29,6 +29,7 @@ import {
   setEnRoute,
   textOnMyWay,
   TRACKING_TOPIC,
+  whoSetOff,
 } from './on-my-way.ts';
 
 interface LastPoint {
@@ -141,12 +142,13 @@ export async function endTripsTo(tx: Tx, over: Job[]): Promise<void> {
  * A write that waited offline leaves alone a trip that began after it was made.
  */
 async function endEarlierTrips(tx: Tx, change: SavedJobChange): Promise<void> {
-  const { job, doneAt, memberId } = change;
+  const { before, job, doneAt, memberId } = change;
   const trip = await trackingSessions
     .select(tx)
     .where((eb) => eb.and({ jobId: job.id, active: true }))
     .executeTakeFirst();
-  const travellerId = change.travellerId ?? trip?.memberId ?? job.assigneeId;
+  const withoutMapId = before?.status === 'en_route' ? await whoSetOff(tx, job) : undefined;
+  const travellerId = change.travellerId ?? trip?.memberId ?? withoutMapId ?? job.assigneeId;
   await endSessions(tx, (eb) =>
     eb.and([
       eb('memberId', '=', travellerId).or('memberId', '=', memberId ?? null),

@@ -136,10 +136,13 @@ test.each(
   expect(await server.tablesHolding('30.999888')).toEqual([]);
 });
 
-test('a trip goes on when a colleague covers its member’s next job', async () => {
+test.each([
+  ['startTracking', { onMyWay: true }],
+  ['setOffWithoutMap', {}],
+])('a trip goes on when a colleague covers its member’s next job, by %s', async (setOff, input) => {
   const { office, book, report } = await aTrip();
   const jobId = (await book()).id;
-  await office.owner.call('startTracking', { jobId, onMyWay: true });
+  await office.owner.call(setOff, { jobId, ...input });
   await office.owner.call('updateJob', { jobId, status: 'in_progress' });
   expect((await report()).status).toBe(200);
 });
