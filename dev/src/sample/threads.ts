@@ -5,7 +5,8 @@ import type { Actor } from '@sbm/server/http/handler.ts';
 import { markRead, openConversation, updateConversation } from '@sbm/server/inbox/conversations.ts';
 import { addInboundMessage } from '@sbm/server/inbox/incoming.ts';
 import { sendMessage } from '@sbm/server/inbox/replies.ts';
-import { lastTextSentTo } from '@sbm/server/texting/sent-texts.ts';
+import { lastSentTo } from '@sbm/server/texting/sent-texts.ts';
+import { sql } from 'kysely';
 import { newCarrierId } from '../stand-ins/carrier.ts';
 import { actAs } from './hiring.ts';
 import { settleText } from './past-texts.ts';
@@ -35,7 +36,8 @@ async function playThread(
 
   // Not `receiveText`, which would alert the team of what is long past.
   async function receive(tx: Tx, body: string): Promise<unknown> {
-    await countAnswer(tx, await lastTextSentTo(tx, phone), 'replied');
+    const last = tx.db.selectNoFrom(lastSentTo(sql.val(phone)).as('text'));
+    await countAnswer(tx, (await last.executeTakeFirstOrThrow()).text, 'replied');
     return addInboundMessage(
       tx,
       { providerId: newCarrierId(), from: phone, body, at: tx.now },

@@ -17,11 +17,6 @@ export function lastSentTo(phone: RawBuilder<string>): RawBuilder<SentText | nul
     from texts where phone = ${phone} and sent_at is not null order by sent_at desc limit 1)`;
 }
 
-export async function lastTextSentTo(tx: Tx, phone: string): Promise<SentText | null> {
-  const query = tx.db.selectNoFrom(lastSentTo(sql.val(phone)).as('text'));
-  return (await query.executeTakeFirstOrThrow()).text;
-}
-
 /** True when a lone YES from this number could answer nothing but this text. */
 export async function isOnlyQuestion(tx: Tx, phone: string, text: SentText): Promise<boolean> {
   if (!text.asks) return false;
