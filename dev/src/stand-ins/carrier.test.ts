@@ -67,6 +67,7 @@ test('an inbound text that is posted twice is stored once', async () => {
 test.each([
   ['/dev/texts', { body: 'No sender' }],
   ['/dev/texts', { id: 'SM1', from: '+15125550100', to: '+15125550101', status: 'lost' }],
+  ['/dev/texts', { id: 'SM1', from: '+15125550100', to: '+15125550101', at: '+020000-01-01' }],
   ['/dev/faults', { carrier: 'on fire' }],
 ])('%s refuses %j', async (path, body) => {
   expect(await owner.request('POST', path, body)).toMatchObject({

@@ -32,7 +32,7 @@ const reportShape = z.object({
   /** The carrier has it, and its callback is lost. */
   missed: z.boolean().optional(),
   reference: z.string().optional(),
-  at: z.coerce.date().optional(),
+  at: z.coerce.date().min(new Date(0)).max(new Date('9999-01-01')).optional(),
   files: held.attachedFiles.optional(),
 });
 

@@ -8,6 +8,10 @@ export function isDeadlock(error: unknown): boolean {
   return sqlState(error) === '40P01';
 }
 
+export function isLockTimeout(error: unknown): boolean {
+  return sqlState(error) === '55P03';
+}
+
 export function isDuplicate(error: unknown): boolean {
   return sqlState(error) === '23505' || sqlState(error) === '42710';
 }

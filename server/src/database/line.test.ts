@@ -85,6 +85,12 @@ test('a value that cannot be written or read fails its own statement alone', asy
   ]);
 });
 
+test('an empty statement has an empty answer, and takes no other’s', async () => {
+  const { line } = await connect();
+  const answers = await Promise.all([line.ask({ text: '' }), line.ask(quotient, [4])]);
+  expect(answers.map(({ rows }) => rows)).toEqual([[], [{ wholePart: 3 }]]);
+});
+
 test('a cut connection fails what is under way and what waits behind it', async () => {
   const { line } = await connect();
   const underway = line.ask({ text: 'select pg_terminate_backend(pg_backend_pid())' });

@@ -58,11 +58,15 @@ export class Packet implements pg.Submittable {
 
   submit(connection: pg.Connection): void {
     connection.stream.cork();
+    const parsed = new Set<Statement>();
     for (const { statement, values } of this.questions) {
       const { name = '', text } = statement;
-      const isNew = !this.prepared.has(statement);
-      // One that failed at its first run may have been parsed all the same.
-      if (isNew && name) connection.close({ type: 'S', name }, true);
+      const isNew = !this.prepared.has(statement) && !parsed.has(statement);
+      if (isNew && name) {
+        parsed.add(statement);
+        // One that failed at its first run may have been parsed all the same.
+        connection.close({ type: 'S', name }, true);
+      }
       if (isNew) connection.parse({ name, text, types: [] }, true);
       connection.bind({ statement: name, values }, true);
       if (isNew) connection.describe({ type: 'P' }, true);
@@ -108,6 +112,10 @@ export class Packet implements pg.Submittable {
     this.answers.push({ command, rowCount: Number(counts.at(-1)), rows });
     this.columns = undefined;
     this.rows = [];
+  }
+
+  handleEmptyQuery(): void {
+    this.handleCommandComplete({ text: '' });
   }
 
   handleReadyForQuery(): void {

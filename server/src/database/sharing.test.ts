@@ -1,10 +1,12 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { randomUUID } from 'node:crypto';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import { createTeam, newPhone, startTestServer } from '@sbm/test';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { receiveReport } from '../carrier-reports.ts';
 import { conversations } from '../inbox/tables.ts';
+import { createSharing, MOST_TOGETHER } from './sharing.ts';
 
 const server = await startTestServer();
 const teams = await Promise.all(Array.from({ length: 8 }, () => createTeam(server)));
@@ -20,8 +22,8 @@ async function transactionOf(tx) {
   return (await sql`select txid_current() as id`.execute(tx.db)).rows[0].id;
 }
 
-function text({ business }, id, from) {
-  return receiveReport(transact, { id, from, to: business.phoneNumber, body: id });
+function text({ business }, body, from) {
+  return receiveReport(transact, { id: randomUUID(), from, to: business.phoneNumber, body });
 }
 
 test('actions in one transaction each read and write their own business alone, in any order', async () => {
@@ -126,12 +128,128 @@ test("texts that wait for a lock hold up no other business's, and are stored in 
   let waiting;
   await transact({ businessId: busy.business.id }, async (tx) => {
     await conversations.lock(tx, id);
-    waiting = Array.from({ length: 6 }, (_, number) => text(busy, `held ${number}`, contactPhone));
+    waiting = Array.from({ length: 4 }, (_, number) => text(busy, `held ${number}`, contactPhone));
     await text(free, 'beside them', newPhone());
     await text(free, 'behind them', newPhone());
   });
   await Promise.all(waiting);
-  expect(await busy.conversationWith(contactPhone)).toMatchObject({ unreadCount: 7 });
+  expect(await busy.conversationWith(contactPhone)).toMatchObject({ unreadCount: 5 });
+});
+
+test('a STOP stands although the START before it had to run again', async () => {
+  const [busy, team] = teams;
+  const [{ id, contactPhone }, lead] = [await busy.newLead(), await team.newLead()];
+  let held;
+  await transact({ businessId: busy.business.id }, async (tx) => {
+    await conversations.lock(tx, id);
+    held = text(busy, 'Held', contactPhone);
+    const start = text(team, 'START', lead.contactPhone);
+    await sleep(30);
+    await Promise.all([start, text(team, 'STOP', lead.contactPhone)]);
+  });
+  await held;
+  expect(await team.conversationWith(lead.contactPhone)).toMatchObject({
+    consent: 'stopped',
+    lastMessage: { preview: 'STOP' },
+  });
+});
+
+test('an action that runs again keeps its time', async () => {
+  const times = [];
+  await Promise.allSettled([
+    shared(teams[0], async (tx) => times.push(tx.now)),
+    shared(teams[1], () => sleep(20).then(() => Promise.reject(new Error('Refused')))),
+  ]);
+  expect(times).toEqual([times[0], times[0]]);
+});
+
+test('statuses, keywords and texts of different businesses share, and each has its effect', async () => {
+  const [sender, leaver, agreer, greeter] = teams;
+  const lead = await sender.newLead();
+  const sent = await sender.owner.call('sendMessage', { conversationId: lead.id, body: 'Hi' });
+  const stored = async () => (await server.sql('select * from texts where id = $1', [sent.id]))[0];
+  await expect.poll(stored).toMatchObject({ provider_id: expect.any(String) });
+  await server.sql(`update texts set status = 'sent' where id = $1`, [sent.id]);
+  const status = { id: (await stored()).provider_id, status: 'failed', reason: 'Gone', body: '' };
+
+  const phone = newPhone();
+  await Promise.all([
+    receiveReport(transact, {
+      ...status,
+      from: sender.business.phoneNumber,
+      to: lead.contactPhone,
+    }),
+    text(leaver, 'STOP', phone),
+    text(agreer, 'Yes', phone),
+    text(greeter, 'Hello', phone),
+  ]);
+
+  expect(await stored()).toMatchObject({ status: 'failed', reason: 'Gone' });
+  expect(
+    await Promise.all([leaver, agreer, greeter].map((team) => team.conversationWith(phone))),
+  ).toMatchObject([
+    { consent: 'stopped', isLead: false },
+    { consent: 'allowed', isLead: true },
+    { consent: 'allowed', isLead: true },
+  ]);
+  const writers = await server.sql(
+    `select xmin::text from conversations where contact_phone = $1
+     union select xmin::text from texts where id = $2`,
+    [phone, sent.id],
+  );
+  expect(writers).toHaveLength(1);
+});
+
+test('whichever groups fail, each party’s actions run in order, and never two at once', async () => {
+  const arrivals = fc.array(fc.tuple(fc.constantFrom(...'abcdef'), fc.boolean()), {
+    size: 'medium',
+  });
+  const fates = fc.infiniteStream(fc.record({ pause: fc.nat(2), fails: fc.boolean() }));
+  await fc.assert(
+    fc.asyncProperty(arrivals, fates, async (coming, fate) => {
+      const [running, done, overlaps] = [new Set(), [], []];
+      async function run(actions, mayFail) {
+        const { pause, fails } = fate.next().value;
+        for (const { party } of actions) {
+          if (running.has(party)) overlaps.push(party);
+          running.add(party);
+        }
+        await sleep(pause);
+        for (const { party } of actions) running.delete(party);
+        if (fails && mayFail) throw new Error('Rolled back');
+        done.push(...actions);
+        return actions;
+      }
+      const share = createSharing({
+        together: (actions) => run(actions, true),
+        alone: async (action) => (await run([action], false))[0],
+      });
+
+      const [actions, outcomes] = [[], []];
+      for (const [number, [party, comesLater]] of coming.entries()) {
+        if (comesLater) await setImmediate();
+        actions.push({ party, number });
+        outcomes.push(share(party, actions.at(-1)));
+      }
+      expect(await Promise.all(outcomes)).toEqual(actions);
+      expect(overlaps).toEqual([]);
+      const byParty = (list) => list.toSorted((a, b) => a.party.localeCompare(b.party));
+      expect(byParty(done)).toEqual(byParty(actions));
+    }),
+    { numRuns: 30 },
+  );
+});
+
+test('among more parties than fit, none goes twice before all have gone once', async () => {
+  const order = [];
+  async function together(actions) {
+    order.push(...actions.map(({ round }) => round));
+    return actions;
+  }
+  const share = createSharing({ together });
+  const parties = Array.from({ length: 6 * MOST_TOGETHER }, (_, number) => `party ${number}`);
+  await Promise.all(parties.flatMap((party) => [1, 2].map((round) => share(party, { round }))));
+  expect(order).toEqual([1, 2].flatMap((round) => parties.map(() => round)));
 });
 
 test('a flood of repeated texts through two servers stores each once, where it belongs', async () => {

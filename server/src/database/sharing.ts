@@ -3,13 +3,16 @@
 
 /** With more at once, each would carry fewer. */
 const MOST_UNDERWAY = 3;
-const MOST_TOGETHER = 50;
-/** One that takes longer is probably waiting for a lock, and must not hold up other businesses. */
+export const MOST_TOGETHER = 50;
+/** A group that takes longer is probably waiting for a lock, and must not hold up other parties. */
 export const PATIENCE_MS = 100;
+/** After this, a party's next action no longer waits for the one before it. */
+const KEEP_ORDER_MS = 1000;
 
 interface Waiting<Action, Outcome> {
+  party: string;
   action: Action;
-  resolve: (outcome: Outcome | Promise<Outcome>) => void;
+  resolve: (outcome: Promise<Outcome>) => void;
 }
 
 export interface Runners<Action, Outcome> {
@@ -18,15 +21,32 @@ export interface Runners<Action, Outcome> {
   alone(action: Action): Promise<Outcome>;
 }
 
-/** Two actions of one `party` never go together: in one transaction, no lock would part them. */
-export function createSharing<Action, Outcome>(
+function settledOrAfter(milliseconds: number, work: Promise<unknown>): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(settle, milliseconds);
+    function settle(): void {
+      clearTimeout(timer);
+      resolve();
+    }
+    work.then(settle, settle);
+  });
+}
+
+/**
+ * A party's actions run one at a time, in the order of their coming. In one transaction no lock
+ * would part them, and in two the later might overtake the earlier.
+ */
+export function createSharing<Action, Outcome extends object>(
   run: Runners<Action, Outcome>,
 ): (party: string, action: Action) => Promise<Outcome> {
   const queues = new Map<string, Waiting<Action, Outcome>[]>();
+  const busyParties = new Set<string>();
   let underway = 0;
+  let nextStart: NodeJS.Immediate | undefined;
 
   function takeFirstOfEach(): Waiting<Action, Outcome>[] {
-    return [...queues].slice(0, MOST_TOGETHER).flatMap(([party, queue]) => {
+    const free = [...queues].filter(([party]) => !busyParties.has(party));
+    return free.slice(0, MOST_TOGETHER).flatMap(([party, queue]) => {
       // To the back, so that every party gets its turn.
       queues.delete(party);
       if (queue.length > 1) queues.set(party, queue);
@@ -34,36 +54,43 @@ export function createSharing<Action, Outcome>(
     });
   }
 
-  async function runGroup(group: Waiting<Action, Outcome>[]): Promise<void> {
+  function start(group: Waiting<Action, Outcome>[]): void {
     const actions = group.map(({ action }) => action);
-    const shared = group.length > 1 && (await run.together(actions).catch(() => false as const));
-    const outcomes = shared || actions.map((action) => run.alone(action));
-    group.forEach(({ resolve }, index) => resolve(outcomes[index] as Outcome | Promise<Outcome>));
-    if (!shared) await Promise.allSettled(outcomes);
+    const shared = group.length > 1 ? run.together(actions).catch(() => null) : null;
+    const outcomes = group.map(({ party, action, resolve }, index) => {
+      const outcome = Promise.resolve(shared).then((all) => all?.[index] ?? run.alone(action));
+      resolve(outcome);
+      busyParties.add(party);
+      void settledOrAfter(KEEP_ORDER_MS, outcome).then(() => {
+        busyParties.delete(party);
+        startSoon();
+      });
+      return outcome;
+    });
+    underway++;
+    void settledOrAfter(PATIENCE_MS, Promise.allSettled(outcomes)).then(() => {
+      underway--;
+      startSoon();
+    });
   }
 
-  function startGroups(): void {
-    while (underway < MOST_UNDERWAY && queues.size > 0) {
-      underway++;
-      void new Promise<void>((makeRoom) => {
-        const timer = setTimeout(makeRoom, PATIENCE_MS);
-        void runGroup(takeFirstOfEach()).then(() => {
-          clearTimeout(timer);
-          makeRoom();
-        });
-      }).then(() => {
-        underway--;
-        startGroups();
-      });
-    }
+  /** Not at once: more may arrive, or end, in this turn of the event loop. */
+  function startSoon(): void {
+    nextStart ??= setImmediate(() => {
+      nextStart = undefined;
+      while (underway < MOST_UNDERWAY) {
+        const group = takeFirstOfEach();
+        if (group.length === 0) return;
+        start(group);
+      }
+    });
   }
 
   return (party, action) =>
     new Promise((resolve) => {
-      // Not at once: more may have arrived in this turn of the event loop.
-      if (underway < MOST_UNDERWAY && queues.size === 0) setImmediate(startGroups);
       const queue = queues.get(party) ?? [];
-      queue.push({ action, resolve });
+      queue.push({ party, action, resolve });
       queues.set(party, queue);
+      startSoon();
     });
 }

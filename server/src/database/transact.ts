@@ -1,12 +1,12 @@
 import type pg from 'pg';
 import type { Clock } from '../core/clock.ts';
 import { noteBusiness, type Logger } from '../core/logger.ts';
-import { notFound } from '../core/refusal.ts';
+import { notFound, Refusal } from '../core/refusal.ts';
 import { ActionTx } from './action-tx.ts';
 import { businessLines } from './business-lines.ts';
 import { commit } from './committing.ts';
 import { enterBusinesses, type Entered } from './entering.ts';
-import { isDeadlock } from './errors.ts';
+import { isDeadlock, isLockTimeout } from './errors.ts';
 import { lineOn, type Line } from './line.ts';
 import { keptStatement } from './packet.ts';
 import { createSharing, PATIENCE_MS } from './sharing.ts';
@@ -31,6 +31,8 @@ export interface TransactParts {
 
 interface Action {
   scope: Scope;
+  /** Read once, so that running again does not make it later than what came after it. */
+  now: string;
   work: (tx: Tx) => Promise<unknown>;
 }
 
@@ -62,12 +64,10 @@ export function createTransact(parts: TransactParts): Transact {
     );
     const onlyId = entered.length === 1 ? entered[0]?.business.id : undefined;
     const lines = businessLines(line, onlyId);
-    const time = clock.now().toISOString();
     try {
       const done = await Promise.all(
-        actions.map(async ({ scope: { notBefore = time }, work }, index) => {
+        actions.map(async ({ now, work }, index) => {
           const own = entered[index] as Entered;
-          const now = notBefore > time ? notBefore : time;
           const tx = new ActionTx(lines.lineOf(own.business.id), own, now, surroundings);
           return { tx, result: await work(tx) };
         }),
@@ -75,7 +75,7 @@ export function createTransact(parts: TransactParts): Transact {
       const committed = commit(
         line,
         done.map(({ tx }) => tx),
-        time,
+        clock.now().toISOString(),
       );
       lines.close();
       await committed;
@@ -115,7 +115,8 @@ export function createTransact(parts: TransactParts): Transact {
 
   function together(actions: Action[]): Promise<Done[]> {
     return runOnce(actions).catch((err: unknown) => {
-      logger.debug({ err }, 'A shared transaction failed, so its actions run alone');
+      const level = isLockTimeout(err) || err instanceof Refusal ? 'debug' : 'warn';
+      logger[level]({ err }, 'A shared transaction failed, so its actions run alone');
       throw err;
     });
   }
@@ -123,7 +124,9 @@ export function createTransact(parts: TransactParts): Transact {
   const share = createSharing({ together, alone });
 
   return async <Result>(scope: Scope, work: (tx: Tx) => Promise<Result>) => {
-    const action = { scope, work };
+    const time = clock.now().toISOString();
+    const now = scope.notBefore && scope.notBefore > time ? scope.notBefore : time;
+    const action = { scope, now, work };
     const { tx, result } = await (scope.sharesAs ? share(scope.sharesAs, action) : alone(action));
     for (const topic of tx.wakes) wakeups.send(topic, tx.businessId);
     for (const frame of tx.frames) wakeups.send('frames', tx.businessId, frame);

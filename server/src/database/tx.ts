@@ -7,7 +7,7 @@ import type { WakeTopic } from './wakeups.ts';
 export interface Tx extends Line {
   db: Db;
   business: Business;
-  /** The product's time at the start of the transaction. */
+  /** The product's time when the action was asked for. */
   now: string;
   /** Where customers reach this server. */
   publicUrl: string;

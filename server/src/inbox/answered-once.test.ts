@@ -139,6 +139,29 @@ describe('a wait', () => {
     await office.settle();
     expect(await nudges()).toEqual([nudge, nudge]);
   });
+
+  test('is alerted although older ones are locked or keep failing, and those follow', async () => {
+    const offices = await Promise.all([1, 2, 3].map(() => createOffice(server)));
+    const [locked, failing, sound] = offices;
+    await sound.goTo(1, '09:00');
+    for (const office of offices) {
+      await office.owner.call('updateSettings', { businessHours: WEEKDAYS });
+      await office.newLead();
+    }
+    const isNudged = async (office) =>
+      (await office.alertsOf(office.owner)).some((title) => title.endsWith('is still waiting'));
+    await server.sql(`alter table conversations add constraint broken
+      check (nudges = 0 or business_id <> '${failing.business.id}')`);
+
+    await server.transactAt(server.clock)({ businessId: locked.business.id }, async (tx) => {
+      await tx.db.selectFrom('conversations').select('id').forUpdate().execute();
+      await sound.goTo(1, '09:16');
+      expect(await isNudged(sound)).toBe(true);
+    });
+    await server.sql('alter table conversations drop constraint broken');
+    await failing.goTo(1, '09:18');
+    expect([await isNudged(locked), await isNudged(failing)]).toEqual([true, true]);
+  });
 });
 
 describe('two members', () => {

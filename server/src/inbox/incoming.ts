@@ -84,6 +84,7 @@ export function inboundAdder<Background>(
       const { contact, isNew } = await ensureContact(tx, text.from);
       news.holdsNumber = true;
       news.isNewLead = isNew && mayBeLead && contact.consent !== 'blocked';
+      // Both are prepared, so they are sent together and in this order.
       [, [added]] = await Promise.all([
         addMissingConversations(tx, [contact]),
         addToThread(tx, news),

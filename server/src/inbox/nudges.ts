@@ -3,6 +3,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   addOpenTime,
+  addTime,
   businessHours,
   MINUTE,
   readSetting,
@@ -16,14 +17,15 @@ import type { Logger } from '../core/logger.ts';
 import { startLoop, type Loop } from '../core/loop.ts';
 import { unlessDeleted } from '../core/refusal.ts';
 import type { Db } from '../database/tables.ts';
-import type { Transact, Tx } from '../database/tx.ts';
+import { forBusiness, type Transact, type Tx } from '../database/tx.ts';
 import { alertOfWait, audienceOf } from './alerts.ts';
 import { conversations } from './tables.ts';
 
 /** First the assignee, then the owners. */
 const NUDGES = 2;
 const POLL = 2 * SECOND;
-const MOST_PER_POLL = 500;
+const BATCH = 50;
+const RETRY_AFTER = MINUTE;
 
 /** When the next is due, after `sent` of them. Null if there will be none. */
 export function nudgeTime(
@@ -49,13 +51,15 @@ export async function replanNudges(tx: Tx, before: Business): Promise<void> {
     .selectFrom('conversations')
     .select(['id', 'waitingSince', 'nudges'])
     .where('waitingSince', 'is not', null)
+    .orderBy('id')
+    .forNoKeyUpdate()
     .execute();
   const plans = waiting.flatMap(({ id, waitingSince, nudges }) => {
     const last = nudgeTime(tx.business, waitingSince, NUDGES - 1);
     return last && last > tx.now ? { id, at: nudgeTime(tx.business, waitingSince, nudges) } : [];
   });
   await sql`
-    update conversations set nudge_at = least(nudge_at, plan.at)
+    update conversations set nudge_at = plan.at
     from json_to_recordset(${JSON.stringify(plans)}) as plan (id uuid, at timestamptz)
     where conversations.id = plan.id`.execute(tx.db);
 }
@@ -67,6 +71,7 @@ async function nudgeIfDue(tx: Tx, id: string): Promise<void> {
     .where('id', '=', id)
     .where('nudgeAt', '<=', tx.now)
     .forNoKeyUpdate()
+    .skipLocked()
     .executeTakeFirst();
   if (!conversation) return;
 
@@ -90,21 +95,37 @@ interface NudgerParts {
   logger: Logger;
 }
 
+/** It passes over a locked conversation until the next poll, so that no business holds up another. */
 export function startNudger({ transact, ownerDb, clock, logger }: NudgerParts): Loop {
   const report = (err: unknown): void => logger.error({ err }, 'Could not alert of a wait');
+
+  async function nudgeOrPutOff(due: { businessId: string; id: string }): Promise<void> {
+    const inBusiness = forBusiness(transact, due);
+    try {
+      await inBusiness((tx) => nudgeIfDue(tx, due.id)).catch(unlessDeleted);
+    } catch (err) {
+      report(err);
+      await inBusiness(({ db, now }) =>
+        db
+          .updateTable('conversations')
+          .set({ nudgeAt: addTime(now, RETRY_AFTER) })
+          .where('id', '=', due.id)
+          .execute(),
+      );
+    }
+  }
+
   return startLoop(async () => {
-    const due = await ownerDb
+    const batch = await ownerDb
       .selectFrom('conversations')
       .select(['businessId', 'id'])
       .where('nudgeAt', '<=', clock.now().toISOString())
       .orderBy('nudgeAt')
-      .limit(MOST_PER_POLL)
+      .limit(BATCH)
+      .forNoKeyUpdate()
+      .skipLocked()
       .execute();
-    for (const { businessId, id } of due) {
-      await transact({ businessId }, (tx) => nudgeIfDue(tx, id))
-        .catch(unlessDeleted)
-        .catch(report);
-    }
-    return POLL;
+    for (const due of batch) await nudgeOrPutOff(due);
+    return batch.length === BATCH ? 0 : POLL;
   }, report);
 }
