@@ -66,11 +66,11 @@ import {
 /** What an earlier feature causes in later ones. Reactions run in order, in the same transaction. */
 export const wiring: Wire[] = [
   businessChanged.causes(
+    replanNudges,
     rescheduleHeldTexts,
     hideAlertTextForHealthcare,
     replanReminders,
     followReviewSettings,
-    replanNudges,
   ),
   textsChanged.causes(
     showTextsInThreads,
