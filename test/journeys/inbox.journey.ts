@@ -198,3 +198,17 @@ test('the Inbox loads older conversations as it is scrolled', async ({ team, ope
     await expect(page.getByText('The very first text')).toBeInViewport({ timeout: 300 });
   }).toPass();
 });
+
+test('a thread opens at its very end, although a payment’s chip loads late', async ({
+  team,
+  open,
+}) => {
+  await team.owner.dev('/sample-week', { businessId: team.business.id });
+  const { items } = await team.owner.call('listConversations', { q: 'Tom Becker' });
+  for (const size of ['phone', 'desk', 'phone', 'desk'] as const) {
+    const page = await open(conversationPath(items[0].id), { as: team.owner, size });
+    await expect(thread(page).getByText('$49.00', { exact: true })).toBeVisible();
+    await expect(thread(page).getByText('He has one other quote')).toBeInViewport({ ratio: 1 });
+    await page.close();
+  }
+});

@@ -44,8 +44,8 @@ const FOLLOW_END = {
 
 const FOLLOW_END_FROM_HIT = { ...FOLLOW_END, startRenderingFromBottom: false };
 
-function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
-  return contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + NEAR_END);
+function gapToEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): number {
+  return contentSize.height - contentOffset.y - layoutMeasurement.height;
 }
 
 export interface ThreadHandle {
@@ -72,6 +72,7 @@ export function Thread({
   const rows = useMemo(() => threadRows(items, hasMore, timeView), [items, hasMore, timeView]);
   const list = useRef<FlashListRef<ThreadRow>>(null);
   const [atEnd, setAtEnd] = useState(!hitAt);
+  const scrolled = useRef({ to: 0, isPinned: !hitAt });
   const hit = rows.find((row) => row.type !== 'day' && row.message.position === hitAt);
 
   useMarkRead(conversation, atEnd && items.some(({ id }) => id === conversation.lastInboundId));
@@ -84,6 +85,19 @@ export function Thread({
   // A composer that grows, as with pictures, must not cover the newest text.
   function keepEndInView(): void {
     if (atEnd) list.current?.scrollToEnd({ animated: false });
+  }
+
+  function noteScroll(event: NativeScrollEvent): void {
+    const [to, gap] = [event.contentOffset.y, gapToEnd(event)];
+    const staysPinned = scrolled.current.isPinned && to >= scrolled.current.to;
+    scrolled.current = { to, isPinned: (gap < 1 || staysPinned) && !newer.hasMore };
+    setAtEnd(gap <= event.layoutMeasurement.height * NEAR_END && !newer.hasMore);
+  }
+
+  // The list itself misses a row that grows just after a scroll, as a late payment chip does.
+  function followGrowth(): void {
+    if (scrolled.current.isPinned)
+      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
   function showLatest(): void {
@@ -133,7 +147,8 @@ export function Thread({
         ListFooterComponentStyle={styles.end}
         onStartReached={() => loadNextPage(messages)}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setAtEnd(isNearEnd(nativeEvent) && !newer.hasMore)}
+        onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
+        onContentSizeChange={followGrowth}
         ListHeaderComponent={<NextPage list={messages} />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
