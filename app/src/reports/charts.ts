@@ -22,11 +22,11 @@ function roundMoney(cents: number): string {
 }
 
 /** `40s`, `12m`, `3h`, `2d` */
-function roundTime(seconds: number): string {
+function shortSpan(seconds: number): string {
   if (seconds < 60) return `${seconds}s`;
-  const [minutes, hours] = [Math.round(seconds / 60), Math.round(seconds / 3600)];
+  const [minutes, hours] = [Math.floor(seconds / 60), Math.floor(seconds / 3600)];
   if (minutes < 120) return `${minutes}m`;
-  return hours < 48 ? `${hours}h` : `${Math.round(hours / 24)}d`;
+  return hours < 48 ? `${hours}h` : `${Math.floor(hours / 24)}d`;
 }
 
 /** On a Monday morning nobody has been answered yet, so the latest week with an answer speaks. */
@@ -71,7 +71,7 @@ export function chartsOf(weeks: OverviewWeek[]): Chart[] {
       bars: bars(({ firstReplySeconds: value }) =>
         value === null
           ? { value: 0, label: '–', spoken: 'no lead was answered' }
-          : { value, label: roundTime(value), spoken: formatSpan(value * SECOND) },
+          : { value, label: shortSpan(value), spoken: formatSpan(value * SECOND) },
       ),
     },
     {

@@ -32,7 +32,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
         value={value}
         disabled={disabled}
         onValueChange={(next) => void onChange(next)}
-        trackColor={{ false: colors.outline, true: colors.accent }}
+        trackColor={{ false: colors.outline, true: disabled ? colors.muted : colors.accent }}
         thumbColor={colors.onGraphite}
         {...Platform.select({
           web: { activeThumbColor: colors.onGraphite, style: { height: 24 } },
