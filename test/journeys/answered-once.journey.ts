@@ -106,6 +106,11 @@ test('an unanswered lead reaches the owner', async ({ server, team, open }) => {
     await expect(inboxRows(page).first().getByLabel('Unread')).toBeVisible();
     await expectAccessible(page);
     await inboxRows(page).last().click();
+    const waiting = page.getByText(/^Waiting \d+ min · Unassigned$/);
+    await button(page, 'No reply needed').click();
+    await expect(waiting).toBeHidden();
+    await button(page, 'Undo').click();
+    await expect(waiting).toBeVisible();
     await button(page, 'No reply needed').click();
     await button(page, 'Back').click();
     await expect(inboxRows(page)).toHaveCount(1);

@@ -1,22 +1,14 @@
-import type { Conversation, ConversationChanges, Member } from '@sbm/contract';
+import type { Conversation, Member } from '@sbm/contract';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Flame from 'lucide-react-native/icons/flame';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
-import { useList, useMe, useSync } from '@/sync';
-import {
-  Avatar,
-  Button,
-  IconButton,
-  PickerSheet,
-  useAttempt,
-  useIsDesk,
-  useToast,
-  type Option,
-} from '@/ui';
+import { useList, useMe } from '@/sync';
+import { Avatar, Button, IconButton, PickerSheet, useIsDesk, useToast, type Option } from '@/ui';
 import { ActionButton } from './action-bar';
+import { useUpdate } from './use-update';
 
 const NOBODY = 'nobody';
 
@@ -29,15 +21,6 @@ function assigneeOptions(me: Member, members: Member[]): Option[] {
     { value: NOBODY, label: 'Unassigned', name: '' },
     ...colleagues.map(({ id, name }) => ({ value: id, label: name, name })),
   ].map(({ name, ...option }) => ({ ...option, leading: <Avatar name={name} size="small" /> }));
-}
-
-type Update = (changes: ConversationChanges, seen: Partial<Conversation>) => Promise<boolean>;
-
-function useUpdate(conversationId: string): Update {
-  const sync = useSync();
-  const attempt = useAttempt();
-  return (changes, seen) =>
-    attempt(sync.enqueue('updateConversation', { conversationId, ...changes, seen }));
 }
 
 /** Assign and the Lead toggle. */
@@ -85,7 +68,7 @@ interface CloseButtonProps {
 
 /** Close, or Reopen. */
 export function CloseButton({ conversation, onClosed }: CloseButtonProps): ReactNode {
-  const { id, assigneeId, status, lastInboundId } = conversation;
+  const { id, assigneeId, status, lastInboundId, lastReplyId, waitingSince } = conversation;
   const update = useUpdate(id);
   const toast = useToast();
   const isDesk = useIsDesk();
@@ -96,7 +79,10 @@ export function CloseButton({ conversation, onClosed }: CloseButtonProps): React
       action: {
         label: 'Undo',
         onPress: () =>
-          update({ status: 'open', assigneeId }, { status: 'closed', assigneeId: null }),
+          update(
+            { status: 'open', assigneeId, waitingSince: waitingSince ?? undefined },
+            { status: 'closed', assigneeId: null, lastReplyId },
+          ),
       },
     });
     onClosed?.();

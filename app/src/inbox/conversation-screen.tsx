@@ -1,10 +1,10 @@
-import { isTextable, messagePosition, type Conversation } from '@sbm/contract';
+import { formatSpan, isTextable, messagePosition, type Conversation } from '@sbm/contract';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { NamePrompt } from '@/contacts';
-import { useEntity } from '@/sync';
+import { useEntity, useTimeView } from '@/sync';
 import {
   AboveKeyboard,
   AfterFirstFrame,
@@ -63,6 +63,7 @@ function OpenConversation({
   const hasPane = useWindowDimensions().width >= PANE_FROM;
   const leave = useGoBack(inbox);
   const assignee = useAssigneeName(conversation, 'you');
+  const { now } = useTimeView();
   const thread = useRef<ThreadHandle>(null);
   const showLatest = (): void => thread.current?.showLatest();
   const hitAt = messagePosition.safeParse(useLocalSearchParams().at).data;
@@ -71,14 +72,19 @@ function OpenConversation({
   // A link in the sheet, or in one above it that closes first, leads to another screen.
   const isFocused = useDebounced(useIsFocused(), LAYER_CLOSING);
   if (!isFocused && showsDetails) setShowsDetails(false);
-  const { contactPhone, assigneeId, status } = conversation;
+  const { contactPhone, assigneeId, status, waitingSince } = conversation;
+  // A phone's header has no room for it beside a name.
+  const wait =
+    (isDesk || !assigneeId) &&
+    waitingSince &&
+    `Waiting ${formatSpan(now - Date.parse(waitingSince))}`;
   const assignment = assigneeId ? assignee && `Assigned to ${assignee}` : 'Unassigned';
 
   return (
     <Inline grow align="stretch">
       <Screen
         title={customerName(conversation)}
-        subtitle={status === 'closed' ? 'Closed' : assignment}
+        subtitle={status === 'closed' ? 'Closed' : [wait, assignment].filter(Boolean).join(' · ')}
         back={isDesk ? undefined : inbox}
         actions={
           <Inline gap="xs" style={isDesk && styles.deskActions}>

@@ -67,14 +67,15 @@ export function filterRule(
 }
 
 export type ConversationChanges = Partial<
-  Pick<Conversation, 'status' | 'assigneeId' | 'isLead'> & { unreadCount: 1; waitingSince: null }
+  Pick<Conversation, 'status' | 'assigneeId' | 'isLead' | 'waitingSince'> & { unreadCount: 1 }
 >;
 
-/** Closing unassigns, marks read and ends a wait. Assigning, or marking unread, reopens. */
+/** Closing unassigns, marks read and ends a wait. Assigning, marking unread or waiting reopens. */
 export function withConsequences(changes: ConversationChanges): Partial<Conversation> {
   if (changes.status === 'closed')
     return { ...changes, assigneeId: null, unreadCount: 0, waitingSince: null };
-  return changes.assigneeId || changes.unreadCount ? { ...changes, status: 'open' } : changes;
+  const reopens = changes.assigneeId || changes.unreadCount || changes.waitingSince;
+  return reopens ? { ...changes, status: 'open' } : changes;
 }
 
 export function conversationPath(conversationId: string): string {

@@ -81,7 +81,10 @@ export const inboxRoutes = {
       isLead: z.boolean().optional(),
       status: z.enum(['open', 'closed']).optional(),
       unreadCount: z.literal(1).optional().describe('Marks it unread.'),
-      waitingSince: z.null().optional().describe('Says that no reply is needed.'),
+      waitingSince: field.instant
+        .nullable()
+        .optional()
+        .describe('Null says that no reply is needed. The time that it had undoes that.'),
       seen: seen(conversationKind),
     }),
     ...answersWith(conversationKind),

@@ -50,6 +50,8 @@ test.each([
 test("past replies are on the customers' phones at their time, and trouble neither sender nor team", async () => {
   const team = await createTeam(server);
   await press('/pretend-phones', team);
+  const businessHours = Array(7).fill({ opens: '00:00', closes: '24:00' });
+  await team.owner.call('updateSettings', { businessHours });
   const { socket, events } = await listen(team.owner);
   await press('/sample-week', team);
   const { seq } = await team.owner.call('getAccount');

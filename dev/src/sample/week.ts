@@ -2,6 +2,7 @@ import type { Business } from '@sbm/contract';
 import type { Clock, Login, Server } from '@sbm/server';
 import { sha256 } from '@sbm/server/core/secrets.ts';
 import type { Tx } from '@sbm/server/database/tx.ts';
+import { NUDGES } from '@sbm/server/inbox/nudges.ts';
 import { DateTime } from 'luxon';
 import type pg from 'pg';
 
@@ -48,11 +49,12 @@ export class SampleWeek {
     await transact({ businessId: this.business.id, key: `sample ${name}` }, async (tx) => {
       if (tx.isRepeat) return;
       await act(tx);
-      // A backdated wait would alert the team at once, even if a later step answers it.
+      // A wait from long ago would alert the team at once, even if a later step answers it.
       await tx.db
         .updateTable('conversations')
-        .set({ nudgeAt: null })
-        .where('waitingSince', '=', tx.now)
+        .set({ nudges: NUDGES, nudgeAt: null })
+        .where((eb) => eb.or({ waitingSince: tx.now, nudgeAt: tx.now }))
+        .where('nudgeAt', '<=', this.tools.clock.now().toISOString())
         .execute();
     });
   }

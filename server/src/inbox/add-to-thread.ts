@@ -42,14 +42,15 @@ export function prepareAddToThread<Background>(
 ): Prepared<News, Added<Background>> {
   return prepared<News, Added<Background>>((_db, param) => {
     const now = sql<string>`${param('now')}::timestamptz`;
+    const startsWait = sql`waiting_since is null and ${param('needsAnswer')} and consent <> 'blocked'`;
     return sql<Added<Background>>`
       with thread as (
         update conversations set version = version + 1,
           status = case consent when 'blocked' then status else 'open' end,
           unread_count = unread_count + (consent <> 'blocked')::int,
-          waiting_since = coalesce(waiting_since,
-            case when ${param('needsAnswer')} and consent <> 'blocked' then ${now} end),
-          nudge_at = case when waiting_since is null then ${param('nudgeAt')} else nudge_at end,
+          waiting_since = case when ${startsWait} then ${now} else waiting_since end,
+          nudges = case when ${startsWait} then 0 else nudges end,
+          nudge_at = case when ${startsWait} then ${param('nudgeAt')} else nudge_at end,
           is_lead = is_lead or ${param('isNewLead')},
           lead_at = coalesce(lead_at, case when ${param('isNewLead')} then ${now} end),
           last_message = ${param('lastMessage')},

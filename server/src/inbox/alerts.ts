@@ -1,13 +1,14 @@
-import { conversationPath, nameOrNumber, type Conversation } from '@sbm/contract';
+import { conversationPath, nameOrNumber, type Conversation, type Message } from '@sbm/contract';
 import { raiseAlert, type Audience, type Listener } from '../alerts/raise.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
+import { conversations } from './tables.ts';
 
 function alertAbout(
   tx: Tx,
   conversation: Conversation,
   audience: Audience,
-  titles: (who: string) => { title: string; discreetTitle: string },
+  titles: (who: string) => { title: string; discreetTitle: string; body?: string },
 ): Promise<void> {
   return raiseAlert(tx, audience, {
     body: conversation.lastMessage?.preview ?? '',
@@ -52,6 +53,18 @@ export function alertOfWait(tx: Tx, conversation: Conversation, audience: Audien
   return alertAbout(tx, conversation, audience, (who) => ({
     title: `${who} is still waiting`,
     discreetTitle: 'A customer is still waiting',
+    ...(conversation.lastMessage?.direction === 'out' && { body: 'No reply has reached them.' }),
+  }));
+}
+
+/** Its writer may have put the phone away. */
+export async function alertOfFailedReply(tx: Tx, reply: Message): Promise<void> {
+  if (!reply.sentById) return;
+  const conversation = await conversations.get(tx, reply.conversationId);
+  await alertAbout(tx, conversation, { memberIds: [reply.sentById] }, (who) => ({
+    title: `Your text to ${who} failed`,
+    discreetTitle: 'Your text failed',
+    body: reply.reason ?? '',
   }));
 }
 

@@ -121,24 +121,87 @@ describe('a wait', () => {
     expect(await nudgesAt(7, '15:00')).toEqual([2, 1]);
   });
 
-  test('alerts again when hours are set during it, or when it resumes after a failed reply', async () => {
+  const waitAlerts = async (office, who = office.owner) =>
+    (await office.alertsOf(who)).filter((title) => title.endsWith('is still waiting'));
+
+  test('is alerted once across failed replies, which alert their writer and count as no answer', async () => {
+    const office = await createOffice(server);
+    await office.owner.call('updateSettings', { businessHours: WEEKDAYS });
+    await office.goTo(1, '09:00');
+    const { dana, luis, about, phone } = await withLead(office);
+    const thisWeek = async () => (await dana.call('getOverview')).weeks.at(-1);
+    await office.goTo(1, '09:16');
+
+    server.carrier.scripts.set(phone, () => Promise.reject(new CarrierRefusal('No.', 'permanent')));
+    const { id: messageId } = await luis.call('sendMessage', { ...about, body: 'Sorry!' });
+    await office.settle();
+    await luis.call('retryMessage', { messageId });
+    await office.settle();
+    expect(await waitAlerts(office)).toHaveLength(1);
+    const failure = `Your text to ${formatPhone(phone)} failed`;
+    expect((await office.alertsOf(luis)).slice(-2)).toEqual([failure, failure]);
+    expect(await thisWeek()).toMatchObject({ leadsUnanswered: 1, firstReplySeconds: null });
+
+    await office.goTo(1, '09:31');
+    expect(await waitAlerts(office)).toHaveLength(2);
+    const [last] = await server.sql(
+      `select data ->> 'body' as body from events where business_id = $1 order by seq desc limit 1`,
+      [office.business.id],
+    );
+    expect(last.body).toBe('No reply has reached them.');
+
+    server.carrier.scripts.delete(phone);
+    await luis.call('retryMessage', { messageId });
+    expect(Math.floor((await thisWeek()).firstReplySeconds / 60)).toBe(31);
+    await office.settle();
+    await office.text(phone, 'And one more thing');
+    await office.goTo(1, '10:03');
+    expect(await waitAlerts(office)).toHaveLength(3);
+  });
+
+  test('is alerted at once if a new setting makes it overdue, unless it never had an alert coming', async () => {
     const office = await createOffice(server);
     await office.goTo(1, '09:00');
     await office.newLead('Overdue before there were hours');
-    await office.goTo(1, '10:00');
-    const { dana, about, phone } = await withLead(office);
-    await dana.call('updateSettings', { businessHours: WEEKDAYS });
-    const nudges = async () =>
-      (await office.alertsOf(dana)).filter((title) => title.endsWith('is still waiting'));
-    await office.goTo(1, '10:16');
-    const nudge = `${formatPhone(phone)} is still waiting`;
-    expect(await nudges()).toEqual([nudge]);
+    await office.goTo(1, '12:00');
+    const { dana, luis, about, phone } = await withLead(office);
+    await dana.call('updateConversation', { ...about, assigneeId: luis.member.id });
+    await dana.call('updateSettings', { businessHours: WEEKDAYS, waitingAlertMinutes: 60 });
+    await office.goTo(1, '12:20');
+    expect(await waitAlerts(office)).toEqual([]);
 
-    server.carrier.scripts.set(phone, () => Promise.reject(new CarrierRefusal('No.', 'permanent')));
-    await dana.call('sendMessage', { ...about, body: 'Sorry!' });
+    await dana.call('updateSettings', { waitingAlertMinutes: 5 });
     await office.settle();
-    expect(await nudges()).toEqual([nudge, nudge]);
+    const once = [`${formatPhone(phone)} is still waiting`];
+    expect([await waitAlerts(office), await waitAlerts(office, luis)]).toEqual([once, once]);
+    await dana.call('updateSettings', { waitingAlertMinutes: 240 });
+    await office.goTo(3, '12:00');
+    expect(await waitAlerts(office)).toEqual(once);
   });
+
+  test.each([{ status: 'closed' }, { waitingSince: null }])(
+    'that %o ended can be brought back, with the alerts that it still had coming',
+    async (ending) => {
+      const office = await createOffice(server);
+      await office.owner.call('updateSettings', { businessHours: WEEKDAYS });
+      await office.goTo(1, '09:00');
+      const { dana, about, lead } = await withLead(office);
+      await office.goTo(1, '09:16');
+      await dana.call('updateConversation', { ...about, ...ending });
+      const undo = { ...about, waitingSince: lead.waitingSince, seen: { lastReplyId: null } };
+      expect(await dana.call('updateConversation', undo)).toMatchObject({
+        status: 'open',
+        waitingSince: lead.waitingSince,
+      });
+      await office.goTo(1, '09:20');
+      expect(await waitAlerts(office)).toHaveLength(1);
+      await office.goTo(1, '09:31');
+      expect(await waitAlerts(office)).toHaveLength(2);
+
+      await dana.call('sendMessage', { ...about, body: 'Hi' });
+      expect((await dana.attempt('updateConversation', undo)).body.code).toBe('stale');
+    },
+  );
 
   test('is alerted although older ones are locked or keep failing, and those follow', async () => {
     const offices = await Promise.all([1, 2, 3].map(() => createOffice(server)));
@@ -148,8 +211,7 @@ describe('a wait', () => {
       await office.owner.call('updateSettings', { businessHours: WEEKDAYS });
       await office.newLead();
     }
-    const isNudged = async (office) =>
-      (await office.alertsOf(office.owner)).some((title) => title.endsWith('is still waiting'));
+    const isNudged = async (office) => (await waitAlerts(office)).length > 0;
     await server.sql(`alter table conversations add constraint broken
       check (nudges = 0 or business_id <> '${failing.business.id}')`);
 

@@ -20,7 +20,7 @@ import type { Actor } from '../http/handler.ts';
 import { members } from '../team/members.ts';
 import { alertOfAssignment } from './alerts.ts';
 import { conversations, messages } from './tables.ts';
-import { WAIT_ENDED } from './waiting.ts';
+import { WAIT_ENDED, waitingAgain } from './waiting.ts';
 
 export const showContactsOnConversations = copyFromContacts(conversations, {
   contactName: 'name',
@@ -96,6 +96,7 @@ export async function updateConversation(
   const conversation = await conversations.update(tx, conversationId, {
     ...changes,
     ...(changes.waitingSince === null && WAIT_ENDED),
+    ...(changes.waitingSince && waitingAgain(tx, changes.waitingSince)),
     ...(changes.isLead && { leadAt: sql<string>`coalesce(lead_at, ${tx.now})` }),
     lastMessageAt,
   });

@@ -74,7 +74,7 @@ export function inboundAdder<Background>(
       holdsNumber: false,
       isNewLead: false,
       needsAnswer,
-      nudgeAt: needsAnswer ? nudgeTime(tx.business, tx.now) : null,
+      nudgeAt: nudgeTime(tx.business, tx.now),
       now: tx.now,
       ...content,
     };

@@ -22,7 +22,7 @@ import { alertOfWait, audienceOf } from './alerts.ts';
 import { conversations } from './tables.ts';
 
 /** First the assignee, then the owners. */
-const NUDGES = 2;
+export const NUDGES = 2;
 const POLL = 2 * SECOND;
 const BATCH = 50;
 const RETRY_AFTER = MINUTE;
@@ -39,7 +39,16 @@ export function nudgeTime(
   return addOpenTime(hours, business.timeZone, waitingSince, (sent + 1) * minutes * MINUTE);
 }
 
-/** A wait that is already overdue under the new hours is in plain sight, and floods nobody. */
+/** How many should have been sent by now. */
+function nudgesDue(tx: Tx, waitingSince: string | null): number {
+  let count = 0;
+  for (; ; count++) {
+    const at = nudgeTime(tx.business, waitingSince, count);
+    if (!at || at > tx.now) return count;
+  }
+}
+
+/** Waits that had no nudge coming, and are now past their last, are in plain sight and flood nobody. */
 export async function replanNudges(tx: Tx, before: Business): Promise<void> {
   const rules = (business: Business): unknown => [
     business.timeZone,
@@ -49,19 +58,20 @@ export async function replanNudges(tx: Tx, before: Business): Promise<void> {
   if (isDeepStrictEqual(rules(before), rules(tx.business))) return;
   const waiting = await tx.db
     .selectFrom('conversations')
-    .select(['id', 'waitingSince', 'nudges'])
+    .select(['id', 'waitingSince', 'nudges', 'nudgeAt'])
     .where('waitingSince', 'is not', null)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  const plans = waiting.flatMap(({ id, waitingSince, nudges }) => {
-    const last = nudgeTime(tx.business, waitingSince, NUDGES - 1);
-    return last && last > tx.now ? { id, at: nudgeTime(tx.business, waitingSince, nudges) } : [];
+  const plans = waiting.map(({ id, waitingSince, nudges: sent, nudgeAt }) => {
+    const nudges = !nudgeAt && nudgesDue(tx, waitingSince) === NUDGES ? NUDGES : sent;
+    return { id, nudges, at: nudgeTime(tx.business, waitingSince, nudges) };
   });
   await sql`
-    update conversations set nudge_at = plan.at
-    from json_to_recordset(${JSON.stringify(plans)}) as plan (id uuid, at timestamptz)
-    where conversations.id = plan.id`.execute(tx.db);
+    update conversations set nudges = plan.nudges, nudge_at = plan.at
+    from json_to_recordset(${JSON.stringify(plans)}) as plan (id uuid, nudges int, at timestamptz)
+    where conversations.id = plan.id
+      and (conversations.nudges, nudge_at) is distinct from (plan.nudges, plan.at)`.execute(tx.db);
 }
 
 async function nudgeIfDue(tx: Tx, id: string): Promise<void> {
@@ -75,16 +85,17 @@ async function nudgeIfDue(tx: Tx, id: string): Promise<void> {
     .executeTakeFirst();
   if (!conversation) return;
 
-  const dueAt = nudgeTime(tx.business, conversation.waitingSince, conversation.nudges);
-  const isDue = dueAt !== null && dueAt <= tx.now;
-  const nudges = conversation.nudges + (isDue ? 1 : 0);
-  const nudgeAt = nudgeTime(tx.business, conversation.waitingSince, nudges);
+  const { waitingSince, assigneeId, nudges: sent } = conversation;
+  const nudges = Math.max(sent, nudgesDue(tx, waitingSince));
+  const nudgeAt = nudgeTime(tx.business, waitingSince, nudges);
   await tx.db.updateTable('conversations').set({ nudges, nudgeAt }).where('id', '=', id).execute();
-  if (!isDue) return;
+  if (nudges === sent) return;
+  // Two that are due at once make one alert.
+  const memberIds = sent === 0 && assigneeId ? [assigneeId] : [];
   await alertOfWait(
     tx,
     conversation,
-    nudges < NUDGES ? audienceOf(conversation) : { wanting: 'ownerAlerts' },
+    nudges < NUDGES ? audienceOf(conversation) : { memberIds, wanting: 'ownerAlerts' },
   );
 }
 

@@ -12,6 +12,7 @@ import { idsOf } from '../database/entity-table.ts';
 import type { Tx } from '../database/tx.ts';
 import type { Actor } from '../http/handler.ts';
 import { queueTexts, type TextsChange, type TextTerms } from '../texting/texts.ts';
+import { alertOfFailedReply } from './alerts.ts';
 import { conversations, messages } from './tables.ts';
 import { repliedAt, resumeWait } from './waiting.ts';
 
@@ -150,5 +151,7 @@ export async function showTextsInThreads(tx: Tx, { texts, changes }: TextsChange
   );
   for (const reply of shown.filter(({ purpose }) => purpose === 'personal')) {
     await (failed ? resumeWait(tx, reply.conversationId) : replyLate(tx, reply));
+    // A text with a topic is its feature's to report.
+    if (failed && !reply.topic) await alertOfFailedReply(tx, reply);
   }
 }

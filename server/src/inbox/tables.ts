@@ -7,7 +7,7 @@ declare module '../database/tables.ts' {
   interface Tables {
     conversations: EntityColumns<Conversation, 'isLead' | 'unreadCount'> & {
       searchText: string;
-      /** How often this wait has been alerted again. */
+      /** How often the latest wait has been alerted again. */
       nudges: Generated<number>;
       nudgeAt: string | null;
       /** When the wait began that a text ended, in case that text fails. */

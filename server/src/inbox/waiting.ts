@@ -6,10 +6,10 @@ import { conversations } from './tables.ts';
 
 type Changes = UpdateObject<Tables, 'conversations'>;
 
+/** The count of its nudges stays, since a failed reply or Undo may bring the wait back. */
 export const WAIT_ENDED = {
   waitingSince: null,
   repliedToWait: null,
-  nudges: 0,
   nudgeAt: null,
 } satisfies Changes;
 
@@ -34,8 +34,17 @@ export async function resumeWait(tx: Tx, conversationId: string): Promise<void> 
       select from messages
       where conversation_id = ${conversationId} and purpose = 'personal' and created_at >= replied_to_wait
         and send_at is null and messages.status not in ('failed', 'skipped'))`,
-    { waitingSince: sql`replied_to_wait`, nudgeAt: tx.now },
+    {
+      waitingSince: sql`replied_to_wait`,
+      nudgeAt: tx.now,
+      firstAnsweredAt: sql`case when first_answered_at < replied_to_wait then first_answered_at end`,
+    },
   );
+}
+
+/** Undoes the end of the wait that began at `since`. */
+export function waitingAgain(tx: Tx, since: string): Changes {
+  return { waitingSince: sql`least(waiting_since, ${since}, ${tx.now})`, nudgeAt: tx.now };
 }
 
 /** For what makes a customer wait other than their text, such as a missed call. */
@@ -45,6 +54,7 @@ export function startWait(tx: Tx, id: string, changes: Changes = {}): Promise<Co
     ...changes,
     status: 'open',
     waitingSince,
+    nudges: sql<number>`case when waiting_since is null then 0 else nudges end`,
     nudgeAt: tx.now,
   });
 }

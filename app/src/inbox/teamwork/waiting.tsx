@@ -2,8 +2,8 @@ import { formatSpan, type Conversation } from '@sbm/contract';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSync } from '@/sync';
-import { Badge, Button, useAttempt } from '@/ui';
+import { Badge, Button, useToast } from '@/ui';
+import { useUpdate } from '../use-update';
 
 export function WaitBadge({ since, now }: { since: string; now: number }): ReactNode {
   const waited = formatSpan(now - Date.parse(since));
@@ -16,17 +16,17 @@ export function WaitBadge({ since, now }: { since: string; now: number }): React
 
 /** Ends the customer's wait without a text. */
 export function EndWaitButton({ conversation }: { conversation: Conversation }): ReactNode {
-  const { id: conversationId, waitingSince, lastInboundId } = conversation;
-  const sync = useSync();
-  const attempt = useAttempt();
+  const { id, waitingSince, lastInboundId, lastReplyId } = conversation;
+  const update = useUpdate(id);
+  const toast = useToast();
+
+  async function endWait(): Promise<void> {
+    if (!(await update({ waitingSince: null }, { lastInboundId }))) return;
+    toast('No longer waiting', {
+      action: { label: 'Undo', onPress: () => update({ waitingSince }, { lastReplyId }) },
+    });
+  }
+
   if (!waitingSince) return null;
-  const ended = { conversationId, waitingSince: null, seen: { lastInboundId } };
-  return (
-    <Button
-      compact
-      variant="quiet"
-      label="No reply needed"
-      onPress={() => attempt(sync.enqueue('updateConversation', ended))}
-    />
-  );
+  return <Button compact variant="quiet" label="No reply needed" onPress={endWait} />;
 }
