@@ -184,3 +184,16 @@ test('a job cancelled in the office stays so when a phone reconnects with its st
   await expect(page.getByText('This job is off the schedule.')).toBeVisible();
   await expect(page.getByText(/^This job is already cancelled/)).toBeVisible();
 });
+
+test('jobs that arrive before the team get one column each', async ({ team, open }) => {
+  await team.owner.dev('/sample-week', { businessId: team.business.id });
+  const page = await open('/health', { as: team.owner, size: 'desk', serviceWorkers: 'block' });
+  const unassigned = page.getByText('Unassigned', { exact: true });
+  await page.route('**/api/members*', async (route) => {
+    await unassigned.first().waitFor();
+    await route.continue();
+  });
+  await page.goto('/schedule');
+  await expect(page.getByText('Luis Ortega', { exact: true })).toBeVisible();
+  await expect(unassigned).toHaveCount(1);
+});

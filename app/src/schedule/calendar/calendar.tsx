@@ -17,9 +17,7 @@ import { EVERYONE } from './use-place';
 function whoseLanes(member: string, crew: Crew, jobs: Job[], isDesk: boolean): Assignee[] {
   if (member !== EVERYONE) return [crew.find(toAssigneeId(member))];
   const busyIds = new Set(jobs.map(({ assigneeId }) => assigneeId));
-  const everyone = [...new Set([null, ...crew.members.map(({ id }) => id), ...busyIds])].map(
-    crew.find,
-  );
+  const everyone = [crew.nobody, ...crew.members];
   const worksAlone = crew.members.length === 1;
   if (isDesk && !worksAlone) return everyone;
   const busy = everyone.filter(({ id }) => busyIds.has(id) || (worksAlone && id));
