@@ -140,6 +140,36 @@ test('an unanswered lead reaches the owner', async ({ server, team, open }) => {
   await expectAccessible(page);
 });
 
+test('a search opens at its hit among texts of uneven length, wherever that stands', async ({
+  server,
+  team,
+  open,
+}) => {
+  const { id } = await team.newLead();
+  await query(
+    server.databaseUrl,
+    `insert into messages (business_id, conversation_id, direction, status, created_at, body)
+     select $1, $2, 'in', 'received', now(), 'Part ' || n || 'x' || repeat(' and so on, and on', n * 7 % 13 * sign(n % 15)::int)
+     from generate_series(1, 300) n`,
+    [team.business.id, id],
+  );
+  for (const size of ['phone', 'desk'] as const) {
+    const page = await open('/inbox', { as: team.owner, size });
+    for (const number of [1, 30, 120, 195, 285, 300]) {
+      await page.goto('/inbox');
+      await page.getByRole('searchbox').fill(`${number}x`);
+      await inboxRows(page)
+        .filter({ hasText: `Part ${number}x` })
+        .click();
+      const hit = thread(page).getByText(`Part ${number}x`);
+      await expect(hit).toBeInViewport({ ratio: 1 });
+      // Older texts are then added above it.
+      await page.waitForTimeout(500);
+      await expect(hit).toBeInViewport({ ratio: 1 });
+    }
+  }
+});
+
 test('a search opens a long thread at an old text, and its number can be blocked', async ({
   server,
   team,

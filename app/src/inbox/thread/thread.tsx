@@ -12,7 +12,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Platform, View, type NativeScrollEvent } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useTimeView } from '@/sync';
 import {
   Button,
@@ -32,9 +32,7 @@ import { ThreadLine, type TopicViews } from './thread-line';
 import { threadRows, type ThreadRow } from './thread-rows';
 import { useMarkRead } from './use-mark-read';
 import { useMessages } from './use-messages';
-
-/** How near its end, in screens, a thread follows new texts. */
-const NEAR_END = 0.2;
+import { NEAR_END, useThreadEnd } from './use-thread-end';
 
 const FOLLOW_END = {
   startRenderingFromBottom: true,
@@ -43,10 +41,6 @@ const FOLLOW_END = {
 };
 
 const FOLLOW_END_FROM_HIT = { ...FOLLOW_END, startRenderingFromBottom: false };
-
-function gapToEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): number {
-  return contentSize.height - contentOffset.y - layoutMeasurement.height;
-}
 
 export interface ThreadHandle {
   showLatest: () => void;
@@ -69,35 +63,30 @@ export function Thread({
   const drawDistance = useDrawDistance();
   const { messages, newer } = useMessages(conversation.id, hitAt);
   const { items, hasMore } = messages;
-  const rows = useMemo(() => threadRows(items, hasMore, timeView), [items, hasMore, timeView]);
+  const all = useMemo(() => threadRows(items, hasMore, timeView), [items, hasMore, timeView]);
   const list = useRef<FlashListRef<ThreadRow>>(null);
-  const [atEnd, setAtEnd] = useState(!hitAt);
-  const scrolled = useRef({ to: 0, isPinned: !hitAt });
-  const hit = rows.find((row) => row.type !== 'day' && row.message.position === hitAt);
+  const { atEnd, noteEndInView, noteScroll, followGrowth } = useThreadEnd(list, {
+    opensAtEnd: !hitAt,
+    hasNewer: newer.hasMore,
+  });
+  const hit = all.find((row) => row.type !== 'day' && row.message.position === hitAt);
+  // FlashList's `initialScrollIndex` can leave all below it blank when rows differ in height. So a
+  // hit is first drawn at the top, and what came before it is added above, like an older page.
+  const [isDrawn, setIsDrawn] = useState(false);
+  const rows = hit && !isDrawn ? all.slice(all.indexOf(hit)) : all;
 
   useMarkRead(conversation, atEnd && items.some(({ id }) => id === conversation.lastInboundId));
 
-  // A hit near the end opens without any scrolling.
-  function noteIfEndIsInView(): void {
-    if (hitAt && list.current?.computeVisibleIndices().endIndex === rows.length - 1) setAtEnd(true);
+  function finishOpening(): void {
+    if (!hitAt) return;
+    setIsDrawn(true);
+    // A hit near the end opens without any scrolling.
+    if (list.current?.computeVisibleIndices().endIndex === rows.length - 1) noteEndInView();
   }
 
   // A composer that grows, as with pictures, must not cover the newest text.
   function keepEndInView(): void {
     if (atEnd) list.current?.scrollToEnd({ animated: false });
-  }
-
-  function noteScroll(event: NativeScrollEvent): void {
-    const [to, gap] = [event.contentOffset.y, gapToEnd(event)];
-    const staysPinned = scrolled.current.isPinned && to >= scrolled.current.to;
-    scrolled.current = { to, isPinned: (gap < 1 || staysPinned) && !newer.hasMore };
-    setAtEnd(gap <= event.layoutMeasurement.height * NEAR_END && !newer.hasMore);
-  }
-
-  // The list itself misses a row that grows just after a scroll, as a late payment chip does.
-  function followGrowth(): void {
-    if (scrolled.current.isPinned)
-      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
   function showLatest(): void {
@@ -140,12 +129,11 @@ export function Thread({
         maintainVisibleContentPosition={
           hit ? (atEnd ? FOLLOW_END_FROM_HIT : undefined) : FOLLOW_END
         }
-        onLoad={noteIfEndIsInView}
-        initialScrollIndex={hit && Math.max(0, rows.indexOf(hit) - 1)}
+        onLoad={finishOpening}
         onEndReached={() => loadNextPage(newer)}
         ListFooterComponent={<NextPage list={newer} />}
         ListFooterComponentStyle={styles.end}
-        onStartReached={() => loadNextPage(messages)}
+        onStartReached={() => rows === all && loadNextPage(messages)}
         onStartReachedThreshold={1}
         onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
         onContentSizeChange={followGrowth}
