@@ -40,18 +40,21 @@ test('several alerts leave the Inbox usable', async ({ team, open }) => {
       window.dispatchEvent(new Event('blur'));
     });
   }
-  const bodies = ['No hot water', 'Blocked drain', 'Dripping tap'];
+  const bodies = ['No hot water', 'Blocked drain', 'Dripping tap', 'Low pressure', 'Noisy pipes'];
   for (const body of bodies) await team.newLead(body);
 
-  await expect(desk.getByRole('alert')).toHaveCount(3);
-  await inboxRows(desk).first().click();
+  await expect(desk.getByRole('alert')).toContainText([bodies[0], bodies[1], '2 more']);
+  await inboxRows(desk).filter({ hasText: 'Noisy pipes' }).click();
   await button(desk, 'Close conversation').click({ trial: true });
+  await button(desk, 'Dismiss all').click();
+  await expect(desk.getByRole('alert')).toHaveCount(0);
 
-  await expect(phone.getByRole('alert')).toContainText('2 more');
-  for (const body of bodies) {
-    await expect(phone.getByRole('alert')).toContainText(body);
-    await button(phone.getByRole('alert'), 'Dismiss').click();
-  }
+  await expect(phone.getByRole('alert')).toContainText('4 more');
+  await phone.evaluate(() => {
+    document.hasFocus = () => true;
+    window.dispatchEvent(new Event('focus'));
+  });
+  for (const body of bodies) await expect(phone.getByRole('alert')).toContainText(body);
 });
 
 test('a window that is not in front chimes and notifies once, and a clinic’s hides the text', async ({

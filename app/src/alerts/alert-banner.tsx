@@ -26,12 +26,14 @@ interface AlertBannerProps {
   /** How many wait for its place. */
   waiting: number;
   onDismiss: (path: string) => void;
+  onDismissAll: () => void;
 }
 
 export function AlertBanner({
   alert: { title, body, path },
   waiting,
   onDismiss,
+  onDismissAll,
 }: AlertBannerProps): ReactNode {
   const styles = useBannerStyles();
   const isInFront = useIsInFront();
@@ -70,9 +72,9 @@ export function AlertBanner({
       <IconButton
         compact
         variant="onGraphite"
-        label="Dismiss"
+        label={waiting > 0 ? 'Dismiss all' : 'Dismiss'}
         icon={X}
-        onPress={() => onDismiss(path)}
+        onPress={waiting > 0 ? onDismissAll : () => onDismiss(path)}
       />
     </Inline>
   );

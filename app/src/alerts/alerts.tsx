@@ -17,22 +17,25 @@ export function Alerts(): ReactNode {
   const isDesk = useIsDesk();
 
   // A new one goes last, so that it does not slide under a finger.
-  useAlerts((alert) =>
-    setBanners((shown) => [...without(shown, alert.path), alert].slice(-MOST_AT_ONCE)),
-  );
+  useAlerts((alert) => setBanners((shown) => [...without(shown, alert.path), alert]));
   const dismiss = useCallback((path: string) => setBanners((shown) => without(shown, path)), []);
 
   // The open screen needs no banner that leads to it.
   if (banners.some(({ path }) => path === pathname)) dismiss(pathname);
   if (banners.length === 0) return null;
 
-  // A phone has room for one, so there they take turns.
-  const shown = isDesk ? banners : banners.slice(0, 1);
-  const waiting = banners.length - shown.length;
+  // The others wait for their turn.
+  const shown = banners.slice(0, isDesk ? MOST_AT_ONCE : 1);
   return (
     <Column gap="sm" style={[styles.layer, isDesk ? styles.desk : [styles.phone, { top }]]}>
       {shown.map((alert) => (
-        <AlertBanner key={alert.id} alert={alert} waiting={waiting} onDismiss={dismiss} />
+        <AlertBanner
+          key={alert.id}
+          alert={alert}
+          waiting={alert === shown.at(-1) ? banners.length - shown.length : 0}
+          onDismiss={dismiss}
+          onDismissAll={() => setBanners([])}
+        />
       ))}
       <PermissionPrompt />
     </Column>
