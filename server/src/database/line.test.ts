@@ -44,19 +44,20 @@ test('any mix of statements gets the answers that the driver gets by itself', as
   );
 });
 
-test('what is asked in one tick travels together, and what comes meanwhile keeps its order', async () => {
+test('kept statements of one tick travel together, others alone, and all keep their order', async () => {
   const { line } = await connect();
   await line.ask({ text: 'create temporary sequence turn' });
   // Outside a transaction, one packet is one transaction.
-  const ask = async () =>
-    (await line.ask({ text: `select nextval('turn')::int as turn, txid_current() as packet` }))
-      .rows[0];
-  const early = [ask(), ask()];
+  const text = `select nextval('turn')::int as turn, txid_current()::int as packet`;
+  const [kept, unkept] = [keptStatement(text), { text }];
+  const ask = async (statement) => (await line.ask(statement)).rows[0];
+  const early = [kept, kept, unkept, unkept].map(ask);
   await new Promise(process.nextTick);
-  const [a, b, c] = await Promise.all([...early, ask()]);
+  const rows = await Promise.all([...early, ask(kept), ask(kept)]);
 
-  expect([a.turn, b.turn, c.turn]).toEqual([1, 2, 3]);
-  expect([b.packet === a.packet, c.packet === a.packet]).toEqual([true, false]);
+  const packets = [...new Set(rows.map(({ packet }) => packet))];
+  expect(rows.map(({ turn }) => turn)).toEqual([1, 2, 3, 4, 5, 6]);
+  expect(rows.map(({ packet }) => packets.indexOf(packet))).toEqual([0, 0, 1, 2, 3, 3]);
 });
 
 test('statements that failed or were skipped at their first run work at the next', async () => {

@@ -13,14 +13,19 @@ export interface Line {
   ask(statement: Statement, values?: readonly unknown[]): Promise<Answer>;
 }
 
-/** Keeps the order of what it is asked, and sends all of one tick in one packet. */
+/** One that is not kept travels alone: it may be slow, and those before it should not wait for it. */
+function packetLength(unsent: Question[]): number {
+  const firstUnkept = unsent.findIndex(({ statement }) => !statement.name);
+  return firstUnkept < 0 ? unsent.length : Math.max(firstUnkept, 1);
+}
+
+/** Keeps the order of what it is asked, and sends the kept statements of one tick in one packet. */
 export function lineOn(client: pg.ClientBase): Line {
-  let unsent: Question[] = [];
+  const unsent: Question[] = [];
   let isBusy = false;
 
   function send(): void {
-    const questions = unsent;
-    unsent = [];
+    const questions = unsent.splice(0, packetLength(unsent));
     isBusy = questions.length > 0;
     if (isBusy) client.query(new Packet(client, questions, send));
   }
